@@ -1,0 +1,26 @@
+import * as z from "zod/mini";
+
+import { createIntegerSchema } from "./fieldSchemas";
+
+export const POMODORO_RANGES = {
+  focusMin: { min: 1, max: 120 },
+  shortBreakMin: { min: 1, max: 60 },
+  longBreakMin: { min: 1, max: 60 },
+  roundsBeforeLong: { min: 1, max: 10 },
+};
+
+export const pomodoroPrefsSchema = z.object({
+  focusMin: createIntegerSchema(POMODORO_RANGES.focusMin),
+  shortBreakMin: createIntegerSchema(POMODORO_RANGES.shortBreakMin),
+  longBreakMin: createIntegerSchema(POMODORO_RANGES.longBreakMin),
+  roundsBeforeLong: createIntegerSchema(POMODORO_RANGES.roundsBeforeLong),
+});
+
+export type PomodoroPrefs = z.infer<typeof pomodoroPrefsSchema>;
+
+export const DEFAULT_POMODORO_PREFS: PomodoroPrefs = {
+  focusMin: 25,
+  shortBreakMin: 5,
+  longBreakMin: 15,
+  roundsBeforeLong: 4,
+};
