@@ -1,0 +1,14 @@
+import type { TFunction } from "i18next";
+
+import { splitDuration } from "./duration";
+
+/** Returns "1 h 30 min", for text that is read or spoken. */
+export function describeDuration(durationMs: number, t: TFunction): string {
+  const parts = splitDuration(durationMs);
+  const units = (["hours", "minutes", "seconds"] as const).filter(
+    (unit) => parts[unit] > 0,
+  );
+  return (units.length > 0 ? units : (["seconds"] as const))
+    .map((unit) => t(`timers.duration.${unit}`, { value: parts[unit] }))
+    .join(" ");
+}
