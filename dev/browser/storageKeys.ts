@@ -1,0 +1,2 @@
+export const DEVICE_KEY = "mantel.device";
+export const DATABASE_KEY = "mantel.database";

@@ -1,0 +1,71 @@
+const reactNativePreset = require("@react-native/jest-preset");
+
+const PHONE_ADAPTER_TESTS = "<rootDir>/test/core/platform/";
+const FLOW_TESTS = "<rootDir>/test/e2e/";
+
+/** Strips types and converts modules, without the phone's slower Babel preset. */
+const nodeProject = {
+  testEnvironment: "node",
+  roots: ["<rootDir>/src", "<rootDir>/test"],
+  transform: {
+    "\\.[jt]s$": [
+      "babel-jest",
+      {
+        configFile: false,
+        plugins: [
+          "@babel/plugin-transform-typescript",
+          "@babel/plugin-transform-export-namespace-from",
+          "@babel/plugin-transform-modules-commonjs",
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: ["/node_modules/(?!uuid/)"],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  collectCoverageFrom: ["src/**/*.{ts,tsx}", "!src/core/platform/native/**"],
+  projects: [
+    {
+      ...nodeProject,
+      displayName: "node",
+      testMatch: ["<rootDir>/test/**/*.test.[jt]s"],
+      testPathIgnorePatterns: [PHONE_ADAPTER_TESTS, FLOW_TESTS],
+    },
+    {
+      displayName: "app",
+      preset: "@react-native/jest-preset",
+      roots: ["<rootDir>/src", "<rootDir>/test"],
+      testMatch: [
+        "<rootDir>/test/**/*.test.[jt]sx",
+        `${PHONE_ADAPTER_TESTS}**/*.test.[jt]s`,
+      ],
+      resolver: "<rootDir>/test/setup/resolver.js",
+      moduleNameMapper: {
+        // The package's CommonJS build hangs under Jest. Metro uses the source too.
+        "^@gorhom/bottom-sheet$":
+          "<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts",
+      },
+      transform: {
+        "\\.ttf$": Object.values(reactNativePreset.transform)[1],
+      },
+      transformIgnorePatterns: [
+        "/node_modules/(?!@?react-native|@react-navigation|@shopify|@gorhom|standard-navigation|uuid/)",
+      ],
+      setupFiles: [
+        "react-native-gesture-handler/jestSetup",
+        "<rootDir>/test/setup/loadCanvasKit.js",
+        "@shopify/react-native-skia/jestSetup.js",
+      ],
+      setupFilesAfterEnv: ["<rootDir>/test/setup/mockNativeViews.tsx"],
+    },
+    {
+      ...nodeProject,
+      displayName: "e2e",
+      testMatch: [`${FLOW_TESTS}**/*.test.[jt]s`],
+      globalSetup: "<rootDir>/test/e2e/support/startPreview.mjs",
+      globalTeardown: "<rootDir>/test/e2e/support/stopPreview.mjs",
+    },
+  ],
+};

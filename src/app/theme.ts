@@ -1,0 +1,107 @@
+import type { Theme as NavigationTheme } from "@react-navigation/native";
+import { DefaultTheme } from "@react-navigation/native";
+import type { MD3Theme } from "react-native-paper";
+import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+
+import { typography } from "./typography";
+
+/** The roles of LOOK.md. */
+export interface Palette {
+  background: string;
+  card: string;
+  recess: string;
+  text: string;
+  secondaryText: string;
+  hairline: string;
+  brass: string;
+  onBrass: string;
+  brassTint: string;
+  error: string;
+}
+
+export function createTheme(palette: Palette, isDark: boolean): MD3Theme {
+  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    fonts: typography,
+    colors: {
+      ...base.colors,
+      primary: palette.brass,
+      onPrimary: palette.onBrass,
+      primaryContainer: palette.brassTint,
+      onPrimaryContainer: palette.text,
+      secondary: palette.brass,
+      onSecondary: palette.onBrass,
+      secondaryContainer: palette.brassTint,
+      onSecondaryContainer: palette.text,
+      background: palette.background,
+      onBackground: palette.text,
+      surface: palette.card,
+      onSurface: palette.text,
+      surfaceVariant: palette.recess,
+      onSurfaceVariant: palette.secondaryText,
+      outline: palette.secondaryText,
+      outlineVariant: palette.hairline,
+      inverseSurface: palette.text,
+      inverseOnSurface: palette.background,
+      error: palette.error,
+      onError: palette.onBrass,
+      backdrop: "#00000080",
+      elevation: {
+        level0: "transparent",
+        level1: palette.card,
+        level2: palette.card,
+        level3: palette.card,
+        level4: palette.card,
+        level5: palette.card,
+      },
+    },
+  };
+}
+
+export const lightTheme = createTheme(
+  {
+    background: "#F6F1E7",
+    card: "#FFFCF5",
+    recess: "#EAE2D3",
+    text: "#211C15",
+    secondaryText: "#655B4C",
+    hairline: "#DDD3C1",
+    brass: "#80591A",
+    onBrass: "#FFFCF5",
+    brassTint: "#F0E0BD",
+    error: "#A8321F",
+  },
+  false,
+);
+
+export const darkTheme = createTheme(
+  {
+    background: "#14110E",
+    card: "#1F1B16",
+    recess: "#2A241D",
+    text: "#F1E9DA",
+    secondaryText: "#B3A793",
+    hairline: "#383027",
+    brass: "#DDB366",
+    onBrass: "#241A06",
+    brassTint: "#3F3015",
+    error: "#F2A392",
+  },
+  true,
+);
+
+export function createNavigationTheme(theme: MD3Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: theme.dark,
+    colors: {
+      primary: theme.colors.primary,
+      background: theme.colors.background,
+      card: theme.colors.background,
+      text: theme.colors.onSurface,
+      border: theme.colors.outlineVariant,
+      notification: theme.colors.error,
+    },
+  };
+}

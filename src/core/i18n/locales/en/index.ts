@@ -1,0 +1,7 @@
+import common from "./common.json";
+import setup from "./setup.json";
+
+export const en = {
+  common,
+  setup,
+};

@@ -1,0 +1,34 @@
+import * as z from "zod/mini";
+
+import type { Design } from "./Design";
+import type { Surface } from "./Surface";
+import { SURFACES } from "./Surface";
+
+export const surfaceAssignmentSchema = z.object({
+  /** Equals `surface`, since a surface has one assignment. */
+  id: z.string(),
+  surface: z.enum(SURFACES),
+  designId: z.string(),
+  showSeconds: z.boolean(),
+  hour24: z.boolean(),
+  showEvents: z.boolean(),
+  goalId: z.optional(z.string()),
+  binScheduleId: z.optional(z.string()),
+  cityId: z.optional(z.string()),
+  updatedAt: z.iso.datetime(),
+});
+
+export type SurfaceAssignment = z.infer<typeof surfaceAssignmentSchema>;
+
+export type DesignOptions = Pick<
+  SurfaceAssignment,
+  "showSeconds" | "hour24" | "showEvents" | "goalId" | "binScheduleId"
+>;
+
+export function isSurfaceLocked(
+  design: Design,
+  surface: Surface,
+  isPro: boolean,
+): boolean {
+  return !isPro && !design.freeSurfaces.includes(surface);
+}

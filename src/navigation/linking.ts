@@ -1,0 +1,34 @@
+import type { LinkingOptions } from "@react-navigation/native";
+
+import { SURFACES } from "../models/Surface";
+import type { RootStackParamList } from "./routes";
+
+const parse = {
+  surface: (value: string) => SURFACES.find((surface) => surface === value),
+};
+
+/** Widgets open mantel://design/<designId>?surface=<surface>, mantel://goals and mantel://bins. */
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ["mantel://"],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: {
+          Gallery: { path: "", parse },
+          MySetup: ":section(surfaces|goals|bins)",
+          Tools: "tools",
+          Settings: "settings",
+        },
+      },
+      DesignDetail: { path: "design/:designId", parse },
+      Wallpaper: "wallpaper/:designId",
+      GoalEditor: "goal/:goalId?",
+      BinScheduleEditor: "bin-schedule/:scheduleId?",
+      DeskClock: "desk-clock",
+      WorldTimes: "world-times",
+      Privacy: "privacy",
+      Licences: "licences",
+    },
+  },
+};
