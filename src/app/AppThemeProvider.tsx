@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import type { PropsWithChildren } from "react";
-import { StatusBar, useColorScheme } from "react-native";
+import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { themePreferenceAtom } from "../atoms/preferenceAtoms";
@@ -14,7 +14,6 @@ export function AppThemeProvider({ children }: PropsWithChildren) {
 
   return (
     <PaperProvider theme={isDark ? darkTheme : lightTheme}>
-      <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
       {children}
     </PaperProvider>
   );

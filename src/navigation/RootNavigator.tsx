@@ -19,7 +19,12 @@ export function RootNavigator() {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: theme.dark ? "light" : "dark",
+        }}
+      >
         <Stack.Screen name="Tabs" component={MainTabs} />
       </Stack.Navigator>
     </NavigationContainer>
