@@ -5,6 +5,7 @@ import type { Font } from "fontkit";
 import { create as parseFont } from "fontkit";
 import subsetFont from "subset-font";
 
+import { runScript } from "./lib/runScript";
 import { writeFormattedFile } from "./lib/writeFormattedFile";
 
 const GOOGLE_FONT_STYLES: Record<string, string[]> = {
@@ -148,4 +149,4 @@ async function buildFonts(): Promise<void> {
   );
 }
 
-void buildFonts();
+runScript(buildFonts);

@@ -132,14 +132,17 @@ export interface GroupNode {
 export type SceneNode = PathNode | TextNode | GroupNode;
 
 /** How the app animates a layer. `id` identifies the layer from one minute to the next. Widgets ignore motion. */
-export type Motion = { id: string; delayMs?: number } & (
-  | { type: "flip" } // The previous image falls about the frame's horizontal centre line.
-  | { type: "fade" } // The previous image cross-fades into the new one.
-  | { type: "slide" } // The frame eases from its previous position.
-  | { type: "spring" } // The rotation settles from its previous angle.
-  // Adds one turn per `periodMs` of wall-clock time to the rotation, in `stepCount` ticks if given.
-  | { type: "rotate"; periodMs: number; stepCount?: number }
-);
+export type Motion = { id: string; delayMs?: number } &
+  // The previous image falls about the frame's horizontal centre line. A layer that is one
+  // `half` of a card shares the card's perspective, and turns whenever the card's `value` changes.
+  (
+    | { type: "flip"; half?: { side: "left" | "right"; value: string } }
+    | { type: "fade" } // The previous image cross-fades into the new one.
+    | { type: "slide" } // The frame eases from its previous position.
+    | { type: "spring" } // The rotation settles from its previous angle.
+    // Adds one turn per `periodMs` of wall-clock time to the rotation, in `stepCount` ticks if given.
+    | { type: "rotate"; periodMs: number; stepCount?: number }
+  );
 
 /** Where a layer's image goes, in scene coordinates. `clip` is not rotated. */
 export interface Placement {

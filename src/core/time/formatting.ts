@@ -1,6 +1,6 @@
 /** English date and time text, shared by faces and screens. It avoids Intl, which is slow without a JIT. */
 import type { CalendarDate } from "./calendarDate";
-import { getWeekday } from "./calendarDate";
+import { countDaysBetween, getWeekday } from "./calendarDate";
 import { isMonthFirstLocale } from "./localeConventions";
 import type { TimeOfDay } from "./zonedTime";
 
@@ -101,4 +101,22 @@ export function formatDate(
   const weekdayName = getWeekdayName(getWeekday(date), length);
   const separator = isMonthFirstLocale(locale) ? ", " : " ";
   return weekdayName + separator + formatDayAndMonth(date, locale, length);
+}
+
+/** Returns "Today", "Tomorrow", a weekday within the coming week, or a short date. */
+export function formatRelativeDay(
+  date: CalendarDate,
+  today: CalendarDate,
+  locale: string,
+): string {
+  const daysUntil = countDaysBetween(today, date);
+  if (daysUntil === 0) {
+    return "Today";
+  }
+  if (daysUntil === 1) {
+    return "Tomorrow";
+  }
+  return daysUntil > 1 && daysUntil < 7
+    ? getWeekdayName(getWeekday(date))
+    : formatDate(date, locale, "short");
 }

@@ -1,0 +1,22 @@
+import { SYNODIC_MONTH_DAYS } from "../../core/astronomy/moon";
+import type { Hemisphere } from "../../models/City";
+import type { Point } from "../scene";
+import { formatPath } from "./paths";
+
+/** Returns the outline of the moon's lit part. A waxing moon is lit on the right in the north and on the left in the south. */
+export function createMoonPhasePath(
+  center: Point,
+  radius: number,
+  ageDays: number,
+  hemisphere: Hemisphere = "N",
+): string {
+  const phase = ageDays / SYNODIC_MONTH_DAYS;
+  const isLitOnRight = phase < 0.5 === (hemisphere === "N");
+  const terminatorOffset = Math.cos(2 * Math.PI * phase);
+  const isCrescent = terminatorOffset > 0;
+  const terminatorRadius = Math.max(0.01, Math.abs(terminatorOffset) * radius);
+  const limbSweep = isLitOnRight ? 1 : 0;
+  const terminatorSweep = isCrescent ? 1 - limbSweep : limbSweep;
+  const { x, y } = center;
+  return formatPath`M${x} ${y - radius}A${radius} ${radius} 0 0 ${limbSweep} ${x} ${y + radius}A${terminatorRadius} ${radius} 0 0 ${terminatorSweep} ${x} ${y - radius}Z`;
+}

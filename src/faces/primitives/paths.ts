@@ -1,0 +1,160 @@
+/** Builders of SVG path data. Concatenate paths to paint many shapes as one node. */
+import type { Point, Rect } from "../scene";
+import { createRange, getBottom, getPolarPoint, getRight } from "./geometry";
+
+export type CornerRadii = [
+  topLeft: number,
+  topRight: number,
+  bottomRight: number,
+  bottomLeft: number,
+];
+
+/** Rounds to two decimals, which keeps timelines small. */
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+/** A template tag that rounds the numbers in path data. */
+export function formatPath(
+  literals: TemplateStringsArray,
+  ...values: (number | string | Point)[]
+): string {
+  let path = literals[0];
+  values.forEach((value, index) => {
+    if (typeof value === "object") {
+      path += `${roundCoordinate(value.x)} ${roundCoordinate(value.y)}`;
+    } else {
+      path += typeof value === "number" ? roundCoordinate(value) : value;
+    }
+    path += literals[index + 1];
+  });
+  return path;
+}
+
+export function createRectPath(
+  rect: Rect,
+  radius: number | CornerRadii = 0,
+): string {
+  const { x, y } = rect;
+  const right = getRight(rect);
+  const bottom = getBottom(rect);
+  if (radius === 0) {
+    return formatPath`M${x} ${y}H${right}V${bottom}H${x}Z`;
+  }
+  const maxRadius = Math.min(rect.width, rect.height) / 2;
+  const [topLeft, topRight, bottomRight, bottomLeft] =
+    typeof radius === "number"
+      ? createRange(4).map(() => Math.min(radius, maxRadius))
+      : radius;
+  const createCorner = (cornerRadius: number, endX: number, endY: number) =>
+    cornerRadius > 0
+      ? formatPath`A${cornerRadius} ${cornerRadius} 0 0 1 ${endX} ${endY}`
+      : "";
+  return (
+    formatPath`M${x + topLeft} ${y}H${right - topRight}${createCorner(topRight, right, y + topRight)}` +
+    formatPath`V${bottom - bottomRight}${createCorner(bottomRight, right - bottomRight, bottom)}` +
+    formatPath`H${x + bottomLeft}${createCorner(bottomLeft, x, bottom - bottomLeft)}` +
+    formatPath`V${y + topLeft}${createCorner(topLeft, x + topLeft, y)}Z`
+  );
+}
+
+export function createEllipsePath(
+  center: Point,
+  radiusX: number,
+  radiusY: number,
+): string {
+  const roundedX = roundCoordinate(radiusX);
+  const arc = formatPath`a${roundedX} ${radiusY} 0 1 1 `;
+  return formatPath`M${center.x - roundedX} ${center.y}${arc}${2 * roundedX} 0${arc}${-2 * roundedX} 0Z`;
+}
+
+export function createCirclePath(center: Point, radius: number): string {
+  return createEllipsePath(center, radius, radius);
+}
+
+/** An open path through `points`. */
+export function createLinePath(...points: Point[]): string {
+  return points
+    .map((point, index) => formatPath`${index === 0 ? "M" : "L"}${point}`)
+    .join("");
+}
+
+export function createPolygonPath(points: Point[]): string {
+  return `${createLinePath(...points)}Z`;
+}
+
+/** Two arcs, so that a full turn works. The current point must be at `fromDegrees`. */
+function createArcCommands(
+  center: Point,
+  radius: number,
+  fromDegrees: number,
+  toDegrees: number,
+): string {
+  const sweepFlag = toDegrees > fromDegrees ? 1 : 0;
+  return [(fromDegrees + toDegrees) / 2, toDegrees]
+    .map(
+      (degrees) =>
+        formatPath`A${radius} ${radius} 0 0 ${sweepFlag} ${getPolarPoint(center, radius, degrees)}`,
+    )
+    .join("");
+}
+
+/** Angles run clockwise from 12 o'clock. */
+export function createArcPath(
+  center: Point,
+  radius: number,
+  fromDegrees: number,
+  toDegrees: number,
+): string {
+  return formatPath`M${getPolarPoint(center, radius, fromDegrees)}${createArcCommands(center, radius, fromDegrees, toDegrees)}`;
+}
+
+/** A closed segment of a ring, or a pie slice when `innerRadius` is 0. */
+export function createSectorPath(
+  center: Point,
+  innerRadius: number,
+  outerRadius: number,
+  fromDegrees: number,
+  toDegrees: number,
+): string {
+  const innerArc =
+    innerRadius > 0
+      ? createArcCommands(center, innerRadius, toDegrees, fromDegrees)
+      : "";
+  return formatPath`${createArcPath(center, outerRadius, fromDegrees, toDegrees)}L${getPolarPoint(center, innerRadius, toDegrees)}${innerArc}Z`;
+}
+
+export interface TickOptions {
+  count: number;
+  /** Default 0. */
+  startDegrees?: number;
+  /** Default: `count` equal steps around the circle. */
+  stepDegrees?: number;
+  /** Leaves out every nth tick, starting with the first. */
+  skipEvery?: number;
+}
+
+/** Radial lines to be stroked. */
+export function createTickPath(
+  center: Point,
+  innerRadius: number,
+  outerRadius: number,
+  options: TickOptions,
+): string {
+  const {
+    count,
+    startDegrees = 0,
+    stepDegrees = 360 / count,
+    skipEvery,
+  } = options;
+  return createRange(count)
+    .filter((index) => !skipEvery || index % skipEvery !== 0)
+    .map((index) => {
+      const degrees = startDegrees + index * stepDegrees;
+      return createLinePath(
+        getPolarPoint(center, innerRadius, degrees),
+        getPolarPoint(center, outerRadius, degrees),
+      );
+    })
+    .join("");
+}

@@ -1,0 +1,81 @@
+import { Canvas, Picture } from "@shopify/react-native-skia";
+import { useMemo } from "react";
+import { PixelRatio, View } from "react-native";
+import { useDerivedValue, useReducedMotion } from "react-native-reanimated";
+
+import { createScene } from "../faces/createScene";
+import type { FaceInput } from "../faces/FaceInput";
+import type { Size, Variant } from "../faces/scene";
+import { getFrameTimeMs, recordLiveFrame } from "./recordLiveFrame";
+import { createRedModeMatrix } from "./redMode";
+import { getCacheScope } from "./renderScene";
+import { useLiveScene } from "./useLiveScene";
+
+interface LiveFaceProps {
+  /** The caller passes a new input each minute. */
+  input: FaceInput;
+  /** The size that the face is composed for. */
+  size: Size;
+  variant: Variant;
+  /** False stops all motion, as when the screen is hidden. */
+  isRunning: boolean;
+  /** The app clock's time minus `Date.now()`. */
+  clockOffsetMs: number;
+  isRedMode?: boolean;
+  /** Default `size.width`. */
+  displayWidth?: number;
+}
+
+/** A face whose motion and seconds run on the UI thread. */
+export function LiveFace({
+  input,
+  size: { width, height },
+  variant,
+  isRunning,
+  clockOffsetMs,
+  isRedMode = false,
+  displayWidth = width,
+}: LiveFaceProps) {
+  const displayScale = displayWidth / width;
+  const scene = useMemo(
+    () => createScene(input, { width, height }, variant),
+    [input, width, height, variant],
+  );
+  const colourMatrix = useMemo(
+    () => (isRedMode ? createRedModeMatrix(scene.fallbackColours) : null),
+    [isRedMode, scene.fallbackColours],
+  );
+  const { liveScene, clockMs } = useLiveScene(scene, {
+    cacheScope: getCacheScope(input.designId, { width, height }, variant),
+    pixelScale: PixelRatio.get() * displayScale,
+    isRunning,
+    isMotionReduced: useReducedMotion(),
+    clockOffsetMs,
+  });
+  const frameTimeMs = useDerivedValue(() =>
+    getFrameTimeMs(liveScene.value, clockMs.value),
+  );
+  const picture = useDerivedValue(() =>
+    recordLiveFrame(
+      liveScene.value,
+      frameTimeMs.value,
+      displayScale,
+      colourMatrix,
+    ),
+  );
+
+  const frameStyle = { width: displayWidth, height: height * displayScale };
+  return (
+    <View
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel={scene.accessibilityLabel}
+      pointerEvents="none"
+      style={frameStyle}
+    >
+      <Canvas style={frameStyle}>
+        <Picture picture={picture} />
+      </Canvas>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { SkCanvas, SkPicture } from "@shopify/react-native-skia";
+import { Skia } from "@shopify/react-native-skia";
+
+import { drawPaintedScene } from "./drawPaintedScene";
+import type { LiveScene } from "./useLiveScene";
+
+/** Quantises the clock after a transition, so that the picture is recorded only when it would change. */
+export function getFrameTimeMs(
+  scene: LiveScene | null,
+  clockMs: number,
+): number {
+  "worklet";
+  if (!scene || clockMs < scene.transitionEndMs) {
+    return clockMs;
+  }
+  return Math.max(
+    scene.transitionEndMs,
+    Math.floor(clockMs / scene.frameIntervalMs) * scene.frameIntervalMs,
+  );
+}
+
+function beginFilteredLayer(canvas: SkCanvas, colourMatrix: number[]): void {
+  "worklet";
+  const paint = Skia.Paint();
+  const filter = Skia.ColorFilter.MakeMatrix(colourMatrix);
+  paint.setColorFilter(filter);
+  canvas.saveLayer(paint);
+  filter.dispose();
+  paint.dispose();
+}
+
+export function recordLiveFrame(
+  scene: LiveScene | null,
+  nowMs: number,
+  displayScale: number,
+  colourMatrix: number[] | null,
+): SkPicture {
+  "worklet";
+  const recorder = Skia.PictureRecorder();
+  const canvas = recorder.beginRecording();
+  if (scene) {
+    const saveCount = canvas.save();
+    if (colourMatrix) {
+      beginFilteredLayer(canvas, colourMatrix);
+    }
+    canvas.scale(displayScale, displayScale);
+    drawPaintedScene(Skia, canvas, scene.paintedScene, nowMs, {
+      previousLayers: scene.previousLayers,
+      elapsedMs: nowMs - scene.startMs,
+    });
+    canvas.restoreToCount(saveCount);
+  }
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}

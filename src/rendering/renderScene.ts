@@ -1,0 +1,46 @@
+import type { SkImage } from "@shopify/react-native-skia";
+
+import type { Scene, Size, Variant } from "../faces/scene";
+import type { Renderer } from "./createRenderer";
+import { drawPaintedScene } from "./drawPaintedScene";
+
+export interface SceneRequest {
+  designId: string;
+  size: Size;
+  variant: Variant;
+  pixelScale: number;
+  nowMs: number;
+}
+
+/** Layer keys are unique only within this scope. */
+export function getCacheScope(
+  designId: string,
+  size: Size,
+  variant: Variant,
+): string {
+  return `${designId}|${size.width}x${size.height}|${variant}`;
+}
+
+/** Draws `scene` as one still image. The caller disposes of it. */
+export async function renderScene(
+  renderer: Renderer,
+  scene: Scene,
+  request: SceneRequest,
+): Promise<SkImage> {
+  const { designId, size, variant, pixelScale, nowMs } = request;
+  const lease = await renderer.paintScene(
+    scene,
+    getCacheScope(designId, size, variant),
+    pixelScale,
+  );
+  const pixelWidth = Math.round(size.width * pixelScale);
+  const pixelHeight = Math.round(size.height * pixelScale);
+  try {
+    return renderer.createImage(pixelWidth, pixelHeight, (canvas) => {
+      canvas.scale(pixelWidth / size.width, pixelHeight / size.height);
+      drawPaintedScene(renderer.skia, canvas, lease.paintedScene, nowMs);
+    });
+  } finally {
+    lease.release();
+  }
+}
