@@ -18,7 +18,7 @@ function toStoreAnswer(answer: NativeStoreAnswer): StoreAnswer {
 }
 
 function throwUnavailable(cause: unknown): never {
-  throw new Error("unavailable", { cause });
+  throw Object.assign(new Error("unavailable"), { cause });
 }
 
 function toUnknownAnswer(error: unknown): StoreAnswer {
