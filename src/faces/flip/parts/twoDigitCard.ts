@@ -1,7 +1,14 @@
 import { createPoint, createRect } from "../../primitives/geometry";
 import { translateNodes } from "../../primitives/nodes";
-import type { Stage } from "../../primitives/stage";
+import type { LayerOptions, Stage } from "../../primitives/stage";
 import type { Layer, Rect, SceneNode } from "../../scene";
+
+interface TwoDigitCardOptions extends Pick<LayerOptions, "rotation"> {
+  name: string;
+  value: string;
+  /** Names whatever `drawCard` paints besides the digits. */
+  edition: string;
+}
 
 /** The halves overlap, so that no seam shows between their images. */
 const OVERLAP = 0.6;
@@ -12,9 +19,8 @@ const OVERLAP = 0.6;
  */
 export function createTwoDigitCard(
   stage: Stage,
-  name: string,
   card: Rect,
-  value: string,
+  { name, value, edition, rotation }: TwoDigitCardOptions,
   drawCard: (localCard: Rect, digits: string) => SceneNode[],
 ): Layer[] {
   const localCard = createRect(0, 0, card.width, card.height);
@@ -25,12 +31,13 @@ export function createTwoDigitCard(
   ] as const;
   return halves.map(({ side, offset, digits }) =>
     stage.createSprite(
-      `${name}-${side}-${digits}`,
+      `${name}-${side}-${digits}-${edition}`,
       createRect(card.x + offset, card.y, halfWidth, card.height),
       () => [
         translateNodes(createPoint(-offset, 0), drawCard(localCard, digits)),
       ],
       {
+        rotation,
         motion: { type: "flip", id: `${name}-${side}`, half: { side, value } },
       },
     ),

@@ -1,0 +1,59 @@
+/** Two cards on the lock screen: side by side in the rectangle, stacked in the circle. */
+import { getTimeParts } from "../../../core/time/formatting";
+import type { FaceInput } from "../../FaceInput";
+import type { FontName } from "../../fonts";
+import {
+  composeLockMargin,
+  hasLockMargin,
+} from "../../primitives/clockCaption";
+import {
+  createCenteredRect,
+  createRect,
+  getCenter,
+  ORIGIN,
+  splitIntoColumns,
+  splitIntoRows,
+} from "../../primitives/geometry";
+import { selectLayout } from "../../primitives/layout";
+import { translateNodes } from "../../primitives/nodes";
+import { createStage } from "../../primitives/stage";
+import type { Composition, Rect, SceneNode, Size } from "../../scene";
+
+/** `card` is always 76 × 60, and ornaments may reach 6 beyond it. `index` is 0 for hours and 1 for minutes. */
+export type DrawLockCard = (
+  card: Rect,
+  digits: string,
+  index: number,
+) => SceneNode[];
+
+const CARD: Rect = { x: 0, y: 0, width: 76, height: 60 };
+
+export function composeCardLock(
+  input: FaceInput,
+  size: Size,
+  font: FontName,
+  drawCard: DrawLockCard,
+): Composition {
+  const isWide = selectLayout(size) === "wide";
+  const stage = createStage(size, isWide ? 172 : 76, 76);
+  const hasMargin = isWide && hasLockMargin(input);
+  const cells = isWide
+    ? splitIntoColumns(createRect(3, 0, hasMargin ? 142 : 166, 76), 2, 5)
+    : splitIntoRows(createRect(18.5, 6, 39, 64), 2, 2);
+  const scale = cells[0].width / CARD.width;
+  const { hours, minutes } = getTimeParts(input.localDateTime, input.hour24);
+  const cards = [hours, minutes].map((digits, index) =>
+    stage.createSprite(
+      `card-${index}-${digits}`,
+      createCenteredRect(
+        getCenter(cells[index]),
+        cells[index].width,
+        CARD.height * scale,
+      ),
+      () => [translateNodes(ORIGIN, drawCard(CARD, digits, index), scale)],
+      { padding: 6 * scale, motion: { type: "flip", id: `card-${index}` } },
+    ),
+  );
+  const margin = hasMargin ? composeLockMargin(input, stage, font) : undefined;
+  return { ...margin, layers: [...cards, ...(margin?.layers ?? [])] };
+}
