@@ -1,4 +1,4 @@
-import { getMoonPosition, getPosition, getTimes } from "suncalc";
+import { getPosition, getTimes } from "suncalc";
 
 import type { City } from "../../models/City";
 import { DAY_MS, MINUTE_MS } from "../time/constants";
@@ -15,30 +15,35 @@ export interface Astronomy {
   sunAltitudeDegrees: number;
   /** 0 at sunrise and 1 at sunset; outside that range at night. Spans the whole day under the midnight sun. */
   sunProgress: number;
+  /** 0 at solar midnight and 0.5 at solar noon. */
+  solarDayFraction: number;
   moonAgeDays: number;
-  moonAltitudeDegrees: number;
-  /** Clockwise from north. */
-  moonAzimuthDegrees: number;
   season: Season;
 }
 
 function getSunTrack(
   city: City,
   nowMs: number,
-): Pick<Astronomy, "isSunUp" | "sunProgress"> {
+): Pick<Astronomy, "isSunUp" | "sunProgress" | "solarDayFraction"> {
   const { sunrise, sunset, solarNoon, alwaysUp } = getTimes(
     new Date(nowMs),
     city.lat,
     city.lon,
   );
-  if (sunrise && sunset) {
-    const sunProgress =
-      (nowMs - sunrise.getTime()) / (sunset.getTime() - sunrise.getTime());
-    return { isSunUp: sunProgress >= 0 && sunProgress <= 1, sunProgress };
+  const solarDayFraction = 0.5 + (nowMs - solarNoon.getTime()) / DAY_MS;
+  if (!sunrise || !sunset) {
+    return {
+      isSunUp: alwaysUp === true,
+      sunProgress: solarDayFraction,
+      solarDayFraction,
+    };
   }
+  const sunProgress =
+    (nowMs - sunrise.getTime()) / (sunset.getTime() - sunrise.getTime());
   return {
-    isSunUp: alwaysUp === true,
-    sunProgress: 0.5 + (nowMs - solarNoon.getTime()) / DAY_MS,
+    isSunUp: sunProgress >= 0 && sunProgress <= 1,
+    sunProgress,
+    solarDayFraction,
   };
 }
 
@@ -55,15 +60,12 @@ export function getAstronomy(
     city.lat,
     city.lon,
   );
-  const moon = getMoonPosition(now, city.lat, city.lon);
   return {
     ...getSunTrack(city, nowMs),
     sunriseMs: today.sunrise?.getTime() ?? null,
     sunsetMs: today.sunset?.getTime() ?? null,
     sunAltitudeDegrees: getPosition(now, city.lat, city.lon).altitude,
     moonAgeDays: getMoonAgeDays(nowMs),
-    moonAltitudeDegrees: moon.altitude,
-    moonAzimuthDegrees: moon.azimuth,
     season: getSeason(local.month, city.hemisphere),
   };
 }

@@ -1,0 +1,151 @@
+/** Recolours daylight art for the hour and the season. */
+import type { Season } from "../../../core/astronomy/season";
+import { formatColour, parseColour, WHITE } from "../../primitives/colours";
+import type { Colour, GroupNode, Paint, SceneNode } from "../../scene";
+
+/** There are only three, because each is a large image in a widget's timeline. */
+export type Lighting = "day" | "golden" | "night";
+
+type LightRole = "floodlit" | "emissive";
+type ColourMap = (colour: Colour) => Colour;
+type Channels = [red: number, green: number, blue: number];
+
+interface LitGroup extends GroupNode {
+  lightRole?: LightRole;
+}
+
+/** Black becomes `shadow` and white becomes `highlight`. */
+interface Grade {
+  shadow: Channels;
+  highlight: Channels;
+  saturation: number;
+}
+
+const DAY_GRADES: Record<Season, Grade> = {
+  spring: { shadow: [6, 10, 16], highlight: [255, 255, 253], saturation: 1 },
+  summer: { shadow: [4, 4, 12], highlight: [255, 253, 242], saturation: 1.1 },
+  autumn: { shadow: [16, 6, 8], highlight: [255, 243, 220], saturation: 1 },
+  winter: { shadow: [10, 18, 38], highlight: [240, 247, 255], saturation: 0.8 },
+};
+const GOLDEN_GRADE: Grade = {
+  shadow: [34, 12, 52],
+  highlight: [262, 200, 152],
+  saturation: 0.8,
+};
+const NIGHT_GRADE: Grade = {
+  shadow: [5, 8, 26],
+  highlight: [88, 104, 158],
+  saturation: 0.55,
+};
+const FLOODLIT_GRADE: Grade = {
+  shadow: [18, 10, 34],
+  highlight: [264, 222, 164],
+  saturation: 0.85,
+};
+
+export function getLighting(sunAltitudeDegrees: number): Lighting {
+  if (sunAltitudeDegrees > 8) {
+    return "day";
+  }
+  return sunAltitudeDegrees > -3 ? "golden" : "night";
+}
+
+/** Marks a landmark that is floodlit at night. */
+export function markFloodlit(children: SceneNode[]): LitGroup {
+  return { type: "group", children, lightRole: "floodlit" };
+}
+
+/** Marks lamps and lit windows. They appear from dusk, in their own colours. */
+export function markEmissive(children: SceneNode[]): LitGroup {
+  return { type: "group", children, lightRole: "emissive" };
+}
+
+function createColourMap({ shadow, highlight, saturation }: Grade): ColourMap {
+  const gradedColours = new Map<Colour, Colour>();
+  function gradeColour(colour: Colour): Colour {
+    const channels = parseColour(colour);
+    const luminance =
+      0.3 * channels[0] + 0.59 * channels[1] + 0.11 * channels[2];
+    const graded = channels.map(
+      (channel, index) =>
+        shadow[index] +
+        ((highlight[index] - shadow[index]) *
+          (luminance + (channel - luminance) * saturation)) /
+          255,
+    );
+    const result = formatColour(graded) + colour.slice(7);
+    gradedColours.set(colour, result);
+    return result;
+  }
+  return (colour) => gradedColours.get(colour) ?? gradeColour(colour);
+}
+
+function mapPaint(paint: Paint, mapColour: ColourMap): Paint {
+  return typeof paint === "string"
+    ? mapColour(paint)
+    : {
+        ...paint,
+        stops: paint.stops.map(([offset, colour]) => [
+          offset,
+          mapColour(colour),
+        ]),
+      };
+}
+
+/** `mapGroup` gives the children of each group that has a light role. */
+function mapColours(
+  nodes: SceneNode[],
+  mapColour: ColourMap,
+  mapGroup: (role: LightRole, children: SceneNode[]) => SceneNode[],
+): SceneNode[] {
+  return nodes.flatMap((node): SceneNode | SceneNode[] => {
+    if (node.type === "group") {
+      const { lightRole, children } = node as LitGroup;
+      return lightRole
+        ? mapGroup(lightRole, children)
+        : { ...node, children: mapColours(children, mapColour, mapGroup) };
+    }
+    return {
+      ...node,
+      fill: node.fill && mapPaint(node.fill, mapColour),
+      stroke: node.stroke && {
+        ...node.stroke,
+        paint: mapPaint(node.stroke.paint, mapColour),
+      },
+      shadows: node.shadows?.map((shadow) => ({
+        ...shadow,
+        colour: mapColour(shadow.colour),
+      })),
+    };
+  });
+}
+
+export function gradeNodes(
+  nodes: SceneNode[],
+  lighting: Lighting,
+  season: Season,
+): SceneNode[] {
+  const mapAmbient = createColourMap(
+    { day: DAY_GRADES[season], golden: GOLDEN_GRADE, night: NIGHT_GRADE }[
+      lighting
+    ],
+  );
+  const mapFloodlit =
+    lighting === "night" ? createColourMap(FLOODLIT_GRADE) : mapAmbient;
+  function mapGroup(role: LightRole, children: SceneNode[]): SceneNode[] {
+    if (role === "floodlit") {
+      return mapColours(children, mapFloodlit, mapGroup);
+    }
+    return lighting === "day" ? [] : children;
+  }
+  return mapColours(nodes, mapAmbient, mapGroup);
+}
+
+/** Paints everything white and leaves out the lamps. */
+export function toSilhouette(nodes: SceneNode[]): SceneNode[] {
+  return mapColours(
+    nodes,
+    (colour) => WHITE + colour.slice(7),
+    (role, children) => (role === "emissive" ? [] : toSilhouette(children)),
+  );
+}
