@@ -1,0 +1,88 @@
+/** The two lock-screen arrangements of an instrument and its readout. */
+import type { FontName } from "../../fonts";
+import type { CaptionStyle } from "../../primitives/captionLayers";
+import {
+  createDateCaption,
+  createTimeSuffix,
+} from "../../primitives/captionLayers";
+import type {
+  ClockContext,
+  ComposeClock,
+  CompositionPart,
+} from "../../primitives/clockFace";
+import { WHITE } from "../../primitives/colours";
+import {
+  createCenteredRect,
+  createPoint,
+  createRect,
+} from "../../primitives/geometry";
+import { createSubContext } from "../../primitives/subStage";
+import type { Numerals } from "../../primitives/timeNumerals";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../../primitives/timeNumerals";
+import type { Rect } from "../../scene";
+
+export const LOCK_DIM_COLOUR = "#FFFFFF59";
+
+/**
+ * For an instrument of radius 37 around (0, 0), set beside the readout.
+ * The circular widget has the time inside the instrument, centred `circularTimeY` below its centre.
+ */
+export function composeDialLock(
+  context: ClockContext,
+  font: FontName,
+  circularTimeY: number,
+  createInstrument: ComposeClock,
+): CompositionPart[] {
+  const numerals = createFontNumerals(font, { fill: WHITE });
+  const instrument = createInstrument(
+    createSubContext(context, createPoint(38, 38)),
+  );
+  if (context.layout !== "wide") {
+    return [
+      ...instrument,
+      createTimeLayers(context, numerals, {
+        frame: createCenteredRect(createPoint(38, 38 + circularTimeY), 42, 14),
+      }),
+    ];
+  }
+  const style: CaptionStyle = { font, fill: WHITE, size: 11, align: "left" };
+  return [
+    ...instrument,
+    createDateCaption(context, createPoint(83, 11), style),
+    createTimeLayers(context, numerals, {
+      frame: createRect(82, 23, 88, 30),
+      alignX: 0,
+    }),
+    createTimeSuffix(context, createPoint(83, 65), style),
+  ];
+}
+
+/** For an instrument that fills a horizontal `frame` above the readout. */
+export function composeStripLock(
+  context: ClockContext,
+  numerals: Numerals,
+  font: FontName,
+  createInstrument: (frame: Rect) => CompositionPart[],
+): CompositionPart[] {
+  if (context.layout !== "wide") {
+    return [
+      ...createInstrument(createRect(10, 14, 56, 24)),
+      createTimeLayers(context, numerals, {
+        frame: createRect(11, 43, 54, 17),
+      }),
+    ];
+  }
+  const style: CaptionStyle = { font, fill: WHITE, size: 11, align: "right" };
+  return [
+    ...createInstrument(createRect(4, 4, 164, 32)),
+    createTimeLayers(context, numerals, {
+      frame: createRect(4, 43, 94, 27),
+      alignX: 0,
+    }),
+    createTimeSuffix(context, createPoint(168, 49), style),
+    createDateCaption(context, createPoint(168, 65), { ...style, size: 10 }),
+  ];
+}
