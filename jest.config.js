@@ -6,6 +6,8 @@ const FLOW_TESTS = "<rootDir>/test/e2e/";
 /** Strips types and converts modules, without the phone's slower Babel preset. */
 const nodeProject = {
   testEnvironment: "node",
+  // Reading a global through the sandbox is slow, and faces call Math in tight loops.
+  sandboxInjectedGlobals: ["Math"],
   roots: ["<rootDir>/src", "<rootDir>/test"],
   transform: {
     "\\.[jt]s$": [

@@ -136,8 +136,9 @@ async function buildFonts(): Promise<void> {
   const metrics: Record<string, ReturnType<typeof measureFont>> = {};
   for (const data of [...(await readGoogleFonts()), ...readSegmentFonts()]) {
     const font = parseFont(data) as Font;
-    writeFileSync(`${FONT_DIRECTORY}/${font.postscriptName}.ttf`, data);
-    metrics[font.postscriptName] = measureFont(font);
+    const fontName = String(font.postscriptName);
+    writeFileSync(`${FONT_DIRECTORY}/${fontName}.ttf`, data);
+    metrics[fontName] = measureFont(font);
   }
   writeFileSync("src/data/fontMetrics.json", `${JSON.stringify(metrics)}\n`);
   const fontNames = Object.keys(metrics).sort(

@@ -1,4 +1,4 @@
-/** Checks the native projects without either SDK. Expects ktlint, kotlinc and java on PATH. */
+/** Checks the native projects without either SDK. Expects ktlint, kotlinc, java and jsc on PATH. */
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -8,6 +8,7 @@ import { checkAndroidProject } from "./native/checkAndroidProject";
 import { checkIos } from "./native/checkIos";
 import { checkKotlinStyle, runKotlinTests } from "./native/checkKotlin";
 import { checkTurboModules } from "./native/checkTurboModules";
+import { checkWidgetScript } from "./native/checkWidgetScript";
 
 type Check = (outputDirectory: string) => string[] | Promise<string[]>;
 
@@ -18,6 +19,7 @@ const CHECKS: Record<string, Check> = {
   "Kotlin syntax and style": checkKotlinStyle,
   "Kotlin tests": runKotlinTests,
   "iOS project": () => checkIos(),
+  "Widget script in JavaScriptCore": checkWidgetScript,
 };
 
 async function runChecks(): Promise<void> {

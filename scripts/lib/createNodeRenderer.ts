@@ -19,7 +19,8 @@ const FALLBACK_FONT_PATHS = {
 /** Returns the app's renderer over Skia's headless build. */
 export async function createNodeRenderer(): Promise<Renderer> {
   await LoadSkiaWeb();
-  const skia: SkiaApi = getSkiaExports().Skia;
+  // The headless build declares its own copy of the same types.
+  const skia = getSkiaExports().Skia as unknown as SkiaApi;
   const loadFont = (family: string, filePath: string) => ({
     family,
     data: skia.Data.fromBytes(readFileSync(filePath)),

@@ -2,13 +2,12 @@ import { atom } from "jotai";
 
 import type { Events } from "../core/platform/types";
 import type { CalendarEvent } from "../models/WidgetSnapshot";
+import { MAX_EVENT_COUNT } from "../models/WidgetSnapshot";
 import {
   isCalendarEnabledAtom,
   updatePreferencesAtom,
 } from "./preferenceAtoms";
 import { servicesAtom } from "./servicesAtom";
-
-const EVENT_COUNT = 3;
 
 export type CalendarStatus = "on" | "off" | "denied" | "revoked" | "failed";
 
@@ -34,7 +33,7 @@ export const calendarEventsAtom = atom(
 async function readCalendar(events: Events): Promise<CalendarReading> {
   try {
     return (await events.permission()) === "granted"
-      ? { status: "on", events: await events.next(EVENT_COUNT) }
+      ? { status: "on", events: await events.next(MAX_EVENT_COUNT) }
       : { status: "revoked", events: null };
   } catch (error) {
     console.error("Reading the calendar failed", error);
@@ -46,9 +45,12 @@ async function readCalendar(events: Events): Promise<CalendarReading> {
 export const refreshCalendarAtom = atom(null, async (get, set) => {
   const requestId = get(latestRequestIdAtom) + 1;
   set(latestRequestIdAtom, requestId);
+  // Dismissing the system prompt foregrounds the app, which must not clear "denied".
+  const disabledStatus =
+    get(calendarStatusAtom) === "denied" ? "denied" : "off";
   const reading: CalendarReading = get(isCalendarEnabledAtom)
     ? await readCalendar(get(servicesAtom).events)
-    : { status: "off", events: null };
+    : { status: disabledStatus, events: null };
   // A slow read must not bring events back after access is turned off.
   if (get(latestRequestIdAtom) === requestId) {
     set(calendarReadingAtom, reading);

@@ -80,8 +80,9 @@ export interface PathNode extends NodeStyle {
 /**
  * Text is shaped with lining, tabular figures and the system's font fallback.
  *
- * It fits when it wraps into `maxLines` lines of `frame.width` and, if it has several lines,
- * its block is no taller than `frame.height`. Until it fits, `size` and `letterSpacing` shrink
+ * It fits when it wraps into `maxLines` lines of `ceil(frame.width) + 1` without breaking a word
+ * and, if it has several lines, its block is no taller than `frame.height`.
+ * Until it fits, `size` and `letterSpacing` shrink
  * in steps of 0.05 down to `minScale`; there the last line ends in an ellipsis.
  * The block runs from the first line's cap height to the last line's baseline, and
  * `verticalAlign` positions it in `frame`. The frame does not clip.

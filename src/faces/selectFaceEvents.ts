@@ -2,6 +2,7 @@ import { countDaysBetween, parseIsoDate } from "../core/time/calendarDate";
 import { formatRelativeDay, formatTime } from "../core/time/formatting";
 import { toInstantMs, toLocalDateTime } from "../core/time/zonedTime";
 import type { CalendarEvent } from "../models/WidgetSnapshot";
+import { MAX_EVENT_COUNT } from "../models/WidgetSnapshot";
 import type { FaceEvent, FaceInput } from "./FaceInput";
 
 type EventContext = Pick<
@@ -9,7 +10,6 @@ type EventContext = Pick<
   "nowMs" | "localDateTime" | "locale" | "hour24"
 >;
 
-const MAX_EVENT_COUNT = 3;
 const UNTITLED_EVENT = "Untitled event";
 
 /** An all-day event runs between midnights of the phone's zone, wherever it was created. */

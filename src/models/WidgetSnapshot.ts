@@ -1,6 +1,7 @@
 import type { Surface } from "./Surface";
 
 export const SNAPSHOT_VERSION = 1;
+export const MAX_EVENT_COUNT = 3;
 export const REPEATS = ["none", "weekly", "monthly"] as const;
 
 export type Repeat = (typeof REPEATS)[number];

@@ -14,6 +14,7 @@ import type { PaintContext } from "./paintText";
 import type { SkiaApi } from "./skiaConstants";
 import { IMAGE_FORMATS } from "./skiaConstants";
 import { withResource } from "./withResource";
+import { yieldToEventLoop } from "./yieldToEventLoop";
 
 export interface EncodedImage {
   base64: string;
@@ -124,7 +125,7 @@ export function createRenderer(skia: SkiaApi, fontFiles: FontFile[]): Renderer {
       const paintedLayers: PaintedLayer[] = [];
       for (const layer of layers) {
         if (Date.now() - sliceStartMs > TIME_SLICE_MS) {
-          await new Promise<void>((resolve) => setTimeout(resolve, 0));
+          await yieldToEventLoop();
           sliceStartMs = Date.now();
         }
         const { key, frame, rotation, clip, opacity, blendMode, motion } =

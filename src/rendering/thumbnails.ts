@@ -5,6 +5,7 @@ import type { Renderer } from "./createRenderer";
 import { encodeImage, toDataUri } from "./createRenderer";
 import type { SceneRequest } from "./renderScene";
 import { getCacheScope, renderScene } from "./renderScene";
+import { yieldToEventLoop } from "./yieldToEventLoop";
 
 export interface Thumbnail {
   /** Equal keys mean equal pixels, so a face that has not changed is not drawn again. */
@@ -58,8 +59,7 @@ export function queueThumbnail(
       ? undefined
       : (findThumbnailUri(thumbnail) ?? drawThumbnail(renderer, thumbnail)),
   );
-  const yieldToEventLoop = () =>
-    signal.aborted || new Promise<void>((resolve) => setTimeout(resolve, 0));
-  queueTail = result.then(yieldToEventLoop, yieldToEventLoop);
+  const finishTurn = () => (signal.aborted ? undefined : yieldToEventLoop());
+  queueTail = result.then(finishTurn, finishTurn);
   return result;
 }

@@ -295,12 +295,12 @@ function drawFerry(): SceneNode {
 }
 
 function drawForeground(context: ArtContext): SceneNode[] {
-  const shore = "M0 190V160q60-2 104 10t92 20Z";
+  const shore = "M0 194V160q60-2 104 10t92 24Z";
   return [
     drawFerry(),
     drawSailboat(createPoint(372, 172), 1.15, "#E2573F"),
     drawSailboat(createPoint(128, 156), -0.7),
-    translateNodes(createPoint(7, -2.5), [
+    translateNodes(createPoint(0, -3), [
       fillPath(shore, shadeColour(SANDSTONE, 0.12)),
     ]),
     fillPath(shore, getGrassColour(context)),
@@ -313,12 +313,12 @@ function drawForeground(context: ArtContext): SceneNode[] {
       10,
       FOLIAGE.evergreen[context.season],
     ),
-    ...drawTree(createPoint(166, 200), 40, FOLIAGE.jacaranda, context),
+    ...drawTree(createPoint(150, 192), 38, FOLIAGE.jacaranda, context),
   ];
 }
 
 export const sydneyFace = defineCity({
-  focusX: 250,
+  focusX: 258,
   horizonY: 126,
   groundY: WATER_Y,
   waterColour: "#1F7FB2",

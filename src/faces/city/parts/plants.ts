@@ -1,14 +1,15 @@
 import type { Season } from "../../../core/astronomy/season";
 import { lightenColour, mixColours } from "../../primitives/colours";
 import {
-  createPoint,
+  clamp,
   createRange,
   getPolarPoint,
   interpolate,
   offsetPoint,
+  ORIGIN,
 } from "../../primitives/geometry";
 import { fillPath, ROUND_STROKE, strokePath } from "../../primitives/nodes";
-import { createCirclePath, formatPath } from "../../primitives/paths";
+import { formatPath } from "../../primitives/paths";
 import type { Random } from "../../primitives/random";
 import { createRandom } from "../../primitives/random";
 import type { Colour, Point, SceneNode } from "../../scene";
@@ -80,6 +81,33 @@ function createSeededRandom({ x, y }: Point): Random {
   return createRandom(x * 131 + y * 17);
 }
 
+/** Returns an ellipse whose edge is a ring of small, uneven lobes. */
+function createScallopedPath(
+  center: Point,
+  radiusX: number,
+  radiusY: number,
+  lobeSize: number,
+  random: Random,
+): string {
+  const lobeCount = clamp(
+    Math.round((Math.PI * (radiusX + radiusY)) / lobeSize),
+    6,
+    44,
+  );
+  const phase = random(0, 360);
+  const points = createRange(lobeCount).map((index) => {
+    const degrees = phase + (360 * (index + random(-0.25, 0.25))) / lobeCount;
+    const offset = getPolarPoint(ORIGIN, random(0.82, 1.04), degrees);
+    return offsetPoint(center, offset.x * radiusX, offset.y * radiusY);
+  });
+  const lobes = points.map((from, index) => {
+    const to = points[(index + 1) % lobeCount];
+    const radius = 0.56 * Math.hypot(to.x - from.x, to.y - from.y);
+    return formatPath`A${radius} ${radius} 0 0 1 ${to}`;
+  });
+  return formatPath`M${points[0]}${lobes.join("")}Z`;
+}
+
 /** A leafy mass in three tones, lit from the upper left. Use it for crowns, shrubs and woods. */
 export function drawLeafMass(
   center: Point,
@@ -88,48 +116,53 @@ export function drawLeafMass(
   colour: Colour,
 ): SceneNode[] {
   const random = createSeededRandom(center);
-  const clumpRadius = Math.min(radiusX, radiusY) * 0.36;
-  const clumpCount = Math.min(
-    40,
-    Math.round((4.5 * radiusX * radiusY) / clumpRadius ** 2 / 2.2),
+  const minorRadius = Math.min(radiusX, radiusY);
+  const clumpRadius = minorRadius * (minorRadius > 9 ? 0.46 : 0.7);
+  const clumpCount = clamp(
+    Math.round((1.15 * radiusX * radiusY) / clumpRadius ** 2),
+    1,
+    14,
   );
-  const tones = [
-    {
-      colour: shadeColour(colour, 0.36),
-      spread: 1,
-      shift: 0,
-      size: 1,
-      count: clumpCount,
-    },
-    { colour, spread: 0.86, shift: 0.14, size: 0.8, count: clumpCount },
-    {
-      colour: mixColours(colour, "#FFF8D8", 0.3),
-      spread: 0.6,
-      shift: 0.32,
-      size: 0.45,
-      count: Math.round(clumpCount * 0.7),
-    },
-  ];
-  return tones.map((tone) => {
-    const clumps = createRange(tone.count).map((index) => {
-      // The golden angle spreads clumps evenly over the ellipse.
-      const offset = getPolarPoint(
-        createPoint(-tone.shift, -tone.shift),
-        tone.spread * Math.sqrt((index + 0.5) / tone.count),
-        index * 137.5 + random(0, 40),
-      );
-      const position = offsetPoint(
-        center,
-        offset.x * (radiusX - clumpRadius * 0.7),
-        offset.y * (radiusY - clumpRadius * 0.7),
-      );
-      return createCirclePath(
-        position,
-        clumpRadius * tone.size * random(0.75, 1.2),
-      );
-    });
-    return fillPath(clumps.join(""), tone.colour);
+  const lobeSize = Math.max(2.4, clumpRadius * 0.46);
+  const clumpCenters = createRange(clumpCount).map((index) => {
+    // The golden angle spreads clumps evenly over the ellipse.
+    const offset = getPolarPoint(
+      ORIGIN,
+      Math.sqrt((index + 0.5) / clumpCount),
+      index * 137.5 + random(0, 30),
+    );
+    return offsetPoint(
+      center,
+      offset.x * (radiusX - clumpRadius * 0.7),
+      offset.y * (radiusY - clumpRadius * 0.7) - minorRadius * 0.08,
+    );
   });
+  const createClumpPath = (size: number, shift: number) =>
+    clumpCenters
+      .map((point) =>
+        createScallopedPath(
+          offsetPoint(point, -shift * clumpRadius, -shift * clumpRadius),
+          clumpRadius * size * 1.1,
+          clumpRadius * size * 0.76,
+          lobeSize * size,
+          random,
+        ),
+      )
+      .join("");
+  return [
+    fillPath(
+      createScallopedPath(
+        center,
+        radiusX * 0.96,
+        radiusY * 0.94,
+        lobeSize * 1.2,
+        random,
+      ),
+      shadeColour(colour, 0.34),
+    ),
+    fillPath(createClumpPath(1, 0.1), colour),
+    fillPath(createClumpPath(0.56, 0.36), mixColours(colour, "#FFF8D8", 0.28)),
+  ];
 }
 
 /** Forks `depth` times, thinning with each fork. */
@@ -161,7 +194,7 @@ function drawBranches(
     return strokePath(
       path,
       colour,
-      Math.max(0.25, height * 0.06 * 0.55 ** level),
+      Math.max(0.25, height * 0.048 * 0.58 ** level),
       ROUND_STROKE,
     );
   });
@@ -185,9 +218,9 @@ export function drawTree(
   return [
     ...drawBranches(base, height, 1, BARK),
     ...drawLeafMass(
-      offsetPoint(base, 0, -height * 0.66),
-      height * 0.44,
-      height * 0.35,
+      offsetPoint(base, 0, -height * 0.69),
+      height * 0.45,
+      height * 0.31,
       colour,
     ),
   ];

@@ -28,8 +28,8 @@ const DAY_GRADES: Record<Season, Grade> = {
   winter: { shadow: [10, 18, 38], highlight: [240, 247, 255], saturation: 0.8 },
 };
 const GOLDEN_GRADE: Grade = {
-  shadow: [34, 12, 52],
-  highlight: [262, 200, 152],
+  shadow: [26, 10, 46],
+  highlight: [240, 184, 158],
   saturation: 0.8,
 };
 const NIGHT_GRADE: Grade = {
@@ -39,7 +39,7 @@ const NIGHT_GRADE: Grade = {
 };
 const FLOODLIT_GRADE: Grade = {
   shadow: [18, 10, 34],
-  highlight: [264, 222, 164],
+  highlight: [262, 232, 186],
   saturation: 0.85,
 };
 
@@ -50,7 +50,7 @@ export function getLighting(sunAltitudeDegrees: number): Lighting {
   return sunAltitudeDegrees > -3 ? "golden" : "night";
 }
 
-/** Marks a landmark that is floodlit at night. */
+/** Marks a landmark that is floodlit from dusk. */
 export function markFloodlit(children: SceneNode[]): LitGroup {
   return { type: "group", children, lightRole: "floodlit" };
 }
@@ -131,7 +131,7 @@ export function gradeNodes(
     ],
   );
   const mapFloodlit =
-    lighting === "night" ? createColourMap(FLOODLIT_GRADE) : mapAmbient;
+    lighting === "day" ? mapAmbient : createColourMap(FLOODLIT_GRADE);
   function mapGroup(role: LightRole, children: SceneNode[]): SceneNode[] {
     if (role === "floodlit") {
       return mapColours(children, mapFloodlit, mapGroup);

@@ -19,11 +19,8 @@ import {
   fillRect,
   strokePath,
 } from "../../primitives/nodes";
-import {
-  createCirclePath,
-  createRectPath,
-  formatPath,
-} from "../../primitives/paths";
+import { createCirclePath, formatPath } from "../../primitives/paths";
+import type { Random } from "../../primitives/random";
 import { createRandom } from "../../primitives/random";
 import { drawSpeckles } from "../../primitives/textures";
 import type { Colour, Point, Rect, SceneNode } from "../../scene";
@@ -62,10 +59,10 @@ const CLOUD_FORMS: Record<
   Season,
   [count: number, length: number, puffiness: number]
 > = {
-  spring: [4, 44, 0.2],
-  summer: [2, 56, 0.26],
-  autumn: [4, 66, 0.11],
-  winter: [5, 80, 0.05],
+  spring: [3, 58, 0.18],
+  summer: [2, 74, 0.24],
+  autumn: [3, 80, 0.1],
+  winter: [4, 96, 0.045],
 };
 
 /** Rounds the altitude to the steps at which the sky is repainted. */
@@ -160,28 +157,32 @@ export function drawAurora(frame: Rect): SceneNode[] {
   });
 }
 
+/** A flat base that tapers to both ends, under a row of uneven billows. */
 function createCloudPath(
   base: Point,
   length: number,
   puffiness: number,
+  random: Random,
 ): string {
-  const thickness = Math.max(2.4, length * puffiness * 0.45);
-  const puffs = [
-    [-0.22, 0.62],
-    [0, 1],
-    [0.2, 0.7],
-  ].map(([offset, size]) => {
-    const radius = length * puffiness * size;
-    const { x, y } = offsetPoint(base, offset * length, -thickness / 2);
-    const halfWidth = Math.max(radius, length * 0.16 * size);
-    return formatPath`M${x - halfWidth} ${y}a${halfWidth} ${radius} 0 0 1 ${2 * halfWidth} 0Z`;
+  const billowCount = 7;
+  const peak = random(0.7, 1.4);
+  const getOutlinePoint = (index: number) => {
+    const fraction = (index + random(-0.2, 0.2)) / billowCount;
+    const rise = Math.sin(Math.PI * Math.abs(fraction) ** peak) ** 2;
+    return offsetPoint(
+      base,
+      (fraction - 0.5) * length * 0.78,
+      -0.8 - rise * length * puffiness * 0.8,
+    );
+  };
+  const points = createRange(billowCount + 1).map(getOutlinePoint);
+  const billows = points.slice(1).map((to, index) => {
+    const radius =
+      Math.hypot(to.x - points[index].x, to.y - points[index].y) *
+      (0.52 + 0.025 / puffiness);
+    return formatPath`A${radius} ${radius} 0 0 1 ${to}`;
   });
-  return (
-    createRectPath(
-      createRect(base.x - length / 2, base.y - thickness, length, thickness),
-      thickness,
-    ) + puffs.join("")
-  );
+  return formatPath`M${offsetPoint(base, -length / 2, 0)}L${points[0]}${billows.join("")}L${offsetPoint(base, length / 2, 0)}Q${offsetPoint(base, 0, 1.6)} ${offsetPoint(base, -length / 2, 0)}Z`;
 }
 
 export function drawClouds(
@@ -206,10 +207,10 @@ export function drawClouds(
       (frame.height - height) * (((index % 2) + random(0, 1)) / 2);
     const paint = createVerticalGradient(
       createRect(x, y - height, length, height),
-      [withAlpha(top, 0.92), withAlpha(base, 0.7)],
+      [[0.3, top], withAlpha(base, 0.85)],
     );
     return fillPath(
-      createCloudPath(createPoint(x, y), length, puffiness),
+      createCloudPath(createPoint(x, y), length, puffiness, random),
       paint,
     );
   });

@@ -2,10 +2,9 @@ import type { Spec as TimelineStore } from "../../../core/platform/native/Native
 import type { Events } from "../../../core/platform/types";
 import { createTimelineJson } from "../../../faces/createTimelineJson";
 import { parseSnapshot } from "../../../models/parseSnapshot";
+import { MAX_EVENT_COUNT } from "../../../models/WidgetSnapshot";
 import type { LayerEncoder } from "./storeTimeline";
 import { storeTimeline } from "./storeTimeline";
-
-const EVENT_COUNT = 3;
 
 /** Built by RefillTask.kt. */
 export interface RefillTaskData {
@@ -31,7 +30,7 @@ async function readEventsJson(
     return "null";
   }
   try {
-    return JSON.stringify(await events.next(EVENT_COUNT));
+    return JSON.stringify(await events.next(MAX_EVENT_COUNT));
   } catch (error) {
     console.warn(
       "The calendar query failed; using the snapshot's events",

@@ -1,0 +1,3 @@
+import { describeCatalogue } from "./describeCatalogue";
+
+describeCatalogue(["city"]);
