@@ -3,6 +3,7 @@ import { atom } from "jotai";
 import { loadAssignmentsAtom } from "../atoms/assignmentAtoms";
 import { loadBinSchedulesAtom } from "../atoms/binScheduleAtoms";
 import { refreshCalendarAtom } from "../atoms/calendarAtoms";
+import { loadDeskSettingsAtom } from "../atoms/deskSettingsAtoms";
 import { loadEntitlementAtom } from "../atoms/entitlementAtoms";
 import { loadGoalsAtom } from "../atoms/goalAtoms";
 import {
@@ -10,13 +11,18 @@ import {
   refreshSystemFormatAtom,
 } from "../atoms/preferenceAtoms";
 import { servicesAtom } from "../atoms/servicesAtom";
+import { loadWorldTimesAtom } from "../atoms/worldTimeAtoms";
 import { migrateDatabase } from "../core/storage/migrateDatabase";
+import { loadTimersAtom } from "../features/timers/atoms";
 
 const LOADER_ATOMS = [
   loadAssignmentsAtom,
   loadBinSchedulesAtom,
   loadEntitlementAtom,
   loadGoalsAtom,
+  loadDeskSettingsAtom,
+  loadWorldTimesAtom,
+  loadTimersAtom,
   refreshCalendarAtom,
 ];
 

@@ -91,6 +91,50 @@ export const darkTheme = createTheme(
   true,
 );
 
+/** The desk clock is black in both themes. */
+export const deskTheme = createTheme(
+  {
+    background: "#000000",
+    card: "#16130F",
+    recess: "#2A241D",
+    text: "#F1E9DA",
+    secondaryText: "#B3A793",
+    hairline: "#383027",
+    brass: "#DDB366",
+    onBrass: "#241A06",
+    brassTint: "#3F3015",
+    error: "#F2A392",
+  },
+  true,
+);
+
+/** No colour has green or blue. */
+export const redNightTheme = createTheme(
+  {
+    background: "#000000",
+    card: "#100000",
+    recess: "#240000",
+    text: "#FF0000",
+    secondaryText: "#F00000",
+    hairline: "#520000",
+    brass: "#FF0000",
+    onBrass: "#000000",
+    brassTint: "#300000",
+    error: "#FF0000",
+  },
+  true,
+);
+
+/** Polished metal for the timers' bezels and buttons, the same in both themes. */
+export const BRASS_METAL = {
+  highlight: "#F8E7B6",
+  light: "#E2BE72",
+  middle: "#C39845",
+  shade: "#8C6220",
+  engraving: "#2E1F06",
+  jewel: "#B5301F",
+} as const;
+
 export function createNavigationTheme(theme: MD3Theme): NavigationTheme {
   return {
     ...DefaultTheme,

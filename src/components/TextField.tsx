@@ -1,3 +1,4 @@
+import type { Ref } from "react";
 import { useState } from "react";
 import type { TextInputProps } from "react-native";
 import { StyleSheet, TextInput, View } from "react-native";
@@ -14,6 +15,7 @@ interface TextFieldProps extends Omit<
 > {
   label: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, error, ...inputProps }: TextFieldProps) {

@@ -2,6 +2,13 @@ import * as z from "zod/mini";
 
 import { createIntegerSchema } from "./fieldSchemas";
 
+export const POMODORO_FIELDS = [
+  "focusMin",
+  "shortBreakMin",
+  "longBreakMin",
+  "roundsBeforeLong",
+] as const;
+
 export const POMODORO_RANGES = {
   focusMin: { min: 1, max: 120 },
   shortBreakMin: { min: 1, max: 60 },

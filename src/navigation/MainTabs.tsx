@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { GalleryScreen } from "../features/gallery/screens/GalleryScreen";
+import { SettingsScreen } from "../features/settings/screens/SettingsScreen";
 import { MySetupScreen } from "../features/setup/screens/MySetupScreen";
+import { ToolsScreen } from "../features/timers/screens/ToolsScreen";
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
 
@@ -19,6 +21,8 @@ export function MainTabs() {
         component={MySetupScreen}
         initialParams={{ section: "surfaces" }}
       />
+      <Tabs.Screen name="Tools" component={ToolsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

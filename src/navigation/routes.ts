@@ -16,12 +16,15 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  DesignDetail: { designId: string; surface?: Surface };
-  Wallpaper: { designId: string };
+  /** `recordId` is the id of the chosen goal or bin schedule. */
+  DesignDetail: { designId: string; surface?: Surface; recordId?: string };
+  CityPicker: { designId: string };
+  RecordPicker: { designId: string; recordId?: string };
+  Wallpaper: { designId: string; previewMs?: number };
   GoalEditor: { goalId?: string } | undefined;
   BinScheduleEditor: { scheduleId?: string } | undefined;
   DeskClock: undefined;
-  WorldTimes: undefined;
+  PomodoroEditor: undefined;
   Privacy: undefined;
   Licences: undefined;
 };

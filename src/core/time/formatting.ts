@@ -120,3 +120,9 @@ export function formatRelativeDay(
     ? getWeekdayName(getWeekday(date))
     : formatDate(date, locale, "short");
 }
+
+/** Returns "Thu 15 Jul 2027" or "Thu, Jul 15, 2027". */
+export function formatDateWithYear(date: CalendarDate, locale: string): string {
+  const separator = isMonthFirstLocale(locale) ? ", " : " ";
+  return formatDate(date, locale, "short") + separator + date.year;
+}

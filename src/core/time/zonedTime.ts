@@ -18,20 +18,22 @@ export interface LocalDateTime extends CalendarDate, TimeOfDay {
 }
 
 const ALIASES: Record<string, string[] | undefined> = timeZoneAliases;
-const acceptedZoneNames = new Map<string, string>();
+const acceptedZoneNames = new Map<string, string | undefined>();
 
 /** Returns `timeZone` or the alias of it that this engine accepts: iOS has rejected "Asia/Kolkata". */
-function getAcceptedZoneName(timeZone: string): string {
+function findAcceptedZoneName(timeZone: string): string | undefined {
   const acceptedName =
     acceptedZoneNames.get(timeZone) ??
     [timeZone, ...(ALIASES[timeZone] ?? [])].find(
       (name) => !Number.isNaN(tzOffset(name, new Date(0))),
     );
-  if (acceptedName === undefined) {
-    throw new RangeError(`Unsupported timeZone "${timeZone}"`);
-  }
   acceptedZoneNames.set(timeZone, acceptedName);
   return acceptedName;
+}
+
+/** An older phone does not know the newest zones. */
+export function isSupportedTimeZone(timeZone: string): boolean {
+  return findAcceptedZoneName(timeZone) !== undefined;
 }
 
 /** Returns minutes east of UTC. Throws a RangeError for a zone that the engine does not know. */
@@ -39,7 +41,11 @@ export function getUtcOffsetMinutes(
   instantMs: number,
   timeZone: string,
 ): number {
-  return tzOffset(getAcceptedZoneName(timeZone), new Date(instantMs));
+  const acceptedName = findAcceptedZoneName(timeZone);
+  if (acceptedName === undefined) {
+    throw new RangeError(`Unsupported timeZone "${timeZone}"`);
+  }
+  return tzOffset(acceptedName, new Date(instantMs));
 }
 
 export function toLocalDateTime(

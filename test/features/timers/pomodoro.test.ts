@@ -16,25 +16,25 @@ import {
 } from "../../../src/models/PomodoroPrefs";
 import { createIdleSession } from "../../../src/models/TimerSession";
 import {
-  advanceReading,
-  createReading,
+  advanceSample,
+  createSample,
   MINUTE,
-} from "../../fixtures/clockReadings";
+} from "../../fixtures/clockSamples";
 import { PROPERTY_OPTIONS } from "../../fixtures/timeProperties";
 
 const prefs = DEFAULT_POMODORO_PREFS;
-const start = createReading("2027-01-15T09:00Z");
+const start = createSample("2027-01-15T09:00Z");
 const idle = createIdleSession("pomodoro");
 const running = startPomodoro(idle, prefs, start);
-const getReadingAfter = (minuteCount) =>
-  advanceReading(start, minuteCount * MINUTE);
+const getSampleAfter = (minuteCount) =>
+  advanceSample(start, minuteCount * MINUTE);
 
-function summariseSession(session, reading) {
+function summariseSession(session, sample) {
   return [
     session.state,
     session.phase,
     session.round,
-    getRemainingMs(session, reading) / MINUTE,
+    getRemainingMs(session, sample) / MINUTE,
   ];
 }
 
@@ -46,9 +46,9 @@ test.each([
   [130, ["finished", "long", 4, 0]],
   [100_000, ["finished", "long", 4, 0]],
 ])("after %i minutes the session is %j", (minuteCount, expected) => {
-  const reading = getReadingAfter(minuteCount);
+  const sample = getSampleAfter(minuteCount);
   expect(
-    summariseSession(advanceSession(running, prefs, reading), reading),
+    summariseSession(advanceSession(running, prefs, sample), sample),
   ).toEqual(expected);
 });
 
@@ -69,27 +69,27 @@ test("edited lengths apply from the next phase", () => {
 });
 
 test("lowering the round count during a short break leads to the long break", () => {
-  const session = advanceSession(running, prefs, getReadingAfter(57));
+  const session = advanceSession(running, prefs, getSampleAfter(57));
   const steps = listRemainingSteps(session, { ...prefs, roundsBeforeLong: 1 });
   expect(steps.map(({ phase }) => phase)).toEqual(["short", "long"]);
 });
 
 test("a second start is ignored", () => {
-  expect(startPomodoro(running, prefs, getReadingAfter(1))).toBe(running);
+  expect(startPomodoro(running, prefs, getSampleAfter(1))).toBe(running);
 });
 
 describe("skipPhase", () => {
-  const reading = getReadingAfter(10);
+  const sample = getSampleAfter(10);
 
   test("starts the next phase in full", () => {
-    expect(
-      summariseSession(skipPhase(running, prefs, reading), reading),
-    ).toEqual(["running", "short", 1, 5]);
+    expect(summariseSession(skipPhase(running, prefs, sample), sample)).toEqual(
+      ["running", "short", 1, 5],
+    );
   });
 
   test("leaves a paused session paused", () => {
-    const skipped = skipPhase(pauseSession(running, reading), prefs, reading);
-    expect(summariseSession(skipped, getReadingAfter(20))).toEqual([
+    const skipped = skipPhase(pauseSession(running, sample), prefs, sample);
+    expect(summariseSession(skipped, getSampleAfter(20))).toEqual([
       "paused",
       "short",
       1,
@@ -98,13 +98,13 @@ describe("skipPhase", () => {
   });
 
   test("finishes from the long break", () => {
-    expect(skipPhase({ ...running, phase: "long" }, prefs, reading).state).toBe(
+    expect(skipPhase({ ...running, phase: "long" }, prefs, sample).state).toBe(
       "finished",
     );
   });
 
   test("does nothing to an idle session", () => {
-    expect(skipPhase(idle, prefs, reading)).toBe(idle);
+    expect(skipPhase(idle, prefs, sample)).toBe(idle);
   });
 });
 
@@ -123,14 +123,14 @@ test("the state does not depend on how often the app was opened", () => {
       fc.array(fc.nat(120 * MINUTE)),
       (anyPrefs, intervalsMs) => {
         const started = startPomodoro(idle, anyPrefs, start);
-        let reading = start;
+        let sample = start;
         let session = started;
         for (const intervalMs of intervalsMs) {
-          reading = advanceReading(reading, intervalMs);
-          session = advanceSession(session, anyPrefs, reading);
+          sample = advanceSample(sample, intervalMs);
+          session = advanceSession(session, anyPrefs, sample);
         }
-        expect(summariseSession(session, reading)).toEqual(
-          summariseSession(advanceSession(started, anyPrefs, reading), reading),
+        expect(summariseSession(session, sample)).toEqual(
+          summariseSession(advanceSession(started, anyPrefs, sample), sample),
         );
       },
     ),

@@ -18,20 +18,20 @@ import {
   timerSessionSchema,
 } from "../../../src/models/TimerSession";
 import {
-  advanceReading,
-  createReading,
+  advanceSample,
+  createSample,
   MINUTE,
-  rebootReading,
+  rebootSample,
   shiftSystemTime,
-} from "../../fixtures/clockReadings";
+} from "../../fixtures/clockSamples";
 import {
   instantArbitrary,
   PROPERTY_OPTIONS,
 } from "../../fixtures/timeProperties";
 
-const start = createReading();
-const getReadingAfter = (minuteCount) =>
-  advanceReading(start, minuteCount * MINUTE);
+const start = createSample();
+const getSampleAfter = (minuteCount) =>
+  advanceSample(start, minuteCount * MINUTE);
 const createTimer = (durationMs) =>
   startTimer(createIdleSession("timer"), durationMs, start);
 const createStopwatch = () => runSession(createIdleSession("stopwatch"), start);
@@ -41,7 +41,7 @@ describe("timer", () => {
     expect(
       getRemainingMs(
         createTimer(30 * MINUTE),
-        rebootReading(getReadingAfter(12)),
+        rebootSample(getSampleAfter(12)),
       ),
     ).toBe(18 * MINUTE);
   });
@@ -49,16 +49,14 @@ describe("timer", () => {
   test.each([60, -60])(
     "ignores a system time change of %i minutes",
     (minuteCount) => {
-      const reading = shiftSystemTime(getReadingAfter(2), minuteCount * MINUTE);
-      expect(getRemainingMs(createTimer(10 * MINUTE), reading)).toBe(
-        8 * MINUTE,
-      );
+      const sample = shiftSystemTime(getSampleAfter(2), minuteCount * MINUTE);
+      expect(getRemainingMs(createTimer(10 * MINUTE), sample)).toBe(8 * MINUTE);
     },
   );
 
   test("gains no time when the system time moves back across a restart", () => {
-    const reading = rebootReading(shiftSystemTime(start, -60 * MINUTE));
-    expect(getRemainingMs(createTimer(10 * MINUTE), reading)).toBe(10 * MINUTE);
+    const sample = rebootSample(shiftSystemTime(start, -60 * MINUTE));
+    expect(getRemainingMs(createTimer(10 * MINUTE), sample)).toBe(10 * MINUTE);
   });
 
   test("finishes exactly at its duration", () => {
@@ -66,7 +64,7 @@ describe("timer", () => {
       advanceSession(
         createTimer(MINUTE),
         DEFAULT_POMODORO_PREFS,
-        advanceReading(start, elapsedMs),
+        advanceSample(start, elapsedMs),
       ).state;
     expect([getState(MINUTE - 1), getState(MINUTE)]).toEqual([
       "running",
@@ -76,27 +74,27 @@ describe("timer", () => {
 
   test("ignores a second start", () => {
     const timer = createTimer(10 * MINUTE);
-    expect(startTimer(timer, MINUTE, getReadingAfter(1))).toBe(timer);
+    expect(startTimer(timer, MINUTE, getSampleAfter(1))).toBe(timer);
   });
 
   test("extends while running", () => {
-    const reading = getReadingAfter(2);
+    const sample = getSampleAfter(2);
     expect(
       getRemainingMs(
-        extendTimer(createTimer(10 * MINUTE), MINUTE, reading),
-        reading,
+        extendTimer(createTimer(10 * MINUTE), MINUTE, sample),
+        sample,
       ),
     ).toBe(9 * MINUTE);
   });
 
   test("runs again for the extension after finishing", () => {
-    const reading = getReadingAfter(5);
+    const sample = getSampleAfter(5);
     const finished = advanceSession(
       createTimer(2 * MINUTE),
       DEFAULT_POMODORO_PREFS,
-      reading,
+      sample,
     );
-    expect(extendTimer(finished, MINUTE, reading)).toMatchObject({
+    expect(extendTimer(finished, MINUTE, sample)).toMatchObject({
       state: "running",
       durationMs: MINUTE,
       accumulatedMs: 0,
@@ -111,27 +109,27 @@ describe("timer", () => {
 
 describe("stopwatch", () => {
   test("reads 21:00 after 1 minute in use and 20 locked", () => {
-    expect(getElapsedMs(createStopwatch(), getReadingAfter(21))).toBe(
+    expect(getElapsedMs(createStopwatch(), getSampleAfter(21))).toBe(
       21 * MINUTE,
     );
   });
 
   test("records the total at each lap", () => {
     const stopwatch = recordLap(
-      recordLap(createStopwatch(), getReadingAfter(1)),
-      getReadingAfter(3),
+      recordLap(createStopwatch(), getSampleAfter(1)),
+      getSampleAfter(3),
     );
     expect(stopwatch.laps).toEqual([MINUTE, 3 * MINUTE]);
   });
 
   test("records no lap while paused", () => {
-    const stopwatch = pauseSession(createStopwatch(), getReadingAfter(1));
-    expect(recordLap(stopwatch, getReadingAfter(2)).laps).toEqual([]);
+    const stopwatch = pauseSession(createStopwatch(), getSampleAfter(1));
+    expect(recordLap(stopwatch, getSampleAfter(2)).laps).toEqual([]);
   });
 
   test("records no more than 999 laps", () => {
     const stopwatch = { ...createStopwatch(), laps: Array(999).fill(0) };
-    expect(recordLap(stopwatch, getReadingAfter(1)).laps).toHaveLength(999);
+    expect(recordLap(stopwatch, getSampleAfter(1)).laps).toHaveLength(999);
   });
 });
 
@@ -145,29 +143,29 @@ test("elapsed time equals running time under any order of pauses, restarts and t
       instantArbitrary,
       fc.array(eventArbitrary, { maxLength: 30, size: "max" }),
       (nowMs, events) => {
-        let reading = { ...start, nowMs };
-        let session = runSession(createIdleSession("stopwatch"), reading);
+        let sample = { ...start, nowMs };
+        let session = runSession(createIdleSession("stopwatch"), sample);
         let expectedMs = 0;
         for (const { type, durationMs } of events) {
           const isRunning = session.state === "running";
           if (type === "wait") {
-            reading = advanceReading(reading, Math.abs(durationMs));
+            sample = advanceSample(sample, Math.abs(durationMs));
             expectedMs += isRunning ? Math.abs(durationMs) : 0;
           } else if (type === "pause") {
-            session = pauseSession(session, reading);
+            session = pauseSession(session, sample);
           } else if (type === "resume") {
-            session = resumeSession(session, reading);
+            session = resumeSession(session, sample);
           } else {
-            reading =
+            sample =
               type === "reboot"
-                ? rebootReading(reading)
-                : shiftSystemTime(reading, durationMs);
-            session = isRunning ? runSession(session, reading) : session;
+                ? rebootSample(sample)
+                : shiftSystemTime(sample, durationMs);
+            session = isRunning ? runSession(session, sample) : session;
           }
           session = timerSessionSchema.parse(
             JSON.parse(JSON.stringify(session)),
           );
-          expect(getElapsedMs(session, reading)).toBe(expectedMs);
+          expect(getElapsedMs(session, sample)).toBe(expectedMs);
         }
       },
     ),

@@ -1,3 +1,4 @@
+import { foldText } from "../../../core/text/foldText";
 import timeZones from "../../../data/timeZones.json";
 
 export interface ZoneMatch {
@@ -14,28 +15,7 @@ interface SearchEntry {
   foldedCountry: string;
 }
 
-/** Letters that Unicode normalisation does not decompose. */
-const LETTER_REPLACEMENTS: Record<string, string | undefined> = {
-  æ: "ae",
-  ð: "d",
-  đ: "d",
-  ħ: "h",
-  ı: "i",
-  ł: "l",
-  ø: "o",
-  ß: "ss",
-};
-
 let searchEntries: SearchEntry[] | undefined;
-
-/** Removes case, accents, spaces and punctuation. */
-function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]|[\s.,'‘’()/_-]/g, "")
-    .replace(/[^a-z]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
-}
 
 function getSearchEntries(): SearchEntry[] {
   searchEntries ??= timeZones.flatMap(({ tz, country, cities, keywords }) =>

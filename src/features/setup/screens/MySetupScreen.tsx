@@ -7,6 +7,9 @@ import { SegmentedControl } from "../../../components/SegmentedControl";
 import { useContentPadding } from "../../../hooks/useContentPadding";
 import type { TabParamList } from "../../../navigation/routes";
 import { SETUP_SECTIONS } from "../../../navigation/routes";
+import { BinScheduleList } from "../../bins/components/BinScheduleList";
+import { GoalList } from "../../goals/components/GoalList";
+import { SurfaceList } from "../components/SurfaceList";
 
 export function MySetupScreen({
   route,
@@ -29,6 +32,9 @@ export function MySetupScreen({
           onChange={(value) => navigation.setParams({ section: value })}
         />
       </View>
+      {section === "surfaces" && <SurfaceList />}
+      {section === "goals" && <GoalList />}
+      {section === "bins" && <BinScheduleList />}
     </Screen>
   );
 }

@@ -19,10 +19,6 @@ export function splitDuration(durationMs: number): DurationParts {
   };
 }
 
-export function ceilToSecond(durationMs: number): number {
-  return Math.ceil(durationMs / SECOND_MS) * SECOND_MS;
-}
-
 /** Returns "05:09" or "1:05:09". */
 export function formatDuration(durationMs: number): string {
   const { hours, minutes, seconds } = splitDuration(durationMs);
@@ -53,4 +49,10 @@ export function splitDigits(digits: string): DurationParts {
 
 export function toDurationMs(parts: DurationParts): number {
   return ((parts.hours * 60 + parts.minutes) * 60 + parts.seconds) * SECOND_MS;
+}
+
+/** The inverse of `splitDigits` and `toDurationMs`. */
+export function toDigits(durationMs: number): string {
+  const { hours, minutes, seconds } = splitDuration(durationMs);
+  return appendDigits("", [hours, minutes, seconds].map(padTwoDigits).join(""));
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from "../../../core/time/constants";
 import type { PomodoroPrefs } from "../../../models/PomodoroPrefs";
 import type { PomodoroPhase, TimerSession } from "../../../models/TimerSession";
 import { createIdleSession } from "../../../models/TimerSession";
-import type { ClockReading } from "./session";
+import type { ClockSample } from "./session";
 import { finishSession, isActiveSession, runSession } from "./session";
 
 export interface PomodoroStep {
@@ -64,23 +64,20 @@ export function listRemainingSteps(
 export function startPomodoro(
   session: TimerSession,
   prefs: PomodoroPrefs,
-  reading: ClockReading,
+  sample: ClockSample,
 ): TimerSession {
   if (isActiveSession(session)) {
     return session;
   }
   const firstStep = createStep("focus", 1, prefs);
-  return runSession(
-    { ...createIdleSession("pomodoro"), ...firstStep },
-    reading,
-  );
+  return runSession({ ...createIdleSession("pomodoro"), ...firstStep }, sample);
 }
 
 /** A paused Pomodoro stays paused at the start of the next phase. */
 export function skipPhase(
   session: TimerSession,
   prefs: PomodoroPrefs,
-  reading: ClockReading,
+  sample: ClockSample,
 ): TimerSession {
   if (!isActiveSession(session)) {
     return session;
@@ -91,6 +88,6 @@ export function skipPhase(
   }
   const skipped = { ...createIdleSession("pomodoro"), ...nextStep };
   return session.state === "running"
-    ? runSession(skipped, reading)
+    ? runSession(skipped, sample)
     : { ...skipped, state: "paused" };
 }

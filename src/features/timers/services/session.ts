@@ -7,7 +7,7 @@ import {
   MAX_LAP_COUNT,
 } from "../../../models/TimerSession";
 
-export interface ClockReading {
+export interface ClockSample {
   nowMs: number;
   monotonicMs: number;
   bootId: string;
@@ -15,7 +15,7 @@ export interface ClockReading {
 
 const NO_START = { startedAt: null, startedMonotonicMs: null, bootId: null };
 
-export function readClock(clock: Clock): ClockReading {
+export function sampleClock(clock: Clock): ClockSample {
   return {
     nowMs: clock.getNowMs(),
     monotonicMs: clock.getMonotonicMs(),
@@ -26,26 +26,23 @@ export function readClock(clock: Clock): ClockReading {
 /** Uses the monotonic clock within one boot, and the system time across a restart. */
 export function getElapsedMs(
   { accumulatedMs, bootId, startedAt, startedMonotonicMs }: TimerSession,
-  reading: ClockReading,
+  sample: ClockSample,
 ): number {
   if (startedAt === null) {
     return accumulatedMs;
   }
   const sinceStartMs =
-    bootId === reading.bootId && startedMonotonicMs !== null
-      ? reading.monotonicMs - startedMonotonicMs
-      : reading.nowMs - Date.parse(startedAt);
+    bootId === sample.bootId && startedMonotonicMs !== null
+      ? sample.monotonicMs - startedMonotonicMs
+      : sample.nowMs - Date.parse(startedAt);
   return accumulatedMs + Math.max(0, Math.round(sinceStartMs));
 }
 
 export function getRemainingMs(
   session: TimerSession,
-  reading: ClockReading,
+  sample: ClockSample,
 ): number {
-  return Math.max(
-    0,
-    (session.durationMs ?? 0) - getElapsedMs(session, reading),
-  );
+  return Math.max(0, (session.durationMs ?? 0) - getElapsedMs(session, sample));
 }
 
 export function isActiveSession({ state }: TimerSession): boolean {
@@ -53,39 +50,39 @@ export function isActiveSession({ state }: TimerSession): boolean {
 }
 
 /**
- * Runs the session from `reading` without changing its elapsed time. This starts or resumes it,
+ * Runs the session from `sample` without changing its elapsed time. This starts or resumes it,
  * and realigns the start of a running one after a restart or a change of the system time.
  */
 export function runSession(
   session: TimerSession,
-  reading: ClockReading,
+  sample: ClockSample,
 ): TimerSession {
   return {
     ...session,
     state: "running",
-    accumulatedMs: getElapsedMs(session, reading),
-    startedAt: new Date(reading.nowMs).toISOString(),
-    startedMonotonicMs: reading.monotonicMs,
-    bootId: reading.bootId,
+    accumulatedMs: getElapsedMs(session, sample),
+    startedAt: new Date(sample.nowMs).toISOString(),
+    startedMonotonicMs: sample.monotonicMs,
+    bootId: sample.bootId,
   };
 }
 
 export function pauseSession(
   session: TimerSession,
-  reading: ClockReading,
+  sample: ClockSample,
 ): TimerSession {
   if (session.state !== "running") {
     return session;
   }
-  const accumulatedMs = getElapsedMs(session, reading);
+  const accumulatedMs = getElapsedMs(session, sample);
   return { ...session, ...NO_START, state: "paused", accumulatedMs };
 }
 
 export function resumeSession(
   session: TimerSession,
-  reading: ClockReading,
+  sample: ClockSample,
 ): TimerSession {
-  return session.state === "paused" ? runSession(session, reading) : session;
+  return session.state === "paused" ? runSession(session, sample) : session;
 }
 
 export function finishSession(session: TimerSession): TimerSession {
@@ -96,11 +93,11 @@ export function finishSession(session: TimerSession): TimerSession {
 export function startTimer(
   session: TimerSession,
   durationMs: number,
-  reading: ClockReading,
+  sample: ClockSample,
 ): TimerSession {
   return isActiveSession(session)
     ? session
-    : runSession({ ...createIdleSession("timer"), durationMs }, reading);
+    : runSession({ ...createIdleSession("timer"), durationMs }, sample);
 }
 
 export function canExtendTimer(
@@ -114,10 +111,10 @@ export function canExtendTimer(
 export function extendTimer(
   session: TimerSession,
   extensionMs: number,
-  reading: ClockReading,
+  sample: ClockSample,
 ): TimerSession {
   if (session.state === "finished") {
-    return startTimer(session, extensionMs, reading);
+    return startTimer(session, extensionMs, sample);
   }
   return session.durationMs !== null && canExtendTimer(session, extensionMs)
     ? { ...session, durationMs: session.durationMs + extensionMs }
@@ -126,12 +123,12 @@ export function extendTimer(
 
 export function recordLap(
   session: TimerSession,
-  reading: ClockReading,
+  sample: ClockSample,
 ): TimerSession {
   if (session.state !== "running" || session.laps.length >= MAX_LAP_COUNT) {
     return session;
   }
   // The system time can move back across a restart, and a split is never negative.
-  const totalMs = Math.max(getElapsedMs(session, reading), ...session.laps);
+  const totalMs = Math.max(getElapsedMs(session, sample), ...session.laps);
   return { ...session, laps: [...session.laps, totalMs] };
 }

@@ -1,0 +1,79 @@
+import * as z from "zod/mini";
+
+import { createSerialQueue } from "../../../core/async/createSerialQueue";
+import type { Services } from "../../../core/platform/types";
+import type { Alert } from "./alertPlan";
+
+export interface AlertScheduler {
+  /** Makes the pending notifications equal the plan. Calls run one at a time, and each creates its plan when its turn comes. */
+  reconcile(createPlan: () => Alert[]): Promise<void>;
+}
+
+/** Notifier cannot list what is pending, so each id and its `fireAt` are stored for the next launch. */
+const PENDING_ALERTS_KEY = "pendingAlerts";
+const pendingAlertsSchema = z.record(z.string(), z.number());
+
+/** Absorbs the jitter between the monotonic clock and the system time. */
+const FIRE_AT_TOLERANCE_MS = 500;
+
+function parsePendingAlerts(json: string | null): Record<string, number> {
+  try {
+    return pendingAlertsSchema.parse(JSON.parse(json ?? "{}"));
+  } catch (error) {
+    console.warn(`Discarding the invalid ${PENDING_ALERTS_KEY} value`, error);
+    return {};
+  }
+}
+
+function isSameAlert(alert: Alert, other: Alert | undefined): boolean {
+  return (
+    other !== undefined &&
+    Math.abs(alert.fireAt - other.fireAt) <= FIRE_AT_TOLERANCE_MS &&
+    alert.text.title === other.text.title &&
+    alert.text.body === other.text.body
+  );
+}
+
+export function createAlertScheduler({
+  clock,
+  notifier,
+  preferences,
+}: Pick<Services, "clock" | "notifier" | "preferences">): AlertScheduler {
+  // Empty at launch, so every alert is scheduled again: a force-stop on Android discards them.
+  const scheduledAlerts = new Map<string, Alert>();
+  const enqueue = createSerialQueue();
+
+  async function applyPlan(createPlan: () => Alert[]): Promise<void> {
+    const pendingAlerts = parsePendingAlerts(
+      await preferences.getItem(PENDING_ALERTS_KEY),
+    );
+    const plan = createPlan();
+    const plannedAlerts = Object.fromEntries(
+      plan.map(({ id, fireAt }) => [id, fireAt]),
+    );
+
+    for (const [id, fireAt] of Object.entries(pendingAlerts)) {
+      if (id in plannedAlerts) {
+        continue;
+      }
+      scheduledAlerts.delete(id);
+      // An alert that is due stays, so that a finish in the foreground still sounds.
+      if (fireAt > clock.getNowMs() + FIRE_AT_TOLERANCE_MS) {
+        await notifier.cancel(id);
+      }
+    }
+    // Stored before scheduling, so a kill in between leaves no alert untracked.
+    await preferences.setItem(
+      PENDING_ALERTS_KEY,
+      JSON.stringify(plannedAlerts),
+    );
+    for (const alert of plan) {
+      if (!isSameAlert(alert, scheduledAlerts.get(alert.id))) {
+        await notifier.schedule(alert.id, alert.fireAt, alert.text);
+        scheduledAlerts.set(alert.id, alert);
+      }
+    }
+  }
+
+  return { reconcile: (createPlan) => enqueue(() => applyPlan(createPlan)) };
+}
