@@ -1,0 +1,193 @@
+/** Days To Go: one huge cut-paper numeral on vermilion, over a scale that fills as the date nears. */
+import { mixColours, WHITE } from "../primitives/colours";
+import {
+  createPoint,
+  createRange,
+  createRect,
+  getRectPoint,
+  getRight,
+} from "../primitives/geometry";
+import { createDropShadows, createShadow } from "../primitives/lighting";
+import {
+  fillCircle,
+  fillRect,
+  ROUND_STROKE,
+  strokePath,
+} from "../primitives/nodes";
+import {
+  drawSurfaceGrain,
+  LOCK_FAINT_COLOUR,
+  splitPage,
+} from "../primitives/page";
+import {
+  getBand,
+  getBottomStrip,
+  getFittedRect,
+  getTopStrip,
+  trimRect,
+} from "../primitives/pageRegions";
+import { createTickPath, formatPath } from "../primitives/paths";
+import { drawLabel } from "../primitives/text";
+import type { Point, Rect, SceneNode } from "../scene";
+import type { GoalPage } from "./parts/defineGoalFace";
+import { defineGoalFace } from "./parts/defineGoalFace";
+import type { ReadoutFrames } from "./parts/readout";
+
+const CREAM = "#FFF6E4";
+const GOLD = "#FFE9A8";
+const TICK_COUNT = 40;
+
+/** Rings that spread from `center`, each a slightly raised sheet. */
+function drawRipples(bounds: Rect, center: Point, pitch: number): SceneNode[] {
+  return [
+    fillRect(bounds, "#A81C12"),
+    ...createRange(7).map((index) => {
+      const radius = pitch * (7 - index);
+      return fillCircle(
+        center,
+        radius,
+        mixColours("#AF1F14", "#D5391B", index / 6),
+        [createShadow("#4A050040", 4, 1, 2)],
+      );
+    }),
+    ...drawSurfaceGrain(bounds, 0.7),
+  ];
+}
+
+function drawProgressScale(frame: Rect, progress: number): SceneNode[] {
+  const createTicks = (count: number) =>
+    createRange(count)
+      .map(
+        (index) =>
+          formatPath`M${getRectPoint(frame, index / TICK_COUNT, 1)}v${index % 10 === 0 ? -frame.height : -frame.height * 0.55}`,
+      )
+      .join("");
+  return [
+    strokePath(createTicks(TICK_COUNT + 1), "#5C0A04A0", 1.3, ROUND_STROKE),
+    strokePath(
+      createTicks(Math.round(progress * TICK_COUNT) + 1),
+      CREAM,
+      1.5,
+      ROUND_STROKE,
+    ),
+  ];
+}
+
+function drawPage({
+  frame,
+  layout,
+  progress,
+  panel,
+  targetText,
+}: GoalPage): SceneNode[] {
+  const scale =
+    layout === "wide"
+      ? createRect(panel.x, frame.height - 24, panel.width, 8)
+      : createRect(
+          18,
+          frame.height - (layout === "small" ? 19 : 26),
+          frame.width - 36,
+          7,
+        );
+  return [
+    ...drawRipples(
+      frame,
+      getRectPoint(frame, 0.2, 0.45),
+      Math.max(frame.width, frame.height) / 7.6,
+    ),
+    ...drawProgressScale(scale, progress),
+    ...(layout === "large"
+      ? [
+          drawLabel(
+            targetText.toUpperCase(),
+            createPoint(getRight(scale), scale.y - 11),
+            {
+              font: "Inter-SemiBold",
+              size: 9,
+              letterSpacing: 1,
+              fill: CREAM,
+              align: "right",
+            },
+          ),
+        ]
+      : []),
+  ];
+}
+
+function getReadoutFrames({ layout, art, panel }: GoalPage): ReadoutFrames {
+  if (layout === "wide") {
+    return {
+      count: trimRect(art, 22, 10, 22, 18),
+      title: getBand(panel, 0.04, 0.56),
+      detail: { ...getBand(panel, 0.68, 1), height: 14 },
+    };
+  }
+  const isSmall = layout === "small";
+  const block = layout === "tall" ? getFittedRect(panel, 10, 13) : panel;
+  const titleHeight = isSmall ? 22 : 36;
+  const detailHeight = isSmall ? 10 : 15;
+  const gap = isSmall ? 9 : 17;
+  return {
+    title: getTopStrip(block, titleHeight),
+    count: trimRect(block, titleHeight + gap, 0, detailHeight + gap),
+    detail: getBottomStrip(block, detailHeight),
+  };
+}
+
+export const daysToGoFace = defineGoalFace({
+  background: "#BE2A17",
+  getRegions: (page) => {
+    const { layout, frame } = page;
+    if (layout !== "wide") {
+      return {
+        art: frame,
+        panel:
+          layout === "small"
+            ? trimRect(frame, 9, 14, 28, 17)
+            : trimRect(frame, 14, 18, 44, 18),
+      };
+    }
+    const { art, panel } = splitPage(
+      page,
+      { small: 0, large: 0, tall: 0, wide: 0.57 },
+      18,
+    );
+    return { art, panel: trimRect(panel, 0, 0, 14) };
+  },
+  getReadoutFrames,
+  getReadoutStyle: () => ({
+    valueFont: "Anton-Regular",
+    textFont: "Inter-Bold",
+    ink: CREAM,
+    accent: GOLD,
+    valueShadows: createDropShadows(3.5, 0.5, "#3D0400"),
+  }),
+  drawPage,
+  drawEmblem: ({ progress }) => [
+    strokePath(
+      createTickPath(createPoint(30, 30), 20, 28, { count: 20 }),
+      LOCK_FAINT_COLOUR,
+      2.6,
+      ROUND_STROKE,
+    ),
+    strokePath(
+      createTickPath(createPoint(30, 30), 20, 28, {
+        count: Math.max(1, Math.round(progress * 20)),
+        stepDegrees: 18,
+      }),
+      WHITE,
+      2.6,
+      ROUND_STROKE,
+    ),
+    strokePath("M20 30H39M31 22l8 8-8 8", WHITE, 3.6, ROUND_STROKE),
+  ],
+  drawWallpaper: (bounds) => [
+    ...drawRipples(bounds, createPoint(100, 320), 34),
+    fillCircle(
+      createPoint(100, 320),
+      17,
+      CREAM,
+      createDropShadows(2.5, 0.5, "#3D0400"),
+    ),
+  ],
+});

@@ -1,0 +1,190 @@
+/** Assembles a countdown: art painted once a step of progress, the readout over it, and the time on the desk clock. */
+import type { Face } from "../../defineFace";
+import { defineFace } from "../../defineFace";
+import type { FaceInput } from "../../FaceInput";
+import { FACE_TEXT } from "../../faceText";
+import type { FontName } from "../../fonts";
+import { WHITE } from "../../primitives/colours";
+import { createRect, insetRect } from "../../primitives/geometry";
+import type { Page, PageRegions } from "../../primitives/page";
+import {
+  composeStaticWallpaper,
+  createClockLayers,
+  createLockPage,
+  createPage,
+  drawEmblemInFrame,
+  getFallbackColours,
+  LOCK_SECONDARY_COLOUR,
+  reserveClockFrame,
+  splitPage,
+} from "../../primitives/page";
+import {
+  drawFittedText,
+  getLeftStrip,
+  trimRect,
+} from "../../primitives/pageRegions";
+import type { Stage } from "../../primitives/stage";
+import type {
+  Colour,
+  Composition,
+  Layer,
+  Rect,
+  SceneNode,
+  Size,
+} from "../../scene";
+import type { GoalStatus } from "./goalStatus";
+import { getGoalStatus, getGoalText, getStatusKey } from "./goalStatus";
+import type { ReadoutFrames, ReadoutStyle } from "./readout";
+import { createReadoutLayers, layOutReadout } from "./readout";
+
+export interface GoalPage extends Page, PageRegions, GoalStatus {
+  targetText: string;
+}
+
+export interface GoalDefinition {
+  background: Colour;
+  getRegions: (page: Page) => PageRegions;
+  /** Default `layOutReadout(page.panel)`. `page.panel` excludes the desk clock's time. */
+  getReadoutFrames?: (page: GoalPage) => ReadoutFrames;
+  getReadoutStyle: (page: Page) => ReadoutStyle;
+  drawPage: (page: GoalPage) => SceneNode[];
+  /** Layers that follow the hours and minutes. */
+  createLiveLayers?: (page: GoalPage, input: FaceInput) => Layer[];
+  /** Draws the motif for the lock screen in a box of 60 by 60. */
+  drawEmblem: (status: GoalStatus) => SceneNode[];
+  drawWallpaper: (bounds: Rect) => SceneNode[];
+}
+
+/** Like `splitPage`, but a small page also has its art at the left, which suits an upright object. */
+export function splitBesideUprightArt(page: Page): PageRegions {
+  const { layout, frame } = page;
+  if (layout === "wide" || layout === "tall") {
+    return splitPage(page, { small: 0, large: 0, wide: 0.42, tall: 0.6 });
+  }
+  const artWidth = frame.width * (layout === "small" ? 0.45 : 0.52);
+  return {
+    art: getLeftStrip(frame, artWidth),
+    panel: trimRect(frame, 16, 10, 16, artWidth + 2),
+  };
+}
+
+/** Returns "24d 8h", "8h 21m" or the state's word. */
+function formatCompactCount({ countdown }: FaceInput): string {
+  if (!countdown) {
+    return "Choose";
+  }
+  const {
+    state,
+    remainingDays: days,
+    remainingHours: hours,
+    remainingMinutes: minutes,
+  } = countdown;
+  if (state !== "active") {
+    return FACE_TEXT[state];
+  }
+  return days > 0 ? `${days}d ${hours}h` : `${hours}h ${minutes}m`;
+}
+
+/** Returns the remaining time in one short white line. */
+export function createCompactCountLayer(
+  stage: Stage,
+  input: FaceInput,
+  frame: Rect,
+  font: FontName,
+): Layer {
+  const text = formatCompactCount(input);
+  return stage.createLayer(`compact-${text}`, insetRect(frame, -5), () => [
+    drawFittedText(text, frame, { font, fill: WHITE }),
+  ]);
+}
+
+function composeColour(
+  definition: GoalDefinition,
+  input: FaceInput,
+  size: Size,
+): Composition {
+  const blankPage = createPage(size);
+  const regions = definition.getRegions(blankPage);
+  const { panel, clock } = reserveClockFrame(regions.panel, input);
+  const status = getGoalStatus(input);
+  const text = getGoalText(input);
+  const page = {
+    ...blankPage,
+    ...regions,
+    ...status,
+    targetText: text.targetText,
+  };
+  const { stage } = page;
+  const style = definition.getReadoutStyle(page);
+  const frames =
+    definition.getReadoutFrames?.({ ...page, panel }) ?? layOutReadout(panel);
+  return {
+    layers: [
+      stage.createBackground(
+        `page-${getStatusKey(status)}-${text.targetText}`,
+        () => definition.drawPage(page),
+      ),
+      ...(definition.createLiveLayers?.(page, input) ?? []),
+      ...createReadoutLayers(stage, text, frames, style),
+      ...createClockLayers(stage, input, clock, {
+        font: style.textFont,
+        fill: style.ink,
+      }),
+    ],
+  };
+}
+
+function composeLock(
+  definition: GoalDefinition,
+  input: FaceInput,
+  size: Size,
+): Composition {
+  const page = createLockPage(size);
+  const { stage } = page;
+  const status = getGoalStatus(input);
+  const { valueFont, textFont, textScale } = definition.getReadoutStyle(page);
+  const isWide = page.layout === "wide";
+  const emblemFrame = isWide
+    ? createRect(0, 10, 56, 56)
+    : createRect(19, 6, 38, 38);
+  const frames = {
+    title: createRect(62, 2, 108, 22),
+    count: createRect(62, 30, 108, 23),
+    detail: createRect(62, 60, 108, 9),
+  };
+  return {
+    layers: [
+      stage.createLayer(
+        `emblem-${getStatusKey(status)}`,
+        insetRect(emblemFrame, -3),
+        () => [drawEmblemInFrame(emblemFrame, definition.drawEmblem(status))],
+      ),
+      ...(isWide
+        ? createReadoutLayers(stage, getGoalText(input), frames, {
+            valueFont,
+            textFont,
+            textScale,
+            ink: WHITE,
+            accent: LOCK_SECONDARY_COLOUR,
+          })
+        : [
+            createCompactCountLayer(
+              stage,
+              input,
+              createRect(11, 49, 54, 11),
+              valueFont,
+            ),
+          ]),
+    ],
+  };
+}
+
+export function defineGoalFace(definition: GoalDefinition): Face {
+  return defineFace({
+    fallbackColours: getFallbackColours(definition.background),
+    composeColour: (input, size) => composeColour(definition, input, size),
+    composeLock: (input, size) => composeLock(definition, input, size),
+    composeWallpaper: (_input, size) =>
+      composeStaticWallpaper(size, definition.drawWallpaper),
+  });
+}
