@@ -40,9 +40,22 @@ const workletsPlugin: Plugin = {
   },
 };
 
+const deviceLinkPlugin: Plugin = {
+  name: "device-link",
+  configureServer(server) {
+    const { printUrls } = server;
+    server.printUrls = () => {
+      printUrls();
+      server.config.logger.info(
+        `  ➜  Widgets: ${server.resolvedUrls?.local[0]}device.html`,
+      );
+    };
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: resolvePath("."),
-  plugins: [workletsPlugin],
+  plugins: [workletsPlugin, deviceLinkPlugin],
   define: {
     global: "globalThis",
     __DEV__: JSON.stringify(mode === "development"),
@@ -67,6 +80,9 @@ export default defineConfig(({ mode }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes: { ".js": "jsx" } },
+    rolldownOptions: {
+      input: [resolvePath("index.html"), resolvePath("device.html")],
+      moduleTypes: { ".js": "jsx" },
+    },
   },
 }));

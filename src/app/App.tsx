@@ -10,6 +10,7 @@ import {
 } from "react-native-safe-area-context";
 
 import { providedServicesAtom } from "../atoms/servicesAtom";
+import { SheetHost } from "../components/SheetHost";
 import { ToastHost } from "../components/ToastHost";
 import type { Services } from "../core/platform/types";
 import { RootNavigator } from "../navigation/RootNavigator";
@@ -33,7 +34,9 @@ export function App({ services }: { services: Services }) {
             <ErrorBoundary>
               <StartupGate>
                 <AppRuntime />
-                <RootNavigator />
+                <SheetHost>
+                  <RootNavigator />
+                </SheetHost>
               </StartupGate>
             </ErrorBoundary>
             <ToastHost />

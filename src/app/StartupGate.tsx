@@ -1,3 +1,4 @@
+import { Skia } from "@shopify/react-native-skia";
 import { useSetAtom } from "jotai";
 import type { PropsWithChildren } from "react";
 import { useCallback, useEffect, useState } from "react";
@@ -5,12 +6,15 @@ import { useTranslation } from "react-i18next";
 
 import { NewerDatabaseError } from "../core/storage/migrateDatabase";
 import { useServices } from "../hooks/useServices";
+import { createRenderer } from "../rendering/createRenderer";
+import { RendererContext } from "../rendering/RendererContext";
 import { FailureScreen } from "./FailureScreen";
 import { LaunchScreen } from "./LaunchScreen";
 import { loadAppAtom } from "./loadAppAtom";
 
 type StartupState =
-  { status: "loading" | "failed" | "newerDatabase" } | { status: "ready" };
+  | { status: "loading" | "failed" | "newerDatabase" }
+  | { status: "ready"; renderer: ReturnType<typeof createRenderer> };
 
 /** Renders `children` once the stored data and the fonts have loaded. */
 export function StartupGate({ children }: PropsWithChildren) {
@@ -22,8 +26,8 @@ export function StartupGate({ children }: PropsWithChildren) {
   const startApp = useCallback(async () => {
     setState({ status: "loading" });
     try {
-      await Promise.all([services.loadFonts(), loadApp()]);
-      setState({ status: "ready" });
+      const [fontFiles] = await Promise.all([services.loadFonts(), loadApp()]);
+      setState({ status: "ready", renderer: createRenderer(Skia, fontFiles) });
     } catch (error) {
       console.error("Start-up failed", error);
       const isNewer = error instanceof NewerDatabaseError;
@@ -39,7 +43,11 @@ export function StartupGate({ children }: PropsWithChildren) {
     case "loading":
       return <LaunchScreen />;
     case "ready":
-      return children;
+      return (
+        <RendererContext.Provider value={state.renderer}>
+          {children}
+        </RendererContext.Provider>
+      );
     default:
       return (
         <FailureScreen

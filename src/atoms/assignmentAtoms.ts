@@ -2,46 +2,40 @@ import { atom } from "jotai";
 
 import { ASSIGNMENT_TABLE } from "../core/storage/assignmentTable";
 import { readRecords, writeRecord } from "../core/storage/table";
-import type { Design } from "../models/Design";
-import { findDesign } from "../models/Design";
+import { findDesign, getDesign } from "../models/Design";
 import { createDefaultAssignment } from "../models/parseSnapshot";
-import type { Surface } from "../models/Surface";
 import { SURFACES } from "../models/Surface";
-import type {
-  DesignOptions,
-  SurfaceAssignment,
+import type { SurfaceAssignment } from "../models/SurfaceAssignment";
+import {
+  isSurfaceLocked,
+  snapshotAssignmentSchema,
+  toStoredAssignment,
 } from "../models/SurfaceAssignment";
-import { isSurfaceLocked } from "../models/SurfaceAssignment";
 import type { SnapshotAssignment } from "../models/WidgetSnapshot";
 import { isProAtom } from "./entitlementAtoms";
 import { hour24Atom } from "./preferenceAtoms";
 import { servicesAtom } from "./servicesAtom";
 import { reportDamagedRowsAtom, writeQueueAtom } from "./storageAtoms";
-
-export interface AssignmentRequest {
-  design: Design;
-  surfaces: Surface[];
-  options: DesignOptions;
-}
+import { upsertById } from "./upsertById";
 
 export const storedAssignmentsAtom = atom<SurfaceAssignment[]>([]);
+
+function isUsable({ designId, surface }: SnapshotAssignment, isPro: boolean) {
+  const design = findDesign(designId);
+  return (
+    design !== undefined &&
+    design.surfaces.includes(surface) &&
+    !isSurfaceLocked(design, surface, isPro)
+  );
+}
 
 /** What each surface shows: its stored assignment if that is usable, otherwise the free default. */
 export const assignmentsAtom = atom((get) =>
   SURFACES.map((surface): SnapshotAssignment => {
-    const stored = get(storedAssignmentsAtom).find(
-      (assignment) => assignment.surface === surface,
-    );
-    const design = stored && findDesign(stored.designId);
-    if (
-      !design?.surfaces.includes(surface) ||
-      !stored ||
-      isSurfaceLocked(design, surface, get(isProAtom))
-    ) {
-      return createDefaultAssignment(surface, get(hour24Atom));
-    }
-    const { id: _id, updatedAt: _updatedAt, ...assignment } = stored;
-    return assignment;
+    const stored = get(storedAssignmentsAtom).find(({ id }) => id === surface);
+    return stored?.surface === surface && isUsable(stored, get(isProAtom))
+      ? snapshotAssignmentSchema.parse(stored)
+      : createDefaultAssignment(surface, get(hour24Atom));
   }),
 );
 
@@ -51,38 +45,34 @@ export const loadAssignmentsAtom = atom(null, async (get, set) => {
   set(storedAssignmentsAtom, result.records);
 });
 
-/** Assigns all of `surfaces` in one transaction, or none of them if any is locked. */
+/** Stores all of `assignments` in one transaction, or none of them if any is locked. */
 export const assignDesignAtom = atom(
   null,
-  (get, set, { design, surfaces, options }: AssignmentRequest) =>
+  (get, set, assignments: SnapshotAssignment[]) =>
     get(writeQueueAtom)(async (): Promise<"assigned" | "locked"> => {
-      const unsupportedSurface = surfaces.find(
-        (surface) => !design.surfaces.includes(surface),
-      );
-      if (unsupportedSurface) {
-        throw new RangeError(
-          `designId "${design.id}" does not support surface "${unsupportedSurface}"`,
-        );
-      }
-      const isPro = get(isProAtom);
-      if (surfaces.some((surface) => isSurfaceLocked(design, surface, isPro))) {
-        return "locked";
+      for (const { designId, surface } of assignments) {
+        const design = getDesign(designId);
+        if (!design.surfaces.includes(surface)) {
+          throw new RangeError(
+            `designId "${designId}" does not support surface "${surface}"`,
+          );
+        }
+        if (isSurfaceLocked(design, surface, get(isProAtom))) {
+          return "locked";
+        }
       }
       const { sql, clock } = get(servicesAtom);
+      const records = assignments.map((assignment) =>
+        toStoredAssignment(assignment, clock.getNowMs()),
+      );
       await sql.runTransaction(async (executor) => {
-        for (const surface of surfaces) {
-          await writeRecord(executor, ASSIGNMENT_TABLE, {
-            ...options,
-            id: surface,
-            surface,
-            designId: design.id,
-            cityId: design.cityId,
-            showSeconds: options.showSeconds && design.supportsSeconds,
-            updatedAt: new Date(clock.getNowMs()).toISOString(),
-          });
+        for (const record of records) {
+          await writeRecord(executor, ASSIGNMENT_TABLE, record);
         }
       });
-      await set(loadAssignmentsAtom);
+      set(storedAssignmentsAtom, (stored) =>
+        records.reduce(upsertById, stored),
+      );
       return "assigned";
     }),
 );

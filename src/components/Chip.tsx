@@ -8,6 +8,7 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 interface ChipProps {
+  /** Empty for a chip that shows only its icon. */
   label: string;
   accessibilityLabel?: string;
   /** Default "radio". */
@@ -47,9 +48,11 @@ export function Chip({
         ]}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <AppText variant="labelMedium" tone={tone}>
-          {label}
-        </AppText>
+        {label !== "" && (
+          <AppText variant="labelMedium" tone={tone}>
+            {label}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
+    minHeight: 34,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderWidth: 1,

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../app/spacing";
@@ -8,6 +8,8 @@ import { Icon } from "./Icon";
 
 export interface RowText {
   icon?: IconName;
+  /** Goes in place of `icon`. */
+  picture?: ReactElement;
   title: string;
   description?: string;
   /** The current value. It wraps beneath the title when both do not fit. */
@@ -21,6 +23,7 @@ export function getRowLabel({ title, value, description }: RowText): string {
 /** The layout of a list row. `children` go at the right. */
 export function RowContent({
   icon,
+  picture,
   title,
   description,
   value,
@@ -28,7 +31,7 @@ export function RowContent({
 }: PropsWithChildren<RowText>) {
   return (
     <View style={styles.row}>
-      {icon && <Icon name={icon} tone="accent" />}
+      {icon ? <Icon name={icon} tone="accent" /> : picture}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText style={styles.shrinking}>{title}</AppText>

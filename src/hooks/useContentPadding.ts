@@ -1,16 +1,14 @@
-import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_READING_WIDTH, spacing } from "../app/spacing";
+import { useContentWidth } from "./useContentWidth";
 
 /** Returns padding that centres a scrolling screen's content at reading width and clears the home bar. */
 export function useContentPadding() {
-  const { width } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const spareWidth = width - insets.left - insets.right - MAX_READING_WIDTH;
+  const spareWidth = useContentWidth() - MAX_READING_WIDTH;
   return {
     paddingHorizontal: Math.max(spacing.page, spareWidth / 2),
     paddingTop: spacing.page,
-    paddingBottom: insets.bottom + spacing.lg,
+    paddingBottom: useSafeAreaInsets().bottom + spacing.lg,
   };
 }

@@ -3,6 +3,7 @@ import * as z from "zod/mini";
 import type { Design } from "./Design";
 import type { Surface } from "./Surface";
 import { SURFACES } from "./Surface";
+import type { SnapshotAssignment } from "./WidgetSnapshot";
 
 export const surfaceAssignmentSchema = z.object({
   /** Equals `surface`, since a surface has one assignment. */
@@ -20,11 +21,6 @@ export const surfaceAssignmentSchema = z.object({
 
 export type SurfaceAssignment = z.infer<typeof surfaceAssignmentSchema>;
 
-export type DesignOptions = Pick<
-  SurfaceAssignment,
-  "showSeconds" | "hour24" | "showEvents" | "goalId" | "binScheduleId"
->;
-
 export function isSurfaceLocked(
   design: Design,
   surface: Surface,
@@ -32,3 +28,20 @@ export function isSurfaceLocked(
 ): boolean {
   return !isPro && !design.freeSurfaces.includes(surface);
 }
+
+export function toStoredAssignment(
+  assignment: SnapshotAssignment,
+  nowMs: number,
+): SurfaceAssignment {
+  return {
+    ...assignment,
+    id: assignment.surface,
+    updatedAt: new Date(nowMs).toISOString(),
+  };
+}
+
+/** Drops `id` and `updatedAt`. */
+export const snapshotAssignmentSchema = z.omit(surfaceAssignmentSchema, {
+  id: true,
+  updatedAt: true,
+});

@@ -1,0 +1,87 @@
+import { useDeferredValue, useMemo, useState } from "react";
+
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { getCity } from "../../../models/City";
+import type { Design } from "../../../models/Design";
+import type { Surface } from "../../../models/Surface";
+import { useDesignDraft } from "../hooks/useDesignDraft";
+import { usePreviewContext } from "../hooks/usePreviewContext";
+import type { CityPreview } from "../services/cityPreviewTime";
+import { getCityPreviewMs } from "../services/cityPreviewTime";
+import { CityPreviewControls } from "./CityPreviewControls";
+import { DesignActions } from "./DesignActions";
+import { DesignOptions } from "./DesignOptions";
+import { DetailLayout } from "./DetailLayout";
+import { FavouriteButton } from "./FavouriteButton";
+import { PreviewStage } from "./PreviewStage";
+import { UsageSection } from "./UsageSection";
+
+interface DesignDetailProps {
+  design: Design;
+  surface: Surface;
+  recordId?: string;
+  onChange(changes: { surface?: Surface; recordId?: string }): void;
+}
+
+export function DesignDetail({
+  design,
+  surface,
+  recordId,
+  onChange,
+}: DesignDetailProps) {
+  const liveContext = usePreviewContext();
+  const [cityPreview, setCityPreview] = useState<CityPreview>({});
+  const [draft, changeDraft] = useDesignDraft(design, surface, liveContext, {
+    recordId,
+    onRecordCreated: (createdId) => onChange({ recordId: createdId }),
+  });
+  const city = design.cityId ? getCity(design.cityId) : undefined;
+  const previewMs = city
+    ? getCityPreviewMs(city, cityPreview, liveContext.nowMs)
+    : liveContext.nowMs;
+  const context = useMemo(
+    () => ({ ...liveContext, draft, nowMs: previewMs }),
+    [liveContext, draft, previewMs],
+  );
+  // Keeps the slider responsive while a scene is built.
+  const stageContext = useDeferredValue(context);
+
+  return (
+    <DetailLayout
+      header={
+        <ScreenHeader title={design.name}>
+          <FavouriteButton designId={design.id} />
+        </ScreenHeader>
+      }
+      renderStage={(size) => (
+        <PreviewStage
+          design={design}
+          surface={surface}
+          context={stageContext}
+          size={size}
+          onChangeSurface={(newSurface) => onChange({ surface: newSurface })}
+        />
+      )}
+      actions={
+        <DesignActions design={design} surface={surface} context={context} />
+      }
+    >
+      {city && (
+        <CityPreviewControls
+          city={city}
+          preview={cityPreview}
+          previewMs={previewMs}
+          hour24={draft.hour24}
+          onChange={setCityPreview}
+        />
+      )}
+      <DesignOptions
+        design={design}
+        surface={surface}
+        context={context}
+        onChange={changeDraft}
+      />
+      <UsageSection designId={design.id} />
+    </DetailLayout>
+  );
+}
