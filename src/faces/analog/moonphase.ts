@@ -1,0 +1,277 @@
+/** Moonphase: an aventurine dial with tonight's moon in an aperture, beside the month's lunation. */
+import { SYNODIC_MONTH_DAYS } from "../../core/astronomy/moon";
+import type { FaceInput } from "../FaceInput";
+import { BLACK, WHITE, withAlpha } from "../primitives/colours";
+import {
+  createCenteredRect,
+  createPoint,
+  createRange,
+  ORIGIN,
+} from "../primitives/geometry";
+import {
+  createDropShadows,
+  drawLightPool,
+  drawLitGround,
+} from "../primitives/lighting";
+import { createMoonPhasePath } from "../primitives/moon";
+import {
+  clipNodes,
+  fillPath,
+  groupNodes,
+  ROUND_STROKE,
+  strokeCircle,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import type { Stage } from "../primitives/stage";
+import { drawCurvedText } from "../primitives/text";
+import type { Layer, Paint, Point, Rect, SceneNode } from "../scene";
+import { defineAnalogFace } from "./parts/defineAnalogFace";
+import { placeHands, POLISHED_GOLD } from "./parts/dialHands";
+import { drawDots, drawTicks } from "./parts/dialMarks";
+import {
+  createDiscPath,
+  createDomeGradient,
+  createLitGradient,
+  drawCrystal,
+  drawDisc,
+  drawMoulding,
+  drawRimShadow,
+  drawRing,
+  getDialPoint,
+  moveNodes,
+  turnNodes,
+} from "./parts/dialShapes";
+import type { Orientation } from "./parts/dialView";
+import { placeCompanion } from "./parts/dialView";
+import { createSparklePath, drawMottling, drawStars } from "./parts/grounds";
+import { createLeafShape } from "./parts/handShapes";
+import { LOCK_FAINT } from "./parts/lockLayout";
+import { GOLD } from "./parts/watchCase";
+
+const GILT = "#EFD594";
+const MOON_CENTER = { x: 0, y: 41 };
+const LUNATION_CENTERS = { wide: { x: 234, y: 0 }, tall: { x: 0, y: 220 } };
+const LUNATION_STEP_COUNT = 16;
+const PHASE_NAMES = [
+  "New moon",
+  "Waxing crescent",
+  "First quarter",
+  "Waxing gibbous",
+  "Full moon",
+  "Waning gibbous",
+  "Last quarter",
+  "Waning crescent",
+];
+
+function drawAventurine(bounds: Rect): SceneNode[] {
+  return [
+    drawLitGround(bounds, "#1B2866", "#050820"),
+    ...drawMottling(bounds, "#4B47B5", 0.13, 60, 4),
+    ...drawStars(bounds, "#C9D8FF", 900),
+  ];
+}
+
+function drawMoon(radius: number, ageDays: number): SceneNode[] {
+  const seas = [
+    [-0.35, -0.35, 0.4],
+    [0.18, -0.4, 0.3],
+    [0.42, -0.08, 0.32],
+    [-0.55, 0.1, 0.38],
+    [-0.15, 0.35, 0.28],
+    [0.62, 0.25, 0.2],
+  ];
+  const surface = [
+    drawDisc(
+      radius,
+      createDomeGradient(radius, ["#FFFBE6", "#EBD49A", "#B8964F"]),
+    ),
+    ...seas.map(([x, y, seaRadius]) =>
+      drawLightPool(
+        createPoint(x * radius, y * radius),
+        seaRadius * radius * 1.2,
+        "#7E6534",
+        0.6,
+      ),
+    ),
+    ...[
+      [0.1, 0.7, 0.07],
+      [-0.3, -0.02, 0.06],
+      [0.45, 0.55, 0.05],
+      [0.05, 0.1, 0.04],
+      [-0.5, 0.58, 0.05],
+    ].map(([x, y, size]) =>
+      moveNodes(x * radius, y * radius, [
+        drawRing(
+          size * radius,
+          createLitGradient(size * radius, ["#7E6534AA", "#FFFFFFCC"]),
+          radius * 0.02,
+        ),
+      ]),
+    ),
+  ];
+  return [
+    drawDisc(radius, "#0B1030"),
+    groupNodes(surface, { opacity: 0.16 }),
+    clipNodes(createMoonPhasePath(ORIGIN, radius, ageDays), surface),
+  ];
+}
+
+function drawStarIndices(
+  colour: Paint,
+  radius: number,
+  size: number,
+): SceneNode {
+  return fillPath(
+    createRange(12)
+      .map((hour) =>
+        createSparklePath(
+          getDialPoint(radius, hour * 30),
+          hour % 3 === 0 ? size * 1.5 : size,
+        ),
+      )
+      .join(""),
+    colour,
+  );
+}
+
+function drawDial(): SceneNode[] {
+  return [
+    drawDisc(105, BLACK, createDropShadows(5, 0.6)),
+    clipNodes(
+      createDiscPath(100),
+      drawAventurine(createCenteredRect(ORIGIN, 200)),
+    ),
+    drawDots(60, 93, 0.8, GILT),
+    drawStarIndices(createLitGradient(90, [GOLD.highlight, GOLD.base]), 81, 7),
+    strokePath(
+      "M-38 -40L-24 -50L-10 -46L2 -38L8 -26L30 -29L32 -45L2 -38",
+      withAlpha(GILT, 0.5),
+      0.5,
+    ),
+    strokePath(
+      "M-38 -40h.01M-24 -50h.01M-10 -46h.01M2 -38h.01M8 -26h.01M30 -29h.01M32 -45h.01",
+      GILT,
+      2.6,
+      ROUND_STROKE,
+    ),
+    translateNodes(MOON_CENTER, [
+      drawDisc(27, "#04061A"),
+      ...drawMoulding(27, 2.4, GOLD),
+    ]),
+    drawRimShadow(98, 6, 0.6),
+    ...drawMoulding(101.5, 7, GOLD),
+    drawCrystal(96, 0.12),
+  ];
+}
+
+function drawLunation(): SceneNode[] {
+  return [
+    drawRing(102, withAlpha(GILT, 0.6), 0.6),
+    drawRing(76, withAlpha(GILT, 0.6), 0.6),
+    drawTicks(59, 73, 76, withAlpha(GILT, 0.6), 0.6),
+    ...createRange(LUNATION_STEP_COUNT).flatMap((index) => {
+      const center = getDialPoint(89, (index * 360) / LUNATION_STEP_COUNT);
+      return [
+        strokeCircle(center, 8, withAlpha(GILT, 0.5), 0.5),
+        fillPath(
+          createMoonPhasePath(
+            center,
+            8,
+            (index * SYNODIC_MONTH_DAYS) / LUNATION_STEP_COUNT,
+          ),
+          GILT,
+        ),
+      ];
+    }),
+  ];
+}
+
+function drawTonight(ageDays: number): SceneNode[] {
+  const phase = ageDays / SYNODIC_MONTH_DAYS;
+  const name =
+    PHASE_NAMES[Math.round(phase * PHASE_NAMES.length) % PHASE_NAMES.length];
+  return [
+    drawLightPool(ORIGIN, 74, "#9FB0FF", 0.4),
+    ...drawMoon(47, ageDays),
+    ...drawCurvedText(name.toUpperCase(), ORIGIN, 59, 180, {
+      font: "Cinzel-Bold",
+      size: 13,
+      letterSpacing: 1.4,
+      fill: GILT,
+    }),
+    turnNodes(phase * 360, [fillPath("M0 -76L4 -68H-4Z", WHITE)]),
+  ];
+}
+
+function createIndicators(
+  stage: Stage,
+  input: FaceInput,
+  orientation: Orientation,
+): Layer[] {
+  // Half-day steps keep the moon to two images in a timeline.
+  const ageDays = Math.round(input.moonAgeDays * 2) / 2;
+  const createMoonLayer = (
+    name: string,
+    center: Point,
+    size: number,
+    draw: () => SceneNode[],
+  ) =>
+    stage.createLayer(
+      `${name}-${ageDays}`,
+      createCenteredRect(center, size),
+      () => [translateNodes(center, draw())],
+    );
+  const aperture = createMoonLayer("aperture", MOON_CENTER, 48, () =>
+    drawMoon(22, ageDays),
+  );
+  return orientation === "square"
+    ? [aperture]
+    : [
+        aperture,
+        createMoonLayer("tonight", LUNATION_CENTERS[orientation], 156, () =>
+          drawTonight(ageDays),
+        ),
+      ];
+}
+
+export const moonphaseFace = defineAnalogFace({
+  fallbackColours: { background: "#0E1542", foreground: GILT },
+  font: "Cinzel-Bold",
+  seconds: {
+    center: { x: 0, y: -59 },
+    font: "EBGaramond-Bold",
+    digitColour: GILT,
+    handColour: "#DDE4FA",
+    handLength: 92,
+  },
+  listHands: ({ localDateTime }) =>
+    placeHands(
+      localDateTime,
+      createLeafShape(60, 6.4),
+      createLeafShape(90, 4.8),
+      POLISHED_GOLD,
+    ),
+  drawBackground: (view) => [
+    drawLitGround(view.bounds, "#141B45", "#03040F"),
+    ...drawStars(view.bounds, "#9FB0E8", 300),
+    ...drawDial(),
+    ...placeCompanion(
+      view,
+      drawLunation,
+      LUNATION_CENTERS.wide.x,
+      LUNATION_CENTERS.tall.y,
+    ),
+  ],
+  createIndicators,
+  drawLockDial: () => [
+    drawStarIndices(WHITE, 85, 11),
+    drawRing(64, LOCK_FAINT, 2.4),
+  ],
+  drawWallpaper: (bounds) => [
+    ...drawAventurine(bounds),
+    drawLightPool(ORIGIN, 100, "#9FB0FF", 0.35),
+    ...drawLunation(),
+    ...drawMoon(52, 10.5),
+  ],
+});

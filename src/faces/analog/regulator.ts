@@ -1,0 +1,295 @@
+/** Regulator: a silvered observatory dial with separate hours and seconds, and its mercury pendulum. */
+import { WHITE, withAlpha } from "../primitives/colours";
+import {
+  createCenteredRect,
+  createPoint,
+  createRect,
+  insetRect,
+  ORIGIN,
+} from "../primitives/geometry";
+import {
+  createDiagonalGradient,
+  createHorizontalGradient,
+} from "../primitives/gradients";
+import { getHourHandDegrees, getMinuteHandDegrees } from "../primitives/hands";
+import {
+  createDropShadows,
+  drawGlassReflection,
+  drawInnerShadow,
+  drawLitGround,
+} from "../primitives/lighting";
+import {
+  createPolishedGradient,
+  createTurnedGradient,
+  drawScrew,
+  METALS,
+} from "../primitives/metals";
+import {
+  clipNodes,
+  fillPath,
+  fillRect,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import {
+  createRectPath,
+  createSectorPath,
+  createTickPath,
+} from "../primitives/paths";
+import { drawLabel } from "../primitives/text";
+import { drawBrushMarks } from "../primitives/textures";
+import type { Rect, SceneNode } from "../scene";
+import { defineAnalogFace } from "./parts/defineAnalogFace";
+import { BLUED_STEEL, POLISHED_GOLD } from "./parts/dialHands";
+import {
+  drawEngraving,
+  drawNumerals,
+  drawRailwayTrack,
+  drawSecondsDial,
+  drawSnailing,
+  drawTicks,
+  HOUR_LABELS,
+  MINUTE_LABELS,
+} from "./parts/dialMarks";
+import {
+  drawDisc,
+  drawMoulding,
+  drawRing,
+  getDialPoint,
+  mirrorNodes,
+  moveNodes,
+  repeatAround,
+} from "./parts/dialShapes";
+import type { DialDate } from "./parts/dialView";
+import { placeCompanion } from "./parts/dialView";
+import { drawGrain, drawTimber } from "./parts/grounds";
+import { createSpadeShape, createTaperShape } from "./parts/handShapes";
+import { LOCK_FAINT, LOCK_MEDIUM } from "./parts/lockLayout";
+import { createCylinderGradient } from "./parts/watchCase";
+
+const INK = "#17181B";
+const SECONDS_CENTER = { x: 0, y: -43 };
+const HOUR_CENTER = { x: 0, y: 40 };
+
+function drawCabinet(bounds: Rect): SceneNode {
+  return drawTimber(bounds, "#3B2A22", "#120B08", 4);
+}
+
+function drawPlate(): SceneNode[] {
+  const frame = createCenteredRect(ORIGIN, 206);
+  const spandrel =
+    "M0 -106C-8 -112 -20 -108 -30 -106C-22 -116 -10 -116 -5 -122C-9 -126 -3 -132 0 -137";
+  return [
+    fillRect(
+      insetRect(frame, -3),
+      createPolishedGradient(frame, METALS.brass),
+      15,
+      createDropShadows(3, 0.7),
+    ),
+    fillRect(
+      frame,
+      createDiagonalGradient(frame, [
+        "#F6F6F2",
+        "#D9DAD7",
+        "#ECECE8",
+        "#BFC1BF",
+      ]),
+      12,
+    ),
+    drawBrushMarks(insetRect(frame, 4), {
+      colour: "#0000000D",
+      count: 360,
+      width: 0.4,
+      seed: 3,
+    }),
+    ...repeatAround(
+      4,
+      () => mirrorNodes([strokePath(spandrel, withAlpha(INK, 0.6), 0.6)]),
+      45,
+    ),
+    ...[45, 135, 225, 315].flatMap((degrees) =>
+      drawScrew(
+        getDialPoint(116, degrees),
+        3,
+        { highlight: "#7FA0EE", base: "#27448F", shade: "#0F1C4D" },
+        degrees * 1.7,
+      ),
+    ),
+    ...drawRailwayTrack(93, 99, INK),
+    ...drawNumerals(MINUTE_LABELS, 82, {
+      font: "BodoniModa-ExtraBold",
+      size: 12.5,
+      fill: INK,
+    }),
+    ...[-46, 46].map((x) =>
+      drawLabel(x < 0 ? "Mantel" : "Mean Time", createPoint(x, -4), {
+        font: "EBGaramond-MediumItalic",
+        size: 10.5,
+        fill: INK,
+      }),
+    ),
+  ];
+}
+
+function drawHourDial(): SceneNode {
+  return translateNodes(HOUR_CENTER, [
+    drawDisc(34, "#1C1D22"),
+    drawRing(34, createTurnedGradient(ORIGIN, METALS.brass), 1.4),
+    drawSnailing(0, 19, "#FFFFFF18"),
+    ...drawNumerals(HOUR_LABELS, 26.5, {
+      font: "EBGaramond-Bold",
+      size: 11.5,
+      fill: "#FBF6E6",
+    }),
+  ]);
+}
+
+function drawPendulum(top: number): SceneNode[] {
+  const drawJar = (x: number) => {
+    const jar = createRect(x, -28, 24, 76);
+    return [
+      fillRect(
+        jar,
+        createHorizontalGradient(jar, ["#FFFFFF55", "#FFFFFF11", "#FFFFFF33"]),
+        3,
+      ),
+      fillRect(
+        createRect(x + 1.5, -10, 21, 57),
+        createCylinderGradient(jar, METALS.chrome),
+        3,
+      ),
+    ];
+  };
+  const drawBrass = (frame: Rect) =>
+    fillRect(
+      frame,
+      createCylinderGradient(frame, METALS.brass),
+      1.5,
+      createDropShadows(4, 0.5),
+    );
+  return [
+    drawBrass(createRect(-2.5, top, 5, 66 - top)),
+    ...drawJar(-29),
+    ...drawJar(5),
+    drawBrass(createRect(-33, -34, 66, 8)),
+    drawBrass(createRect(-33, 46, 66, 8)),
+    drawBrass(createRect(-7, -46, 14, 10)),
+    fillPath("M-2.5 66H2.5L0 76Z", METALS.brass.highlight),
+    fillPath(
+      createSectorPath(createPoint(0, -120), 197, 209, 168, 192),
+      "#E4E4E0",
+    ),
+    strokePath(
+      createTickPath(createPoint(0, -120), 197, 204, {
+        count: 11,
+        startDegrees: 170,
+        stepDegrees: 2,
+      }),
+      INK,
+      0.7,
+    ),
+  ];
+}
+
+/** The glazed trunk, with the date engraved on the driving weight. */
+function drawTrunk(date: DialDate): SceneNode[] {
+  const frame = createCenteredRect(ORIGIN, 204, 200);
+  const outline = createRectPath(frame, [40, 40, 6, 6]);
+  const weight = createRect(22, -32, 60, 108);
+  const style = {
+    font: "EBGaramond-Bold",
+    size: 16,
+    letterSpacing: 1,
+    fill: "#2B1B05",
+  } as const;
+  return [
+    fillPath(outline, createDiagonalGradient(frame, ["#17352F", "#0A1916"])),
+    clipNodes(outline, [
+      moveNodes(-40, 0, drawPendulum(-100)),
+      strokePath("M39 -100V-54M65 -100V-54", "#CDBB8E", 0.9),
+      moveNodes(52, -54, [
+        ...drawMoulding(11.5, 4, METALS.brass),
+        drawTicks(5, 0, 11, METALS.brass.base, 2),
+        strokePath("M0 0V24", METALS.brass.highlight, 3),
+      ]),
+      fillRect(
+        weight,
+        createHorizontalGradient(weight, [
+          "#A97F32",
+          [0.25, "#FBEBB5"],
+          [0.75, "#D3A850"],
+          "#6B4A17",
+        ]),
+        4,
+        createDropShadows(5, 0.6),
+      ),
+      strokePath("M22 -24h60M22 68h60", "#6B4A17", 1),
+      moveNodes(51, 0, [
+        ...drawEngraving(date.weekdayCode, -7, style),
+        ...drawEngraving(date.dayText, 22, {
+          ...style,
+          size: 40,
+          letterSpacing: 0,
+        }),
+        ...drawEngraving(date.monthCode, 51, style),
+      ]),
+    ]),
+    drawInnerShadow(outline, frame, 5),
+    drawGlassReflection(outline, frame, 0.12),
+    strokePath(outline, createPolishedGradient(frame, METALS.brass), 2.4),
+  ];
+}
+
+export const regulatorFace = defineAnalogFace({
+  fallbackColours: { background: "#E4E4E0", foreground: INK },
+  font: "EBGaramond-Bold",
+  seconds: {
+    center: SECONDS_CENTER,
+    font: "EBGaramond-Bold",
+    digitColour: INK,
+    handColour: "#1B3480",
+    handLength: 26,
+    isSubdial: true,
+  },
+  listHands: ({ localDateTime }) => [
+    {
+      name: "hour",
+      shape: createSpadeShape(27, 4.4),
+      finish: { ...POLISHED_GOLD, hubRadius: 3 },
+      degrees: getHourHandDegrees(localDateTime),
+      pivot: HOUR_CENTER,
+      elevation: 1,
+    },
+    {
+      name: "minute",
+      shape: createTaperShape(96, 2.6, 16),
+      finish: BLUED_STEEL,
+      degrees: getMinuteHandDegrees(localDateTime),
+      elevation: 3,
+    },
+  ],
+  drawBackground: (view) => [
+    drawCabinet(view.bounds),
+    ...drawPlate(),
+    translateNodes(
+      SECONDS_CENTER,
+      drawSecondsDial(29, "#EFEFEB", INK, view.hasSecondsDigits),
+    ),
+    drawHourDial(),
+    ...placeCompanion(view, () => drawTrunk(view.date)),
+  ],
+  drawLockDial: () => [
+    drawTicks(60, 93, 101, LOCK_MEDIUM, 2.2, 5),
+    drawTicks(12, 86, 101, WHITE, 4),
+    translateNodes(HOUR_CENTER, [
+      drawDisc(38, LOCK_FAINT),
+      drawTicks(12, 31, 38, WHITE, 2.6),
+    ]),
+    translateNodes(SECONDS_CENTER, [drawRing(26, LOCK_MEDIUM, 2.4)]),
+  ],
+  drawWallpaper: (bounds) => [
+    drawLitGround(bounds, "#1E443C", "#07120F"),
+    ...drawGrain(bounds, 0.12),
+    moveNodes(0, -20, drawPendulum(-400), 1.4),
+  ],
+});

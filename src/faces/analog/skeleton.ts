@@ -1,0 +1,264 @@
+/** Skeleton: an open movement of bridges, jewels and wheels, whose train runs on past the dial. */
+import { BLACK, WHITE, withAlpha } from "../primitives/colours";
+import {
+  createPoint,
+  createRange,
+  insetRect,
+  interpolate,
+  ORIGIN,
+} from "../primitives/geometry";
+import { createConicGradient } from "../primitives/gradients";
+import { createDropShadows } from "../primitives/lighting";
+import type { Metal } from "../primitives/metals";
+import { createTurnedGradient, drawScrew, METALS } from "../primitives/metals";
+import {
+  fillPath,
+  fillPathWithHoles,
+  fillRect,
+  strokePath,
+} from "../primitives/nodes";
+import { createLinePath } from "../primitives/paths";
+import type { Rect, SceneNode } from "../scene";
+import { defineAnalogFace } from "./parts/defineAnalogFace";
+import { placeHands } from "./parts/dialHands";
+import { drawCaption, drawTicks } from "./parts/dialMarks";
+import {
+  createDomeGradient,
+  drawCrystal,
+  drawDisc,
+  drawMoulding,
+  drawRing,
+  getDialPoint,
+  moveNodes,
+  repeatAround,
+  turnNodes,
+} from "./parts/dialShapes";
+import type { DialDate } from "./parts/dialView";
+import { placeCompanion } from "./parts/dialView";
+import {
+  createWheelPath,
+  drawBridge,
+  drawJewel,
+  drawWheel,
+} from "./parts/gears";
+import { drawFalloff, listGridCells } from "./parts/grounds";
+import { createSwordShape } from "./parts/handShapes";
+import { GOLD } from "./parts/watchCase";
+
+const BLUED: Metal = {
+  highlight: "#8FB0FA",
+  base: "#2C50AE",
+  shade: "#0F1C4D",
+};
+const ROSE_GOLD: Metal = {
+  highlight: "#FFE0C8",
+  base: "#CE8F68",
+  shade: "#6E3D24",
+};
+const DARK_BRASS: Metal = {
+  highlight: "#D2B067",
+  base: "#94702C",
+  shade: "#4A3310",
+};
+
+function drawPerlage(bounds: Rect): SceneNode[] {
+  const spot = [
+    drawDisc(
+      15,
+      createConicGradient(
+        ORIGIN,
+        ["#30343A", "#14161A", "#2A2E34", "#111316", "#30343A"],
+        -45,
+      ),
+    ),
+  ];
+  return [
+    fillRect(bounds, "#14161A"),
+    ...listGridCells(insetRect(bounds, -10), 20).map(({ x, y, row }) =>
+      moveNodes(x + (row % 2) * 10, y, spot),
+    ),
+    drawFalloff(bounds, 0.5),
+  ];
+}
+
+function createSpiralPath(
+  turnCount: number,
+  innerRadius: number,
+  outerRadius: number,
+): string {
+  const pointCount = turnCount * 30;
+  return createLinePath(
+    ...createRange(pointCount).map((index) =>
+      getDialPoint(
+        interpolate(innerRadius, outerRadius, index / pointCount),
+        index * 12,
+      ),
+    ),
+  );
+}
+
+function drawBalance(x: number, y: number, radius: number): SceneNode {
+  return moveNodes(x, y, [
+    drawTicks(16, radius, radius + 5, GOLD.highlight, 3),
+    turnNodes(20, [drawTicks(3, 0, radius, GOLD.base, 3)]),
+    strokePath(createSpiralPath(7, 4, radius * 0.7), "#6E94F0", 0.7),
+    ...drawMoulding(radius, 4.4, GOLD),
+  ]);
+}
+
+function drawBarrel(x: number, y: number, radius: number): SceneNode {
+  return moveNodes(x, y, [
+    drawDisc(radius - 4, "#0B0C0E"),
+    strokePath(createSpiralPath(8, 6, radius - 8), "#8D959F", 1.1),
+    drawWheel(0, 0, radius, DARK_BRASS, 3),
+  ]);
+}
+
+function drawMovement(): SceneNode[] {
+  return [
+    drawDisc(90, "#0B0C0ECC"),
+    drawBarrel(12, -43, 40),
+    drawWheel(-46, -20, 30, DARK_BRASS),
+    drawWheel(0, 0, 24, ROSE_GOLD, 4),
+    drawWheel(50, 8, 31, DARK_BRASS),
+    drawWheel(28, 52, 22, ROSE_GOLD, 4),
+    drawBalance(-32, 42, 28),
+    ...drawBridge(
+      "M-52 -66Q-20 -36 12 -43T66 -54M-84 -8L-46 -20M84 18L50 8Q52 40 28 52L30 82M-74 40L-32 42L-22 82",
+      9,
+    ),
+    ...[
+      [12, -43],
+      [-46, -20],
+      [50, 8],
+      [28, 52],
+      [-32, 42],
+    ].map(([x, y]) => drawJewel(x, y)),
+    ...[
+      [-42, -58],
+      [54, -48],
+      [-62, 40],
+      [-26, 66],
+      [68, 13],
+    ].flatMap(([x, y]) => drawScrew(createPoint(x, y), 2.8, BLUED, x * 3)),
+    drawDisc(90, withAlpha(BLACK, 0.2)),
+  ];
+}
+
+function drawChapterRing(): SceneNode[] {
+  return [
+    drawRing(90, "#101114", 22, { shadows: createDropShadows(3, 0.7) }),
+    drawRing(79, createTurnedGradient(ORIGIN, ROSE_GOLD), 1.4),
+    drawTicks(60, 92, 97, "#C9CCD1", 0.7, 5),
+    ...repeatAround(12, () => [
+      fillPath("M-3.6 -97H0V-80Z", ROSE_GOLD.highlight),
+      fillPath("M3.6 -97H0V-80Z", ROSE_GOLD.base),
+    ]),
+    ...drawMoulding(102.5, 7, ROSE_GOLD),
+    drawCrystal(98, 0.12),
+  ];
+}
+
+/** Runs along the x axis, with the date wheel at the origin. */
+function drawTrain(): SceneNode[] {
+  return [
+    drawWheel(-112, 52, 50, DARK_BRASS),
+    drawWheel(-92, -70, 44, ROSE_GOLD, 6),
+    drawWheel(-40, 88, 32, METALS.steel, 4),
+    drawBarrel(84, 62, 54),
+    drawWheel(-24, -84, 28, DARK_BRASS),
+    drawWheel(150, -4, 42, ROSE_GOLD),
+    drawBalance(76, -58, 40),
+    ...drawBridge(
+      "M-130 -130L-92 -70L-24 -84L0 -140M76 -58L150 -110M76 -58L40 -140M-130 130L-112 52M-60 140L-40 88M30 140L84 62L170 90",
+      11,
+    ),
+    ...[
+      [-92, -70],
+      [-24, -84],
+      [76, -58],
+      [-112, 52],
+      [-40, 88],
+      [84, 62],
+    ].map(([x, y]) => drawJewel(x, y)),
+  ];
+}
+
+function drawDateWheel(date: DialDate): SceneNode[] {
+  const style = {
+    font: "Jost-Medium",
+    size: 13.5,
+    letterSpacing: 2,
+    fill: ROSE_GOLD.highlight,
+  } as const;
+  return [
+    drawWheel(0, 0, 60, ROSE_GOLD),
+    drawDisc(49, createDomeGradient(49, ["#25272C", "#0B0C0E"])),
+    drawCaption(date.weekdayCode, -28, style),
+    drawCaption(date.dayText, 0, { font: "Jost-Light", size: 44, fill: WHITE }),
+    drawCaption(date.monthCode, 28, style),
+  ];
+}
+
+export const skeletonFace = defineAnalogFace({
+  fallbackColours: { background: "#14161A", foreground: ROSE_GOLD.highlight },
+  font: "Jost-Medium",
+  seconds: {
+    center: { x: 0, y: 89 },
+    font: "Jost-Medium",
+    digitColour: WHITE,
+    windowColour: "#101114",
+    handColour: "#F0436F",
+    handLength: 94,
+  },
+  listHands: ({ localDateTime }) =>
+    placeHands(
+      localDateTime,
+      createSwordShape(60, 7),
+      createSwordShape(92, 5.4),
+      {
+        facets: ["#4C79E8", "#1F3C94"],
+        edge: "#05070F",
+        inlay: WHITE,
+        pin: "#C3134A",
+        hubRadius: 6,
+      },
+    ),
+  drawBackground: (view) => [
+    ...drawPerlage(view.bounds),
+    ...placeCompanion(
+      view,
+      () => [
+        turnNodes(view.orientation === "tall" ? 90 : 0, drawTrain()),
+        ...drawDateWheel(view.date),
+      ],
+      222,
+      212,
+    ),
+    ...drawMovement(),
+    ...drawChapterRing(),
+  ],
+  drawLockDial: () => [
+    drawRing(99, WHITE, 3),
+    ...repeatAround(12, () => [fillPath("M-5 -99H5L0 -80Z", WHITE)]),
+    ...[
+      [10, -36, 40],
+      [-36, 28, 36],
+      [38, 34, 32],
+    ].map(([x, y, radius]) =>
+      moveNodes(x, y, [
+        fillPathWithHoles(createWheelPath(radius), withAlpha(WHITE, 0.42)),
+      ]),
+    ),
+  ],
+  drawWallpaper: (bounds) => [
+    ...drawPerlage(bounds),
+    moveNodes(0, 40, [
+      turnNodes(90, [
+        drawWheel(0, 0, 62, DARK_BRASS, 6),
+        ...drawTrain().slice(0, 7),
+      ]),
+      drawJewel(0, 0),
+    ]),
+  ],
+});
