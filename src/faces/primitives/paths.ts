@@ -19,16 +19,18 @@ export function formatPath(
   literals: TemplateStringsArray,
   ...values: (number | string | Point)[]
 ): string {
-  let path = literals[0];
-  values.forEach((value, index) => {
+  // Joining makes one flat string. Concatenating would leave the widget's engine a tree of fragments.
+  const parts: (number | string)[] = [literals[0]];
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
     if (typeof value === "object") {
-      path += `${roundCoordinate(value.x)} ${roundCoordinate(value.y)}`;
+      parts.push(roundCoordinate(value.x), " ", roundCoordinate(value.y));
     } else {
-      path += typeof value === "number" ? roundCoordinate(value) : value;
+      parts.push(typeof value === "number" ? roundCoordinate(value) : value);
     }
-    path += literals[index + 1];
-  });
-  return path;
+    parts.push(literals[index + 1]);
+  }
+  return parts.join("");
 }
 
 export function createRectPath(
