@@ -31,7 +31,8 @@ export interface ClockStage extends Stage {
   /** The bounding box of `panels`. */
   display: Rect;
   caption: Rect;
-  accessory?: Rect;
+  /** Equal to `caption` when the plan has no accessory. */
+  accessory: Rect;
 }
 
 const STAGE_SIZES: Record<ClockShape, Size> = {
@@ -52,7 +53,7 @@ function selectShape(size: Size): ClockShape {
 
 export function createClockStage(plans: ClockPlans, size: Size): ClockStage {
   const shape = selectShape(size);
-  const { hours, minutes, caption, accessory } = plans[shape];
+  const { hours, minutes, caption, accessory = caption } = plans[shape];
   const panels = [
     createRect(...hours),
     createRect(...minutes, hours[2], hours[3]),
@@ -64,7 +65,7 @@ export function createClockStage(plans: ClockPlans, size: Size): ClockStage {
     panels,
     display: getBoundingRect(panels),
     caption: createRect(...caption),
-    accessory: accessory && createRect(...accessory),
+    accessory: createRect(...accessory),
   };
 }
 

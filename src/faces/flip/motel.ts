@@ -1,0 +1,332 @@
+/** Motel: a walnut-veneer clock radio with a tuning scale and an amber pilot lamp. */
+import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import { WHITE, withAlpha } from "../primitives/colours";
+import {
+  createPoint,
+  createRect,
+  getBottom,
+  getCenter,
+  getRectPoint,
+  getRight,
+  insetRect,
+  offsetPoint,
+} from "../primitives/geometry";
+import {
+  createDiagonalGradient,
+  createRadialGradient,
+  createVerticalGradient,
+} from "../primitives/gradients";
+import {
+  createDropShadows,
+  drawBevel,
+  drawGlassReflection,
+  drawInnerShadow,
+  drawLightPool,
+  drawSoftShape,
+} from "../primitives/lighting";
+import {
+  createPolishedGradient,
+  createTurnedGradient,
+  METALS,
+} from "../primitives/metals";
+import {
+  clipNodes,
+  fillCircle,
+  fillPath,
+  fillRect,
+  strokePath,
+} from "../primitives/nodes";
+import { createRectPath, createTickPath } from "../primitives/paths";
+import {
+  createBand,
+  createRulingPath,
+  getBoundingRect,
+} from "../primitives/surfaceLayout";
+import { drawLabel } from "../primitives/text";
+import { drawTimber, TIMBERS } from "../primitives/timber";
+import type { Point, Rect, SceneNode } from "../scene";
+import type { CardContent } from "./parts/defineFlipFace";
+import { defineFlipFace } from "./parts/defineFlipFace";
+import {
+  createRodGradient,
+  drawFallenCards,
+  drawFlapShading,
+  splitLockCard,
+} from "./parts/flaps";
+import { drawNumerals } from "./parts/numerals";
+
+const FONT = "Jost-Medium";
+const AMBER = "#FFB23E";
+
+/** `accessory` is the tuning scale. */
+const PLANS: ClockPlans = {
+  square: {
+    hours: [20, 29, 63, 58],
+    minutes: [87, 29],
+    caption: [22, 94, 126, 13],
+    accessory: [16, 120, 106, 29],
+  },
+  wide: {
+    hours: [28, 29, 103, 88],
+    minutes: [137, 29],
+    caption: [34, 129, 200, 14],
+    accessory: [260, 22, 86, 36],
+  },
+  tall: {
+    hours: [26, 30, 118, 88],
+    minutes: [26, 128],
+    caption: [26, 225, 118, 14],
+    accessory: [18, 254, 102, 30],
+  },
+  banner: {
+    hours: [22, 22, 100, 84],
+    minutes: [128, 22],
+    caption: [236, 24, 76, 84],
+    accessory: [332, 16, 134, 34],
+  },
+};
+
+function createOutline(card: Rect): string {
+  return createRectPath(card, 3);
+}
+
+function drawTuningScale(scale: Rect): SceneNode[] {
+  const outline = createRectPath(scale, 3);
+  const track = createRect(
+    scale.x + 7,
+    scale.y + scale.height * 0.56,
+    scale.width - 14,
+    scale.height * 0.16,
+  );
+  const stations = ["88", "94", "100", "104", "108"];
+  return [
+    fillPath(
+      outline,
+      createRadialGradient(getCenter(scale), scale.width * 0.6, [
+        "#FFE6A8",
+        "#E9982E",
+      ]),
+    ),
+    strokePath(
+      createRulingPath(track, track.width / 32.01, "vertical"),
+      "#4A2508",
+      0.45,
+    ),
+    strokePath(
+      createRulingPath(
+        insetRect(track, 0, -2),
+        track.width / 4.001,
+        "vertical",
+      ),
+      "#4A2508",
+      0.8,
+    ),
+    ...stations.map((station, index) =>
+      drawLabel(
+        station,
+        createPoint(
+          track.x + 1 + ((track.width - 3) * index) / 4,
+          scale.y + scale.height * 0.3,
+        ),
+        { font: FONT, size: 6.5, fill: "#3B1C05" },
+      ),
+    ),
+    fillRect(
+      createRect(scale.x + scale.width * 0.62, scale.y, 1.3, scale.height),
+      "#D11D12",
+      0,
+      createDropShadows(1),
+    ),
+    drawInnerShadow(outline, scale, 2),
+    drawGlassReflection(outline, scale, 0.3),
+    strokePath(outline, createPolishedGradient(scale, METALS.chrome), 1.4),
+  ];
+}
+
+function drawKnob(center: Point, radius: number): SceneNode[] {
+  return [
+    fillCircle(
+      center,
+      radius,
+      "#17130F",
+      createDropShadows(radius * 0.25, 0.7),
+    ),
+    strokePath(
+      createTickPath(center, radius * 0.8, radius, { count: 36 }),
+      "#8C8780",
+      0.5,
+    ),
+    fillCircle(
+      center,
+      radius * 0.76,
+      createTurnedGradient(center, METALS.chrome),
+    ),
+    strokePath(
+      createTickPath(center, radius * 0.3, radius * 0.74, {
+        count: 1,
+        startDegrees: 40,
+      }),
+      "#1B1712",
+      1,
+    ),
+  ];
+}
+
+function drawPilotLamp(center: Point): SceneNode[] {
+  return [
+    drawLightPool(center, 15, AMBER, 0.6),
+    fillCircle(center, 4, createTurnedGradient(center, METALS.chrome)),
+    fillCircle(
+      center,
+      3,
+      createRadialGradient(offsetPoint(center, -0.6, -0.6), 3.6, [
+        "#FFF8DA",
+        AMBER,
+        "#C25A00",
+      ]),
+    ),
+  ];
+}
+
+function drawSpeakerCloth(cloth: Rect): SceneNode[] {
+  const outline = createRectPath(cloth, 3);
+  return [
+    fillPath(outline, createDiagonalGradient(cloth, ["#D4BC88", "#9B8050"])),
+    clipNodes(outline, [
+      strokePath(createRulingPath(cloth, 1.6, "vertical"), "#3A2A1266", 0.6),
+      strokePath(createRulingPath(cloth, 2.4, "horizontal"), "#2A1C0A88", 1, {
+        dash: [1.6, 1.6],
+      }),
+    ]),
+    drawInnerShadow(outline, cloth, 2.4),
+  ];
+}
+
+function drawControls({ shape, accessory: scale }: ClockStage): SceneNode[] {
+  if (shape === "square" || shape === "tall") {
+    const knobCenter = offsetPoint(getRectPoint(scale, 1, 0.5), 22, 0);
+    return [
+      ...(shape === "tall"
+        ? drawSpeakerCloth(createRect(18, 293, 134, 32))
+        : []),
+      ...drawKnob(knobCenter, 11),
+      ...drawPilotLamp(offsetPoint(knobCenter, -15, -12)),
+    ];
+  }
+  const knobY = shape === "wide" ? 135 : 102;
+  return [
+    ...drawSpeakerCloth(
+      createRect(
+        scale.x,
+        getBottom(scale) + 7,
+        scale.width,
+        knobY - getBottom(scale) - 26,
+      ),
+    ),
+    ...[scale.x + 15, getRight(scale) - 15].flatMap((x) =>
+      drawKnob(createPoint(x, knobY), 13),
+    ),
+    ...drawPilotLamp(createPoint(getCenter(scale).x, knobY)),
+  ];
+}
+
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, display, caption, panels } = stage;
+  const fascia = insetRect(getBoundingRect([display, caption]), -7, -6);
+  const fasciaOutline = createRectPath(fascia, 7);
+  const trim = createRectPath(insetRect(bounds, 5), 12);
+  return [
+    drawTimber(createRectPath(bounds), bounds, TIMBERS.walnut, 7),
+    drawBevel(trim, bounds, 1.6, -0.5),
+    drawBevel(createRectPath(bounds, 10), bounds, 6, 0.25),
+    fillPath(fasciaOutline, "#0C0A09", createDropShadows(1.5, 0.6)),
+    drawSoftShape(
+      createRectPath(insetRect(display, -1)),
+      withAlpha(AMBER, 0.3),
+      6,
+    ),
+    strokePath(
+      fasciaOutline,
+      createPolishedGradient(fascia, METALS.chrome),
+      2.4,
+    ),
+    ...panels.flatMap((card) =>
+      drawFallenCards(card, createOutline, "#33291F"),
+    ),
+    ...drawTuningScale(stage.accessory),
+    ...drawControls(stage),
+  ];
+}
+
+function drawCard(card: Rect, { digits }: CardContent): SceneNode[] {
+  return [
+    fillPath(
+      createOutline(card),
+      createVerticalGradient(card, ["#1D1916", [0.6, "#221B15"], "#452C12"]),
+    ),
+    drawNumerals(card, digits, {
+      font: FONT,
+      fill: createVerticalGradient(card, ["#FFF7E4", "#FFD48A"]),
+      heightFraction: 0.66,
+      widthFraction: 0.86,
+    }),
+    drawFlapShading(createOutline(card), card, "#050302"),
+  ];
+}
+
+function drawLockCard(card: Rect, digits: string, index: number): SceneNode[] {
+  const face = { ...card, height: 48 };
+  return [
+    splitLockCard(face, [
+      drawNumerals(face, digits, {
+        font: FONT,
+        fill: WHITE,
+        heightFraction: 0.88,
+        widthFraction: 0.92,
+      }),
+    ]),
+    strokePath(
+      createRulingPath(createRect(1, 55, 75, 4), 3.7, "vertical"),
+      withAlpha(WHITE, 0.7),
+      1,
+    ),
+    strokePath(
+      createRulingPath(createRect(1, 52, 75, 8), 18.5, "vertical"),
+      WHITE,
+      1.3,
+    ),
+    ...(index === 1 ? [fillPath("M44 49h7l-3.5 6v7", WHITE)] : []),
+  ];
+}
+
+function drawWallpaper(bounds: Rect): SceneNode[] {
+  return [
+    drawTimber(createRectPath(bounds), bounds, TIMBERS.walnut, 7),
+    fillRect(
+      bounds,
+      createVerticalGradient(bounds, ["#12080399", "#12080300"]),
+    ),
+    ...drawSpeakerCloth(createBand(insetRect(bounds, -6), 296)),
+    fillRect(
+      createBand(bounds, 293, 297),
+      createRodGradient(
+        createBand(bounds, 293, 297),
+        METALS.brass,
+        "horizontal",
+      ),
+    ),
+    ...drawTuningScale(createRect(48, 238, 104, 34)),
+    ...[26, 174].flatMap((x) => drawKnob(createPoint(x, 255), 14)),
+    ...drawPilotLamp(createPoint(100, 222)),
+  ];
+}
+
+export const motelFace = defineFlipFace({
+  backgroundColour: "#3D2413",
+  plans: PLANS,
+  caption: { font: FONT, size: 10.5, colour: "#FFCB7A" },
+  drawBackground,
+  drawCard,
+  drawLockCard,
+  drawWallpaper,
+});
