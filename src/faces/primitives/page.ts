@@ -240,3 +240,16 @@ export function getFallbackColours(background: Colour): FallbackColours {
     foreground: isLightColour(background) ? "#1C1915" : "#F6F1E7",
   };
 }
+
+/** Like `splitPage`, but the art spans the top of a wide page too. */
+export function splitAboveFooter(
+  page: Page,
+  artShares: Record<Layout, number>,
+): PageRegions {
+  return splitPage(
+    { ...page, layout: page.layout === "wide" ? "small" : page.layout },
+    page.layout === "wide"
+      ? { ...artShares, small: artShares.wide }
+      : artShares,
+  );
+}

@@ -35,6 +35,8 @@ export interface ReadoutStyle {
   valueShadows?: Shadow[];
   /** Multiplies the size of the title and the detail. Default 1. */
   textScale?: number;
+  /** Default 19. */
+  maxTitleSize?: number;
   /** Default "left". */
   align?: "left" | "center";
 }
@@ -66,9 +68,19 @@ export function layOutReadout(panel: Rect): ReadoutFrames {
 function drawTitle(
   title: string,
   frame: Rect,
-  { textFont, ink, textScale = 1, align = "left" }: ReadoutStyle,
+  {
+    textFont,
+    ink,
+    textScale = 1,
+    maxTitleSize = 19,
+    align = "left",
+  }: ReadoutStyle,
 ): SceneNode {
-  const size = clamp(Math.min(frame.height * 1.25, frame.width / 7.5), 12, 19);
+  const size = clamp(
+    Math.min(frame.height * 1.25, frame.width / 7),
+    12,
+    maxTitleSize,
+  );
   return drawText(title, frame, {
     font: textFont,
     size: size * textScale,

@@ -1,0 +1,376 @@
+/** Timeline: the day as a steel rail under a strip of sky, with enamel sleeves for events and a rider for now. */
+import type { CalendarDate } from "../../core/time/calendarDate";
+import { countDaysBetween } from "../../core/time/calendarDate";
+import { MINUTES_PER_DAY } from "../../core/time/constants";
+import type { TimeOfDay } from "../../core/time/zonedTime";
+import type { FaceEvent, FaceInput } from "../FaceInput";
+import { getSizeForCapHeight, measureText } from "../fonts";
+import { darkenColour, lightenColour, WHITE } from "../primitives/colours";
+import {
+  clamp,
+  createCenteredRect,
+  createRange,
+  createRect,
+  getBottom,
+  getCenter,
+  getRectPoint,
+  insetRect,
+  offsetPoint,
+  splitIntoRows,
+} from "../primitives/geometry";
+import {
+  createHorizontalGradient,
+  createRadialGradient,
+  createVerticalGradient,
+} from "../primitives/gradients";
+import {
+  createDropShadows,
+  drawInnerShadow,
+  drawLightPool,
+} from "../primitives/lighting";
+import {
+  clipNodes,
+  fillCircle,
+  fillPath,
+  fillRect,
+  ROUND_STROKE,
+  strokePath,
+} from "../primitives/nodes";
+import type { Page, PageRegions } from "../primitives/page";
+import {
+  drawMatteGround,
+  LOCK_SECONDARY_COLOUR,
+  splitAboveFooter,
+} from "../primitives/page";
+import {
+  drawFittedText,
+  getBottomStrip,
+  getLeftStrip,
+  getRightStrip,
+  trimRect,
+} from "../primitives/pageRegions";
+import {
+  createLinePath,
+  createPolygonPath,
+  createRectPath,
+  formatPath,
+} from "../primitives/paths";
+import { drawLabel } from "../primitives/text";
+import { drawSpeckles } from "../primitives/textures";
+import type { GradientStop, Layer, Rect, SceneNode } from "../scene";
+import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
+import { defineCalendarFace } from "./parts/defineCalendarFace";
+import type { EventListStyle } from "./parts/eventList";
+import { drawEventText } from "./parts/eventList";
+
+const INK = "#14263B";
+const RED = "#C92F22";
+const FONT = "BarlowCondensed-SemiBold";
+const SLEEVE_COLOURS = ["#0B6E74", "#9A4A00", "#6B3FA8"];
+const DAY_STOPS: GradientStop[] = [
+  [0, "#141B3D"],
+  [0.18, "#34367A"],
+  [0.27, "#F2A07B"],
+  [0.36, "#A6D8F5"],
+  [0.62, "#7CC3F0"],
+  [0.76, "#FFC46B"],
+  [0.83, "#B4527E"],
+  [0.9, "#2B2C66"],
+  [1, "#141B3D"],
+];
+
+function getDayFraction({ hour, minute }: TimeOfDay): number {
+  return (hour * 60 + minute) / MINUTES_PER_DAY;
+}
+
+function getHeaderFrame({ art, layout }: Page & PageRegions): Rect {
+  return createRect(
+    16,
+    art.height < 100 ? 10 : 16,
+    art.width - 32,
+    { small: 27, wide: art.height < 100 ? 14 : 22, large: 48, tall: 36 }[
+      layout
+    ],
+  );
+}
+
+function getSkyFrame(page: Page & PageRegions): Rect {
+  return trimRect(page.art, getBottom(getHeaderFrame(page)) + 11, 14, 33, 14);
+}
+
+function getRailFrame(sky: Rect): Rect {
+  return createRect(sky.x, getBottom(sky) + 5, sky.width, 7);
+}
+
+function drawSkyStrip(sky: Rect): SceneNode {
+  const outline = createRectPath(sky, 6);
+  const sun = getRectPoint(sky, 0.5, 0.3);
+  const sunRadius = Math.min(8, sky.height * 0.15);
+  const createHills = (rise: number, phase: number) =>
+    createPolygonPath([
+      getRectPoint(sky, 0, 1),
+      ...createRange(41).map((index) =>
+        getRectPoint(
+          sky,
+          index / 40,
+          1 -
+            rise *
+              (1.4 +
+                Math.sin(index * 0.42 + phase) * 0.5 +
+                Math.sin(index * 0.9) * 0.18),
+        ),
+      ),
+      getRectPoint(sky, 1, 1),
+    ]);
+  return clipNodes(outline, [
+    fillRect(sky, createHorizontalGradient(sky, DAY_STOPS)),
+    ...[getLeftStrip, getRightStrip].map((getStrip, seed) =>
+      drawSpeckles(getStrip(sky, sky.width * 0.15), {
+        colour: "#FFFFFFCC",
+        count: 14,
+        width: 0.8,
+        seed,
+      }),
+    ),
+    strokePath(
+      formatPath`M${getRectPoint(sky, 0.25, 1)}Q${getRectPoint(sky, 0.5, -0.4)} ${getRectPoint(sky, 0.78, 1)}`,
+      "#FFFFFFB0",
+      0.7,
+      { dash: [1.5, 2] },
+    ),
+    drawLightPool(sun, sunRadius * 3.5, WHITE, 0.7),
+    fillCircle(sun, sunRadius, "#FFF3B8"),
+    fillPath(createHills(0.2, 0), "#1B2A5540"),
+    fillPath(createHills(0.11, 2.4), "#101C3C80"),
+    drawInnerShadow(outline, sky, 1.6),
+  ]);
+}
+
+function drawRail(rail: Rect): SceneNode[] {
+  const ticks = createRange(25)
+    .map(
+      (hour) =>
+        formatPath`M${getRectPoint(rail, hour / 24, 1)}m0 2v${hour % 6 ? 2.5 : 5}`,
+    )
+    .join("");
+  return [
+    fillRect(
+      insetRect(rail, -3, 1),
+      createVerticalGradient(rail, [
+        "#8B939C",
+        [0.3, WHITE],
+        [0.6, "#9AA2AB"],
+        "#4A5058",
+      ]),
+      2.5,
+      createDropShadows(1.2, 0.35),
+    ),
+    strokePath(ticks, INK, 0.6),
+  ];
+}
+
+function drawHeader(
+  { dayText, weekdayName, monthName }: CalendarText,
+  frame: Rect,
+): SceneNode[] {
+  const numeralWidth =
+    measureText(dayText, FONT, getSizeForCapHeight(FONT, frame.height)) + 2;
+  const names = trimRect(frame, 0, 0, 0, numeralWidth + 6);
+  const isOneLine = frame.width > 290 || frame.height < 20;
+  const style = {
+    font: FONT,
+    fill: INK,
+    align: "left",
+    letterSpacing: 0.6,
+  } as const;
+  const [firstLine, secondLine] = splitIntoRows(names, 2, frame.height * 0.22);
+  return [
+    drawFittedText(dayText, frame, { font: FONT, fill: RED, align: "left" }),
+    drawFittedText(
+      monthName.toUpperCase(),
+      isOneLine ? names : firstLine,
+      style,
+    ),
+    drawFittedText(
+      weekdayName.toUpperCase(),
+      isOneLine ? getBottomStrip(names, 11) : secondLine,
+      {
+        ...style,
+        font: "BarlowCondensed-Regular",
+        align: isOneLine ? "right" : "left",
+      },
+    ),
+  ];
+}
+
+/** Returns the fractions of today that `event` covers, or nothing for an all-day event or a later day's. */
+function getSleeveSpan(event: FaceEvent, today: CalendarDate): number[] {
+  if (event.allDay || event.daysUntil > 0) {
+    return [];
+  }
+  return [event.start, event.end].map((time) =>
+    clamp(countDaysBetween(today, time) + getDayFraction(time), 0, 1),
+  );
+}
+
+function drawSleeves(spans: number[][], rail: Rect): SceneNode[] {
+  return spans.flatMap(([from, to], index) => {
+    if (spans[index].length === 0) {
+      return [];
+    }
+    const colour = SLEEVE_COLOURS[index];
+    const sleeve = createRect(
+      rail.x + rail.width * from,
+      rail.y - 1.5,
+      Math.max(5, rail.width * (to - from)),
+      rail.height + 3,
+    );
+    return [
+      fillRect(
+        sleeve,
+        createVerticalGradient(sleeve, [
+          colour,
+          [0.25, lightenColour(colour, 0.5)],
+          [0.55, colour],
+          darkenColour(colour, 0.3),
+        ]),
+        2.5,
+      ),
+    ];
+  });
+}
+
+function drawRider(frame: Rect): SceneNode[] {
+  const knob = getRectPoint(frame, 0.5, 1);
+  return [
+    strokePath(createLinePath(getRectPoint(frame, 0.5, 0), knob), WHITE, 2.6, {
+      ...ROUND_STROKE,
+      shadows: createDropShadows(1, 0.4),
+    }),
+    strokePath(
+      createLinePath(getRectPoint(frame, 0.5, 0), knob),
+      RED,
+      1.3,
+      ROUND_STROKE,
+    ),
+    fillCircle(
+      knob,
+      4.6,
+      createRadialGradient(offsetPoint(knob, -1.5, -1.8), 6, [
+        "#FF8F7E",
+        RED,
+        "#7E150D",
+      ]),
+      createDropShadows(1, 0.5),
+    ),
+  ];
+}
+
+function createLiveLayers(page: CalendarPage, input: FaceInput): Layer[] {
+  const sky = getSkyFrame(page);
+  const rail = getRailFrame(sky);
+  const spans = (input.events ?? []).map((event) =>
+    getSleeveSpan(event, page.date),
+  );
+  const hourLabels = input.hour24
+    ? ["06", "12", "18"]
+    : ["6 AM", "NOON", "6 PM"];
+  const rider = createRect(
+    rail.x + rail.width * getDayFraction(input.localDateTime) - 5,
+    sky.y - 2,
+    10,
+    getCenter(rail).y - sky.y + 2,
+  );
+  return [
+    page.stage.createLayer(
+      `sleeves-${JSON.stringify(spans)}-${input.hour24}`,
+      trimRect(rail, -3, -6, -20, -3),
+      () => [
+        ...drawSleeves(spans, rail),
+        ...hourLabels.map((label, index) =>
+          drawLabel(
+            label,
+            offsetPoint(getRectPoint(rail, (index + 1) / 4, 1), 0, 13),
+            { font: FONT, size: 10, fill: INK },
+          ),
+        ),
+      ],
+    ),
+    page.stage.createSprite("rider", rider, drawRider, {
+      padding: 8,
+      motion: { type: "slide", id: "rider" },
+    }),
+  ];
+}
+
+function getListStyle(): EventListStyle {
+  const style: EventListStyle = {
+    titleFont: "Inter-Medium",
+    titleSize: 13,
+    captionFont: FONT,
+    ink: INK,
+    accent: RED,
+    ruleColour: "#14263B2B",
+  };
+  const drawEvent = (event: FaceEvent, row: Rect, index: number) => [
+    fillRect(
+      getLeftStrip(
+        createCenteredRect(getCenter(row), row.width, Math.min(22, row.height)),
+        3,
+      ),
+      SLEEVE_COLOURS[index],
+      1.5,
+    ),
+    ...drawEventText(event, trimRect(row, 0, 0, 0, 8), {
+      ...style,
+      accent: SLEEVE_COLOURS[index],
+    }),
+  ];
+  return { ...style, drawEvent };
+}
+
+export const timelineFace = defineCalendarFace({
+  background: "#E9EFF4",
+  getRegions: (page) =>
+    splitAboveFooter(page, { small: 0.76, wide: 0.76, large: 0.6, tall: 0.52 }),
+  drawPage: (page) => [
+    ...drawMatteGround(page.frame, "#F8FBFD", "#D9E2EA", 0.4),
+    ...drawHeader(page, getHeaderFrame(page)),
+    drawSkyStrip(getSkyFrame(page)),
+    ...drawRail(getRailFrame(getSkyFrame(page))),
+  ],
+  getListStyle,
+  createLiveLayers,
+  drawEmblem: ({ dayText }) => [
+    strokePath("M4 46A26 38 0 0 1 56 46", LOCK_SECONDARY_COLOUR, 1.4, {
+      cap: "round",
+      dash: [0.1, 4],
+    }),
+    drawFittedText(dayText, createRect(12, 19, 36, 24), {
+      font: FONT,
+      fill: WHITE,
+    }),
+    strokePath(
+      "M2 50H58M9 54v2M23 54v2M37 54v2M51 54v2",
+      WHITE,
+      2,
+      ROUND_STROKE,
+    ),
+  ],
+  drawWallpaper: (bounds) => {
+    const sky = createRect(14, 230, 172, 120);
+    return [
+      ...drawMatteGround(bounds, "#F8FBFD", "#C9D6E2", 0.4),
+      drawSkyStrip(sky),
+      ...drawRail(getRailFrame(sky)),
+      ...drawSleeves(
+        [
+          [0.3, 0.38],
+          [0.5, 0.56],
+          [0.7, 0.84],
+        ],
+        getRailFrame(sky),
+      ),
+    ];
+  },
+});

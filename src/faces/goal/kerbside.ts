@@ -1,0 +1,259 @@
+/** Kerbside: a brick terrace with the due bins out on the pavement, and the following collection on the road. */
+import type { FaceBinCollection } from "../FaceInput";
+import { FACE_TEXT } from "../faceText";
+import { WHITE } from "../primitives/colours";
+import {
+  clamp,
+  createRange,
+  createRect,
+  getBottom,
+  getRight,
+  offsetRect,
+  splitIntoColumns,
+} from "../primitives/geometry";
+import {
+  createDiagonalGradient,
+  createVerticalGradient,
+} from "../primitives/gradients";
+import {
+  clipNodes,
+  fillRect,
+  ROUND_STROKE,
+  strokePath,
+} from "../primitives/nodes";
+import type { PageRegions } from "../primitives/page";
+import { drawMatteGround } from "../primitives/page";
+import {
+  drawFittedText,
+  getBottomStrip,
+  getLeftStrip,
+  getTopStrip,
+  trimRect,
+} from "../primitives/pageRegions";
+import { createRectPath, formatPath } from "../primitives/paths";
+import { drawText } from "../primitives/text";
+import type { Rect, SceneNode } from "../scene";
+import type { BinPage } from "./parts/defineBinFace";
+import { defineBinFace, formatBinLabels } from "./parts/defineBinFace";
+import { drawTerrace } from "./parts/houseFront";
+import type { FaceBin } from "./parts/wheelieBin";
+import {
+  drawBinLegend,
+  drawBinSilhouette,
+  drawWheelieBin,
+} from "./parts/wheelieBin";
+
+const INK = "#FAF6EC";
+const YELLOW = "#FFD45E";
+const ROAD = "#262B33";
+const HEADING_FONT = "Jost-Bold";
+const TEXT_FONT = "Jost-Medium";
+const MAX_INLINE_BIN_COUNT = 4;
+
+/** Draws the terrace, the pavement with `bins` on it, and the kerb along the bottom edge of `frame`. */
+function drawStreet(
+  frame: Rect,
+  bins: Pick<FaceBin, "colour">[],
+  scale: number,
+): SceneNode {
+  const pavement = getBottomStrip(frame, 19 * scale);
+  const kerb = getBottomStrip(pavement, 4.5 * scale);
+  const joints = createRange(Math.ceil(frame.width / (26 * scale)) + 1)
+    .map(
+      (index) =>
+        formatPath`M${frame.x + index * 26 * scale} ${pavement.y}L${frame.x + (index * 26 - 7) * scale} ${kerb.y}v${kerb.height}`,
+    )
+    .join("");
+  const binWidth = Math.min(
+    33 * scale,
+    (frame.width - 16) / Math.max(1, bins.length),
+  );
+  const rowWidth = binWidth * bins.length;
+  const row = createRect(
+    Math.max(
+      frame.x + 8,
+      Math.min(frame.x + 56 * scale, getRight(frame) - 8 - rowWidth),
+    ),
+    kerb.y - 52 * scale,
+    rowWidth,
+    49 * scale,
+  );
+  return clipNodes(createRectPath(frame), [
+    drawTerrace(trimRect(frame, 0, 0, pavement.height), scale),
+    fillRect(
+      frame,
+      createDiagonalGradient(frame, ["#FFD9A020", "#1B214A00", "#1B214A50"]),
+    ),
+    fillRect(
+      pavement,
+      createVerticalGradient(pavement, [
+        "#8F8B84",
+        [0.3, "#C2BDB2"],
+        "#CFCABE",
+      ]),
+    ),
+    fillRect(
+      kerb,
+      createVerticalGradient(kerb, ["#E5E1D6", [0.3, "#9C988F"], "#6B6862"]),
+    ),
+    strokePath(joints, "#00000030", 0.6),
+    ...splitIntoColumns(row, bins.length, 1).map((cell, index) =>
+      drawWheelieBin(bins[index].colour, cell),
+    ),
+  ]);
+}
+
+function drawRoad(bounds: Rect): SceneNode[] {
+  return drawMatteGround(bounds, "#333A44", "#1B1F26", 1.1);
+}
+
+function drawFollowing(following: FaceBinCollection, frame: Rect): SceneNode[] {
+  return [
+    fillRect(offsetRect(getTopStrip(frame, 0.6), 0, -4), "#FFD45E80"),
+    drawText(
+      `Then ${following.dayText}: ${formatBinLabels(following)}`,
+      frame,
+      {
+        font: TEXT_FONT,
+        size: 11,
+        fill: "#D5D9E0",
+        align: "left",
+        minScale: 0.95,
+        maxLines: frame.height > 20 ? 2 : 1,
+        lineHeight: 1.1,
+      },
+    ),
+  ];
+}
+
+function drawNotice(
+  { next, following, layout }: BinPage,
+  frame: Rect,
+): SceneNode[] {
+  if (!next) {
+    return [
+      drawText(FACE_TEXT.noBinSchedule, frame, {
+        font: HEADING_FONT,
+        size: 18,
+        fill: INK,
+        align: "left",
+        maxLines: 2,
+        lineHeight: 1.1,
+      }),
+    ];
+  }
+  const isCrowded = next.bins.length > MAX_INLINE_BIN_COUNT;
+  const headingHeight =
+    layout === "small" || frame.height < 100 || isCrowded ? 13 : 20;
+  const footerHeight =
+    frame.width < 220 && frame.height > 110 && !isCrowded ? 26 : 12;
+  const legend = trimRect(frame, headingHeight * 1.4, 0, footerHeight + 6);
+  return [
+    drawFittedText(next.dayText, getTopStrip(frame, headingHeight), {
+      font: HEADING_FONT,
+      fill: YELLOW,
+      align: "left",
+    }),
+    ...drawBinLegend(next.bins, legend, TEXT_FONT, INK),
+    ...(following
+      ? drawFollowing(following, getBottomStrip(frame, footerHeight))
+      : []),
+  ];
+}
+
+/** The notice takes more of the page as the bins grow in number. */
+function getRegions({ frame, layout, next, hasClock }: BinPage): PageRegions {
+  const binCount = next?.bins.length ?? 0;
+  const clockHeight = hasClock ? 24 : 0;
+  if (layout === "wide") {
+    const art = getLeftStrip(
+      frame,
+      frame.width * (binCount > MAX_INLINE_BIN_COUNT ? 0.42 : 0.56),
+    );
+    return {
+      art,
+      panel: trimRect(frame, 16, 14, 12 + clockHeight, art.width + 14),
+    };
+  }
+  const columnCount = layout === "large" ? 3 : 2;
+  const baseHeight = { small: 54, large: 86, tall: 104 }[layout];
+  const art = trimRect(
+    frame,
+    0,
+    0,
+    baseHeight +
+      clockHeight +
+      13.2 * Math.max(1, Math.ceil(binCount / columnCount)),
+  );
+  return {
+    art,
+    panel: trimRect(
+      frame,
+      art.height + (layout === "small" ? 7 : 14),
+      14,
+      10 + clockHeight,
+      14,
+    ),
+  };
+}
+
+function drawPage(page: BinPage): SceneNode[] {
+  const { art, panel } = getRegions(page);
+  const isWide = page.layout === "wide";
+  const street = isWide ? trimRect(art, 0, 0, 12) : art;
+  const scale = clamp(
+    Math.min(street.height / 100, street.width / 132),
+    0.45,
+    1.6,
+  );
+  return [
+    ...drawRoad(page.frame),
+    drawStreet(street, page.next?.bins ?? [], scale),
+    strokePath(
+      formatPath`M0 ${getBottom(street) + 3}h${street.width}`,
+      YELLOW,
+      1.2,
+    ),
+    ...drawNotice(page, panel),
+  ];
+}
+
+export const kerbsideFace = defineBinFace({
+  background: ROAD,
+  headingFont: HEADING_FONT,
+  textFont: TEXT_FONT,
+  ink: INK,
+  getClockFrame: ({ frame }) =>
+    createRect(frame.width - 104, frame.height - 31, 88, 20),
+  drawPage,
+  drawEmblem: () => [
+    strokePath(
+      "M1 26L22 7 43 26M6 22V55M38 22V27M1 56H59M15 55V36H25V55",
+      WHITE,
+      2.4,
+      ROUND_STROKE,
+    ),
+    drawBinSilhouette(createRect(35, 28, 22, 26)),
+  ],
+  drawWallpaper: (bounds) => [
+    ...drawRoad(bounds),
+    drawStreet(
+      getTopStrip(bounds, 384 - bounds.y),
+      [{ colour: "#2F6FB5" }, { colour: "#3F8A4B" }],
+      1.52,
+    ),
+    fillRect(
+      bounds,
+      createVerticalGradient(createRect(0, 40, 1, 250), [
+        "#141A33",
+        [0.45, "#141A33D0"],
+        "#141A3300",
+      ]),
+    ),
+    strokePath(
+      formatPath`M${bounds.x} 390h${bounds.width}M${bounds.x} 394h${bounds.width}`,
+      YELLOW,
+      1.6,
+    ),
+  ],
+});

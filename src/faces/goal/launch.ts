@@ -1,0 +1,340 @@
+/** Launch: a floodlit rocket on its pad, beside an amber mission board. It lifts off on the day. */
+import { darkenColour, WHITE, withAlpha } from "../primitives/colours";
+import {
+  createPoint,
+  createRange,
+  createRect,
+  getBottom,
+  insetRect,
+  offsetPoint,
+  splitIntoColumns,
+} from "../primitives/geometry";
+import {
+  createDiagonalGradient,
+  createHorizontalGradient,
+  createRadialGradient,
+  createVerticalGradient,
+} from "../primitives/gradients";
+import {
+  createDropShadows,
+  createGlow,
+  drawGlassReflection,
+  drawLightPool,
+} from "../primitives/lighting";
+import {
+  clipNodes,
+  fillCircle,
+  fillPath,
+  fillPathWithHoles,
+  fillRect,
+  rotateNodes,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import type { Page, PageRegions } from "../primitives/page";
+import { LOCK_SECONDARY_COLOUR } from "../primitives/page";
+import {
+  drawFitted,
+  getBand,
+  getFittedRect,
+  getTopStrip,
+  trimRect,
+} from "../primitives/pageRegions";
+import {
+  createCirclePath,
+  createRectPath,
+  formatPath,
+} from "../primitives/paths";
+import { createRandom } from "../primitives/random";
+import { drawLabel } from "../primitives/text";
+import { drawSpeckles } from "../primitives/textures";
+import type { Colour, Rect, SceneNode } from "../scene";
+import type { GoalPage } from "./parts/defineGoalFace";
+import { defineGoalFace, splitBesideUprightArt } from "./parts/defineGoalFace";
+import type { GoalStatus } from "./parts/goalStatus";
+
+const AMBER = "#FFB638";
+const MONO = "IBMPlexMono-SemiBold";
+const PAD_SIZE = { width: 96, height: 170 };
+const HULL =
+  "M52 8C58 16 62 28 62 40V58L64 64V132H40V64L42 58V40C42 28 46 16 52 8Z";
+const FINS = "M40 112L29 130V140L40 132ZM64 112L75 130V140L64 132Z";
+const STATUS_TEXT = {
+  active: "T MINUS",
+  today: "LIFT-OFF",
+  done: "IN ORBIT",
+  unset: "STANDBY",
+};
+const LAMP_COUNT = 10;
+
+function drawRocket(): SceneNode[] {
+  const box = createRect(40, 8, 24, 124);
+  return [
+    fillPath(
+      "M45 132H59L62 141H42Z",
+      createHorizontalGradient(box, ["#2A2E36", "#8C939E", "#16181D"]),
+    ),
+    fillPath(
+      FINS,
+      createHorizontalGradient(createRect(29, 0, 46, 1), [
+        "#F2603A",
+        "#8E2415",
+      ]),
+    ),
+    clipNodes(HULL, [
+      fillRect(box, "#F7F5EF"),
+      fillPath("M40 0H64V23Q52 26 40 23ZM40 96H64V99H40Z", "#E4482A"),
+      fillPath(
+        "M40 58H52V65H40ZM52 65H64V72H52ZM40 116H46V132H40ZM58 116H64V132H58Z",
+        "#1C2029",
+      ),
+      strokePath(
+        "M40 48H64M40 58H64M40 72H64M40 86H64M40 108H64M57 73V108",
+        "#1C202950",
+        0.4,
+      ),
+      fillRect(
+        box,
+        createHorizontalGradient(box, [
+          "#16224A40",
+          [0.25, "#FFFFFF30"],
+          [0.5, "#16224A00"],
+          "#0A1230B0",
+        ]),
+      ),
+    ]),
+    fillCircle(createPoint(52, 36), 4, "#9AA3B0"),
+    fillCircle(
+      createPoint(52, 36),
+      2.8,
+      createDiagonalGradient(createRect(49, 33, 6, 6), ["#9FE0FF", "#12306B"]),
+    ),
+    fillPath("M51 112H53L53.5 139H50.5Z", "#D6401F"),
+  ];
+}
+
+function drawGantry(hasArms: boolean): SceneNode[] {
+  const bracing = createRange(11)
+    .map(
+      (index) =>
+        formatPath`M10 ${30 + index * 11}h13l-13 11M10 ${30 + index * 11}l13 11`,
+    )
+    .join("");
+  return [
+    strokePath(bracing, "#C9533A", 0.7),
+    strokePath("M10 30V152M23 30V152M7 30H26M16.5 30V14", "#E06A48", 1.4),
+    ...(hasArms
+      ? [
+          strokePath(
+            "M23 50H42M23 53H42M23 53l5-3 5 3 5-3M23 90H40M23 93H40M23 93l5-3 5 3 5-3",
+            "#B9C0CC",
+            0.8,
+          ),
+        ]
+      : []),
+    ...[14, 63, 107].flatMap((y) => [
+      drawLightPool(createPoint(16.5, y), 7, "#FF5A3C", 0.8),
+      fillCircle(createPoint(16.5, y), 1.1, "#FFE1D2"),
+    ]),
+    fillPath(
+      "M0 158L6 150H90L96 158ZM32 140H37V150H32ZM67 140H72V150H67Z",
+      createVerticalGradient(createRect(0, 140, 1, 18), ["#6C7690", "#39415A"]),
+    ),
+  ];
+}
+
+function drawVapour(
+  radius: number,
+  count: number,
+  colour: Colour,
+): SceneNode[] {
+  const random = createRandom(8);
+  return createRange(count).map(() => {
+    const center = createPoint(
+      52 + random(-4, 4) * radius,
+      153 - random(0, radius * 0.7),
+    );
+    const puffRadius = radius * random(0.6, 1.1);
+    return fillCircle(
+      center,
+      puffRadius,
+      createRadialGradient(
+        offsetPoint(center, 0, -puffRadius * 0.3),
+        puffRadius * 1.3,
+        [
+          colour,
+          [0.6, withAlpha(darkenColour(colour, 0.15), 0.85)],
+          withAlpha(darkenColour(colour, 0.4), 0.2),
+        ],
+      ),
+    );
+  });
+}
+
+function drawLaunchPad(state: GoalStatus["state"]): SceneNode[] {
+  const beam = createVerticalGradient(createRect(0, -10, 1, 166), [
+    "#BFD9FF00",
+    "#BFD9FF48",
+  ]);
+  const beams = [
+    fillPath("M-2 156L52-10H100Z", beam),
+    fillPath("M98 156L4-10H50Z", beam),
+  ];
+  if (state === "done") {
+    const trail = createVerticalGradient(createRect(0, 20, 1, 130), [
+      "#FFE9C2",
+      "#FFFFFF10",
+    ]);
+    return [
+      fillPath("M46 150C46 90 56 50 82 22 60 52 56 92 60 150Z", trail),
+      drawLightPool(createPoint(82, 22), 18, AMBER, 0.9),
+      fillCircle(createPoint(82, 22), 2.2, WHITE),
+      ...drawGantry(false),
+    ];
+  }
+  if (state === "today") {
+    const exhaust = fillPath(
+      "M46 112C40 130 44 146 52 162 60 146 64 130 58 112Z",
+      createVerticalGradient(createRect(0, 112, 1, 46), [
+        WHITE,
+        "#FFE27A",
+        "#FF7A1E",
+      ]),
+      createGlow("#FF9A2E", 10),
+    );
+    return [
+      drawLightPool(createPoint(52, 140), 110, "#FF8A2E", 0.7),
+      ...drawGantry(false),
+      exhaust,
+      translateNodes(createPoint(9.4, -4), drawRocket(), 0.82),
+      ...drawVapour(10, 20, "#FFE6C7"),
+    ];
+  }
+  return [
+    ...beams,
+    ...drawGantry(true),
+    ...drawRocket(),
+    ...(state === "active" ? drawVapour(5, 10, "#DDE6F7") : []),
+  ];
+}
+
+function drawRange(
+  bounds: Rect,
+  pad: Rect,
+  state: GoalStatus["state"],
+): SceneNode[] {
+  const groundY = pad.y + (pad.height * 157) / PAD_SIZE.height;
+  const sky = getTopStrip(bounds, groundY - bounds.y);
+  return [
+    fillRect(
+      bounds,
+      createVerticalGradient(sky, [
+        "#060B22",
+        [0.65, "#16306B"],
+        [0.92, "#3F6A9E"],
+        "#D99A7A",
+      ]),
+    ),
+    drawSpeckles(getBand(sky, 0, 0.7), {
+      colour: "#FFFFFF99",
+      count: 70,
+      width: 0.7,
+      seed: 7,
+    }),
+    fillRect(trimRect(bounds, sky.height), "#0B1020"),
+    drawFitted(pad, PAD_SIZE.width, PAD_SIZE.height, drawLaunchPad(state)),
+  ];
+}
+
+function drawBoard(board: Rect, { state, progress }: GoalStatus): SceneNode[] {
+  const lamps = splitIntoColumns(
+    createRect(board.x + 7, getBottom(board) - 11, board.width - 14, 4.5),
+    LAMP_COUNT,
+    1.6,
+  );
+  const outline = createRectPath(board, 6);
+  return [
+    fillRect(
+      insetRect(board, -2),
+      createDiagonalGradient(board, ["#7B8598", "#262B38"]),
+      8,
+      createDropShadows(2.5, 0.6),
+    ),
+    fillRect(board, "#0A0B0F", 6),
+    drawGlassReflection(outline, board, 0.1),
+    fillCircle(
+      createPoint(board.x + 9.5, board.y + 11),
+      2.4,
+      state === "unset" ? "#6B7280" : "#5BE58A",
+    ),
+    drawLabel(STATUS_TEXT[state], createPoint(board.x + 16, board.y + 11), {
+      font: MONO,
+      size: 10,
+      fill: "#B9C4D8",
+      align: "left",
+    }),
+    fillRect(
+      createRect(board.x + 7, board.y + 20, board.width - 14, 0.5),
+      "#FFFFFF38",
+    ),
+    ...lamps.map((lamp, index) =>
+      fillRect(lamp, index < progress * LAMP_COUNT ? AMBER : "#FFB63826", 1),
+    ),
+  ];
+}
+
+function getRegions(page: Page): PageRegions {
+  const { art, panel } = splitBesideUprightArt(page);
+  const inner =
+    page.layout === "large"
+      ? trimRect(panel, 52, 12, 52, 2)
+      : page.layout === "small"
+        ? trimRect(panel, 19, 5, 13, -2)
+        : trimRect(panel, 24, 7, 15, 7);
+  return {
+    art: page.layout === "small" ? trimRect(art, 0, 10) : art,
+    panel: inner,
+  };
+}
+
+function drawPage(page: GoalPage): SceneNode[] {
+  const pad = getFittedRect(
+    trimRect(page.art, 6, 0, 2, 4),
+    PAD_SIZE.width,
+    PAD_SIZE.height,
+    1,
+  );
+  return [
+    ...drawRange(page.frame, pad, page.state),
+    ...drawBoard(trimRect(page.panel, -23, -7, -16, -7), page),
+  ];
+}
+
+export const launchFace = defineGoalFace({
+  background: "#0D1738",
+  getRegions,
+  getReadoutStyle: () => ({
+    valueFont: MONO,
+    textFont: "BarlowCondensed-SemiBold",
+    textScale: 1.08,
+    ink: "#F1F4FA",
+    valueColour: AMBER,
+    valueShadows: createGlow("#FF8A1E", 6, 0.5),
+    accent: AMBER,
+  }),
+  drawPage,
+  drawEmblem: () => [
+    rotateNodes(createPoint(30, 30), 40, [
+      fillPathWithHoles(
+        `M30 0C40 10 41 26 38 42H22C19 26 20 10 30 0Z${createCirclePath(createPoint(30, 20), 4.2)}`,
+        WHITE,
+      ),
+      fillPath(
+        "M19.5 28L12 40V49L20.5 43ZM40.5 28L48 40V49L39.5 43ZM25 45H35Q35 54 30 62 25 54 25 45Z",
+        LOCK_SECONDARY_COLOUR,
+      ),
+    ]),
+  ],
+  drawWallpaper: (bounds) =>
+    drawRange(bounds, createRect(34, 180, 128, 227), "today"),
+});

@@ -1,0 +1,281 @@
+/** Little Doors: a card house front whose numbered doors open on a small gift as the days pass. */
+import {
+  darkenColour,
+  lightenColour,
+  WHITE,
+  withAlpha,
+} from "../primitives/colours";
+import {
+  clamp,
+  createCenteredRect,
+  createPoint,
+  createRect,
+  getBottom,
+  getCenter,
+  getRectPoint,
+  insetRect,
+  splitIntoRows,
+} from "../primitives/geometry";
+import {
+  createDiagonalGradient,
+  createRadialGradient,
+  createVerticalGradient,
+} from "../primitives/gradients";
+import {
+  createDropShadows,
+  drawInnerShadow,
+  drawLightPool,
+} from "../primitives/lighting";
+import {
+  clipNodes,
+  fillCircle,
+  fillPath,
+  fillRect,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import {
+  drawMatteGround,
+  drawSurfaceGrain,
+  LOCK_FAINT_COLOUR,
+  splitPage,
+} from "../primitives/page";
+import {
+  getTopStrip,
+  splitIntoCells,
+  trimRect,
+} from "../primitives/pageRegions";
+import { createRectPath, formatPath } from "../primitives/paths";
+import { drawText } from "../primitives/text";
+import { drawSpeckles } from "../primitives/textures";
+import type { Colour, Rect, SceneNode } from "../scene";
+import type { GoalPage } from "./parts/defineGoalFace";
+import { defineGoalFace } from "./parts/defineGoalFace";
+
+const GOLD = "#F2CF7E";
+/** A multiple of every possible door count, so that no door is open. */
+const ALL_CLOSED_DAY_COUNT = 1200;
+const DOOR_COLOURS = ["#A82C33", "#1F6B62", "#2C4A8A", "#8A4A14"];
+const GIFTS: [path: string, colour: Colour][] = [
+  [
+    "M0-9L2.6-3.2 9-2.8 4.2 1.6 5.6 8 0 4.6-5.6 8-4.2 1.6-9-2.8-2.6-3.2Z",
+    "#C9601A",
+  ],
+  ["M0 8C-13-1-7-11 0-4 7-11 13-1 0 8Z", "#C8302A"],
+  ["M3-8A8.5 8.5 0 1 0 8 4 7 7 0 0 1 3-8Z", "#2C4A8A"],
+  ["M-7-3H-.8V8H-7ZM.8-3H7V8H.8ZM0-4C-9-4-4-12 0-4 4-12 9-4 0-4Z", "#1F6B62"],
+  [
+    "M0-8C5-8 5-1 6 2L8 5H-8L-6 2C-5-1-5-8 0-8ZM-2 6H2A2 2 0 0 1-2 6Z",
+    "#8A4A14",
+  ],
+];
+
+function createArchPath(frame: Rect): string {
+  return createRectPath(frame, [frame.width / 2, frame.width / 2, 0, 0]);
+}
+
+function drawOpenDoor(
+  frame: Rect,
+  colour: Colour,
+  doorNumber: number,
+): SceneNode[] {
+  const { x, y, width, height } = frame;
+  const [gift, giftColour] = GIFTS[doorNumber % GIFTS.length];
+  const center = getRectPoint(frame, 0.54, 0.58);
+  return [
+    drawLightPool(center, width * 1.15, "#FFD36B", 0.6),
+    fillPath(
+      createArchPath(frame),
+      createRadialGradient(center, height * 0.6, ["#FFF9DC", "#FFC34F"]),
+    ),
+    drawInnerShadow(createArchPath(frame), frame, 1.3, "#7A3A0A99"),
+    translateNodes(center, [fillPath(gift, giftColour)], width / 28),
+    fillPath(
+      formatPath`M${x + 1} ${y + width * 0.42}Q${x - width * 0.06} ${y} ${x - width * 0.24} ${y + width * 0.3}V${y + height + 2.5}L${x + 1} ${y + height}Z`,
+      darkenColour(colour, 0.12),
+    ),
+  ];
+}
+
+function drawClosedDoor(
+  frame: Rect,
+  colour: Colour,
+  label: string,
+): SceneNode[] {
+  return [
+    fillPath(
+      createArchPath(frame),
+      createDiagonalGradient(frame, [
+        lightenColour(colour, 0.1),
+        darkenColour(colour, 0.2),
+      ]),
+    ),
+    strokePath(
+      createArchPath(insetRect(frame, 1.8)),
+      withAlpha(GOLD, 0.6),
+      0.45,
+    ),
+    drawText(
+      label,
+      createRect(
+        frame.x + 2.5,
+        frame.y + frame.height * 0.3,
+        frame.width - 5,
+        frame.height * 0.32,
+      ),
+      {
+        font: "Fraunces-SemiBold",
+        size: Math.max(10, frame.width * 0.5),
+        fill: "#FFF3D2",
+        minScale: 0.4,
+      },
+    ),
+    fillCircle(getRectPoint(frame, 0.76, 0.76), frame.width * 0.05, GOLD),
+  ];
+}
+
+function drawRoof(frame: Rect): SceneNode[] {
+  const { x, y, width, height } = frame;
+  const outline = formatPath`M${x + height * 0.6} ${y}h${width - height * 1.2}l${height * 0.6} ${height}h${-width}Z`;
+  const tiles = splitIntoRows(frame, Math.max(2, Math.round(height / 6)))
+    .map(
+      (row, index) =>
+        formatPath`M${x - (index % 2) * 4} ${row.y + 2}${"q4 7 8 0".repeat(Math.ceil(width / 8) + 1)}`,
+    )
+    .join("");
+  return [
+    fillRect(createRect(x + width * 0.74, y - 5, 10, 8), "#B9573F"),
+    fillRect(
+      createRect(x + width * 0.74 - 1.5, y - 6.5, 13, 2.6),
+      "#F6E8CE",
+      1,
+    ),
+    fillPath(
+      outline,
+      createVerticalGradient(frame, ["#D2664A", "#9E3A2B"]),
+      createDropShadows(1.6, 0.5),
+    ),
+    clipNodes(outline, [strokePath(tiles, "#5E1A1280", 0.6)]),
+    fillRect(createRect(x - 1, y + height - 1, width + 2, 2.6), "#FFF6E2", 1.3),
+  ];
+}
+
+/** Doors count down in batches, so the house always holds the one for `remainingDays`. Each higher number is open. */
+function drawHouse(
+  frame: Rect,
+  remainingDays: number,
+  hasNumbers: boolean,
+): SceneNode[] {
+  const roof = getTopStrip(frame, clamp(frame.height * 0.15, 12, 28));
+  const wall = trimRect(frame, roof.height, 4, 0, 4);
+  const columnCount = frame.width > frame.height * 0.9 ? 5 : 4;
+  const rowCount = clamp(
+    Math.round((wall.height / wall.width) * columnCount * 0.85),
+    2,
+    5,
+  );
+  const doorCount = columnCount * rowCount;
+  const firstNumber =
+    Math.max(1, Math.ceil(remainingDays / doorCount)) * doorCount;
+  const cells = splitIntoCells(insetRect(wall, 4, 3), columnCount, rowCount);
+  return [
+    fillRect(
+      wall,
+      createDiagonalGradient(wall, ["#F9EAD0", "#E0C49C"]),
+      0,
+      createDropShadows(3, 0.5),
+    ),
+    ...drawSurfaceGrain(wall),
+    ...cells.flatMap((cell, index) => {
+      const width = Math.min(cell.width * 0.72, cell.height * 0.72);
+      const door = createCenteredRect(
+        getCenter(cell),
+        width,
+        Math.min(cell.height * 0.8, width * 1.45),
+      );
+      const doorNumber = firstNumber - index;
+      const colour =
+        DOOR_COLOURS[
+          (index + (columnCount === 4 ? Math.floor(index / 4) : 0)) %
+            DOOR_COLOURS.length
+        ];
+      return [
+        fillPath(
+          createArchPath(trimRect(door, -1.6, -1.6, 0, -1.6)),
+          "#FFFBF0",
+        ),
+        fillRect(
+          createRect(door.x - 3, getBottom(door), width + 6, 1.6),
+          "#A5845A",
+          0.8,
+        ),
+        ...(doorNumber > remainingDays
+          ? drawOpenDoor(door, colour, doorNumber)
+          : drawClosedDoor(door, colour, hasNumbers ? String(doorNumber) : "")),
+      ];
+    }),
+    ...drawRoof(roof),
+  ];
+}
+
+function drawEvening(bounds: Rect, groundY: number): SceneNode[] {
+  return [
+    ...drawMatteGround(bounds, "#5A2A5E", "#27123A", 0.5),
+    drawSpeckles(getTopStrip(bounds, groundY - bounds.y), {
+      colour: withAlpha(GOLD, 0.45),
+      count: 50,
+      width: 0.9,
+      seed: 5,
+    }),
+    fillRect(trimRect(bounds, groundY - bounds.y), "#1D0C2CB0"),
+  ];
+}
+
+function drawPage({
+  frame,
+  art,
+  layout,
+  state,
+  remainingDays,
+}: GoalPage): SceneNode[] {
+  const house = trimRect(
+    art,
+    layout === "small" ? 12 : 17,
+    layout === "wide" ? 8 : 13,
+    layout === "wide" ? 11 : 4,
+    13,
+  );
+  const isUnset = state === "unset";
+  return [
+    ...drawEvening(frame, getBottom(house)),
+    ...drawHouse(
+      house,
+      isUnset ? ALL_CLOSED_DAY_COUNT : remainingDays,
+      !isUnset,
+    ),
+  ];
+}
+
+export const littleDoorsFace = defineGoalFace({
+  background: "#3C1C4A",
+  getRegions: (page) =>
+    splitPage(page, { small: 0.6, wide: 0.56, large: 0.66, tall: 0.6 }),
+  getReadoutStyle: ({ layout }) => ({
+    valueFont: "Fraunces-Black",
+    textFont: "Fraunces-SemiBold",
+    ink: "#FFF6E2",
+    accent: GOLD,
+    align: layout === "wide" ? "left" : "center",
+  }),
+  drawPage,
+  drawEmblem: () => [
+    fillPath(createArchPath(createRect(19, 5, 34, 50)), LOCK_FAINT_COLOUR),
+    strokePath(createArchPath(createRect(19, 5, 34, 50)), WHITE, 2),
+    fillPath("M19 20Q14 4 5 16V60L19 55Z", WHITE),
+    translateNodes(createPoint(36, 33), [fillPath(GIFTS[0][0], WHITE)], 1.2),
+  ],
+  drawWallpaper: (bounds) => [
+    ...drawEvening(bounds, 392),
+    ...drawHouse(createRect(20, 196, 160, 196), 9, false),
+  ],
+});
