@@ -36,9 +36,12 @@ export class ImageCache {
     return this.entries.calculatedSize;
   }
 
-  acquireImage(key: string, createImage: () => SkImage): ImageLease {
+  async acquireImage(
+    key: string,
+    createImage: () => Promise<SkImage>,
+  ): Promise<ImageLease> {
     const entry = this.entries.get(key) ?? {
-      image: createImage(),
+      image: await createImage(),
       referenceCount: 1,
     };
     entry.referenceCount += 1;

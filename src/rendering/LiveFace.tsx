@@ -26,6 +26,9 @@ interface LiveFaceProps {
   displayWidth?: number;
 }
 
+/** A phone's screen at 3×. A tablet's full resolution would take 22 MB for each full-frame layer. */
+const MAX_PIXEL_COUNT = 3_700_000;
+
 /** A face whose motion and seconds run on the UI thread. */
 export function LiveFace({
   input,
@@ -47,7 +50,10 @@ export function LiveFace({
   );
   const { liveScene, clockMs } = useLiveScene(scene, {
     cacheScope: getCacheScope(input.designId, { width, height }, variant),
-    pixelScale: PixelRatio.get() * displayScale,
+    pixelScale: Math.min(
+      PixelRatio.get() * displayScale,
+      Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
+    ),
     isRunning,
     isMotionReduced: useReducedMotion(),
     clockOffsetMs,

@@ -5,16 +5,16 @@ import { FONT_NAMES } from "../faces/fonts";
 import type { Layer, Scene } from "../faces/scene";
 import type { TimelineLayer } from "../faces/timeline";
 import { toTimelineLayer } from "../faces/toTimelineLayer";
+import { createImage, paintLayerInSteps } from "./createImage";
 import { createSecondsLayers } from "./createSecondsLayers";
 import type { ImageLease } from "./ImageCache";
 import { ImageCache } from "./ImageCache";
 import type { PaintedLayer, SceneLease } from "./PaintedScene";
-import { paintNodes } from "./paintNodes";
 import type { PaintContext } from "./paintText";
+import { createSlicedRunner, runToCompletion } from "./scheduling";
 import type { SkiaApi } from "./skiaConstants";
 import { IMAGE_FORMATS } from "./skiaConstants";
 import { withResource } from "./withResource";
-import { yieldToEventLoop } from "./yieldToEventLoop";
 
 export interface EncodedImage {
   base64: string;
@@ -43,8 +43,6 @@ export interface Renderer {
 
 const MAX_CACHE_BYTES = 64_000_000;
 const JPEG_QUALITY = 90;
-/** Painting yields to the event loop after this long, so that taps and scrolling are handled. */
-const TIME_SLICE_MS = 8;
 
 function createPaintContext(
   skia: SkiaApi,
@@ -81,36 +79,8 @@ export function toDataUri({ base64, extension }: EncodedImage): string {
 export function createRenderer(skia: SkiaApi, fontFiles: FontFile[]): Renderer {
   const context = createPaintContext(skia, fontFiles);
   const imageCache = new ImageCache(MAX_CACHE_BYTES);
-
-  function createImage(
-    pixelWidth: number,
-    pixelHeight: number,
-    draw: (canvas: SkCanvas) => void,
-  ): SkImage {
-    const surface = skia.Surface.Make(pixelWidth, pixelHeight);
-    if (!surface) {
-      throw new Error(
-        `Could not allocate a surface of ${pixelWidth} × ${pixelHeight} pixels`,
-      );
-    }
-    return withResource(surface, () => {
-      const canvas = surface.getCanvas();
-      canvas.clear(skia.Color("transparent"));
-      draw(canvas);
-      surface.flush();
-      return surface.makeImageSnapshot();
-    });
-  }
-
-  function paintLayer(layer: TimelineLayer): SkImage {
-    return createImage(layer.pixelWidth, layer.pixelHeight, (canvas) => {
-      canvas.scale(
-        layer.pixelWidth / layer.width,
-        layer.pixelHeight / layer.height,
-      );
-      paintNodes(context, canvas, layer.nodes);
-    });
-  }
+  const paintLayer = (layer: TimelineLayer) =>
+    runToCompletion(paintLayerInSteps(context, layer));
 
   async function paintScene(
     scene: Scene,
@@ -119,20 +89,19 @@ export function createRenderer(skia: SkiaApi, fontFiles: FontFile[]): Renderer {
   ): Promise<SceneLease> {
     const leases: ImageLease[] = [];
     const release = () => leases.splice(0).forEach((lease) => lease.release());
-    let sliceStartMs = Date.now();
+    const runInSlices = createSlicedRunner();
 
     async function paintLayers(layers: Layer[]): Promise<PaintedLayer[]> {
       const paintedLayers: PaintedLayer[] = [];
       for (const layer of layers) {
-        if (Date.now() - sliceStartMs > TIME_SLICE_MS) {
-          await yieldToEventLoop();
-          sliceStartMs = Date.now();
-        }
         const { key, frame, rotation, clip, opacity, blendMode, motion } =
           layer;
-        const lease = imageCache.acquireImage(
+        const lease = await imageCache.acquireImage(
           `${cacheScope}|${pixelScale}|${key}`,
-          () => paintLayer(toTimelineLayer(layer, pixelScale)),
+          () =>
+            runInSlices(
+              paintLayerInSteps(context, toTimelineLayer(layer, pixelScale)),
+            ),
         );
         leases.push(lease);
         paintedLayers.push({
@@ -172,7 +141,8 @@ export function createRenderer(skia: SkiaApi, fontFiles: FontFile[]): Renderer {
     skia,
     imageCache,
     paintScene,
-    createImage,
+    createImage: (pixelWidth, pixelHeight, draw) =>
+      createImage(skia, pixelWidth, pixelHeight, draw),
     paintLayer,
     encodeLayer: (layer) => encodeImage(paintLayer(layer), layer.opaque),
   };

@@ -27,11 +27,11 @@ function parsePath(
   );
 }
 
-function paintGroup(
+function* paintGroup(
   context: PaintContext,
   canvas: SkCanvas,
   group: GroupNode,
-): void {
+): Generator<void> {
   const { skia } = context;
   const saveCount = canvas.save();
   if (group.transform) {
@@ -52,26 +52,29 @@ function paintGroup(
       canvas.saveLayer(paint);
     });
   }
-  paintNodes(context, canvas, group.children);
+  yield* paintNodes(context, canvas, group.children);
   canvas.restoreToCount(saveCount);
 }
 
-export function paintNodes(
+/** Pauses after each path and text node, so that the caller can interleave other work. */
+export function* paintNodes(
   context: PaintContext,
   canvas: SkCanvas,
   nodes: SceneNode[],
-): void {
+): Generator<void> {
   for (const node of nodes) {
     if (node.type === "group") {
-      paintGroup(context, canvas, node);
+      yield* paintGroup(context, canvas, node);
     } else if (node.type === "text" && node.text.trim()) {
       paintText(context, canvas, node);
+      yield;
     } else if (node.type === "path" && node.path) {
       withResource(parsePath(context.skia, node.path, node.fillRule), (path) =>
         paintStyle(context.skia, canvas, node, (paint) =>
           canvas.drawPath(path, paint),
         ),
       );
+      yield;
     }
   }
 }

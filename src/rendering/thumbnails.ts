@@ -5,7 +5,7 @@ import type { Renderer } from "./createRenderer";
 import { encodeImage, toDataUri } from "./createRenderer";
 import type { SceneRequest } from "./renderScene";
 import { getCacheScope, renderScene } from "./renderScene";
-import { yieldToEventLoop } from "./yieldToEventLoop";
+import { yieldToEventLoop } from "./scheduling";
 
 export interface Thumbnail {
   /** Equal keys mean equal pixels, so a face that has not changed is not drawn again. */
