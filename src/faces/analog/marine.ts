@@ -1,0 +1,292 @@
+/** Marine: a gimballed brass chronometer seen from above, in a mahogany box with its lid open. */
+import { BLACK, WHITE, withAlpha } from "../primitives/colours";
+import {
+  createCenteredRect,
+  createPoint,
+  createRect,
+  insetRect,
+  ORIGIN,
+} from "../primitives/geometry";
+import {
+  createDiagonalGradient,
+  createLinearGradient,
+} from "../primitives/gradients";
+import {
+  createDropShadows,
+  drawBevel,
+  drawInnerShadow,
+} from "../primitives/lighting";
+import {
+  createPolishedGradient,
+  createTurnedGradient,
+  drawScrew,
+  METALS,
+} from "../primitives/metals";
+import {
+  clipNodes,
+  fillPath,
+  fillRect,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import { createRectPath, formatPath } from "../primitives/paths";
+import type { Colour, Rect, SceneNode } from "../scene";
+import { defineAnalogFace } from "./parts/defineAnalogFace";
+import { placeHands } from "./parts/dialHands";
+import {
+  drawCaption,
+  drawRadialNumerals,
+  drawRailwayTrack,
+  drawSecondsDial,
+  drawTicks,
+  omitLabels,
+  ROMAN_LABELS,
+} from "./parts/dialMarks";
+import {
+  drawCrystal,
+  drawDisc,
+  drawMoulding,
+  drawRimShadow,
+  drawRing,
+  drawSphere,
+  moveNodes,
+  repeatAround,
+  turnNodes,
+} from "./parts/dialShapes";
+import type { DialDate, DialView } from "./parts/dialView";
+import { placeCompanion } from "./parts/dialView";
+import { drawGrain, drawTimber } from "./parts/grounds";
+import { createSpadeShape } from "./parts/handShapes";
+import { LOCK_FAINT, LOCK_MEDIUM } from "./parts/lockLayout";
+
+const INK = "#1A1A1C";
+const SECONDS_CENTER = { x: 0, y: 33 };
+const BOX = { x: -110, y: -110, width: 220, height: 220 };
+
+function drawBrassFitting(frame: Rect, radius = 1.5): SceneNode {
+  return fillRect(
+    frame,
+    createPolishedGradient(frame, METALS.brass),
+    radius,
+    createDropShadows(1.5, 0.5),
+  );
+}
+
+function drawBox(liningColour: Colour): SceneNode[] {
+  const well = insetRect(BOX, 11);
+  const outline = createRectPath(BOX, 20);
+  return [
+    fillPath(outline, BLACK, createDropShadows(3, 0.7)),
+    clipNodes(outline, [
+      drawTimber(BOX, "#A0482A", "#4F1A0F", 7),
+      ...repeatAround(4, () => [
+        fillPath(
+          "M-110 -110h42v5l-6 6H-99V-74l-6 6h-5Z",
+          createLinearGradient(createPoint(-110, -68), createPoint(-68, -110), [
+            METALS.brass.base,
+            METALS.brass.highlight,
+            METALS.brass.base,
+          ]),
+        ),
+      ]),
+    ]),
+    drawBevel(outline, BOX, 1.2, 0.4),
+    fillRect(well, liningColour, 10),
+    ...drawGrain(insetRect(well, 3), 0.18, 1, 400),
+    drawInnerShadow(createRectPath(well, 10), well, 7, withAlpha(BLACK, 0.8)),
+  ];
+}
+
+function drawGimbals(): SceneNode[] {
+  return [
+    drawRing(94, BLACK, 4, { shadows: createDropShadows(5, 0.7) }),
+    ...drawMoulding(94, 4.4, METALS.brass),
+    ...[-106, 90].map((x) => drawBrassFitting(createRect(x, -7, 16, 14))),
+    ...[-99, 83].map((y) => drawBrassFitting(createRect(-5, y, 10, 16))),
+    turnNodes(135, [
+      drawBrassFitting(createRect(-3, -118, 6, 34)),
+      moveNodes(0, -116, [
+        drawDisc(
+          8,
+          createTurnedGradient(ORIGIN, METALS.brass),
+          createDropShadows(2),
+        ),
+        drawTicks(28, 6, 8, METALS.brass.shade, 0.6),
+      ]),
+    ]),
+    turnNodes(45, [
+      drawBrassFitting(createRect(-14, -117, 28, 8), 4),
+      drawSphere(createPoint(0, -113), 6, METALS.brass, 1.5),
+    ]),
+  ];
+}
+
+function drawBowl(contents: SceneNode[]): SceneNode[] {
+  return [
+    drawDisc(86, METALS.brass.base, createDropShadows(5, 0.8)),
+    drawDisc(
+      80,
+      createTurnedGradient(ORIGIN, {
+        highlight: "#FCFCF8",
+        base: "#E6E6E1",
+        shade: "#C9CAC6",
+      }),
+    ),
+    ...contents,
+    drawRimShadow(78, 6, 0.4),
+    ...drawMoulding(82, 9, METALS.brass),
+    drawTicks(150, 84, 86.5, withAlpha(METALS.brass.shade, 0.7), 0.9),
+    drawCrystal(76, 0.2),
+  ];
+}
+
+function drawCompassStar(radius: number, ink: Colour): SceneNode[] {
+  const drawPoint = (length: number) => [
+    strokePath(
+      formatPath`M0 ${-length}L${length * 0.16} ${-length * 0.16}L0 0`,
+      ink,
+      0.5,
+    ),
+    fillPath(
+      formatPath`M0 ${-length}L${-length * 0.16} ${-length * 0.16}L0 0Z`,
+      ink,
+    ),
+  ];
+  return [
+    ...repeatAround(4, () => drawPoint(radius * 0.66), 45),
+    ...repeatAround(4, () => drawPoint(radius)),
+  ];
+}
+
+function drawDial(hasSecondsDigits: boolean): SceneNode[] {
+  return [
+    ...drawRailwayTrack(70, 74.5, INK, 0.5),
+    ...drawRadialNumerals(
+      omitLabels(ROMAN_LABELS, 6),
+      59,
+      {
+        font: "BodoniModa-ExtraBold",
+        size: 21,
+        letterSpacing: -0.5,
+        fill: INK,
+      },
+      0.52,
+    ),
+    moveNodes(0, -27, [drawRing(14, INK, 0.4), ...drawCompassStar(17, INK)]),
+    translateNodes(
+      SECONDS_CENTER,
+      drawSecondsDial(23, "#EEEEEA", INK, hasSecondsDigits),
+    ),
+  ];
+}
+
+function drawLid(date: DialDate): SceneNode[] {
+  const plaque = createCenteredRect(ORIGIN, 150, 124);
+  const style = { font: "EBGaramond-Bold", fill: INK } as const;
+  return [
+    ...drawBox("#1C3050"),
+    fillRect(
+      plaque,
+      createDiagonalGradient(plaque, ["#FBF4DF", "#E4D6B2"]),
+      2,
+      createDropShadows(1.5, 0.6),
+    ),
+    strokePath(
+      createRectPath(insetRect(plaque, 5)) +
+        createRectPath(insetRect(plaque, 7)) +
+        "M-68 -33H68M-68 33H68",
+      INK,
+      0.5,
+    ),
+    drawCaption("SHIP’S LOG", -44, {
+      ...style,
+      size: 10,
+      letterSpacing: 3,
+      fill: "#8E2323",
+    }),
+    drawCaption(date.weekdayName, -16, {
+      ...style,
+      font: "EBGaramond-MediumItalic",
+      size: 21,
+    }),
+    drawCaption(`${date.dayText} ${date.monthCode}`, 12, {
+      ...style,
+      size: 35,
+    }),
+    drawCaption(String(date.year), 44, {
+      ...style,
+      size: 13,
+      letterSpacing: 4,
+    }),
+    ...[
+      [-1, -1],
+      [1, -1],
+      [-1, 1],
+      [1, 1],
+    ].flatMap(([x, y]) =>
+      drawScrew(createPoint(x * 60, y * 44), 2.6, METALS.brass, x * y * 40),
+    ),
+  ];
+}
+
+function drawBackground(view: DialView): SceneNode[] {
+  const hinges = [-66, 36].map((y) =>
+    drawBrassFitting(createRect(104, y, 18, 30)),
+  );
+  return [
+    drawTimber(view.bounds, "#2C2018", "#120C08"),
+    ...placeCompanion(view, () => drawLid(view.date), 226, 226),
+    ...drawBox("#173B2C"),
+    ...(view.orientation === "square"
+      ? []
+      : [turnNodes(view.orientation === "tall" ? 90 : 0, hinges)]),
+    ...drawGimbals(),
+    ...drawBowl(drawDial(view.hasSecondsDigits)),
+  ];
+}
+
+export const marineFace = defineAnalogFace({
+  fallbackColours: { background: "#4F1A0F", foreground: "#FBF4DF" },
+  font: "BodoniModa-ExtraBold",
+  framing: { extent: 226, wideCenterX: 113, tallCenterY: 113 },
+  seconds: {
+    center: SECONDS_CENTER,
+    font: "EBGaramond-Bold",
+    digitColour: INK,
+    handColour: "#1B3480",
+    handLength: 20,
+    isSubdial: true,
+  },
+  listHands: ({ localDateTime }) =>
+    placeHands(
+      localDateTime,
+      createSpadeShape(50, 5.8),
+      createSpadeShape(72, 3),
+      { facets: ["#8A5A14", "#3D2606"], pin: "#FBEBB5" },
+    ),
+  drawBackground,
+  drawLockDial: () => [
+    drawRing(97, LOCK_MEDIUM, 3),
+    drawRing(84, WHITE, 5),
+    drawTicks(4, 84, 102, WHITE, 12),
+    drawTicks(12, 68, 80, WHITE, 3),
+    ...drawCompassStar(62, LOCK_FAINT),
+  ],
+  drawWallpaper: (bounds) => [
+    drawTimber(bounds, "#7C341E", "#2A0D07", 7),
+    moveNodes(
+      0,
+      10,
+      [
+        ...drawBox("#173B2C"),
+        ...drawGimbals(),
+        ...drawBowl([
+          ...drawRailwayTrack(68, 73, INK, 0.4),
+          drawRing(44, INK, 0.4),
+          ...drawCompassStar(66, INK),
+        ]),
+      ],
+      0.86,
+    ),
+  ],
+});

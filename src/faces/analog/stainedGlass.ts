@@ -1,0 +1,284 @@
+/** Stained Glass: a twelve-pane rose window between two lancets, with the hour's pane lit. */
+import type { FaceInput } from "../FaceInput";
+import { mixColours, WHITE, withAlpha } from "../primitives/colours";
+import {
+  createPoint,
+  createRect,
+  getRectPoint,
+  insetRect,
+  ORIGIN,
+} from "../primitives/geometry";
+import { drawLightPool, drawSoftShape } from "../primitives/lighting";
+import {
+  clipNodes,
+  fillPath,
+  fillRect,
+  ROUND_STROKE,
+  strokePath,
+} from "../primitives/nodes";
+import { formatPath } from "../primitives/paths";
+import { createRandom } from "../primitives/random";
+import type { Stage } from "../primitives/stage";
+import type { Colour, Layer, Rect, SceneNode } from "../scene";
+import { defineAnalogFace } from "./parts/defineAnalogFace";
+import { placeHands } from "./parts/dialHands";
+import { drawCaption, drawTicks } from "./parts/dialMarks";
+import {
+  createDiscPath,
+  createScallopPath,
+  drawDisc,
+  drawMoulding,
+  moveNodes,
+  repeatAround,
+} from "./parts/dialShapes";
+import type { DialView } from "./parts/dialView";
+import { createLeafPath } from "./parts/furniture";
+import { drawFalloff, drawGrain, listGridCells } from "./parts/grounds";
+import { createDauphineShape, createTrefoilShape } from "./parts/handShapes";
+
+const LEAD = "#12101A";
+const STONE = "#8D8477";
+const PANE = "M-7 -34L-18 -75Q-17 -91 0 -98Q17 -91 18 -75L7 -34Q0 -37 -7 -34Z";
+const BLUES = ["#12308F", "#1D4CC0", "#0E2270", "#2A63D0", "#3A2A94"];
+const REDS = ["#8E0F26", "#B81A30", "#6E0B28", "#C4372A"];
+const AMBERS = ["#FFE27A", "#FFC94A", "#FFF2B8", "#FFB02E"];
+
+function drawMasonry(bounds: Rect): SceneNode[] {
+  const random = createRandom(4);
+  return [
+    fillRect(bounds, "#17141A"),
+    ...listGridCells(insetRect(bounds, -30, 0), 56, 28).map(({ x, y, row }) =>
+      fillRect(
+        createRect(x + (row % 2) * 28, y, 54.8, 26.8),
+        mixColours("#2F2B30", "#47403F", random()),
+        1.5,
+      ),
+    ),
+    ...drawGrain(bounds, 0.2, 1.4),
+    drawFalloff(bounds, 0.4),
+  ];
+}
+
+/** Leaded diamonds of `colours`, clipped to `outline`. */
+function drawQuarries(
+  outline: string,
+  frame: Rect,
+  colours: Colour[],
+  seed: number,
+  pitch = 14,
+): SceneNode {
+  const random = createRandom(seed);
+  const paths = colours.map(() => "");
+  for (const { x, y, row } of listGridCells(
+    insetRect(frame, -pitch / 2, -pitch * 0.75),
+    pitch,
+    pitch * 0.75,
+  )) {
+    paths[Math.floor(random(0, colours.length))] +=
+      formatPath`M${x + ((row % 2) * pitch) / 2} ${y}l${pitch / 2} ${pitch * 0.75}l${-pitch / 2} ${pitch * 0.75}l${-pitch / 2} ${-pitch * 0.75}Z`;
+  }
+  return clipNodes(outline, [
+    fillPath(outline, colours[0]),
+    ...paths.flatMap((path, index) =>
+      path
+        ? [
+            {
+              ...fillPath(path, colours[index]),
+              stroke: { paint: LEAD, width: 0.9 },
+            },
+          ]
+        : [],
+    ),
+    drawLightPool(
+      getRectPoint(frame, 0.45, 0.35),
+      frame.height * 0.5,
+      "#CFE2FF",
+      0.25,
+    ),
+  ]);
+}
+
+function drawLeaded(path: string, colour: Colour): SceneNode {
+  return {
+    ...fillPath(path, colour),
+    stroke: { paint: LEAD, width: 1.2, join: "round" },
+  };
+}
+
+function drawTracery(path: string, width: number): SceneNode[] {
+  return [
+    strokePath(path, LEAD, width + 2, ROUND_STROKE),
+    strokePath(path, "#5A534C", width, ROUND_STROKE),
+    strokePath(path, STONE, width * 0.35, ROUND_STROKE),
+  ];
+}
+
+function drawPane(
+  colours: Colour[],
+  flowerColour: Colour,
+  seed: number,
+): SceneNode[] {
+  return [
+    drawQuarries(PANE, createRect(-18, -98, 36, 64), colours, seed, 11),
+    moveNodes(0, -77, [
+      drawLeaded(createScallopPath(4, 7.6, 1), flowerColour),
+      drawLeaded(createDiscPath(3), "#F3D98A"),
+    ]),
+  ];
+}
+
+function drawRose(): SceneNode[] {
+  return [
+    drawLightPool(ORIGIN, 150, "#4A5FE0", 0.5),
+    drawDisc(104, "#2B2729"),
+    ...repeatAround(
+      12,
+      () => [
+        moveNodes(0, -94, [
+          drawLeaded(createScallopPath(3, 4.6, 1), "#2FA86A"),
+        ]),
+      ],
+      15,
+    ),
+    ...repeatAround(12, (hour) => [
+      ...(hour % 3 === 0
+        ? drawPane(REDS, "#2A63D0", hour)
+        : drawPane(BLUES, "#C4273A", hour)),
+      ...drawTracery(PANE, 2.4),
+    ]),
+    drawDisc(32, "#0E2270"),
+    ...repeatAround(
+      12,
+      (index) => [
+        drawLeaded(
+          createLeafPath(createPoint(0, -8), 23, 4.4, 0),
+          index % 2 ? "#1E7F58" : "#6A2A94",
+        ),
+      ],
+      15,
+    ),
+    ...drawTracery(createDiscPath(32), 3),
+    ...drawMoulding(105, 7, {
+      highlight: "#A39A8B",
+      base: "#6B635A",
+      shade: "#35302E",
+    }),
+    drawTicks(24, 101.5, 108.5, LEAD, 0.7),
+  ];
+}
+
+function drawLancet(
+  x: number,
+  y: number,
+  lines: string[],
+  seed: number,
+  scale = 1,
+): SceneNode {
+  const outline = "M-38 92V-36Q-38 -76 0 -98Q38 -76 38 -36V92Z";
+  return moveNodes(
+    x,
+    y,
+    [
+      drawLightPool(ORIGIN, 100, "#4A5FE0", 0.35),
+      drawQuarries(outline, createRect(-38, -98, 76, 190), BLUES, seed),
+      clipNodes(outline, [
+        strokePath(outline, LEAD, 17),
+        strokePath(outline, "#B81A30", 15, { dash: [13, 1.2] }),
+        strokePath("M-40 -30H40M-40 50H40", LEAD, 2),
+      ]),
+      ...[-54, 68].map((flowerY) =>
+        moveNodes(0, flowerY, [
+          drawLeaded(createScallopPath(6, 11, 1), "#2FA86A"),
+          drawLeaded(createDiscPath(6), "#FFC94A"),
+        ]),
+      ),
+      moveNodes(0, 10, [
+        drawLeaded(createDiscPath(33), "#F2B83E"),
+        drawTicks(12, 28, 33, LEAD, 1),
+        drawLeaded(
+          createDiscPath(28),
+          lines.length > 0 ? "#FFF3CE" : "#B81A30",
+        ),
+        ...lines.map((line, index) =>
+          drawCaption(
+            line,
+            (index - (lines.length - 1) / 2) * 21 + (lines.length - 1) * 2,
+            {
+              font: "Cinzel-Bold",
+              size: lines.length > 1 ? 27 - index * 14 : 20,
+              fill: "#2A1608",
+            },
+          ),
+        ),
+        ...(lines.length > 0
+          ? []
+          : repeatAround(8, () => [
+              drawLeaded(createLeafPath(ORIGIN, 26, 5, 0), "#FFE27A"),
+            ])),
+      ]),
+      ...drawTracery(outline, 5),
+    ],
+    scale,
+  );
+}
+
+function drawLancets({ orientation, date }: DialView): SceneNode[] {
+  const [x, y] = orientation === "wide" ? [172, 0] : [52, 222];
+  return orientation === "square"
+    ? []
+    : [
+        drawLancet(-x, y, [date.weekdayCode], 1),
+        drawLancet(x, y, [date.dayText, date.monthCode], 2),
+      ];
+}
+
+function createLitPane(stage: Stage, { localDateTime }: FaceInput): Layer[] {
+  const draw = () => [
+    drawSoftShape(PANE, "#FFC94A", 12),
+    ...drawPane(AMBERS, "#FF7A2E", 1),
+    strokePath(PANE, LEAD, 1.4),
+  ];
+  return [
+    stage.createLayer("lit-pane", createRect(-36, -116, 72, 100), draw, {
+      rotation: { degrees: (localDateTime.hour % 12) * 30, pivot: ORIGIN },
+    }),
+  ];
+}
+
+export const stainedGlassFace = defineAnalogFace({
+  fallbackColours: { background: "#15204F", foreground: "#FFE27A" },
+  font: "Cinzel-Bold",
+  framing: { wideCenterX: 0 },
+  seconds: {
+    center: { x: 0, y: 46 },
+    font: "EBGaramond-Bold",
+    digitColour: "#FFF3CE",
+    windowColour: LEAD,
+    handColour: "#FFC94A",
+    handLength: 96,
+  },
+  listHands: ({ localDateTime }) =>
+    placeHands(
+      localDateTime,
+      createTrefoilShape(62, 9),
+      createDauphineShape(95, 4.8),
+      { facets: [WHITE, "#E9DFC4"], edge: LEAD, pin: "#B81A30", hubRadius: 7 },
+    ),
+  drawBackground: (view) => [
+    ...drawMasonry(view.bounds),
+    ...drawLancets(view),
+    ...drawRose(),
+  ],
+  createIndicators: createLitPane,
+  drawLockDial: () => [
+    ...repeatAround(12, (hour) => [
+      fillPath(PANE, withAlpha(WHITE, hour % 3 === 0 ? 0.42 : 0.22)),
+    ]),
+    strokePath(createScallopPath(12, 88, 1.2), WHITE, 2.6),
+  ],
+  drawWallpaper: (bounds) => [
+    ...drawMasonry(bounds),
+    moveNodes(0, -66, drawRose(), 0.72),
+    ...[-64, 0, 64].map((x) => drawLancet(x, 78, [], x, 0.6)),
+  ],
+});
