@@ -1,0 +1,392 @@
+/** Rome from the Via dei Fori Imperiali: the Colosseum under umbrella pines, with St Peter's beyond the roofs. */
+import { lightenColour } from "../primitives/colours";
+import {
+  createPoint,
+  createRange,
+  createRect,
+  toRadians,
+} from "../primitives/geometry";
+import { createLinearGradient } from "../primitives/gradients";
+import {
+  clipNodes,
+  fillCircle,
+  fillPath,
+  ROUND_STROKE,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import { createLinePath, createPolygonPath } from "../primitives/paths";
+import { drawSpeckles } from "../primitives/textures";
+import type { Colour, Point, SceneNode } from "../scene";
+import {
+  createOpeningPath,
+  drawLampGlow,
+  drawStreetLamp,
+} from "./parts/architecture";
+import { drawBirds, drawFigures } from "./parts/figures";
+import { drawCypress, drawUmbrellaPine } from "./parts/mediterraneanTrees";
+import {
+  CAST_SHADOW,
+  createSteps,
+  drawColumns,
+  drawCornices,
+  drawOpenings,
+  drawRibbedDome,
+  drawRoundTower,
+  drawSquareTower,
+} from "./parts/monuments";
+import {
+  drawLeafMass,
+  drawTree,
+  FOLIAGE,
+  getGrassColour,
+} from "./parts/plants";
+import type { RoofscapeStyle } from "./parts/roofscape";
+import { drawRoofscape } from "./parts/roofscape";
+import { applyHaze, createCornerShading, shadeColour } from "./parts/shading";
+import { drawBlossoms } from "./parts/streetLife";
+import type { ArtContext } from "./scene/CityArt";
+import { defineCity } from "./scene/defineCity";
+import { markEmissive, markFloodlit } from "./scene/grading";
+
+const GROUND_Y = 152;
+const ARENA = { centerX: 296, radius: 88, bayDegrees: 7.5 };
+const TRAVERTINE = "#EBC994";
+const BRICK = "#C98A5E";
+const ROOFSCAPE: RoofscapeStyle = {
+  wallColours: ["#EDB56E", "#D9835A", "#F2DDB4"],
+  roofColour: "#B85F3E",
+  roofPitch: 0.18,
+};
+
+/** Projects a point of the curved wall. `degrees` is 0 where the wall is nearest to the viewer. */
+function projectWallPoint(degrees: number, height: number): Point {
+  const radians = toRadians(degrees);
+  return createPoint(
+    ARENA.centerX + ARENA.radius * Math.sin(radians),
+    GROUND_Y - height * (0.8 + 0.2 * Math.cos(radians)),
+  );
+}
+
+function listWallPoints(
+  fromDegrees: number,
+  toDegrees: number,
+  height: number,
+): Point[] {
+  return createSteps(fromDegrees, toDegrees, 14).map((degrees) =>
+    projectWallPoint(degrees, height),
+  );
+}
+
+function listBayAngles(fromDegrees: number, toDegrees: number): number[] {
+  return createRange(
+    Math.floor((toDegrees - fromDegrees) / ARENA.bayDegrees),
+  ).map((index) => fromDegrees + (index + 0.5) * ARENA.bayDegrees);
+}
+
+function createArcadePath(
+  angles: number[],
+  floorHeight: number,
+  archHeight: number,
+  halfDegrees = 2.3,
+): string {
+  return angles
+    .map((degrees) => {
+      const left = projectWallPoint(degrees - halfDegrees, floorHeight);
+      const right = projectWallPoint(degrees + halfDegrees, floorHeight);
+      const topY = projectWallPoint(degrees, floorHeight + archHeight).y;
+      return createOpeningPath(
+        createRect(left.x, topY, right.x - left.x, left.y - topY),
+      );
+    })
+    .join("");
+}
+
+function drawArcade(
+  fromDegrees: number,
+  toDegrees: number,
+  floorHeight: number,
+): SceneNode[] {
+  const angles = listBayAngles(fromDegrees, toDegrees);
+  const arches = createArcadePath(angles, floorHeight + 1.5, 15);
+  const columns = angles.map((degrees) =>
+    createLinePath(
+      projectWallPoint(degrees - 3.75, floorHeight),
+      projectWallPoint(degrees - 3.75, floorHeight + 19),
+    ),
+  );
+  return [
+    fillPath(arches, "#A06C48"),
+    markEmissive([fillPath(arches, "#FFC45E")]),
+    fillPath(
+      createArcadePath(
+        angles.map((degrees) => degrees - 0.6),
+        floorHeight + 1.5,
+        13.4,
+        1.7,
+      ),
+      "#4E3638",
+    ),
+    markEmissive([fillPath(arches, "#FF9A2EB0")]),
+    strokePath(columns.join(""), "#FBE8C2A0", 1),
+    strokePath(
+      createLinePath(
+        ...listWallPoints(fromDegrees, toDegrees, floorHeight + 19),
+      ),
+      CAST_SHADOW,
+      1.6,
+    ),
+    strokePath(
+      createLinePath(
+        ...listWallPoints(fromDegrees, toDegrees, floorHeight + 20.5),
+      ),
+      "#F8E2B8",
+      1.4,
+    ),
+  ];
+}
+
+function drawColosseum(): SceneNode[] {
+  const createWallPaint = (colour: Colour) =>
+    createLinearGradient(createPoint(208, 0), createPoint(384, 0), [
+      lightenColour(colour, 0.25),
+      [0.45, colour],
+      shadeColour(colour, 0.32),
+    ]);
+  const brokenEdge = [
+    [2, 80],
+    [5, 79],
+    [8, 66],
+    [13, 64],
+    [16, 45],
+    [21, 43],
+    [30, 0],
+  ].map(([degrees, height]) => projectWallPoint(degrees, height));
+  const outerWall = createPolygonPath([
+    projectWallPoint(-90, 0),
+    ...listWallPoints(-90, 1, 86),
+    ...brokenEdge,
+  ]);
+  const atticAngles = listBayAngles(-90, 0);
+  return [
+    fillPath(
+      "M296 82l22 2 1 4 17 1 2 4 15 2 2 5 14 3 3 9v20h-76Z",
+      shadeColour(BRICK, 0.25),
+    ),
+    strokePath("M312 92l52 13", "#54383A", 3.4, { dash: [2, 4.4] }),
+    fillPath(
+      createPolygonPath([
+        projectWallPoint(0, 0),
+        ...listWallPoints(0, 90, 0).map((point, index) =>
+          createPoint(
+            point.x,
+            projectWallPoint(index * 7, 50 - (index % 3) * 1.6).y,
+          ),
+        ),
+        projectWallPoint(90, 0),
+      ]),
+      createWallPaint("#DDA974"),
+    ),
+    ...[0, 21].flatMap((floorHeight) => drawArcade(15, 90, floorHeight)),
+    translateNodes(createPoint(4, 0), [
+      fillPath(
+        createPolygonPath([projectWallPoint(0, 0), ...brokenEdge.slice(4)]),
+        CAST_SHADOW,
+      ),
+    ]),
+    fillPath(outerWall, createWallPaint(TRAVERTINE)),
+    clipNodes(outerWall, [
+      drawSpeckles(createRect(208, 66, 130, 86), {
+        colour: "#9A704A50",
+        count: 150,
+        width: 0.9,
+        seed: 5,
+      }),
+      ...drawArcade(-90, 23, 0),
+      ...drawArcade(-90, 16, 21),
+      ...drawArcade(-90, 8, 42),
+      strokePath(
+        atticAngles
+          .map((degrees) =>
+            createLinePath(
+              projectWallPoint(degrees + 3.75, 64),
+              projectWallPoint(degrees + 3.75, 84),
+            ),
+          )
+          .join(""),
+        "#C49E6A",
+        0.8,
+      ),
+      fillPath(
+        createArcadePath(
+          atticAngles.filter((_, index) => index % 2 === 0),
+          71,
+          4.6,
+          1.1,
+        ),
+        "#5E4440",
+      ),
+      strokePath(
+        createLinePath(...listWallPoints(-90, 4, 80)),
+        "#A8825A",
+        1.2,
+        { dash: [0.9, 1.7] },
+      ),
+      strokePath(
+        createLinePath(...listWallPoints(-90, 4, 85.4)),
+        "#FBE8C2",
+        1.8,
+      ),
+    ]),
+  ];
+}
+
+function drawStPeters(): SceneNode {
+  const stone = "#EDE3D2";
+  const lead = "#9DB2C2";
+  return translateNodes(createPoint(186, 124), [
+    strokePath("M0-72v8M-1.6-70h3.2", "#D9B04A", 0.7),
+    drawRoundTower(0, "0.4,-66 2,-61 3.6,-60 3,-59 3,-54 4.4,-52", stone),
+    drawOpenings(createRect(-2.7, -59.5, 5.4, 6), { columns: 3 }, "#7D8098"),
+    ...drawRibbedDome(createPoint(0, -31), 17, 22, lead, stone),
+    strokePath("M-12.4-36h25M-8.4-43h18", "#66748E", 1, {
+      cap: "round",
+      dash: [0.2, 8],
+    }),
+    drawRoundTower(0, "17.5,-31 17.5,-26 19,-26 19,-12", stone),
+    drawOpenings(
+      createRect(-18, -26, 36, 11),
+      { columns: 7, widthRatio: 0.4 },
+      "#7D8098",
+    ),
+    ...drawCornices(0, "18.2,-31 19.8,-26.5 20,-15", stone),
+    ...[-27, 27].flatMap((x) => [
+      drawRoundTower(x, "0,-28 1.2,-24 1.2,-20 5.6,-16 5.6,-9", stone),
+      ...drawRibbedDome(createPoint(x, -16), 5.6, 6.5, lead),
+    ]),
+    drawSquareTower(0, "36,-11 36,28", stone, 30),
+    drawOpenings(
+      createRect(-34, -5, 68, 14),
+      { columns: 11, widthRatio: 0.4, heightRatio: 0.8 },
+      "#9A98A8",
+    ),
+    drawSquareTower(0, "0,-12 13,-6", "#D2C8BA", 13),
+    ...drawCornices(0, "37,-5.5", stone),
+  ]);
+}
+
+function drawTempleRuin(): SceneNode[] {
+  const marble = "#F0E4CC";
+  return [
+    ...drawColumns(createRect(74, 116, 28, 40), 3, 4.4, marble),
+    fillPath(
+      "M72 116v-5l3-1v-3h19l3 3 7 1v5Z",
+      createCornerShading(marble, 99),
+    ),
+    ...drawCornices(87, "15,111.5", marble),
+    fillPath("M68 156h40v3h5v7H63v-7h5Z", createCornerShading(BRICK, 102)),
+    fillPath("M118 166v-15l3 2 2-1v14ZM127 166v-7l5 1v6Z", marble),
+  ];
+}
+
+function drawScooter(context: ArtContext): SceneNode {
+  return translateNodes(createPoint(262, 182), [
+    strokePath("M-7-2.4h.01M8-2.4h.01", "#24242C", 5, ROUND_STROKE),
+    strokePath("M-7-2.4h.01M8-2.4h.01", "#E4E4E0", 2, ROUND_STROKE),
+    fillPath(
+      "M-12-3q0-6 7-6h5q-1 5 2 5h2q2-4 .5-10H7q1 5 1 7.5q3 0 3.5 3.5Z",
+      "#DC3A30",
+    ),
+    strokePath("M-3-10l5 .5-.5 5", "#2A3552", 2, ROUND_STROKE),
+    strokePath(
+      "M-3.5-11l1-5.5 4 2.5h3",
+      context.season === "summer" ? "#FBF6E8" : "#2E7D6B",
+      2.6,
+      ROUND_STROKE,
+    ),
+    fillCircle(createPoint(-2, -20), 2, "#F4EAD2"),
+    drawLampGlow(createPoint(7.5, -13.5), 0.9),
+  ]);
+}
+
+function drawBackdrop(context: ArtContext): SceneNode[] {
+  return [
+    fillPath("M0 112q40-10 90-2t130 4 180-4v44H0Z", applyHaze("#5E8A6A", 0.6)),
+    ...[52, 128, 140].map((x) =>
+      drawUmbrellaPine(createPoint(x, 116), 18, applyHaze("#3F7A45", 0.45)),
+    ),
+    ...drawRoofscape(
+      {
+        from: createPoint(-4, 122),
+        to: createPoint(400, 122),
+        houseWidth: 13,
+        wallHeight: 31,
+        haze: 0.35,
+      },
+      ROOFSCAPE,
+      context,
+    ),
+  ];
+}
+
+function drawForeground(context: ArtContext): SceneNode[] {
+  const flowers = {
+    spring: ["#E23B2E", "#FFF3F0"],
+    summer: ["#F26FA0"],
+    autumn: ["#D9782A", "#F0C23E"],
+    winter: [],
+  }[context.season];
+  return [
+    ...drawRoofscape(
+      {
+        from: createPoint(-6, 137),
+        to: createPoint(192, 136),
+        houseWidth: 20,
+        wallHeight: 17,
+      },
+      ROOFSCAPE,
+      context,
+    ),
+    fillPath(
+      "M0 151.5H400V190H0Z",
+      context.season === "summer" ? "#B5B45A" : getGrassColour(context),
+    ),
+    fillPath("M208 152H386l14 5H230Z", CAST_SHADOW),
+    fillPath("M110 190Q190 160 400 159v19q-50 2-80 12Z", "#E6D4B2"),
+    fillPath("M132 190Q210 165 400 163v10q-70 3-104 17Z", "#8E8790"),
+    ...drawTree(
+      createPoint(196, 162),
+      42,
+      { ...FOLIAGE.broadleaf, spring: "#E58AC0" },
+      context,
+    ),
+    ...[
+      [140, 44],
+      [151, 34],
+      [52, 50],
+    ].map(([x, height]) => drawCypress(createPoint(x, 163), height)),
+    markFloodlit(drawTempleRuin()),
+    ...drawFigures([232, 236, 300, 318, 322], 161, 8, context),
+    drawScooter(context),
+    ...drawStreetLamp(createPoint(346, 186), 30),
+    drawUmbrellaPine(createPoint(22, 182), 96),
+    drawUmbrellaPine(createPoint(390, 192), 152, "#376F42", -1),
+    ...drawLeafMass(
+      createPoint(50, 188),
+      66,
+      12,
+      FOLIAGE.evergreen[context.season],
+    ),
+    ...drawBlossoms(createRect(0, 180, 104, 10), flowers),
+    drawBirds(createRect(226, 40, 60, 16), 7, "#34405A", 3.6),
+  ];
+}
+
+export const romeFace = defineCity({
+  focusX: 256,
+  horizonY: 112,
+  groundY: GROUND_Y,
+  drawBackdrop,
+  drawLandmarks: () => [markFloodlit([drawStPeters(), ...drawColosseum()])],
+  drawForeground,
+});
