@@ -1,0 +1,358 @@
+/** Orrery: an hour planet and a minute planet on brass orbits, geared to the outer planets over a star chart. */
+import { WHITE, withAlpha } from "../primitives/colours";
+import {
+  createPoint,
+  createRange,
+  offsetPoint,
+  offsetRect,
+  ORIGIN,
+} from "../primitives/geometry";
+import {
+  createLinearGradient,
+  createRadialGradient,
+} from "../primitives/gradients";
+import { getHourHandDegrees, getMinuteHandDegrees } from "../primitives/hands";
+import {
+  createDropShadows,
+  drawLightPool,
+  drawLitGround,
+} from "../primitives/lighting";
+import type { Metal } from "../primitives/metals";
+import { createTurnedGradient, METALS } from "../primitives/metals";
+import {
+  fillCircle,
+  fillPath,
+  fillPathWithHoles,
+  strokeCircle,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import {
+  createArcPath,
+  createCirclePath,
+  createEllipsePath,
+  createLinePath,
+  formatPath,
+} from "../primitives/paths";
+import type { Rect, SceneNode } from "../scene";
+import { defineAnalogFace } from "./parts/defineAnalogFace";
+import type { DialHand } from "./parts/dialHands";
+import {
+  drawDots,
+  drawNumerals,
+  drawTicks,
+  ROMAN_LABELS,
+} from "./parts/dialMarks";
+import {
+  createDiscPath,
+  createDomeGradient,
+  createPolarPath,
+  drawDisc,
+  drawMoulding,
+  drawRing,
+  drawSphere,
+  getDialPoint,
+  moveNodes,
+  repeatAround,
+  turnNodes,
+} from "./parts/dialShapes";
+import { drawWheel } from "./parts/gears";
+import { drawStars } from "./parts/grounds";
+import { createHandShape } from "./parts/handShapes";
+import { LOCK_MEDIUM } from "./parts/lockLayout";
+import { GOLD } from "./parts/watchCase";
+
+const GILT = "#EDD08A";
+const HOUR_ORBIT = 50;
+const MINUTE_ORBIT = 96;
+const EARTH: Metal = {
+  highlight: "#C9F1FF",
+  base: "#2A8FE0",
+  shade: "#0A2860",
+};
+const MOON: Metal = { highlight: WHITE, base: "#E3E1DA", shade: "#6D6C70" };
+
+function drawStarChart(bounds: Rect): SceneNode[] {
+  return [
+    drawLitGround(bounds, "#12383F", "#040F14"),
+    ...drawStars(bounds, GILT, 300),
+    drawTicks(24, 20, 600, withAlpha(GILT, 0.12), 0.4),
+    strokePath(
+      createRange(12)
+        .map((index) => createDiscPath(130 + index * 36))
+        .join(""),
+      withAlpha(GILT, 0.1),
+      0.4,
+    ),
+  ];
+}
+
+function drawOrbit(radius: number, width: number): SceneNode[] {
+  return [
+    moveNodes(1.5, 3, [drawRing(radius, "#00000070", width + 1)]),
+    ...drawMoulding(radius, width, METALS.brass),
+  ];
+}
+
+function drawSun(): SceneNode[] {
+  return [
+    drawLightPool(ORIGIN, 44, "#FFB63D", 0.6),
+    drawSphere(ORIGIN, 15, {
+      highlight: "#FFFBD6",
+      base: "#FFC93D",
+      shade: "#B8560C",
+    }),
+  ];
+}
+
+function drawMechanism(): SceneNode[] {
+  const darkBrass = { highlight: "#8C7238", base: "#5E4820", shade: "#33260F" };
+  return [
+    drawDisc(104, "#030B0FB0"),
+    drawWheel(0, 0, 30, darkBrass, 6),
+    ...repeatAround(3, () => [drawWheel(0, -38, 11, darkBrass, 3)], 60),
+    ...drawOrbit(HOUR_ORBIT, 3),
+    ...drawNumerals(ROMAN_LABELS, 73, {
+      font: "Cinzel-Bold",
+      size: 14,
+      letterSpacing: -0.5,
+      fill: GILT,
+    }),
+    fillPathWithHoles(
+      createPolarPath(400, (_, index) => (index % 4 < 2 ? 107 : 104)) +
+        createDiscPath(92),
+      createTurnedGradient(ORIGIN, { ...METALS.brass, shade: "#8E6824" }),
+      createDropShadows(3, 0.7),
+    ),
+    drawTicks(60, 92, 97, "#33260F", 0.7),
+    drawTicks(12, 92, 102, "#33260F", 1.8),
+  ];
+}
+
+function drawSaturn(radius: number): SceneNode[] {
+  const drawRings = (fromDegrees: number) =>
+    turnNodes(-20, [
+      translateNodes(
+        ORIGIN,
+        [
+          strokePath(
+            createArcPath(
+              ORIGIN,
+              radius * 1.48,
+              fromDegrees,
+              fromDegrees + 180,
+            ),
+            "#B99659",
+            radius * 0.27,
+          ),
+          strokePath(
+            createArcPath(
+              ORIGIN,
+              radius * 1.86,
+              fromDegrees,
+              fromDegrees + 180,
+            ),
+            "#EDD9A6",
+            radius * 0.37,
+          ),
+        ],
+        1,
+        0.3,
+      ),
+    ]);
+  return [
+    drawRings(-90),
+    drawSphere(
+      ORIGIN,
+      radius,
+      { highlight: "#FFF3D0", base: "#DDB570", shade: "#5E3E14" },
+      5,
+    ),
+    drawRings(90),
+  ];
+}
+
+function drawJupiter(radius: number): SceneNode[] {
+  return [
+    drawDisc(
+      radius,
+      createLinearGradient(createPoint(-4, -radius), createPoint(4, radius), [
+        "#B9865A",
+        "#F3DFC0",
+        "#B5603A",
+        "#FAEBD2",
+        "#F3DFC0",
+        "#A9522F",
+        "#EBCFA6",
+        "#9A6C48",
+      ]),
+      createDropShadows(6, 0.6),
+    ),
+    fillPath(
+      createEllipsePath(
+        createPoint(radius * 0.25, radius * 0.42),
+        radius * 0.2,
+        radius * 0.12,
+      ),
+      "#B53A22",
+    ),
+    drawDisc(
+      radius,
+      createDomeGradient(radius, [
+        "#FFFFFF55",
+        [0.4, "#00000000"],
+        "#000000D0",
+      ]),
+    ),
+  ];
+}
+
+/** The outer planets, on the side of the sun that `degrees` names. */
+function drawOuterPlanets(degrees: number): SceneNode[] {
+  const planets: [radius: number, offsetDegrees: number, nodes: SceneNode[]][] =
+    [
+      [
+        142,
+        -26,
+        [
+          drawSphere(
+            ORIGIN,
+            10,
+            { highlight: "#FFC9A0", base: "#D0532B", shade: "#4F1608" },
+            4,
+          ),
+        ],
+      ],
+      [192, 17, drawJupiter(26)],
+      [250, -12, drawSaturn(21)],
+      [
+        310,
+        10,
+        [
+          drawSphere(
+            ORIGIN,
+            14,
+            { highlight: "#E6FFFC", base: "#6FCFD0", shade: "#17505E" },
+            4,
+          ),
+        ],
+      ],
+    ];
+  return [
+    ...planets.flatMap(([radius]) => drawOrbit(radius, 2.4)),
+    ...planets.map(([radius, offsetDegrees]) =>
+      strokePath(
+        createLinePath(
+          getDialPoint(106, degrees + offsetDegrees),
+          getDialPoint(radius, degrees + offsetDegrees),
+        ),
+        METALS.brass.base,
+        2.4,
+        { shadows: createDropShadows(4, 0.6) },
+      ),
+    ),
+    ...planets.map(([radius, offsetDegrees, nodes]) =>
+      translateNodes(getDialPoint(radius, degrees + offsetDegrees), nodes),
+    ),
+  ];
+}
+
+/** An arm whose planet is shaded on the side away from the sun. */
+function createPlanetArm(
+  name: string,
+  orbit: number,
+  radius: number,
+  degrees: number,
+  colours: Metal,
+): DialHand {
+  const center = createPoint(0, -orbit);
+  const outline =
+    formatPath`M-2.2 0L-1.4 ${-orbit}H1.4L2.2 0Z` +
+    createCirclePath(center, radius);
+  const shading = createRadialGradient(
+    offsetPoint(center, 0, radius * 0.45),
+    radius * 1.6,
+    [colours.highlight, [0.45, colours.base], colours.shade],
+  );
+  return {
+    name,
+    degrees,
+    elevation: 3,
+    shape: createHandShape(outline, orbit + radius, 15, 15),
+    finish: { facets: [GOLD.highlight, GOLD.base], hubRadius: 7 },
+    drawDetail: () => [
+      strokeCircle(center, radius, "#030B0F", 1.6),
+      fillCircle(center, radius, shading),
+      ...(colours === EARTH
+        ? [
+            translateNodes(center, [
+              fillPath(
+                "M-9 -3q3 -7 7 -5q-1 4 -3 5q4 2 2 8q-5 -1 -6 -8ZM2 -6q6 -1 8 4q-2 2 -2 7q-4 1 -3 -5q-4 -1 -3 -6Z",
+                "#5FC27ACC",
+              ),
+            ]),
+          ]
+        : []),
+      drawDisc(
+        14,
+        createRadialGradient(ORIGIN, 14, [
+          "#FFFBD6",
+          [0.6, "#FFD24D"],
+          "#E8881A",
+        ]),
+      ),
+    ],
+  };
+}
+
+export const orreryFace = defineAnalogFace({
+  fallbackColours: { background: "#0A2228", foreground: GILT },
+  font: "Cinzel-Bold",
+  seconds: {
+    center: { x: 0, y: 32 },
+    font: "EBGaramond-Bold",
+    digitColour: GILT,
+    windowColour: "#030B0F",
+    handColour: "#FF8E5A",
+    handLength: 90,
+  },
+  listHands: ({ localDateTime }) => [
+    createPlanetArm(
+      "minute",
+      MINUTE_ORBIT - 3,
+      8,
+      getMinuteHandDegrees(localDateTime),
+      MOON,
+    ),
+    createPlanetArm(
+      "hour",
+      HOUR_ORBIT,
+      12,
+      getHourHandDegrees(localDateTime),
+      EARTH,
+    ),
+  ],
+  drawBackground: ({ bounds, orientation }) => [
+    ...drawStarChart(bounds),
+    ...(orientation === "square"
+      ? drawOrbit(132, 2.4)
+      : drawOuterPlanets(orientation === "wide" ? 90 : 180)),
+    ...drawMechanism(),
+    ...drawSun(),
+  ],
+  drawLockDial: () => [
+    drawRing(HOUR_ORBIT, LOCK_MEDIUM, 2.4),
+    drawRing(93, LOCK_MEDIUM, 2.4),
+    drawDots(12, 93, 3.4, WHITE),
+    drawDisc(15, WHITE),
+  ],
+  drawWallpaper: (bounds) => [
+    moveNodes(0, 120, drawStarChart(offsetRect(bounds, 0, -120))),
+    moveNodes(
+      0,
+      120,
+      [...drawOuterPlanets(0), ...drawMechanism(), ...drawSun()],
+      0.78,
+    ),
+  ],
+});

@@ -1,0 +1,298 @@
+/** Panda: a racing watch with three dark registers for weekday, date and 24 hours, on a striped bonnet. */
+import { getWeekday } from "../../core/time/calendarDate";
+import type { FaceInput } from "../FaceInput";
+import { WHITE, withAlpha } from "../primitives/colours";
+import {
+  createPoint,
+  createRect,
+  insetRect,
+  ORIGIN,
+} from "../primitives/geometry";
+import { createDiagonalGradient } from "../primitives/gradients";
+import { createDropShadows } from "../primitives/lighting";
+import { createTurnedGradient, METALS } from "../primitives/metals";
+import {
+  fillCircle,
+  fillPath,
+  fillRect,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import { formatPath } from "../primitives/paths";
+import { drawCurvedText, drawDialLabels } from "../primitives/text";
+import type { Point, Rect, SceneNode } from "../scene";
+import { defineAnalogFace } from "./parts/defineAnalogFace";
+import type { DialHand } from "./parts/dialHands";
+import {
+  BLACK_STEEL,
+  createPaintedFinish,
+  placeHands,
+} from "./parts/dialHands";
+import { drawCaption, drawSnailing, drawTicks } from "./parts/dialMarks";
+import {
+  createDomeGradient,
+  createLitGradient,
+  drawDisc,
+  drawMoulding,
+  drawRimShadow,
+  drawRing,
+  getDialPoint,
+  moveNodes,
+  repeatAround,
+  turnNodes,
+} from "./parts/dialShapes";
+import type { DialView } from "./parts/dialView";
+import { CENTERED_FRAMING } from "./parts/dialView";
+import { getBand, listGridCells } from "./parts/grounds";
+import { createBatonShape, createTaperShape } from "./parts/handShapes";
+import { drawCrown, orientStrap } from "./parts/watchCase";
+
+const INK = "#141518";
+const CREAM = "#F7F4EA";
+const RED = "#E0301E";
+const WEEKDAY_CENTER = { x: -40, y: 0 };
+const DATE_CENTER = { x: 40, y: 0 };
+const DAY_CENTER = { x: 0, y: 42 };
+const TACHYMETER_SPEEDS = [400, 240, 180, 140, 120, 100, 90, 80, 70, 65, 60];
+
+/** The stripes run vertically. */
+function drawStripes(length: number): SceneNode[] {
+  return [
+    strokePath(
+      formatPath`M-19 ${-length}V${length}M19 ${-length}V${length}`,
+      CREAM,
+      30,
+    ),
+    strokePath(
+      formatPath`M-41 ${-length}V${length}M41 ${-length}V${length}`,
+      INK,
+      5,
+    ),
+  ];
+}
+
+function drawPaintwork(bounds: Rect, livery: SceneNode[]): SceneNode[] {
+  return [
+    fillRect(bounds, "#C81E16"),
+    ...livery,
+    fillRect(
+      bounds,
+      createDiagonalGradient(bounds, [
+        "#FFFFFF10",
+        [0.2, "#FFFFFF40"],
+        [0.24, "#FFFFFF08"],
+        [0.24, "#00000008"],
+        [0.7, "#00000030"],
+        "#00000070",
+      ]),
+    ),
+  ];
+}
+
+function drawRoundel(center: Point, text: string, size: number): SceneNode {
+  return translateNodes(center, [
+    drawDisc(49, INK),
+    drawDisc(46, CREAM),
+    drawCaption(text, 0, { font: "Oswald-Medium", size, fill: INK }),
+  ]);
+}
+
+function drawRegister(
+  center: Point,
+  labels: string[],
+  tickCount: number,
+  startDegrees = 0,
+): SceneNode {
+  return translateNodes(center, [
+    drawDisc(
+      25,
+      createTurnedGradient(ORIGIN, {
+        highlight: "#41444B",
+        base: "#1D1F23",
+        shade: "#0C0D0F",
+      }),
+    ),
+    drawSnailing(2, 12, "#FFFFFF18"),
+    drawTicks(tickCount, 21.5, 24, CREAM, 0.6),
+    ...drawDialLabels(
+      labels,
+      ORIGIN,
+      16,
+      { font: "BarlowCondensed-SemiBold", size: 9, fill: CREAM },
+      startDegrees,
+    ),
+    drawRing(25, createLitGradient(25, ["#8D9096", WHITE]), 0.9),
+  ]);
+}
+
+function drawCase(): SceneNode[] {
+  return [
+    ...[52, 128].map((degrees) =>
+      turnNodes(degrees, drawCrown(106, 19, 13, METALS.chrome, 2)),
+    ),
+    turnNodes(90, drawCrown(103, 26, 9, METALS.chrome)),
+    drawDisc(
+      103,
+      createTurnedGradient(ORIGIN, METALS.chrome),
+      createDropShadows(6, 0.6),
+    ),
+    drawDisc(
+      100,
+      createTurnedGradient(ORIGIN, {
+        highlight: "#45484F",
+        base: "#1B1C20",
+        shade: "#0A0A0C",
+      }),
+    ),
+    ...TACHYMETER_SPEEDS.flatMap((speed) => [
+      ...drawCurvedText(String(speed), ORIGIN, 93.5, 21600 / speed, {
+        font: "BarlowCondensed-SemiBold",
+        size: 10.5,
+        letterSpacing: 0.6,
+        fill: CREAM,
+      }),
+      fillCircle(getDialPoint(87, 21600 / speed), 0.9, CREAM),
+    ]),
+    ...drawCurvedText("TACHY", ORIGIN, 93.5, 26, {
+      font: "BarlowCondensed-SemiBold",
+      size: 9,
+      letterSpacing: 1,
+      fill: "#FF6A55",
+    }),
+  ];
+}
+
+function drawDial(): SceneNode[] {
+  return [
+    drawDisc(84, createDomeGradient(84, [WHITE, "#E9E4D5"])),
+    drawTicks(60, 76, 81, INK, 0.7),
+    drawTicks(240, 79, 81, INK, 0.3),
+    ...repeatAround(12, (hour) => {
+      const baton = createRect(
+        -2.8,
+        -75,
+        5.6,
+        hour > 0 && hour % 3 === 0 ? 6 : 17,
+      );
+      return [
+        fillRect(baton, INK, 0.6),
+        fillRect(insetRect(baton, 2, 1.2), CREAM),
+      ];
+    }),
+    drawRegister(WEEKDAY_CENTER, [..."MTWTFSS"], 7),
+    drawRegister(DATE_CENTER, ["31", "8", "16", "23"], 31),
+    drawRegister(DAY_CENTER, ["24", "6", "12", "18"], 24),
+    drawRimShadow(83, 5, 0.35),
+    ...drawMoulding(84, 2.6, METALS.chrome),
+  ];
+}
+
+function drawBackground(view: DialView): SceneNode[] {
+  const axisDegrees = view.orientation === "wide" ? 90 : 180;
+  const roundels =
+    view.orientation === "square"
+      ? []
+      : [
+          drawRoundel(
+            getDialPoint(-172, axisDegrees),
+            view.date.weekdayCode,
+            36,
+          ),
+          drawRoundel(getDialPoint(174, axisDegrees), view.date.dayText, 60),
+        ];
+  return [
+    ...drawPaintwork(view.bounds, [
+      orientStrap(view, drawStripes),
+      ...roundels,
+    ]),
+    ...drawCase(),
+    ...drawDial(),
+    ...(view.hasSecondsDigits
+      ? []
+      : [
+          drawCaption("MANTEL", -42, {
+            font: "Michroma-Regular",
+            size: 7.5,
+            fill: INK,
+          }),
+          drawCaption("RALLYE", -32, {
+            font: "Michroma-Regular",
+            size: 5.5,
+            letterSpacing: 1.5,
+            fill: RED,
+          }),
+        ]),
+  ];
+}
+
+function listHands({ localDateTime, surface }: FaceInput): DialHand[] {
+  const placePointer = (
+    name: string,
+    pivot: Point,
+    turns: number,
+  ): DialHand => ({
+    name,
+    pivot,
+    shape: createTaperShape(21, 1.5, 5),
+    finish: createPaintedFinish("#FF6A45", 2.6),
+    degrees: turns * 360,
+    elevation: 0,
+  });
+  const pointers = [
+    placePointer(
+      "weekday",
+      WEEKDAY_CENTER,
+      (getWeekday(localDateTime) - 1) / 7,
+    ),
+    placePointer("date", DATE_CENTER, localDateTime.day / 31),
+    placePointer(
+      "day",
+      DAY_CENTER,
+      (localDateTime.hour + localDateTime.minute / 60) / 24,
+    ),
+  ];
+  return [
+    ...(surface === "lock" ? [] : pointers),
+    ...placeHands(
+      localDateTime,
+      createBatonShape(54, 4.4),
+      createBatonShape(79, 3.4),
+      { ...BLACK_STEEL, edge: WHITE, inlay: WHITE, pin: RED },
+    ),
+  ];
+}
+
+export const pandaFace = defineAnalogFace({
+  fallbackColours: { background: CREAM, foreground: INK },
+  font: "Oswald-Medium",
+  framing: CENTERED_FRAMING,
+  seconds: {
+    center: { x: 0, y: -38 },
+    font: "BarlowCondensed-SemiBold",
+    digitColour: CREAM,
+    windowColour: INK,
+    handColour: RED,
+    handLength: 80,
+  },
+  listHands,
+  drawBackground,
+  drawLockDial: () => [
+    drawRing(98, WHITE, 5),
+    drawTicks(12, 78, 90, WHITE, 5),
+    ...[WEEKDAY_CENTER, DATE_CENTER, DAY_CENTER].map((center) =>
+      fillCircle(center, 25, withAlpha(WHITE, 0.36)),
+    ),
+  ],
+  drawWallpaper: (bounds) =>
+    drawPaintwork(bounds, [
+      moveNodes(40, 0, drawStripes(500)),
+      fillPath(
+        listGridCells(getBand(bounds, 100), 11)
+          .filter(({ column, row }) => (column + row) % 2 === 0)
+          .map(({ x, y }) => formatPath`M${x} ${y}h11v11h-11Z`)
+          .join(""),
+        INK,
+      ),
+      drawRoundel(createPoint(40, 10), "M", 56),
+    ]),
+});

@@ -1,0 +1,307 @@
+/** Sundial: a verdigris plate on garden stone. The gnomon's shadow marks the hour and a spot of sun the minute. */
+import type { FaceInput } from "../FaceInput";
+import {
+  darkenColour,
+  lightenColour,
+  mixColours,
+  TRANSPARENT,
+  WHITE,
+  withAlpha,
+} from "../primitives/colours";
+import {
+  createCenteredRect,
+  createPoint,
+  createRange,
+  getPolarPoint,
+  offsetPoint,
+  ORIGIN,
+} from "../primitives/geometry";
+import {
+  createLinearGradient,
+  createRadialGradient,
+} from "../primitives/gradients";
+import { getHourHandDegrees, getMinuteHandDegrees } from "../primitives/hands";
+import {
+  createDropShadows,
+  drawLightPool,
+  drawLitGround,
+  drawSoftShape,
+} from "../primitives/lighting";
+import type { Metal } from "../primitives/metals";
+import { createTurnedGradient } from "../primitives/metals";
+import {
+  clipNodes,
+  fillPath,
+  ROUND_STROKE,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import { createCirclePath, createLinePath } from "../primitives/paths";
+import { createRandom } from "../primitives/random";
+import type { Colour, Point, Rect, SceneNode } from "../scene";
+import { defineAnalogFace } from "./parts/defineAnalogFace";
+import type { DialHand } from "./parts/dialHands";
+import { createPaintedFinish } from "./parts/dialHands";
+import {
+  drawEngraving,
+  drawRadialNumerals,
+  drawTicks,
+  ROMAN_LABELS,
+} from "./parts/dialMarks";
+import {
+  createDiscPath,
+  createLitGradient,
+  createPolarPath,
+  drawDisc,
+  drawMoulding,
+  drawRing,
+  drawSphere,
+  moveNodes,
+  repeatAround,
+  turnNodes,
+} from "./parts/dialShapes";
+import type { DialView } from "./parts/dialView";
+import { placeCompanion } from "./parts/dialView";
+import { drawGrain, drawMottling } from "./parts/grounds";
+import { createHandShape } from "./parts/handShapes";
+import { LOCK_MEDIUM } from "./parts/lockLayout";
+import { GOLD } from "./parts/watchCase";
+
+const ENGRAVING = "#0F2E29";
+const BRONZE: Metal = {
+  highlight: "#E9C98A",
+  base: "#8F6B36",
+  shade: "#33240F",
+};
+
+function drawStone(bounds: Rect): SceneNode[] {
+  return [
+    drawLitGround(bounds, "#E6D6B4", "#B5A17A"),
+    ...drawMottling(bounds, "#7C6A48", 0.18, 36, 2),
+    ...drawMottling(bounds, "#8C9A4E", 0.22, 14, 7),
+    ...drawGrain(bounds, 0.24, 1.3, 1100),
+  ];
+}
+
+/** A trailing stem from `start`, with leaves on alternate sides. */
+function drawIvy(
+  start: Point,
+  degrees: number,
+  leafCount: number,
+  seed: number,
+): SceneNode[] {
+  const random = createRandom(seed);
+  const leaf =
+    "M0 0C-4 4 -10 3 -13 -1Q-9 -4 -8 -7Q-11 -10 -11 -15Q-7 -14 -5 -15Q-3 -20 0 -25Q3 -20 5 -15Q7 -14 11 -15Q11 -10 8 -7Q9 -4 13 -1C10 3 4 4 0 0Z";
+  const joints = createRange(leafCount).map((index) =>
+    getPolarPoint(
+      getPolarPoint(start, index * 14, degrees),
+      Math.sin(index * 0.8 + seed) * 6,
+      degrees + 90,
+    ),
+  );
+  return [
+    strokePath(createLinePath(...joints), "#5B4326", 1.5, ROUND_STROKE),
+    ...joints.flatMap((joint, index) => {
+      const leafDegrees = degrees + (index % 2 ? 1 : -1) * random(35, 80);
+      const scale = 1.05 - (index / leafCount) * 0.5;
+      const colour = mixColours("#1F4D26", "#5C8F3A", random());
+      return [
+        translateNodes(
+          offsetPoint(joint, 2, 3.4),
+          [turnNodes(leafDegrees, [fillPath(leaf, "#2A200F55")])],
+          scale,
+        ),
+        translateNodes(
+          joint,
+          [
+            turnNodes(leafDegrees, [
+              fillPath(
+                leaf,
+                createLinearGradient(createPoint(-8, 0), createPoint(8, 0), [
+                  lightenColour(colour, 0.12),
+                  darkenColour(colour, 0.2),
+                ]),
+              ),
+              strokePath(
+                "M0 0V-21M0 -1L-9 -13M0 -1L9 -13M0 -1H-10M0 -1H10",
+                "#D5E6A8AA",
+                0.5,
+              ),
+            ]),
+          ],
+          scale,
+        ),
+      ];
+    }),
+  ];
+}
+
+function drawPlate(): SceneNode[] {
+  const frame = createCenteredRect(ORIGIN, 206);
+  const drawEngravedLines = (colour: Colour) => [
+    strokePath([97, 88, 62, 58].map(createDiscPath).join(""), colour, 0.8),
+    drawTicks(60, 88, 97, colour, 0.6),
+    drawTicks(12, 88, 97, colour, 2),
+    drawTicks(48, 58, 62, colour, 0.6),
+    drawTicks(12, 34, 58, colour, 0.8),
+    strokePath(
+      createPolarPath(32, (_, index) => [32, 15, 25, 15][index % 4]),
+      colour,
+      0.7,
+    ),
+    ...drawRadialNumerals(
+      ROMAN_LABELS,
+      75,
+      { font: "Cinzel-Bold", size: 22, letterSpacing: -0.8, fill: colour },
+      0.72,
+    ),
+  ];
+  return [
+    drawDisc(103, BRONZE.shade, createDropShadows(3, 0.6)),
+    clipNodes(createDiscPath(102), [
+      drawDisc(102, createLitGradient(102, ["#9AD8C0", "#5FAE98"])),
+      ...drawMottling(frame, "#D5F3E2", 0.45, 24, 3),
+      ...drawMottling(frame, "#2E7C6C", 0.35, 20, 5),
+      ...drawMottling(frame, "#8F6B36", 0.55, 9, 8),
+      drawDisc(
+        102,
+        createRadialGradient(ORIGIN, 102, [
+          [0.86, withAlpha(BRONZE.base, 0)],
+          withAlpha(BRONZE.base, 0.6),
+        ]),
+      ),
+      ...drawGrain(frame, 0.22, 1.2, 600),
+    ]),
+    moveNodes(0.5, 0.6, drawEngravedLines("#E6FFF499")),
+    ...drawEngravedLines(ENGRAVING),
+    ...drawMoulding(101, 4, BRONZE),
+  ];
+}
+
+/** A pyramidal gnomon seen from above. */
+function drawGnomon(): SceneNode[] {
+  return [
+    drawDisc(15, createTurnedGradient(ORIGIN, BRONZE), createDropShadows(1)),
+    ...repeatAround(4, (index) => [
+      fillPath(
+        "M0 0L-9 -9H9Z",
+        ["#F3D9A0", "#6B4C22", "#33240F", "#B98F4C"][index],
+      ),
+    ]),
+    drawSphere(ORIGIN, 3, GOLD),
+  ];
+}
+
+function drawMotto(lines: string[]): SceneNode[] {
+  return lines.flatMap((line, index) =>
+    drawEngraving(
+      line,
+      [-44, -14, 26][index],
+      {
+        font: index === 2 ? "Cinzel-Bold" : "EBGaramond-MediumItalic",
+        size: index === 2 ? 30 : 25,
+        fill: "#453619",
+      },
+      0.8,
+    ),
+  );
+}
+
+function listShadowAndSpot({ localDateTime }: FaceInput): DialHand[] {
+  const shadow = createHandShape("M-11 -8L0 -86L11 -8Z", 86, 14, 0);
+  const spot = createHandShape(
+    createCirclePath(createPoint(0, -92), 6.5),
+    106,
+    14,
+    0,
+  );
+  const finish = createPaintedFinish(TRANSPARENT, 0);
+  return [
+    {
+      name: "shadow",
+      shape: shadow,
+      finish,
+      degrees: getHourHandDegrees(localDateTime),
+      elevation: 0,
+      drawDetail: () => [drawSoftShape(shadow.outline, "#04161CD8", 1.6)],
+    },
+    {
+      name: "spot",
+      shape: spot,
+      finish,
+      degrees: getMinuteHandDegrees(localDateTime),
+      elevation: 0,
+      drawDetail: () => [
+        fillPath(
+          "M-1 -15L-3.4 -92H3.4L1 -15Z",
+          createLinearGradient(ORIGIN, createPoint(0, -92), [
+            "#FFF3B088",
+            "#FFFBE0",
+          ]),
+        ),
+        drawLightPool(createPoint(0, -92), 14, "#FFD24D", 1),
+        {
+          ...fillPath(spot.outline, "#FFFDEB"),
+          stroke: { paint: "#C9821A", width: 0.8 },
+        },
+      ],
+    },
+  ];
+}
+
+function drawBackground(view: DialView): SceneNode[] {
+  const { bounds, date } = view;
+  return [
+    ...drawStone(bounds),
+    ...placeCompanion(
+      view,
+      () => [
+        ...drawMotto([
+          "I count only",
+          "the sunny hours",
+          `${date.dayText} ${date.monthCode}`,
+        ]),
+        ...drawIvy(createPoint(128, 96), -94, 14, 2),
+        ...drawIvy(createPoint(124, -112), -100, 8, 4),
+        ...drawIvy(createPoint(116, 110), -4, 6, 6),
+      ],
+      228,
+      208,
+    ),
+    ...drawPlate(),
+    ...drawGnomon(),
+    ...drawIvy(createPoint(-116, -62), 42, 6, 1),
+    ...drawIvy(createPoint(-118, 66), 132, 5, 3),
+  ];
+}
+
+export const sundialFace = defineAnalogFace({
+  fallbackColours: { background: "#8CCDB5", foreground: ENGRAVING },
+  font: "Cinzel-Bold",
+  seconds: {
+    center: { x: 0, y: 44 },
+    font: "EBGaramond-Bold",
+    digitColour: "#E6FFF4",
+    windowColour: ENGRAVING,
+    handColour: BRONZE.shade,
+    handLength: 58,
+  },
+  listHands: listShadowAndSpot,
+  drawBackground,
+  drawLockDial: () => [
+    drawRing(92, LOCK_MEDIUM, 2.4),
+    drawTicks(12, 46, 82, LOCK_MEDIUM, 2.4),
+    fillPath(
+      createPolarPath(24, (_, index) => (index % 2 ? 15 : 27)),
+      WHITE,
+    ),
+  ],
+  drawWallpaper: (bounds) => [
+    ...drawStone(bounds),
+    moveNodes(26, 50, [...drawPlate(), ...drawGnomon()]),
+    ...drawIvy(createPoint(-96, 150), 2, 20, 1),
+    ...drawIvy(createPoint(124, -50), -62, 9, 2),
+    ...drawIvy(createPoint(-110, 110), 80, 7, 5),
+  ],
+});

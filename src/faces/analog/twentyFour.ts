@@ -1,0 +1,255 @@
+/** Twenty-Four: one turn a day, noon at the top, on a horizon that parts the day from the night. */
+import { WHITE } from "../primitives/colours";
+import {
+  createPoint,
+  createRange,
+  createRect,
+  getRight,
+  ORIGIN,
+} from "../primitives/geometry";
+import {
+  createRadialGradient,
+  createVerticalGradient,
+} from "../primitives/gradients";
+import { createDropShadows, drawLightPool } from "../primitives/lighting";
+import { createMoonPhasePath } from "../primitives/moon";
+import {
+  clipNodes,
+  fillCircle,
+  fillPath,
+  fillRect,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import {
+  createPolygonPath,
+  createSectorPath,
+  formatPath,
+} from "../primitives/paths";
+import { drawLabel } from "../primitives/text";
+import type { Colour, Paint, Point, Rect, SceneNode } from "../scene";
+import { defineAnalogFace } from "./parts/defineAnalogFace";
+import { placeHands } from "./parts/dialHands";
+import { drawNumerals, drawTicks } from "./parts/dialMarks";
+import {
+  createDiscPath,
+  createDomeGradient,
+  drawDisc,
+  drawMoulding,
+  drawRimShadow,
+  getDialPoint,
+  moveNodes,
+  repeatAround,
+  turnNodes,
+} from "./parts/dialShapes";
+import type { DialView } from "./parts/dialView";
+import { CENTERED_FRAMING } from "./parts/dialView";
+import { drawStars, getBand, listSteps } from "./parts/grounds";
+import { createArrowShape, createTaperShape } from "./parts/handShapes";
+import { LOCK_FAINT } from "./parts/lockLayout";
+import { GOLD } from "./parts/watchCase";
+
+const NIGHT = "#101A40";
+const DAY = "#FFF6DF";
+const AMBER = "#FF8A1E";
+
+function createRidgePath(bounds: Rect, height: number, seed: number): string {
+  const points = listSteps(bounds.x, getRight(bounds), 6).map((x) =>
+    createPoint(
+      x,
+      -height *
+        (0.55 +
+          0.3 * Math.sin(x / 31 + seed) +
+          0.15 * Math.abs(Math.sin(x / 13 + seed * 3))),
+    ),
+  );
+  return createPolygonPath([
+    createPoint(bounds.x - 6, 0),
+    ...points,
+    createPoint(getRight(bounds) + 6, 0),
+  ]);
+}
+
+function drawCloud(x: number, y: number, scale: number): SceneNode {
+  return moveNodes(
+    x,
+    y,
+    [
+      fillPath(
+        "M-30 0a7 7 0 0 1 8 -9a12 12 0 0 1 22 -6a9 9 0 0 1 15 5a8 8 0 0 1 15 10Z",
+        "#FFFFFFCC",
+      ),
+    ],
+    scale,
+  );
+}
+
+function drawHorizon(bounds: Rect): SceneNode[] {
+  const day = getBand(bounds, bounds.y, 0);
+  const night = getBand(bounds, 0);
+  const drawRidges = (colours: Colour[]) =>
+    colours.map((colour, index) =>
+      fillPath(createRidgePath(bounds, 40 - index * 13, index * 2.2), colour),
+    );
+  return [
+    fillRect(
+      bounds,
+      createVerticalGradient(day, ["#58ABE0", [0.6, "#BFE2EE"], "#FFE2A8"]),
+    ),
+    ...drawRidges(["#8FB4CE", "#5E93A8", "#3C7480"]),
+    fillRect(
+      night,
+      createVerticalGradient(night, ["#4B3A82", [0.4, "#1A2358"], "#070B24"]),
+    ),
+    ...drawStars(night, "#DDE6FF", 260),
+    translateNodes(
+      ORIGIN,
+      drawRidges(["#29296A", "#1A1D50", "#0D1236"]),
+      1,
+      -1,
+    ),
+    strokePath(formatPath`M${bounds.x} 0h${bounds.width}`, "#F3D58A", 1),
+  ];
+}
+
+function drawSun(radius: number): SceneNode[] {
+  return [
+    ...repeatAround(16, (index) => [
+      fillPath(
+        formatPath`M${-radius * 0.16} ${-radius * 1.12}L0 ${-radius * (index % 2 ? 1.45 : 1.75)}L${radius * 0.16} ${-radius * 1.12}Z`,
+        "#F5A623",
+      ),
+    ]),
+    drawDisc(radius, createDomeGradient(radius, ["#FFE98A", "#F5A623"])),
+  ];
+}
+
+function drawCrescent(radius: number): SceneNode[] {
+  return [
+    turnNodes(24, [
+      fillPath(createMoonPhasePath(ORIGIN, radius, 5.6), "#F1E6BC"),
+    ]),
+  ];
+}
+
+function drawHeavens(sun: Point, moon: Point): SceneNode[] {
+  return [
+    drawLightPool(sun, 70, "#FFF6C8", 0.9),
+    translateNodes(sun, drawSun(17)),
+    drawCloud(-sun.x - 14, sun.y + 2, 1),
+    drawCloud(-sun.x + 28, sun.y - 22, 0.55),
+    drawLightPool(moon, 54, "#9FB0FF", 0.3),
+    translateNodes(moon, drawCrescent(21)),
+  ];
+}
+
+function drawHourScale(): SceneNode[] {
+  return createRange(24).flatMap((index) => {
+    const isDay = index <= 6 || index >= 18;
+    const isOnHorizon = index === 6 || index === 18;
+    const fill = isDay ? NIGHT : DAY;
+    const center = getDialPoint(index % 2 ? 76 : 74, index * 15);
+    return [
+      ...(isOnHorizon ? [fillCircle(center, 10.5, "#F3D58A")] : []),
+      drawLabel(String((index + 12) % 24 || 24), center, {
+        font: "Jost-Medium",
+        size: index % 2 ? 8 : 15.5,
+        fill,
+      }),
+    ];
+  });
+}
+
+function drawDial(): SceneNode[] {
+  const drawHalf = (fromDegrees: number, paint: Paint, ink: Colour) =>
+    clipNodes(
+      createSectorPath(ORIGIN, 0, 100, fromDegrees, fromDegrees + 180),
+      [
+        drawDisc(100, paint),
+        drawTicks(60, 91, 96, ink, 0.7),
+        drawTicks(12, 88, 96, ink, 2),
+        drawTicks(96, 58, 61, ink, 0.4),
+        drawTicks(24, 56, 63, ink, 1),
+      ],
+    );
+  return [
+    drawDisc(104, NIGHT, createDropShadows(5, 0.55)),
+    drawHalf(
+      -90,
+      createRadialGradient(createPoint(0, -30), 100, [DAY, "#F6E2B4"]),
+      NIGHT,
+    ),
+    drawHalf(
+      90,
+      createRadialGradient(createPoint(0, 30), 100, ["#1F2F6E", NIGHT]),
+      DAY,
+    ),
+    clipNodes(
+      createDiscPath(54),
+      drawStars(createRect(-54, 2, 108, 52), DAY, 50),
+    ),
+    moveNodes(0, -33, drawSun(9)),
+    ...drawHourScale(),
+    drawRimShadow(99, 5, 0.35),
+    ...drawMoulding(101.5, 6, GOLD),
+  ];
+}
+
+function drawBackground({
+  bounds,
+  orientation,
+  hasSecondsDigits,
+}: DialView): SceneNode[] {
+  const heavens = {
+    square: () => [],
+    wide: () => drawHeavens(createPoint(-170, -68), createPoint(168, 68)),
+    tall: () => drawHeavens(createPoint(-50, -164), createPoint(44, 168)),
+  }[orientation];
+  return [
+    ...drawHorizon(bounds),
+    ...heavens(),
+    ...drawDial(),
+    ...(hasSecondsDigits ? [] : [moveNodes(-3, 33, drawCrescent(12))]),
+  ];
+}
+
+export const twentyFourFace = defineAnalogFace({
+  fallbackColours: { background: NIGHT, foreground: DAY },
+  font: "Jost-Medium",
+  framing: CENTERED_FRAMING,
+  seconds: {
+    center: { x: 0, y: 33 },
+    font: "Jost-Medium",
+    digitColour: DAY,
+    handColour: "#D8392B",
+    handLength: 92,
+  },
+  listHands: ({ localDateTime }) => {
+    const [hour, minute] = placeHands(
+      localDateTime,
+      createArrowShape(64, 10),
+      createTaperShape(92, 2.4, 16),
+      { facets: [WHITE, "#D9DCE6"], edge: NIGHT, pin: NIGHT },
+    );
+    const degrees =
+      ((localDateTime.hour + 12) % 24) * 15 + localDateTime.minute / 4;
+    return [
+      { ...hour, degrees, finish: { facets: [AMBER, "#E5620C"], edge: NIGHT } },
+      { ...minute, finish: { ...minute.finish, facets: [WHITE, NIGHT] } },
+    ];
+  },
+  drawBackground,
+  drawLockDial: () => [
+    fillPath(createSectorPath(ORIGIN, 0, 101, -90, 90), LOCK_FAINT),
+    drawTicks(24, 91, 101, WHITE, 2.6),
+    ...drawNumerals(["12", "18", "24", "6"], 69, {
+      font: "Jost-Medium",
+      size: 29,
+      fill: WHITE,
+    }),
+  ],
+  drawWallpaper: (bounds) => [
+    ...drawHorizon(bounds),
+    ...drawHeavens(createPoint(-46, -84), createPoint(44, 84)),
+  ],
+});
