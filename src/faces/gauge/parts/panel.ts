@@ -41,9 +41,10 @@ import {
   createTickPath,
   formatPath,
 } from "../../primitives/paths";
+import type { Stage } from "../../primitives/stage";
 import type { TextStyle } from "../../primitives/text";
 import { drawLabel } from "../../primitives/text";
-import type { Colour, Paint, Point, Rect, SceneNode } from "../../scene";
+import type { Colour, Layer, Paint, Point, Rect, SceneNode } from "../../scene";
 import { drawHub } from "./dial";
 
 export function drawCornerScrews(
@@ -155,6 +156,12 @@ export function drawKnob(
       ROUND_STROKE,
     ),
   ];
+}
+
+/** Returns `layers` with their `clip` set to `rect`, which is in stage units. */
+export function clipLayers(stage: Stage, layers: Layer[], rect: Rect): Layer[] {
+  const { clip } = stage.createSprite("clip", rect, () => [], { clip: rect });
+  return layers.map((layer) => ({ ...layer, clip }));
 }
 
 /** Returns the part of `rect` that a bar covers when it is filled to `fraction`, from the left. */
