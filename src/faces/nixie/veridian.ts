@@ -28,7 +28,11 @@ import {
   createRectPath,
   formatPath,
 } from "../primitives/paths";
-import { createBand, createRulingPath } from "../primitives/surfaceLayout";
+import {
+  createBand,
+  createGridPath,
+  createRulingPath,
+} from "../primitives/surfaceLayout";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { GlowColours } from "./parts/cathodes";
@@ -44,7 +48,6 @@ import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
 import { defineNixieFace, drawWholeTube } from "./parts/defineNixieFace";
 import {
   createEnvelopePath,
-  createGridPath,
   drawCollar,
   drawElectrodes,
   drawFrontGlass,

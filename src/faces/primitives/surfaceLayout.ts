@@ -86,3 +86,10 @@ export function drawDots(
     { cap: "round" },
   );
 }
+
+export function createGridPath(area: Rect, step: number): string {
+  return (
+    createRulingPath(area, step, "horizontal") +
+    createRulingPath(area, step, "vertical")
+  );
+}

@@ -27,11 +27,7 @@ import {
   translateNodes,
 } from "../../primitives/nodes";
 import { createEllipsePath, formatPath } from "../../primitives/paths";
-import {
-  createRulingPath,
-  drawDots,
-  listGridPoints,
-} from "../../primitives/surfaceLayout";
+import { drawDots, listGridPoints } from "../../primitives/surfaceLayout";
 import type { Colour, Rect, SceneNode } from "../../scene";
 import { drawSpill } from "./cathodes";
 
@@ -71,13 +67,6 @@ export function createHoneycombPath(area: Rect, radius: number): string {
         formatPath`M${point}l${halfWidth} ${-radius / 2}l${halfWidth} ${radius / 2}v${radius}`,
     )
     .join("");
-}
-
-export function createGridPath(area: Rect, step: number): string {
-  return (
-    createRulingPath(area, step, "horizontal") +
-    createRulingPath(area, step, "vertical")
-  );
 }
 
 /** The anode mesh: dark against the glow behind it, with a glint on each wire. */
