@@ -93,7 +93,7 @@ function drawGiltBorder(border: Rect, radius: number): SceneNode[] {
 
 /** A stem with paired leaves, centred on (0, 0) and about 60 wide. */
 function drawSprig(): SceneNode[] {
-  const leaf = "M0 0q3 -6.5 10 -5.500q-3 6 -10 5.500Z";
+  const leaf = "M0 0q3 -6.5 10 -5.5q-3 6 -10 5.5Z";
   const half = [
     strokePath("M3 0H30", GOLD, 0.5),
     ...[5, 13, 21].flatMap((x) =>

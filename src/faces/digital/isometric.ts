@@ -1,0 +1,199 @@
+/** Isometric: numerals built from extruded blocks, which cast long shadows across a coral floor. */
+import { createCaptionRow } from "../primitives/captionLayers";
+import type { ClockContext, CompositionPart } from "../primitives/clockFace";
+import { defineClockFace } from "../primitives/clockFace";
+import { WHITE } from "../primitives/colours";
+import {
+  createPoint,
+  createRect,
+  insetRect,
+  ORIGIN,
+} from "../primitives/geometry";
+import {
+  fillPath,
+  fillRect,
+  groupNodes,
+  strokePath,
+} from "../primitives/nodes";
+import { formatPath } from "../primitives/paths";
+import type { Numerals, TimeArea } from "../primitives/timeNumerals";
+import { createTimeLayers, layOutGlyphs } from "../primitives/timeNumerals";
+import type { Layer, Point, Rect, SceneNode } from "../scene";
+import {
+  createBitmapNumerals,
+  createPixelPath,
+  parseBitmap,
+  SMALL_GLYPHS,
+} from "./parts/bitmapFonts";
+import { composeNumeralLock } from "./parts/lockLayout";
+import { createGridPath } from "./parts/patterns";
+
+const FLOOR = "#E2553F";
+const SHADOW = "#BC3B33";
+const BLOCK_COLOURS = { front: "#FFF8EA", top: "#FFC94D", side: "#232A5C" };
+const LOCK_COLOURS = { front: WHITE, top: "#FFFFFF8C", side: "#FFFFFF40" };
+/** Rise of a block's front edge for each unit of its width. */
+const SLOPE = 0.22;
+const DEPTH = { x: 0.62, y: -0.5 };
+const PLANS = {
+  small: {
+    time: { frame: { x: 10, y: 48, width: 148, height: 60 } },
+    caption: { x: 18, y: 20, width: 134 },
+  },
+  wide: {
+    time: { frame: { x: 36, y: 36, width: 284, height: 86 } },
+    caption: { x: 22, y: 154, width: 320 },
+  },
+  tall: {
+    time: {
+      frame: { x: 20, y: 66, width: 126, height: 216 },
+      rowGapRatio: 0.42,
+    },
+    caption: { x: 20, y: 28, width: 130 },
+  },
+};
+
+type BlockColours = typeof BLOCK_COLOURS;
+
+/** Returns the faces of `pixels` in block units. Faces that touch a neighbouring block are left out. */
+function drawBlocks(pixels: Point[], colours: BlockColours): SceneNode[] {
+  const isSet = (x: number, y: number) =>
+    pixels.some((pixel) => pixel.x === x && pixel.y === y);
+  const tops = pixels
+    .filter(({ x, y }) => !isSet(x, y - 1))
+    .map((pixel) => formatPath`M${pixel}l${DEPTH}h1l${-DEPTH.x} ${-DEPTH.y}Z`);
+  const sides = pixels
+    .filter(({ x, y }) => !isSet(x + 1, y))
+    .map(
+      ({ x, y }) =>
+        formatPath`M${x + 1} ${y}l${DEPTH}v1l${-DEPTH.x} ${-DEPTH.y}Z`,
+    );
+  return [
+    fillPath(sides.join(""), colours.side),
+    fillPath(tops.join(""), colours.top),
+    fillPath(createPixelPath(pixels, ORIGIN, 1), colours.front),
+  ];
+}
+
+/** Maps block units to the stage, with the front face sloping down to the right. */
+function projectBlocks(
+  origin: Point,
+  pitch: number,
+  nodes: SceneNode[],
+): SceneNode {
+  return groupNodes(nodes, {
+    transform: [
+      pitch,
+      pitch * SLOPE,
+      0,
+      pitch,
+      origin.x,
+      origin.y - 1.5 * pitch * SLOPE,
+    ],
+  });
+}
+
+function createShadowPath(pixels: Point[], length: number): string {
+  return pixels
+    .map(
+      (pixel) =>
+        formatPath`M${pixel}h1l${length} ${length * 0.7}v1h-1l${-length} ${-length * 0.7}Z`,
+    )
+    .join("");
+}
+
+function createBlockNumerals(colours: BlockColours): Numerals {
+  return {
+    ...createBitmapNumerals(SMALL_GLYPHS, (pixels, origin, pitch) => [
+      projectBlocks(origin, pitch, drawBlocks(pixels, colours)),
+    ]),
+    paddingRatio: 0.2,
+  };
+}
+
+function drawFloor(bounds: Rect): SceneNode[] {
+  return [
+    fillRect(bounds, FLOOR),
+    groupNodes(
+      [
+        strokePath(
+          createGridPath(insetRect(bounds, -260), 17),
+          "#FFFFFF17",
+          0.6,
+        ),
+      ],
+      { transform: [1, SLOPE, DEPTH.x * 1.6, DEPTH.y * 1.6, -60, 180] },
+    ),
+  ];
+}
+
+/** The shadows are opaque, so that those of neighbouring digits merge. */
+function createShadowLayers(context: ClockContext, area: TimeArea): Layer[] {
+  return layOutGlyphs(context, createBlockNumerals(BLOCK_COLOURS), area).map(
+    ({ glyph, cell, id }) => {
+      const pitch = cell.height / 5;
+      const length = context.layout === "small" ? 7 : 4;
+      const frame = createRect(
+        cell.x,
+        cell.y - pitch,
+        (length + 4) * pitch,
+        (length + 7) * pitch,
+      );
+      const drawShadow = () => [
+        projectBlocks(createPoint(pitch / 2, pitch), pitch, [
+          fillPath(
+            createShadowPath(parseBitmap(SMALL_GLYPHS[glyph]).pixels, length),
+            SHADOW,
+          ),
+        ]),
+      ];
+      return context.stage.createSprite(`shadow-${glyph}`, frame, drawShadow, {
+        clip: context.stage.bounds,
+        rasterScale: 0.5,
+        motion: { type: "fade", id: `shadow-${id}` },
+      });
+    },
+  );
+}
+
+function composeClock(context: ClockContext): CompositionPart[] {
+  const { stage, layout } = context;
+  const { time, caption } = PLANS[layout];
+  return [
+    stage.createBackground("floor", () => drawFloor(stage.bounds)),
+    createShadowLayers(context, time),
+    createTimeLayers(context, createBlockNumerals(BLOCK_COLOURS), time),
+    createCaptionRow(context, caption, caption.width, {
+      font: "Jost-Bold",
+      size: 11,
+      fill: WHITE,
+      letterSpacing: 1,
+    }),
+  ];
+}
+
+function drawWallpaper(bounds: Rect): SceneNode[] {
+  const { pixels } = parseBitmap(
+    "......# ....#.# ....### ..#.#.# ..##### #.#.#.# #######",
+  );
+  return [
+    ...drawFloor(bounds),
+    projectBlocks(createPoint(22, 220), 20, [
+      fillPath(createShadowPath(pixels, 16), SHADOW),
+      ...drawBlocks(pixels, BLOCK_COLOURS),
+    ]),
+  ];
+}
+
+export const isometricFace = defineClockFace({
+  fallbackColours: { background: SHADOW, foreground: BLOCK_COLOURS.front },
+  composeClock,
+  composeLock: (context) =>
+    composeNumeralLock(context, {
+      numerals: createBlockNumerals(LOCK_COLOURS),
+      captionFont: "Jost-Bold",
+      inset: 4,
+      rowGapRatio: 0.32,
+    }),
+  drawWallpaper,
+});

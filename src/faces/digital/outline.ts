@@ -1,0 +1,148 @@
+/** Outline: numerals built from concentric inline strokes, like the lanes of a running track. */
+import { getMonthName, getWeekdayName } from "../../core/time/formatting";
+import type { CaptionStyle } from "../primitives/captionLayers";
+import {
+  createCaption,
+  createCaptionRow,
+  createTimeSuffix,
+} from "../primitives/captionLayers";
+import type { ClockContext, CompositionPart } from "../primitives/clockFace";
+import { defineClockFace } from "../primitives/clockFace";
+import { WHITE, withAlpha } from "../primitives/colours";
+import { createPoint, createRect } from "../primitives/geometry";
+import { fillRect, ROUND_STROKE, strokePath } from "../primitives/nodes";
+import { createTimeLayers } from "../primitives/timeNumerals";
+import type { Colour, Rect, SceneNode } from "../scene";
+import { composeNumeralLock } from "./parts/lockLayout";
+import {
+  createStrokeNumerals,
+  GEOMETRIC_STROKES,
+} from "./parts/strokeNumerals";
+
+const GROUND = "#0E3B33";
+const LANE_COLOURS = ["#FFF3D6", "#FFC24A", "#FF7B54"];
+const STROKE_WIDTH = 25;
+const PLANS = {
+  small: {
+    time: {
+      frame: { x: 14, y: 13, width: 100, height: 144 },
+      rowGapRatio: 0.07,
+    },
+  },
+  wide: { time: { frame: { x: 16, y: 16, width: 332, height: 116 } } },
+  tall: {
+    time: {
+      frame: { x: 14, y: 30, width: 142, height: 232 },
+      rowGapRatio: 0.08,
+    },
+  },
+};
+
+/** Paints ever narrower strokes in turn, which leaves one line for each colour on both sides of the centre line. */
+function drawLanes(
+  path: string,
+  width: number,
+  colours: Colour[],
+): SceneNode[] {
+  const step = width / (2 * colours.length - 0.45);
+  return colours.flatMap((colour, index) => [
+    strokePath(path, colour, width - 2 * index * step, ROUND_STROKE),
+    strokePath(path, GROUND, width - (2 * index + 1.2) * step, ROUND_STROKE),
+  ]);
+}
+
+function drawGround(bounds: Rect): SceneNode {
+  return fillRect(bounds, GROUND);
+}
+
+function createSideCaptions(
+  context: ClockContext,
+  style: CaptionStyle,
+): CompositionPart[] {
+  const { weekday, day, month } = context.input.localDateTime;
+  const lines = [
+    getWeekdayName(weekday, "short"),
+    String(day),
+    getMonthName(month, "short"),
+  ];
+  return [
+    ...lines.map((line, index) =>
+      createCaption(
+        context,
+        `date${index}`,
+        line.toUpperCase(),
+        createPoint(139, 27 + index * 16),
+        { ...style, size: 13 },
+      ),
+    ),
+    createTimeSuffix(context, createPoint(139, 78), style),
+  ];
+}
+
+function composeClock(context: ClockContext): CompositionPart[] {
+  const { stage, layout } = context;
+  const numerals = createStrokeNumerals(
+    GEOMETRIC_STROKES,
+    STROKE_WIDTH,
+    6,
+    (path) => drawLanes(path, STROKE_WIDTH, LANE_COLOURS),
+  );
+  const style: CaptionStyle = {
+    font: "Jost-Medium",
+    fill: LANE_COLOURS[0],
+    letterSpacing: 1.4,
+  };
+  const trackPath = {
+    small: "M139 300V128a22 22 0 0 1 22 -22H400",
+    wide: "M-300 151H66M298 151H700",
+    tall: "M-99 330H269",
+  }[layout];
+  const caption =
+    layout === "wide"
+      ? createRect(86, 151, 192, 0)
+      : createRect(22, 288, 126, 0);
+  return [
+    stage.createBackground("track", () => [
+      drawGround(stage.bounds),
+      ...drawLanes(trackPath, layout === "wide" ? 13 : 22, LANE_COLOURS),
+    ]),
+    createTimeLayers(context, numerals, PLANS[layout].time),
+    ...(layout === "small"
+      ? createSideCaptions(context, style)
+      : [createCaptionRow(context, caption, caption.width, style)]),
+  ];
+}
+
+/** Without a ground to paint with, the inline is a translucent body around an opaque centre line. */
+function composeLock(context: ClockContext): CompositionPart[] {
+  const numerals = createStrokeNumerals(
+    GEOMETRIC_STROKES,
+    STROKE_WIDTH,
+    8,
+    (path) => [
+      strokePath(path, withAlpha(WHITE, 0.3), STROKE_WIDTH, ROUND_STROKE),
+      strokePath(path, withAlpha(WHITE, 0.35), 15, ROUND_STROKE),
+      strokePath(path, WHITE, 6, ROUND_STROKE),
+    ],
+  );
+  return composeNumeralLock(context, {
+    numerals,
+    captionFont: "Jost-Medium",
+    rowGapRatio: 0.06,
+  });
+}
+
+export const outlineFace = defineClockFace({
+  fallbackColours: { background: GROUND, foreground: LANE_COLOURS[0] },
+  composeClock,
+  composeLock,
+  drawWallpaper: (bounds) => [
+    drawGround(bounds),
+    ...[
+      "M-60 226H104a46 46 0 0 1 46 46V500",
+      "M50 500V372a46 46 0 0 1 46 -46H260",
+    ].flatMap((path) =>
+      drawLanes(path, 62, [...LANE_COLOURS, "#E0486B", "#7FD1B9"]),
+    ),
+  ],
+});

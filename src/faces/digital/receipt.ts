@@ -1,0 +1,314 @@
+/** Receipt: the time as the total of a thermal till roll, torn off and left on a green café counter. */
+import { createCaptionRow } from "../primitives/captionLayers";
+import type { ClockContext, CompositionPart } from "../primitives/clockFace";
+import { defineClockFace } from "../primitives/clockFace";
+import { WHITE, withAlpha } from "../primitives/colours";
+import {
+  createCenteredRect,
+  createPoint,
+  createRect,
+  getCenter,
+  getRight,
+  insetRect,
+  splitIntoColumns,
+} from "../primitives/geometry";
+import { createVerticalGradient } from "../primitives/gradients";
+import {
+  createDropShadows,
+  createShadow,
+  drawLitGround,
+} from "../primitives/lighting";
+import {
+  createPolishedGradient,
+  drawBezel,
+  METALS,
+} from "../primitives/metals";
+import {
+  clipNodes,
+  fillCircle,
+  fillPath,
+  fillRect,
+  rotateNodes,
+  strokeCircle,
+  strokePath,
+} from "../primitives/nodes";
+import { createRectPath, formatPath } from "../primitives/paths";
+import { drawLabel } from "../primitives/text";
+import { drawSpeckles } from "../primitives/textures";
+import {
+  createFontNumerals,
+  createTimeLayers,
+  drawFontGlyph,
+} from "../primitives/timeNumerals";
+import type { Point, Rect, SceneNode } from "../scene";
+import { composeNumeralLock } from "./parts/lockLayout";
+import { drawBarcode } from "./parts/patterns";
+
+const FONT = "IBMPlexMono-SemiBold";
+const LIGHT_FONT = "IBMPlexMono-Regular";
+const INK = "#25242B";
+const PAPER = "#FCFBF6";
+const TOOTH_WIDTH = 6;
+const PLANS = {
+  small: {
+    paper: { x: 17, width: 136, bottom: 158 },
+    headingY: 16,
+    itemY: undefined,
+    time: { x: 25, y: 48, width: 120, height: 34 },
+    captionY: 104,
+    barcode: { x: 32, y: 122, width: 106, height: 22 },
+    coins: [],
+  },
+  wide: {
+    paper: { x: 62, width: 240, bottom: 160 },
+    headingY: 15,
+    itemY: undefined,
+    time: { x: 72, y: 43, width: 220, height: 56 },
+    captionY: 117,
+    barcode: { x: 112, y: 132, width: 140, height: 16 },
+    coins: [
+      { x: 28, y: 118 },
+      { x: 334, y: 52 },
+      { x: 329, y: 92 },
+    ],
+  },
+  tall: {
+    paper: { x: 15, width: 140, bottom: 296 },
+    headingY: 40,
+    itemY: 84,
+    time: { x: 22, y: 152, width: 126, height: 38 },
+    captionY: 214,
+    barcode: { x: 30, y: 240, width: 110, height: 34 },
+    coins: [
+      { x: 126, y: 326 },
+      { x: 86, y: 331 },
+    ],
+  },
+};
+
+function drawCounter(bounds: Rect): SceneNode[] {
+  return [
+    drawLitGround(bounds, "#3E9C86", "#14564B"),
+    drawSpeckles(bounds, {
+      colour: "#E8FFF540",
+      count: 700,
+      width: 0.9,
+      seed: 1,
+    }),
+    drawSpeckles(bounds, {
+      colour: "#032A2350",
+      count: 700,
+      width: 1.3,
+      seed: 2,
+    }),
+  ];
+}
+
+function createTornPath(paper: Rect): string {
+  const toothCount = Math.round(paper.width / TOOTH_WIDTH);
+  const halfTooth = paper.width / toothCount / 2;
+  return formatPath`M${paper}h${paper.width}v${paper.height}${formatPath`l${-halfTooth} 3.4l${-halfTooth} -3.4`.repeat(toothCount)}Z`;
+}
+
+function drawPaper(paper: Rect): SceneNode[] {
+  const outline = createTornPath(paper);
+  return [
+    fillPath(
+      outline,
+      createVerticalGradient(paper, [
+        "#E3E2DB",
+        [0.2, PAPER],
+        [0.61, "#F1F0EA"],
+        [0.615, WHITE],
+        [0.88, PAPER],
+        "#DEDDD5",
+      ]),
+      createDropShadows(4, 0.45),
+    ),
+    clipNodes(outline, [
+      fillRect(
+        {
+          ...paper,
+          x: getRight(paper) - 6,
+          width: 3.5,
+          height: paper.height + 4,
+        },
+        createVerticalGradient(paper, ["#F0608000", "#F0608070"]),
+      ),
+    ]),
+  ];
+}
+
+function drawCoin(center: Point, index: number): SceneNode[] {
+  const metal = [METALS.brass, METALS.copper, METALS.steel][index];
+  const radius = 18 - index * 2;
+  return [
+    fillCircle(
+      center,
+      radius,
+      createPolishedGradient(createCenteredRect(center, 2 * radius), metal),
+      createDropShadows(1.8, 0.55),
+    ),
+    ...drawBezel(center, radius, 2, metal),
+    strokeCircle(center, radius - 4, metal.shade, 0.9, {
+      cap: "round",
+      dash: [0.01, 2],
+    }),
+    drawLabel(["10", "5", "1"][index], center, {
+      font: "Fraunces-SemiBold",
+      size: radius,
+      fill: metal.shade,
+      shadows: [createShadow(metal.highlight, 0.3, 0.5, 0.6)],
+    }),
+  ];
+}
+
+function drawDashedRule(column: Rect, y: number): SceneNode {
+  return strokePath(formatPath`M${column.x} ${y}h${column.width}`, INK, 0.7, {
+    dash: [3, 2],
+  });
+}
+
+function drawItems(
+  column: Rect,
+  firstY: number,
+  items: string[][],
+): SceneNode[] {
+  return items.flatMap(([name, price], index) => [
+    drawLabel(name, createPoint(column.x, firstY + index * 14), {
+      font: LIGHT_FONT,
+      size: 9.5,
+      fill: INK,
+      align: "left",
+    }),
+    drawLabel(price, createPoint(getRight(column), firstY + index * 14), {
+      font: LIGHT_FONT,
+      size: 9.5,
+      fill: INK,
+      align: "right",
+    }),
+  ]);
+}
+
+function drawHeading(column: Rect, y: number): SceneNode[] {
+  return [
+    drawLabel("* THE TIME *", createPoint(getCenter(column).x, y), {
+      font: FONT,
+      size: 11.5,
+      letterSpacing: 1.2,
+      fill: INK,
+    }),
+    drawDashedRule(column, y + 11),
+  ];
+}
+
+/** Faulty heating elements leave pale vertical lines through the print. */
+function drawThermalGlyph(glyph: string, cell: Rect): SceneNode[] {
+  const strips = splitIntoColumns(insetRect(cell, -4), 7, 0.3)
+    .map((strip) => createRectPath(strip))
+    .join("");
+  return [
+    drawFontGlyph(glyph, cell, FONT, { fill: withAlpha(INK, 0.45) }),
+    clipNodes(strips, [drawFontGlyph(glyph, cell, FONT, { fill: INK })]),
+  ];
+}
+
+function composeClock(context: ClockContext): CompositionPart[] {
+  const { stage, layout } = context;
+  const { paper, headingY, itemY, time, captionY, barcode, coins } =
+    PLANS[layout];
+  const sheet = createRect(
+    paper.x,
+    stage.bounds.y - 5,
+    paper.width,
+    paper.bottom - stage.bounds.y + 5,
+  );
+  const column = insetRect(sheet, 11, 0);
+  const numerals = {
+    ...createFontNumerals(FONT, { fill: INK }, -0.04),
+    colonAspect: 0.42,
+    drawGlyph: drawThermalGlyph,
+  };
+  return [
+    stage.createBackground("receipt", () => [
+      ...drawCounter(stage.bounds),
+      ...coins.flatMap(drawCoin),
+      ...drawPaper(sheet),
+      ...drawHeading(column, headingY),
+      ...(itemY
+        ? drawItems(column, itemY - 14, [
+            ["1 DAY", "0.00"],
+            ["24 HOURS", "0.00"],
+            ["1440 MINUTES", "0.00"],
+            ["TAX", "NONE"],
+          ])
+        : []),
+      drawLabel("TOTAL", createPoint(column.x, time.y - (itemY ? 12 : 9.5)), {
+        font: FONT,
+        size: 7.5,
+        letterSpacing: 1,
+        fill: INK,
+        align: "left",
+      }),
+      drawDashedRule(column, captionY - 10),
+      drawBarcode(barcode, INK),
+    ]),
+    createTimeLayers(context, numerals, { frame: time }),
+    createCaptionRow(context, createPoint(column.x, captionY), column.width, {
+      font: FONT,
+      size: 10.5,
+      fill: INK,
+    }),
+  ];
+}
+
+function drawWallpaper(bounds: Rect): SceneNode[] {
+  const sheet = createRect(34, 190, 132, 186);
+  const column = insetRect(sheet, 12, 0);
+  return [
+    ...drawCounter(bounds),
+    rotateNodes(getCenter(sheet), -6, [
+      ...drawPaper(sheet),
+      ...drawHeading(column, 212),
+      ...drawItems(column, 240, [
+        ["1 MORNING", "0.00"],
+        ["1 AFTERNOON", "0.00"],
+        ["1 EVENING", "0.00"],
+        ["1 NIGHT", "0.00"],
+      ]),
+      drawDashedRule(column, 296),
+      drawLabel("SPEND IT WELL", createPoint(100, 312), {
+        font: FONT,
+        size: 11,
+        fill: INK,
+      }),
+      drawBarcode(createRect(50, 330, 100, 28), INK),
+    ]),
+    ...[createPoint(30, 394), createPoint(172, 388)].flatMap(drawCoin),
+  ];
+}
+
+export const receiptFace = defineClockFace({
+  fallbackColours: { background: PAPER, foreground: INK },
+  composeClock,
+  composeLock: (context) =>
+    composeNumeralLock(context, {
+      numerals: {
+        ...createFontNumerals(FONT, { fill: WHITE }),
+        colonAspect: 0.5,
+      },
+      captionFont: FONT,
+      inset: 7,
+      drawOrnament: (frame, isCircular) => [
+        fillPath(
+          createTornPath(
+            isCircular
+              ? createRect(14, 9, 48, 56)
+              : { ...insetRect(frame, 4), height: 67 },
+          ),
+          withAlpha(WHITE, 0.24),
+        ),
+      ],
+    }),
+  drawWallpaper,
+});
