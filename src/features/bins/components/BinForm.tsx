@@ -84,7 +84,7 @@ export function BinForm({ form, bin, index, today, onRemove }: BinFormProps) {
           increaseLabel={t("editor.moreWeeks")}
           onChange={(everyWeeks) => changeBin({ everyWeeks })}
         >
-          <AppText aria-live="polite">
+          <AppText aria-live="polite" style={styles.interval}>
             {t("editor.everyWeeks", { count: bin.everyWeeks })}
           </AppText>
         </Stepper>
@@ -106,5 +106,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginRight: -spacing.sm,
   },
+  interval: { textAlign: "center" },
   title: { flex: 1 },
 });

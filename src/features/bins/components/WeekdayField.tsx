@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { radius } from "../../../app/spacing";
@@ -11,6 +11,9 @@ import { Touchable } from "../../../components/Touchable";
 import { getWeekdayName } from "../../../core/time/formatting";
 import { getFirstWeekday } from "../../../core/time/localeConventions";
 
+/** The narrowest window in which seven full touch targets fit across a bin's card. */
+const MIN_SINGLE_ROW_WIDTH = 375;
+
 interface WeekdayFieldProps {
   /** ISO weekday: 1 is Monday. */
   value: number;
@@ -20,6 +23,8 @@ interface WeekdayFieldProps {
 export function WeekdayField({ value, onChange }: WeekdayFieldProps) {
   const { t } = useTranslation("bins");
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isTwoRows = width < MIN_SINGLE_ROW_WIDTH * Math.max(1, fontScale);
   const firstWeekday = getFirstWeekday(useAtomValue(localeAtom));
   const weekdays = Array.from(
     { length: 7 },
@@ -41,6 +46,7 @@ export function WeekdayField({ value, onChange }: WeekdayFieldProps) {
             onPress={() => onChange(weekday)}
             style={[
               styles.day,
+              isTwoRows && styles.quarterDay,
               weekday === value && { backgroundColor: colors.inverseSurface },
             ]}
           >
@@ -63,6 +69,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     borderRadius: radius.control,
   },
+  quarterDay: { flexGrow: 0, width: "25%", paddingHorizontal: 0 },
   day: {
     flexGrow: 1,
     alignItems: "center",

@@ -80,7 +80,7 @@ export function DeskContent({
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: "center", pointerEvents: "none" },
+  content: { flex: 1, justifyContent: "center" },
   face: { flex: 1 },
   row: {
     flexDirection: "row",

@@ -7,6 +7,7 @@ import { ThemeProvider } from "react-native-paper";
 import { deskTheme, redNightTheme } from "../../../app/theme";
 import { ToastHost } from "../../../components/ToastHost";
 import { useMinuteClock } from "../../../hooks/useMinuteClock";
+import { ControlsInset } from "../components/ControlsInset";
 import { DeskContent } from "../components/DeskContent";
 import { DeskControls } from "../components/DeskControls";
 import { DimmingOverlay } from "../components/DimmingOverlay";
@@ -51,7 +52,9 @@ export function DeskClockScreen() {
               onPress={controls.toggle}
               style={StyleSheet.absoluteFill}
             />
-            <DeskContent reading={reading} isRed={isRed} />
+            <ControlsInset isActive={controls.isVisible}>
+              <DeskContent reading={reading} isRed={isRed} />
+            </ControlsInset>
             <DimmingOverlay dimLevel={isDimmed ? dimLevel : 1} />
             {controls.isVisible && (
               <DeskControls

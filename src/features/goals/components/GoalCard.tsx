@@ -40,7 +40,11 @@ function CountdownReadout({ countdown }: { countdown: Countdown }) {
     );
   }
   return (
-    <AppText variant="displaySmall" maxFontSizeMultiplier={1.5}>
+    <AppText
+      variant="displaySmall"
+      style={styles.readout}
+      maxFontSizeMultiplier={1.5}
+    >
       {listRemainingParts(countdown).map(({ value, unit }) => [
         value,
         <AppText
@@ -103,5 +107,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   title: { flex: 1 },
+  readout: { fontVariant: ["proportional-nums"] },
   unit: { lineHeight: 40 },
 });

@@ -48,8 +48,9 @@ export function CountdownDial({
   const { clock } = useServices();
   const hour24 = useAtomValue(hour24Atom);
   const { steppedMs, sweepMs } = useElapsedTime(session);
+  const isFinished = session.state === "finished";
   const remainingTurn = useDerivedValue(() =>
-    Math.max(0, 1 - sweepMs.value / durationMs),
+    isFinished ? 1 : Math.max(0, 1 - sweepMs.value / durationMs),
   );
   const ringProps = useAnimatedProps(() => ({
     strokeDashoffset: RING_LENGTH * (1 - remainingTurn.value),
@@ -62,6 +63,12 @@ export function CountdownDial({
     return t("endsAt", { time: formatTime(end, hour24) });
   }
 
+  const ringColours = {
+    idle: BRASS_METAL.middle,
+    running: BRASS_METAL.middle,
+    paused: colors.outline,
+    finished: BRASS_METAL.jewel,
+  };
   const remainingMs = Math.max(0, durationMs - steppedMs);
   const footer =
     session.state === "paused" ? t("paused") : (caption ?? describeEnd());
@@ -92,9 +99,7 @@ export function CountdownDial({
         <AnimatedCircle
           r={RING_RADIUS}
           fill="none"
-          stroke={
-            session.state === "paused" ? colors.outline : BRASS_METAL.middle
-          }
+          stroke={ringColours[session.state]}
           strokeWidth={7}
           strokeDasharray={[RING_LENGTH, RING_LENGTH]}
           transform="rotate(-90)"

@@ -22,7 +22,7 @@ export function DurationEntry({ digits, error, onChange }: DurationEntryProps) {
   const { isCompact } = useToolsLayout();
   return (
     <View style={{ gap: isCompact ? 0 : spacing.sm }}>
-      <DurationCounter digits={digits} height={isCompact ? 72 : 104} />
+      <DurationCounter digits={digits} height={isCompact ? 64 : 104} />
       {error !== undefined && (
         <View style={[styles.row, styles.error]}>
           <FieldError message={error} />

@@ -9,6 +9,7 @@ import { Touchable } from "../../../components/Touchable";
 import { useToolsLayout } from "../hooks/useToolsLayout";
 import { appendDigits } from "../services/duration";
 
+const MAX_KEY_HEIGHT = 68;
 const KEYS = ["1", "2", "3", "4", "5", "6", "7", "8", "9", "00", "0"];
 
 interface KeypadProps {
@@ -19,8 +20,11 @@ interface KeypadProps {
 export function Keypad({ digits, onChange }: KeypadProps) {
   const { t } = useTranslation("timers");
   const { colors } = useTheme();
-  const { isCompact } = useToolsLayout();
-  const keyStyle = [styles.key, { height: isCompact ? 44 : 52 }];
+  const { isCompact, dialSize } = useToolsLayout();
+  const keyStyle = [
+    styles.key,
+    { height: Math.min(MAX_KEY_HEIGHT, dialSize / 6) },
+  ];
   return (
     <View style={[styles.keypad, { gap: isCompact ? spacing.xs : spacing.sm }]}>
       {KEYS.map((key) => (

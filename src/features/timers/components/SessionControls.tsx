@@ -65,8 +65,10 @@ function PrimaryButton({
   }, [isDebouncing]);
 
   function handlePress() {
-    setIsDebouncing(true);
-    onPress();
+    if (!isDebouncing) {
+      setIsDebouncing(true);
+      onPress();
+    }
   }
 
   const label = t(`actions.${name}`);

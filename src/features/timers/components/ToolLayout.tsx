@@ -26,14 +26,14 @@ export function ToolLayout({
   children,
   laps,
 }: ToolLayoutProps) {
-  const { isWide, isCompact } = useToolsLayout();
+  const { isWide, isCompact, spareHeight } = useToolsLayout();
   const readingPadding = useContentPadding();
   const insets = useSafeAreaInsets();
-  const gap = isCompact ? spacing.md : spacing.page;
+  const gap = isCompact ? spacing.sm : spacing.page;
   const padding = {
     paddingHorizontal: isWide ? spacing.page : readingPadding.paddingHorizontal,
-    paddingTop: gap,
-    paddingBottom: spacing.sm + (isWide ? insets.bottom : 0),
+    paddingTop: gap + spareHeight / 2,
+    paddingBottom: spacing.sm + (isWide ? insets.bottom + spareHeight / 2 : 0),
   };
   const column = (
     <View style={{ gap }}>

@@ -9,6 +9,8 @@ interface ToolsLayout {
   /** The window is short, so controls take their smaller size. */
   isCompact: boolean;
   dialSize: number;
+  /** The height that is left over once the dial has reached its largest size. */
+  spareHeight: number;
 }
 
 const DIAL_SIZE_RANGE = { min: 200, max: 460 };
@@ -25,14 +27,17 @@ export function useToolsLayout(): ToolsLayout {
   const isCompact = safeHeight < COMPACT_HEIGHT;
   const tallReservedHeight =
     RESERVED_HEIGHTS[isCompact ? "compact" : "regular"];
+  const availableHeight =
+    safeHeight - (isWide ? RESERVED_HEIGHTS.wide : tallReservedHeight);
   const availableSize = Math.min(
     (isWide ? safeWidth / 2 : safeWidth) - 2 * spacing.page,
-    safeHeight - (isWide ? RESERVED_HEIGHTS.wide : tallReservedHeight),
+    availableHeight,
     DIAL_SIZE_RANGE.max,
   );
   return {
     isWide,
     isCompact,
+    spareHeight: Math.max(0, availableHeight - availableSize),
     dialSize: Math.max(DIAL_SIZE_RANGE.min, availableSize),
   };
 }
