@@ -2,7 +2,6 @@
 import type { ClockPlans } from "../primitives/clockStage";
 import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
-  createCenteredRect,
   createRange,
   createRect,
   getBottom,
@@ -10,7 +9,6 @@ import {
   getRectPoint,
   getRight,
   insetRect,
-  offsetPoint,
 } from "../primitives/geometry";
 import {
   createHorizontalGradient,
@@ -41,7 +39,6 @@ import {
   drawLitCathode,
   drawLockCathode,
   drawSpill,
-  drawUnlitCathodes,
 } from "./parts/cathodes";
 import { getLockCathodeBox } from "./parts/composeTubeLock";
 import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
@@ -49,10 +46,10 @@ import { defineNixieFace, drawWholeTube } from "./parts/defineNixieFace";
 import {
   createEnvelopePath,
   drawCollar,
-  drawElectrodes,
   drawFrontGlass,
   drawMesh,
-  drawRearGlass,
+  drawUprightGlow,
+  drawUprightRear,
   drawWallGlow,
   getCathodeBox,
 } from "./parts/glassTube";
@@ -88,19 +85,10 @@ const PLANS: ClockPlans = {
 };
 
 const TUBE_ART: TubeArt = {
-  drawRear: (tube) => [
-    drawRearGlass(createEnvelopePath(tube), tube),
-    ...drawElectrodes(tube, getCathodeBox(tube)),
-    drawUnlitCathodes(getCathodeBox(tube)),
-  ],
+  drawRear: (tube) =>
+    drawUprightRear(createEnvelopePath(tube), tube, getCathodeBox(tube)),
   drawLit: (tube, digit) => [
-    drawSpill(insetRect(tube, -12), GLOW.halo, 0.2),
-    drawSpill(
-      createCenteredRect(offsetPoint(getRectPoint(tube, 0.5, 1), 0, 5), 84, 13),
-      GLOW.halo,
-      0.55,
-    ),
-    drawWallGlow(createEnvelopePath(tube), tube, GLOW.halo),
+    ...drawUprightGlow(createEnvelopePath(tube), tube, GLOW.halo),
     ...drawLitCathode(digit, getCathodeBox(tube), GLOW),
   ],
   drawFront: (tube) => {

@@ -28,6 +28,12 @@ export interface GlowColours {
   halo: Colour;
 }
 
+export const NEON_GLOW: GlowColours = {
+  core: "#FFEFC2",
+  sheath: "#FF9226",
+  halo: "#FF4400",
+};
+
 /** Absolute coordinate pairs in a 60 × 100 box, indexed by digit. */
 const CATHODE_PATHS = [
   "M30 0C48 0 60 22 60 50C60 78 48 100 30 100C12 100 0 78 0 50C0 22 12 0 30 0Z",
@@ -86,13 +92,18 @@ export function drawGlowingPath(
   width: number,
 ): SceneNode[] {
   return [
-    strokePath(path, withAlpha(sheath, 0.55), width * 1.3, {
-      ...ROUND_STROKE,
-      shadows: [
-        createShadow(halo, width * 4.2),
-        createShadow(halo, width * 1.5),
-      ],
-    }),
+    strokePath(
+      path,
+      withAlpha(mixColours(sheath, halo, 0.6), 0.5),
+      width * 1.3,
+      {
+        ...ROUND_STROKE,
+        shadows: [
+          createShadow(halo, width * 4.2),
+          createShadow(mixColours(sheath, halo, 0.6), width * 1.3),
+        ],
+      },
+    ),
     strokePath(path, sheath, width * 0.9, ROUND_STROKE),
     strokePath(path, mixColours(sheath, core, 0.55), width * 0.6, ROUND_STROKE),
     strokePath(path, core, width * 0.3, ROUND_STROKE),
@@ -109,7 +120,7 @@ export function drawLitCathode(
   const depth = STACK_ORDER.indexOf(digit);
   const frontDigits = STACK_ORDER.slice(Math.max(0, depth - 3), depth);
   return [
-    drawUnlitCathodes(box, withAlpha(colours.halo, 0.22)),
+    drawUnlitCathodes(box, withAlpha(colours.halo, 0.16)),
     ...drawGlowingPath(createCathodePath(digit, box), colours, width),
     ...(frontDigits
       ? [

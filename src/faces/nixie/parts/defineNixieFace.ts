@@ -13,7 +13,14 @@ import {
 import { isLightColour } from "../../primitives/colours";
 import { createDigitSprites, getTimeDigits } from "../../primitives/digits";
 import { splitIntoColumns } from "../../primitives/geometry";
-import type { Colour, Composition, Rect, SceneNode, Size } from "../../scene";
+import type {
+  Colour,
+  Composition,
+  Layer,
+  Rect,
+  SceneNode,
+  Size,
+} from "../../scene";
 import type { DrawLockTube } from "./composeTubeLock";
 import { composeTubeLock } from "./composeTubeLock";
 import { drawInTubeUnits, TUBE_WIDTH } from "./tubeUnits";
@@ -42,6 +49,8 @@ export interface NixieDesign {
   caption: CaptionStyle;
   tubeArt: TubeArt;
   drawBackground: (stage: NixieStage) => SceneNode[];
+  /** Lights, other than the digits, that follow the time. */
+  createIndicators?: (input: FaceInput, stage: NixieStage) => Layer[];
   /** Glass or hardware in front of all four tubes. */
   cover?: {
     getFrame: (stage: NixieStage) => Rect;
@@ -131,6 +140,7 @@ function composeColour(
             ),
           )
         : []),
+      ...(design.createIndicators?.(input, stage) ?? []),
       ...(cover
         ? [
             stage.createLayer("cover", cover.getFrame(stage), () =>

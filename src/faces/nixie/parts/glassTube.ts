@@ -17,19 +17,19 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../../primitives/gradients";
+import { createShadow } from "../../primitives/lighting";
 import type { Metal } from "../../primitives/metals";
 import {
   clipNodes,
   fillPath,
   fillRect,
-  ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../../primitives/nodes";
 import { createEllipsePath, formatPath } from "../../primitives/paths";
 import { drawDots, listGridPoints } from "../../primitives/surfaceLayout";
 import type { Colour, Rect, SceneNode } from "../../scene";
-import { drawSpill } from "./cathodes";
+import { drawSpill, drawUnlitCathodes } from "./cathodes";
 
 /** A cylinder with a domed top. A `tipHeight` above 0 adds the pip where the glass was sealed. */
 export function createEnvelopePath(
@@ -72,7 +72,7 @@ export function createHoneycombPath(area: Rect, radius: number): string {
 /** The anode mesh: dark against the glow behind it, with a glint on each wire. */
 export function drawMesh(meshPath: string, outline: string): SceneNode {
   return clipNodes(outline, [
-    strokePath(meshPath, withAlpha(BLACK, 0.3), 0.45),
+    strokePath(meshPath, withAlpha(BLACK, 0.3), 0.36),
     translateNodes(createPoint(-0.25, -0.25), [
       strokePath(meshPath, withAlpha(WHITE, 0.08), 0.25),
     ]),
@@ -107,13 +107,13 @@ export function drawElectrodes(tube: Rect, box: Rect): SceneNode[] {
       2,
     ),
     strokePath(
-      formatPath`M${cage.x + 1} ${cage.y - 5}V${getBottom(cage)}M${getRight(cage) - 1} ${cage.y - 5}V${getBottom(cage)}M${middle - 9} ${cage.y}v-8h18v8`,
-      "#67645F",
+      formatPath`M${cage.x + 1} ${cage.y - 5}V${getBottom(cage)}M${getRight(cage) - 1} ${cage.y - 5}V${getBottom(cage)}M${middle} ${cage.y}v-6m-8 0a8 1.4 0 1 0 16 0a8 1.4 0 1 0-16 0`,
+      "#514F4B",
       0.9,
     ),
     fillPath(
       spacers.join(""),
-      createHorizontalGradient(cage, ["#4B4A47", [0.25, "#99968D"], "#2E2D2B"]),
+      createHorizontalGradient(cage, ["#353432", [0.25, "#6F6D66"], "#1E1D1C"]),
     ),
     drawDots(
       [
@@ -150,7 +150,7 @@ export function drawWallGlow(
   colour: Colour,
 ): SceneNode {
   return clipNodes(envelope, [
-    drawSpill(insetRect(tube, -16, -8), colour, 0.3),
+    drawSpill(insetRect(tube, -16, -8), colour, 0.2),
     strokePath(
       envelope,
       createVerticalGradient(tube, [
@@ -198,7 +198,7 @@ export function drawFrontGlass(
     ),
     strokePath(
       envelope,
-      createDiagonalGradient(tube, ["#FFFFFF99", "#FFFFFF30", "#FFFFFF38"]),
+      createDiagonalGradient(tube, ["#FFFFFF88", "#FFFFFF1C", "#FFFFFF28"]),
       0.7,
     ),
     fillRect({ ...streak, width: 3 }, createStreakGradient(0.5), 1.5),
@@ -213,17 +213,17 @@ export function drawFrontGlass(
       0.6,
     ),
     fillPath(
-      formatPath`M${tube.x + 5.5} ${top + 22}q2-14 17-18l1 3.2q-11 4-14 15.3Z`,
-      createVerticalGradient(createRect(0, top, 1, 24), [
-        "#FFFFFFD8",
-        "#FFFFFF38",
+      formatPath`M${tube.x + 4.5} ${top + 25}q1-17 21-21.5q-15 6-21 21.5Z`,
+      createVerticalGradient(createRect(0, top, 1, 26), [
+        "#FFFFFFF0",
+        [0.4, "#FFFFFFB0"],
+        "#FFFFFF20",
       ]),
+      [createShadow("#FFFFFF55", 3)],
     ),
-    strokePath(
-      formatPath`M${getRight(tube) - 15} ${top + 8}q7 4 9.5 12`,
-      "#FFFFFF40",
-      1,
-      ROUND_STROKE,
+    fillPath(
+      formatPath`M${getRight(tube) - 18} ${top + 6}q11 4 14 16q-4-10-14-16Z`,
+      "#FFFFFF55",
     ),
   ];
 }
@@ -261,5 +261,35 @@ export function drawCollar(
       withAlpha(BLACK, 0.45),
       0.7,
     ),
+  ];
+}
+
+/** The rear of an upright tube with its unlit cathodes in `box`. */
+export function drawUprightRear(
+  envelope: string,
+  tube: Rect,
+  box: Rect,
+): SceneNode[] {
+  return [
+    drawRearGlass(envelope, tube),
+    ...drawElectrodes(tube, box),
+    drawUnlitCathodes(box),
+  ];
+}
+
+/** The light of `colour` around an upright tube, in its walls and on the base below. */
+export function drawUprightGlow(
+  envelope: string,
+  tube: Rect,
+  colour: Colour,
+): SceneNode[] {
+  return [
+    drawSpill(insetRect(tube, -12), colour, 0.2),
+    drawSpill(
+      createCenteredRect(offsetPoint(getRectPoint(tube, 0.5, 1), 0, 5), 84, 13),
+      colour,
+      0.55,
+    ),
+    drawWallGlow(envelope, tube, colour),
   ];
 }

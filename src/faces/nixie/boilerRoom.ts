@@ -1,0 +1,412 @@
+/** Boiler Room: caged tubes on copper pipework, with a valve and a pressure gauge. */
+import type { ClockPlans } from "../primitives/clockStage";
+import { mixColours, WHITE, withAlpha } from "../primitives/colours";
+import {
+  createCenteredRect,
+  createPoint,
+  createRange,
+  createRect,
+  getBottom,
+  getCenter,
+  getPolarPoint,
+  getRectPoint,
+  getRight,
+  insetRect,
+  offsetRect,
+  ORIGIN,
+} from "../primitives/geometry";
+import {
+  createDiagonalGradient,
+  createHorizontalGradient,
+  createRadialGradient,
+  createVerticalGradient,
+} from "../primitives/gradients";
+import {
+  createDropShadows,
+  drawInnerShadow,
+  drawLightPool,
+} from "../primitives/lighting";
+import type { Metal } from "../primitives/metals";
+import {
+  createPolishedGradient,
+  createTurnedGradient,
+  drawBezel,
+  METALS,
+} from "../primitives/metals";
+import {
+  fillCircle,
+  fillPath,
+  fillRect,
+  ROUND_STROKE,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import {
+  createArcPath,
+  createCirclePath,
+  createPolygonPath,
+  createRectPath,
+  createTickPath,
+  formatPath,
+} from "../primitives/paths";
+import { createRandom } from "../primitives/random";
+import {
+  createBand,
+  drawDots,
+  listGridPoints,
+} from "../primitives/surfaceLayout";
+import { drawLabel } from "../primitives/text";
+import { drawSpeckles } from "../primitives/textures";
+import type { Point, Rect, SceneNode } from "../scene";
+import {
+  drawGlowingPath,
+  drawLitCathode,
+  drawLockCathode,
+  NEON_GLOW,
+} from "./parts/cathodes";
+import { getLockCathodeBox } from "./parts/composeTubeLock";
+import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
+import { defineNixieFace, drawWholeTube } from "./parts/defineNixieFace";
+import {
+  createEnvelopePath,
+  drawCollar,
+  drawFrontGlass,
+  drawUprightGlow,
+  drawUprightRear,
+  getCathodeBox,
+} from "./parts/glassTube";
+
+/** `accessory` is the riser pipe, which carries the gauge and the valve. */
+const PLANS: ClockPlans = {
+  square: {
+    hours: [9, 46, 73, 78],
+    minutes: [88, 46],
+    caption: [24, 150, 122, 13],
+    accessory: [-30, 17, 230, 11],
+  },
+  wide: {
+    hours: [14, 16, 130, 112],
+    minutes: [156, 16],
+    caption: [52, 153, 196, 12],
+    accessory: [318, -20, 15, 162],
+  },
+  tall: {
+    hours: [22, 52, 126, 106],
+    minutes: [22, 184],
+    caption: [24, 318, 122, 13],
+    accessory: [-30, 19, 230, 11],
+  },
+  banner: {
+    hours: [12, 10, 116, 98],
+    minutes: [140, 10],
+    caption: [356, 26, 108, 66],
+    accessory: [294, -10, 14, 132],
+  },
+};
+
+function getBox(tube: Rect): Rect {
+  return offsetRect(insetRect(getCathodeBox(tube), 2, -2), 0, -1);
+}
+
+function createCagePath(tube: Rect): string {
+  const bottom = tube.height - 8;
+  const hoops = [22, bottom - 9].map((y) => formatPath`M-1 ${y}q31 6 62 0`);
+  return formatPath`M-1 ${bottom}V24C-1 6 14-2 30-2S61 6 61 24V${bottom}M7 ${bottom}V26C7 8 20-1 30-2C40-1 53 8 53 26V${bottom}${hoops.join("")}`;
+}
+
+const TUBE_ART: TubeArt = {
+  drawRear: (tube) =>
+    drawUprightRear(createEnvelopePath(tube), tube, getBox(tube)),
+  drawLit: (tube, digit) => [
+    ...drawUprightGlow(createEnvelopePath(tube), tube, NEON_GLOW.halo),
+    ...drawLitCathode(digit, getBox(tube), NEON_GLOW, 4),
+  ],
+  drawFront: (tube) => [
+    ...drawFrontGlass(createEnvelopePath(tube), tube).slice(0, 2),
+    strokePath(createCagePath(tube), "#2A1707", 3, ROUND_STROKE),
+    translateNodes(createPoint(-0.3, -0.3), [
+      strokePath(
+        createCagePath(tube),
+        createHorizontalGradient(tube, [
+          "#B98C3C",
+          [0.14, "#FBE3A0"],
+          [0.5, "#B98C3C"],
+          "#7A5519",
+        ]),
+        1.7,
+        ROUND_STROKE,
+      ),
+    ]),
+    fillRect(
+      createRect(23, -4.5, 14, 5),
+      createHorizontalGradient(
+        createRect(23, 0, 14, 1),
+        Object.values(METALS.brass),
+      ),
+      2,
+    ),
+    ...drawCollar(tube, METALS.brass, 11),
+  ],
+};
+
+function drawBrickwork(bounds: Rect): SceneNode[] {
+  const random = createRandom(9);
+  const bricks = listGridPoints(offsetRect(bounds, -20, -4), 38, 15, 19).map(
+    (corner) => createRect(corner.x, corner.y, 36, 13),
+  );
+  return [
+    fillRect(bounds, "#14100E"),
+    ...bricks.map((brick) =>
+      fillRect(brick, mixColours("#33201A", "#5C3022", random()), 1.2),
+    ),
+    strokePath(
+      bricks
+        .map((brick) => formatPath`M${brick.x + 1} ${brick.y + 0.4}h34`)
+        .join(""),
+      "#C98A6230",
+      0.7,
+    ),
+    drawSpeckles(bounds, {
+      colour: "#00000040",
+      count: 1800,
+      width: 1.1,
+      seed: 3,
+    }),
+    fillRect(
+      bounds,
+      createRadialGradient(
+        getCenter(bounds),
+        Math.hypot(bounds.width, bounds.height) * 0.56,
+        ["#FF6A1A18", [0.5, "#0A050355"], "#050302DD"],
+      ),
+    ),
+  ];
+}
+
+function drawPipe(pipe: Rect, metal: Metal = METALS.copper): SceneNode {
+  const createGradient =
+    pipe.width > pipe.height === (metal === METALS.copper)
+      ? createVerticalGradient
+      : createHorizontalGradient;
+  return fillRect(
+    pipe,
+    createGradient(pipe, [
+      metal.shade,
+      [0.24, metal.highlight],
+      [0.45, metal.base],
+      [0.85, metal.shade],
+      "#1C0B04",
+    ]),
+    1,
+    createDropShadows(2.6, 0.7),
+  );
+}
+
+function drawValveWheel(center: Point, radius: number): SceneNode {
+  const wheel =
+    createCirclePath(ORIGIN, 17) +
+    createTickPath(ORIGIN, 3, 17, { count: 5, startDegrees: 14 });
+  return translateNodes(
+    center,
+    [
+      strokePath(wheel, "#7A100C", 5, { shadows: createDropShadows(3, 0.7) }),
+      translateNodes(createPoint(-0.5, -0.6), [
+        strokePath(
+          wheel,
+          createDiagonalGradient(createCenteredRect(ORIGIN, 36), [
+            "#F4604A",
+            "#B81E16",
+          ]),
+          2.8,
+        ),
+      ]),
+      strokePath(
+        createArcPath(ORIGIN, 17.6, 290, 340),
+        "#FFD5C8AA",
+        0.9,
+        ROUND_STROKE,
+      ),
+      fillPath(
+        createPolygonPath(
+          createRange(6).map((index) => getPolarPoint(ORIGIN, 5.4, index * 60)),
+        ),
+        createTurnedGradient(ORIGIN, METALS.brass),
+      ),
+      fillCircle(ORIGIN, 2, METALS.brass.shade),
+    ],
+    radius / 20,
+  );
+}
+
+function drawPressureGauge(center: Point, radius: number): SceneNode {
+  const dial = createCenteredRect(ORIGIN, 34);
+  return translateNodes(
+    center,
+    [
+      fillCircle(
+        ORIGIN,
+        19.5,
+        createDiagonalGradient(dial, ["#F6EBCB", "#CDB684"]),
+        createDropShadows(3, 0.7),
+      ),
+      strokePath(createArcPath(ORIGIN, 13.2, 80, 130), "#C2261B", 2.6),
+      strokePath(
+        createTickPath(ORIGIN, 12.6, 14.6, {
+          count: 21,
+          startDegrees: -130,
+          stepDegrees: 13,
+        }),
+        "#2A1B0E",
+        0.4,
+      ),
+      strokePath(
+        createTickPath(ORIGIN, 10.8, 14.6, {
+          count: 6,
+          startDegrees: -130,
+          stepDegrees: 52,
+        }),
+        "#2A1B0E",
+        0.9,
+      ),
+      drawLabel("PSI", createPoint(0, 9), {
+        font: "Oswald-Medium",
+        size: 4.6,
+        fill: "#2A1B0E",
+      }),
+      fillPath("M-4 3.4 9.5-9.5-2.4 4.8Z", "#17110B"),
+      fillCircle(ORIGIN, 1.8, METALS.brass.base),
+      drawInnerShadow(createCirclePath(ORIGIN, 17), dial, 1.4),
+      ...drawBezel(ORIGIN, 20, 3.6, METALS.brass),
+    ],
+    radius / 20,
+  );
+}
+
+function drawRiser(riser: Rect): SceneNode[] {
+  if (riser.width > riser.height) {
+    return [
+      drawPipe(riser),
+      drawPressureGauge(getRectPoint(riser, 0.33, 0.5), 17),
+      drawValveWheel(getRectPoint(riser, 0.67, 0.5), 16),
+    ];
+  }
+  return [
+    drawPipe(riser),
+    drawPressureGauge(getRectPoint(riser, 0.5, 0.36), riser.height * 0.17),
+    drawValveWheel(getRectPoint(riser, 0.5, 0.76), riser.height * 0.16),
+  ];
+}
+
+/** The main below `tubes`, with a tee for each. */
+function drawManifold(bounds: Rect, tubes: Rect[]): SceneNode[] {
+  const main = createBand(
+    bounds,
+    getBottom(tubes[0]) + 6,
+    getBottom(tubes[0]) + 19,
+  );
+  return [
+    drawPipe(main),
+    ...tubes.flatMap((tube) => {
+      const tee = createCenteredRect(
+        createPoint(getCenter(tube).x, getCenter(main).y),
+        tube.width * 0.62,
+        16,
+      );
+      return [
+        drawPipe(
+          createRect(
+            getCenter(tube).x - tube.width * 0.17,
+            main.y - 30,
+            tube.width * 0.34,
+            32,
+          ),
+        ),
+        drawPipe(tee),
+        ...[tee.x, getRight(tee)].map((x) =>
+          drawPipe(
+            createCenteredRect(createPoint(x, getCenter(tee).y), 3.4, 18.5),
+            METALS.brass,
+          ),
+        ),
+      ];
+    }),
+  ];
+}
+
+function drawBackground({
+  bounds,
+  accessory,
+  tubes,
+  rows,
+  caption,
+}: NixieStage): SceneNode[] {
+  const plate = insetRect(caption, -8, -2);
+  return [
+    ...drawBrickwork(bounds),
+    ...drawRiser(accessory),
+    ...rows.flatMap((row) =>
+      drawManifold(
+        bounds,
+        tubes.filter((tube) => tube.y === row.y),
+      ),
+    ),
+    fillRect(plate, "#17120E", 3, createDropShadows(1.6, 0.7)),
+    strokePath(
+      createRectPath(plate, 3),
+      createPolishedGradient(plate, METALS.brass),
+      1.2,
+    ),
+    drawDots(
+      [0, 1].map((side) => getRectPoint(insetRect(plate, 4), side, 0.5)),
+      METALS.brass.base,
+      2.6,
+    ),
+  ];
+}
+
+function drawWallpaper(bounds: Rect): SceneNode[] {
+  const lamp = createRect(30, 226, 66, 120);
+  const drawFilament = (tube: Rect) => [
+    ...drawUprightGlow(createEnvelopePath(tube), tube, NEON_GLOW.halo),
+    ...drawGlowingPath(
+      "M25 86V62C10 40 18 26 30 26S44 48 30 56C16 48 18 26 30 26S50 40 35 62V86",
+      NEON_GLOW,
+      2,
+    ),
+  ];
+  return [
+    ...drawBrickwork(bounds),
+    drawLightPool(getCenter(lamp), 120, NEON_GLOW.halo, 0.3),
+    ...drawRiser(createRect(142, 170, 17, 190)),
+    drawPipe(createRect(142, bounds.y, 17, 190 - bounds.y)),
+    ...drawManifold(bounds, [lamp]),
+    drawWholeTube(TUBE_ART, lamp, drawFilament),
+  ];
+}
+
+export const boilerRoomFace = defineNixieFace({
+  backgroundColour: "#24130D",
+  plans: PLANS,
+  gapFraction: 0.08,
+  caption: {
+    font: "Oswald-Medium",
+    size: 10.5,
+    colour: "#F0D08A",
+    letterSpacing: 1.6,
+  },
+  tubeArt: TUBE_ART,
+  drawBackground,
+  drawLockTube: (tube, digit) => [
+    strokePath(createCagePath(tube), withAlpha(WHITE, 0.5), 1.8),
+    strokePath(
+      formatPath`M-8 ${tube.height + 1}H68M30 ${tube.height - 7}v8M0 ${tube.height - 8}H60`,
+      WHITE,
+      4.5,
+    ),
+    drawLockCathode(
+      digit,
+      offsetRect(insetRect(getLockCathodeBox(tube), 2, 2), 0, -2),
+    ),
+  ],
+  drawWallpaper,
+});

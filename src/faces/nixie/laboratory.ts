@@ -1,0 +1,372 @@
+/** Laboratory: a grey bench counter with a red filter window and toggle switches. */
+import type { ClockPlans } from "../primitives/clockStage";
+import { BLACK, WHITE, withAlpha } from "../primitives/colours";
+import {
+  createCenteredRect,
+  createPoint,
+  createRange,
+  createRect,
+  getBottom,
+  getPolarPoint,
+  getRectPoint,
+  getRight,
+  insetRect,
+  offsetPoint,
+  splitIntoColumns,
+} from "../primitives/geometry";
+import {
+  createDiagonalGradient,
+  createHorizontalGradient,
+  createVerticalGradient,
+} from "../primitives/gradients";
+import {
+  createDropShadows,
+  drawBevel,
+  drawGlassReflection,
+  drawInnerShadow,
+  drawLitGround,
+} from "../primitives/lighting";
+import { createTurnedGradient, drawBezel, METALS } from "../primitives/metals";
+import {
+  fillCircle,
+  fillPath,
+  fillRect,
+  rotateNodes,
+  ROUND_STROKE,
+  strokeCircle,
+  strokePath,
+} from "../primitives/nodes";
+import {
+  createLinePath,
+  createPolygonPath,
+  createRectPath,
+  createTickPath,
+  formatPath,
+} from "../primitives/paths";
+import {
+  createBand,
+  createGridPath,
+  createRulingPath,
+  getBoundingRect,
+} from "../primitives/surfaceLayout";
+import { drawLabel } from "../primitives/text";
+import { drawSpeckles } from "../primitives/textures";
+import type { Point, Rect, SceneNode } from "../scene";
+import type { GlowColours } from "./parts/cathodes";
+import {
+  drawGlowingPath,
+  drawLitCathode,
+  drawLockCathode,
+  drawSpill,
+  drawUnlitCathodes,
+} from "./parts/cathodes";
+import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
+import { defineNixieFace } from "./parts/defineNixieFace";
+import { drawSeparatorLamps } from "./parts/separator";
+
+const FONT = "BarlowCondensed-SemiBold";
+const GLOW: GlowColours = {
+  core: "#FFE0CC",
+  sheath: "#FF6A48",
+  halo: "#FF1208",
+};
+const LEGEND_COLOUR = "#23282C";
+
+/** `accessory` is the row of controls. */
+const PLANS: ClockPlans = {
+  square: {
+    hours: [16, 34, 66, 60],
+    minutes: [88, 34],
+    caption: [20, 97, 130, 13],
+    accessory: [12, 124, 146, 36],
+  },
+  wide: {
+    hours: [38, 26, 134, 82],
+    minutes: [192, 26],
+    caption: [44, 140, 140, 15],
+    accessory: [198, 124, 144, 38],
+  },
+  tall: {
+    hours: [24, 44, 122, 92],
+    minutes: [24, 140],
+    caption: [24, 236, 122, 14],
+    accessory: [12, 272, 146, 42],
+  },
+  banner: {
+    hours: [34, 26, 124, 86],
+    minutes: [172, 26],
+    caption: [322, 26, 136, 20],
+    accessory: [314, 68, 150, 42],
+  },
+};
+
+function getBox(tube: Rect): Rect {
+  return insetRect(tube, 13, tube.height * 0.17);
+}
+
+const TUBE_ART: TubeArt = {
+  drawRear: (tube) => [
+    fillRect(
+      insetRect(tube, 2, 1),
+      createHorizontalGradient(tube, [
+        "#7A141466",
+        [0.15, "#1A020288"],
+        [0.85, "#1A020288"],
+        "#5A0C0C66",
+      ]),
+      17,
+    ),
+    strokePath("M7 30Q6 8 24 6", "#FF7A6A44", 1.6, ROUND_STROKE),
+    drawUnlitCathodes(getBox(tube), "#C0403030"),
+  ],
+  drawLit: (tube, digit) => [
+    drawSpill(insetRect(tube, -6, -2), GLOW.halo, 0.4),
+    ...drawLitCathode(digit, getBox(tube), GLOW, 3.8),
+  ],
+};
+
+function getWindow({ display, caption, shape }: NixieStage): Rect {
+  return insetRect(
+    shape === "square" || shape === "tall"
+      ? getBoundingRect([display, caption])
+      : display,
+    -5,
+    -4,
+  );
+}
+
+function drawLegend(text: string, anchor: Point, size = 6.5): SceneNode {
+  return drawLabel(text, anchor, {
+    font: FONT,
+    size,
+    letterSpacing: 0.7,
+    fill: LEGEND_COLOUR,
+  });
+}
+
+function drawToggle(center: Point, direction: number): SceneNode[] {
+  const tip = offsetPoint(center, 0, direction * 9);
+  return [
+    fillPath(
+      createPolygonPath(
+        createRange(6).map((index) =>
+          getPolarPoint(center, 7.4, 30 + index * 60),
+        ),
+      ),
+      createTurnedGradient(center, METALS.chrome),
+      createDropShadows(1, 0.5),
+    ),
+    fillCircle(center, 4.4, "#5B6168"),
+    fillCircle(center, 3, "#15181B"),
+    fillPath(
+      formatPath`M${center.x - 1.5} ${center.y}L${tip.x - 2.7} ${tip.y}a2.7 2.7 0 0 ${direction < 0 ? 1 : 0} 5.4 0L${center.x + 1.5} ${center.y}Z`,
+      createHorizontalGradient(createCenteredRect(center, 5.4), [
+        "#8A9098",
+        [0.3, WHITE],
+        "#4A5057",
+      ]),
+      createDropShadows(2.6, 0.45),
+    ),
+  ];
+}
+
+function drawRangeKnob(center: Point): SceneNode[] {
+  return [
+    strokePath(
+      createTickPath(center, 12.4, 14.6, {
+        count: 7,
+        startDegrees: -120,
+        stepDegrees: 40,
+      }),
+      LEGEND_COLOUR,
+      0.7,
+    ),
+    fillCircle(
+      center,
+      10.6,
+      createDiagonalGradient(createCenteredRect(center, 21), [
+        "#4A4E53",
+        "#0B0C0E",
+      ]),
+      createDropShadows(2, 0.5),
+    ),
+    rotateNodes(center, 40, [
+      fillRect(
+        createCenteredRect(center, 6.4, 23),
+        createHorizontalGradient(createCenteredRect(center, 6.4), [
+          "#5C6167",
+          "#17191C",
+        ]),
+        2.6,
+        createDropShadows(1, 0.6),
+      ),
+      strokePath(formatPath`M${center.x} ${center.y - 3}v-8`, WHITE, 1),
+    ]),
+  ];
+}
+
+function drawInputSocket(center: Point): SceneNode[] {
+  return [
+    fillCircle(center, 8.6, "#EDE8D8", createDropShadows(2, 0.5)),
+    ...drawBezel(center, 8.6, 4.2, METALS.chrome),
+    fillCircle(center, 1.7, METALS.brass.base),
+    fillCircle(center, 0.9, BLACK),
+  ];
+}
+
+function drawControls(row: Rect): SceneNode[] {
+  const cells = splitIntoColumns(row, 4);
+  const centers = cells.map((cell) => getRectPoint(cell, 0.5, 0.4));
+  return [
+    ...["POWER", "HOLD", "RANGE", "INPUT"].map((legend, index) =>
+      drawLegend(legend, getRectPoint(cells[index], 0.5, 0.9)),
+    ),
+    ...drawToggle(centers[0], -1),
+    ...drawToggle(centers[1], 1),
+    ...drawRangeKnob(centers[2]),
+    ...drawInputSocket(centers[3]),
+  ];
+}
+
+function drawEnamel(bounds: Rect): SceneNode[] {
+  return [
+    drawLitGround(bounds, "#DDE0DA", "#A9AFAB"),
+    drawSpeckles(bounds, {
+      colour: "#2A302C14",
+      count: 2200,
+      width: 0.8,
+      seed: 2,
+    }),
+  ];
+}
+
+function drawFilterWindow(filter: Rect): SceneNode[] {
+  const surround = insetRect(filter, -2.6);
+  return [
+    fillRect(
+      surround,
+      createDiagonalGradient(surround, ["#4C5156", "#121416"]),
+      5,
+      createDropShadows(1.4, 0.5),
+    ),
+    fillRect(
+      filter,
+      createVerticalGradient(filter, ["#240304", "#48070A", "#2A0305"]),
+      3,
+    ),
+    drawInnerShadow(createRectPath(filter, 3), filter, 2),
+  ];
+}
+
+function drawBackground(stage: NixieStage): SceneNode[] {
+  const { bounds, accessory, caption, shape } = stage;
+  const filter = getWindow(stage);
+  const isRackMounted = shape === "wide" || shape === "banner";
+  const handles = isRackMounted
+    ? [bounds.x + 11, getRight(bounds) - 17].map((x) =>
+        createRect(x, 30, 6, getBottom(stage.frame) - 60),
+      )
+    : [];
+  return [
+    ...drawEnamel(bounds),
+    strokePath(createRectPath(bounds, 8), "#465C6B", 8),
+    drawBevel(createRectPath(insetRect(bounds, 4), 8), bounds, 1.2, -0.5),
+    drawLegend(
+      "ELECTRONIC COUNTER · TYPE 60",
+      offsetPoint(getRectPoint(filter, 0.5, 0), 0, -9.5),
+      7.5,
+    ),
+    ...handles.map((handle) =>
+      fillRect(
+        handle,
+        createHorizontalGradient(handle, ["#6B7279", [0.3, WHITE], "#3B4047"]),
+        3,
+        createDropShadows(3.4, 0.5),
+      ),
+    ),
+    ...drawFilterWindow(filter),
+    ...(isRackMounted ? drawFilterWindow(insetRect(caption, -5, -2)) : []),
+    ...drawControls(accessory),
+    ...drawSeparatorLamps(stage, GLOW),
+  ];
+}
+
+/** The instrument shows a damped wave. */
+function drawWallpaper(bounds: Rect): SceneNode[] {
+  const filter = createRect(20, 222, 160, 96);
+  const wave = createRange(121).map((step) =>
+    getRectPoint(
+      insetRect(filter, 8),
+      step / 120,
+      0.5 - 0.5 * Math.exp(-step / 55) * Math.sin(step / 3.4),
+    ),
+  );
+  return [
+    ...drawEnamel(bounds),
+    fillRect(
+      createBand(bounds, bounds.y, 196),
+      createVerticalGradient(createBand(bounds, bounds.y, 196), [
+        "#2B3B47",
+        "#506878",
+      ]),
+      0,
+      createDropShadows(2, 0.5),
+    ),
+    strokePath(
+      createRulingPath(createRect(20, 170, 160, 14), 8, "vertical"),
+      "#141C22",
+      3,
+      ROUND_STROKE,
+    ),
+    ...drawFilterWindow(filter),
+    strokePath(createGridPath(filter, 16), "#FF5A4030", 0.5),
+    ...drawGlowingPath(createLinePath(...wave), GLOW, 1.6),
+    drawGlassReflection(createRectPath(filter, 3), filter),
+    ...drawControls(createRect(16, 338, 168, 42)),
+  ];
+}
+
+function drawLockTube(tube: Rect, digit: string, index: number): SceneNode[] {
+  const filter = createBand(
+    tube,
+    0,
+    tube.height > 90 ? tube.height - 24 : tube.height,
+  );
+  const toggle = createPoint(30, tube.height - 8);
+  return [
+    fillRect(insetRect(filter, -2, 0), withAlpha(WHITE, 0.2), 2),
+    ...(tube.height > 90
+      ? [
+          strokeCircle(toggle, 7, withAlpha(WHITE, 0.7), 2),
+          strokePath(
+            formatPath`M${toggle}v${index % 2 === 0 ? -10 : 10}`,
+            WHITE,
+            4.5,
+            ROUND_STROKE,
+          ),
+        ]
+      : []),
+    drawLockCathode(digit, insetRect(filter, 13, 13)),
+  ];
+}
+
+export const laboratoryFace = defineNixieFace({
+  backgroundColour: "#2A0305",
+  plans: PLANS,
+  gapFraction: 0.02,
+  caption: { font: FONT, size: 12.5, colour: "#FFA48E", letterSpacing: 1.4 },
+  tubeArt: TUBE_ART,
+  drawBackground,
+  cover: {
+    getFrame: getWindow,
+    draw: (stage) => [
+      drawGlassReflection(
+        createRectPath(getWindow(stage), 3),
+        getWindow(stage),
+        0.17,
+      ),
+    ],
+  },
+  drawLockTube,
+  drawWallpaper,
+});
