@@ -22,8 +22,8 @@ import { drawWindows } from "./parts/architecture";
 import { drawPrunedPine } from "./parts/boughs";
 import { drawStripes } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
-import { drawLanterns,drawLanternString } from "./parts/lanterns";
-import { drawTree,FOLIAGE } from "./parts/plants";
+import { drawLanterns, drawLanternString } from "./parts/lanterns";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,

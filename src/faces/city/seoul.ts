@@ -25,7 +25,7 @@ import {
   drawSkyline,
   drawStripes,
 } from "./parts/curtainWalls";
-import { drawLeafMass, drawTree,FOLIAGE } from "./parts/plants";
+import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,

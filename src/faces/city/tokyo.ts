@@ -21,8 +21,8 @@ import {
 import { drawBough } from "./parts/boughs";
 import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
 import { drawLanterns } from "./parts/lanterns";
-import { drawTree,FOLIAGE } from "./parts/plants";
-import { createCornerShading, createRoundShading,SNOW } from "./parts/shading";
+import { drawTree, FOLIAGE } from "./parts/plants";
+import { createCornerShading, createRoundShading, SNOW } from "./parts/shading";
 import { createSnowCapPath, drawHills } from "./parts/terrain";
 import { drawTiledRoof, drawTimberWall } from "./parts/tiledRoofs";
 import type { ArtContext } from "./scene/CityArt";

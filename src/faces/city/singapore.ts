@@ -1,0 +1,300 @@
+/** Singapore across Marina Bay: the three towers under their SkyPark, the Supertrees, and the Merlion's fountain. */
+import type { Season } from "../../core/astronomy/season";
+import { WHITE } from "../primitives/colours";
+import { createPoint, createRange, createRect } from "../primitives/geometry";
+import { createVerticalGradient } from "../primitives/gradients";
+import { drawLightPool } from "../primitives/lighting";
+import {
+  clipNodes,
+  fillCircle,
+  fillPath,
+  fillRect,
+  ROUND_STROKE,
+  strokeCircle,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import { createTickPath, formatPath } from "../primitives/paths";
+import { drawSpeckles } from "../primitives/textures";
+import type { Colour, Point, SceneNode } from "../scene";
+import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
+import { drawLanterns,drawLanternString } from "./parts/lanterns";
+import { drawLeafMass,FOLIAGE } from "./parts/plants";
+import {
+  applyHaze,
+  createCornerShading,
+  createRoundShading,
+} from "./parts/shading";
+import type { ArtContext } from "./scene/CityArt";
+import { defineCity } from "./scene/defineCity";
+import { markEmissive, markFloodlit } from "./scene/grading";
+
+const WATER_Y = 144;
+const CLADDING = "#F4F2EA";
+/** Trumpet trees, yellow flame, monsoon green and bougainvillea. */
+const FLOWER_COLOURS: Record<Season, Colour> = {
+  spring: "#F6B0CC",
+  summer: "#F4C430",
+  autumn: "#F07A3A",
+  winter: "#D63C94",
+};
+
+/** One hotel tower: a glazed face, and an end wall whose two slabs splay by `splay` units. */
+function drawHotelTower(x: number, splay: number): SceneNode {
+  const endWall = formatPath`M0-88Q1-34 ${-splay} 0h5Q4-28 4.4-52L5 0h4V-88Z`;
+  return translateNodes(createPoint(x, WATER_Y), [
+    fillPath(formatPath`M${-splay + 3} 0 4-60 7 0Z`, "#35587C"),
+    ...drawCurtainWall(createRect(8, -88, 21, 88), {
+      colour: "#6AA4C8",
+      outline: "M8 0V-88H29Q27-44 28 0Z",
+      cornerRatio: 0.7,
+    }),
+    fillPath("M9-30 28-62v12L9-18Z", "#FFFFFF28"),
+    markFloodlit([
+      fillPath(endWall, CLADDING),
+      strokePath("M4.4-86v36", "#7C98B4", 1),
+      strokePath("M29-88Q27-44 28 0", "#C8D2DE", 0.8),
+    ]),
+    strokePath("M4-88v-4M14-88v-4M25-88v-4", "#6C7890", 1.6),
+  ]);
+}
+
+function drawSkyPark(): SceneNode[] {
+  const palms = createRange(15)
+    .map(
+      (index) =>
+        formatPath`M${206 + index * 7.4} 47v-3.400m-2 .6q1-1.6 2-.6 1-1 2 .6`,
+    )
+    .join("");
+  return [
+    fillPath("M218 47v-5h13v5ZM290 47v-5h13v5Z", "#DDE0E2"),
+    strokePath(palms, "#2F8450", 0.9, ROUND_STROKE),
+    markFloodlit([
+      fillPath(
+        "M168 46.500H322q1 5-6 7H208Q180 53 168 46.500Z",
+        createVerticalGradient(createRect(0, 46, 0, 8), [
+          [0.35, WHITE],
+          [0.36, "#D2D6DE"],
+          "#929CB4",
+        ]),
+      ),
+    ]),
+    markEmissive([
+      strokePath("M174 49.600q14 4 34 4H316", "#B48CFF", 1.1),
+      fillPath("M224 42 186 8h5ZM260 44 254 6h5ZM296 42l34-36h5Z", "#8CFFD048"),
+    ]),
+  ];
+}
+
+function drawArtScienceMuseum(): SceneNode[] {
+  return [
+    strokePath("M-6 0l2-7M6 0 4-7M0 0v-7", "#6C7890", 1.2),
+    fillPath(
+      "M0-5Q-12-12-13-29l7 1Q-4-14 4-8ZM0-5Q12-10 13-21l-6-.500Q5-12-2-8Z",
+      "#C4CAD8",
+    ),
+    fillPath(
+      "M3-4Q-24-4-30-28l7-1Q-16-14 3-11ZM-2-4Q20-3 27-16l-6-2Q12-10-2-11Z",
+      createCornerShading(CLADDING, 6, 0.14),
+    ),
+    fillPath(
+      "M0-4Q-12-6-15-18l8-.500Q-3-12 2-11Q6-12 7-15l7 1Q11-5 0-4Z",
+      WHITE,
+    ),
+    strokePath(
+      "M-29-27.600l5.4-.800M-14-17.600l6.4-.400M7.6-14.600l5.6.800M21.4-17.400l4.6 1.5",
+      "#4C6488",
+      1.1,
+    ),
+  ];
+}
+
+function drawSupertree(
+  base: Point,
+  height: number,
+  flowerColour: Colour,
+): SceneNode {
+  const ribs = createRange(15)
+    .map((index) => {
+      const spread = Math.sin((index - 7) / 4.8);
+      return formatPath`M${spread * 2.6} -28Q${spread * 3} -50 ${spread * 17} -55l${spread * 6 - 1.2} -4.500m${1.2 - spread * 6} 4.500l${spread * 6 + 1.2} -3`;
+    })
+    .join("");
+  const canopy = `${ribs}M-17-55q17 3 34 0M-9-50.500q9 2 18 0M-24-58.500q24-4 48 0`;
+  const trunk = "M-5.5 0Q-2.4-20-3-40h6Q2.4-20 5.5 0Z";
+  return translateNodes(
+    base,
+    [
+      fillPath(
+        "M-2-36Q-3-50-10-55h20Q3-50 2-36Z",
+        createRoundShading("#DDE4D4", 0, 8),
+      ),
+      fillPath(trunk, createRoundShading("#3C8C50", 0, 4.5)),
+      clipNodes(trunk, [
+        drawSpeckles(createRect(-5, -40, 10, 40), {
+          colour: flowerColour,
+          count: 44,
+          width: 1.3,
+          seed: height,
+        }),
+      ]),
+      strokePath(canopy, "#A82C74", 0.6, ROUND_STROKE),
+      markEmissive([
+        drawLightPool(createPoint(0, -52), 28, "#C84CFF", 0.5),
+        strokePath(canopy, "#FF8CF0", 0.6),
+        strokePath("M-3 0q2-20 1.5-38M3 0Q1-20 1.5-38", "#6CE8FF", 0.9, {
+          cap: "round",
+          dash: [0.01, 2.4],
+        }),
+      ]),
+    ],
+    height / 60,
+  );
+}
+
+function drawMerlion(): SceneNode[] {
+  const body = "M-13 0Q-19-16-11-34H9Q15-16 9 0Z";
+  const scales = createRange(8)
+    .map(
+      (row) =>
+        formatPath`M${-20 + (row % 2) * 2} ${-30 + row * 3.8}${"q2 4 4 0".repeat(9)}`,
+    )
+    .join("");
+  return [
+    strokePath("M16-43Q52-58 78 9", "#FFFFFF60", 3.4, ROUND_STROKE),
+    strokePath("M16-43Q52-58 78 9M16-43Q48-54 72 9", WHITE, 0.9, {
+      cap: "round",
+      dash: [7, 1.6],
+    }),
+    fillPath("M66 10q2-6 5-2 2-7 5-1 4-6 5 0 4-2 5 3Z", "#FFFFFFD0"),
+    fillPath(
+      "M-8 0Q-26 0-25-15l-6-8q7-1 9 4 1-6 7-7-1 7-4 11 1 5 8 4Z",
+      "#D8D8DC",
+    ),
+    fillPath(body, createRoundShading(CLADDING, -2, 14)),
+    clipNodes(body, [strokePath(scales, "#8C94AC", 0.5)]),
+    fillPath(
+      "M-15-27Q-17-42-12-51-6-60 5-57l7 4 1 3 5 2-.5 3.4-7 .600v2.600l5.5.6-1.5 3.4-4 1Q12-30 10-24l-4-4-3 5-4-5-4 4-3-5Z",
+      createCornerShading("#FFFDF6", 30),
+    ),
+    strokePath(
+      "M1-55Q-6-46-1-30M-4-55Q-12-44-6-30M-9-52Q-15-42-11-30M5-42Q2-36 5-30M1-54q3-3 4 1",
+      "#A4AABC",
+      0.7,
+      ROUND_STROKE,
+    ),
+    fillPath(
+      "M7-51.400l3.6.6-2 1.400ZM15.4-48.800l2.6.8-.4 1.800ZM10.5-44l6-.5-1.4 3.6-4.6-.500Z",
+      "#4A5068",
+    ),
+    fillPath(
+      "M-22 6q-3-9 5-8 3-5 8-1 5-4 9 0 6-4 9 1 9-1 7 8Z",
+      createCornerShading("#3C9CC8", 6),
+    ),
+    strokePath("M-19 3q3-4 6 0 4-5 8 0 4-5 8 0 4-5 9 0", "#DDF4FF", 0.8),
+  ];
+}
+
+function drawFlyer(): SceneNode[] {
+  const center = createPoint(138, 112);
+  return [
+    strokePath(createTickPath(center, 1, 25, { count: 28 }), "#F0F4F8A0", 0.25),
+    strokeCircle(center, 25, "#F0F4F8", 0.9),
+    strokePath(createTickPath(center, 25.4, 27.4, { count: 28 }), "#6C8CB0", 2),
+    strokePath("M131 144l7-32 7 32", "#F0F4F8", 1.2),
+    markEmissive([strokeCircle(center, 25, "#6CE8FF", 1)]),
+  ];
+}
+
+function drawBackdrop({ season }: ArtContext): SceneNode[] {
+  return [
+    ...drawSkyline(createRect(-2, 100, 104, 44), "#AEC4D8", 11),
+    ...[
+      [2, 84, 14],
+      [22, 92, 13],
+      [40, 86, 11],
+    ].flatMap(([x, top, width]) =>
+      drawCurtainWall(createRect(x, top, width, WATER_Y - top), {
+        colour: "#7CA4C4",
+        outline: formatPath`M${x} ${WATER_Y}V${top + 5}l${width} -5V${WATER_Y}Z`,
+      }),
+    ),
+    ...drawSkyline(createRect(100, 128, 302, 16), "#C0D2DE", 10),
+    ...drawFlyer(),
+    ...drawLeafMass(
+      createPoint(130, 141),
+      50,
+      5,
+      applyHaze(FOLIAGE.evergreen[season], 0.25),
+    ),
+    fillRect(createRect(0, 142.5, 400, 1.5), "#D8D4C8"),
+  ];
+}
+
+function drawBumboat(): SceneNode {
+  return translateNodes(createPoint(262, 172), [
+    strokePath("M-22 1.200h48", "#FFFFFFA0", 0.7, ROUND_STROKE),
+    fillPath("M-19-7Q-6-2 18-5L15 1h-29Z", "#5A3428"),
+    strokePath("M-18-6Q-6-1.5 17.5-4", "#E8503A", 1.2),
+    strokePath("M-7-6.500h21", "#E9D9B0", 5, { dash: [0.9, 3.1] }),
+    fillPath("M-10-8.500q2-3 5-3h18q3 0 4 3Z", "#2C7A5C"),
+    fillCircle(createPoint(-13, -2.4), 1, WHITE),
+    ...drawLanterns(
+      [-5, 3, 11].map((x) => createPoint(x, -7)),
+      1.1,
+    ),
+  ]);
+}
+
+function drawForeground({ season }: ArtContext): SceneNode[] {
+  const flowerColour = FLOWER_COLOURS[season];
+  return [
+    drawBumboat(),
+    fillPath("M0 190v-16q70-4 112 6l4 10Z", "#C8BCA8"),
+    strokePath("M0 174q70-4 112 6", "#F2EADA", 1.4),
+    markFloodlit([translateNodes(createPoint(72, 174), drawMerlion(), 1.35)]),
+    ...drawLeafMass(createPoint(12, 182), 28, 13, flowerColour),
+    ...drawLeafMass(createPoint(376, 184), 44, 14, FOLIAGE.evergreen[season]),
+    ...drawLeafMass(createPoint(340, 189), 24, 9, flowerColour),
+    ...(season === "winter"
+      ? drawLanternString(
+          { from: createPoint(316, 120), to: createPoint(400, 116), sag: 7 },
+          8,
+          2.2,
+        )
+      : []),
+  ];
+}
+
+function drawGardens({ season }: ArtContext): SceneNode[] {
+  const flowerColour = FLOWER_COLOURS[season];
+  return [
+    drawSupertree(createPoint(384, WATER_Y), 62, flowerColour),
+    drawSupertree(createPoint(324, WATER_Y), 44, flowerColour),
+    strokePath("M324 118q30 2 60-10", "#F0B030", 1.2),
+    drawSupertree(createPoint(350, WATER_Y), 80, flowerColour),
+    ...drawLeafMass(createPoint(364, 140), 42, 7, FOLIAGE.evergreen[season]),
+    ...drawLeafMass(createPoint(318, 137), 20, 8, flowerColour),
+  ];
+}
+
+export const singaporeFace = defineCity({
+  focusX: 272,
+  horizonY: 132,
+  groundY: WATER_Y,
+  waterColour: "#1E98A8",
+  drawBackdrop,
+  drawLandmarks: (context) => [
+    drawHotelTower(208, 14),
+    drawHotelTower(247, 10),
+    drawHotelTower(286, 7),
+    ...drawSkyPark(),
+    markFloodlit([
+      fillPath("M214 144v-6q14-7 30-1 14-6 30 0 14-6 30 1v6Z", "#E4E8EA"),
+      strokePath("M218 141h84", "#4C7898", 2.6, { dash: [2, 0.5] }),
+      translateNodes(createPoint(196, WATER_Y), drawArtScienceMuseum()),
+    ]),
+    ...drawGardens(context),
+  ],
+  drawForeground,
+});
