@@ -1,5 +1,3 @@
-const reactNativePreset = require("@react-native/jest-preset");
-
 const PHONE_ADAPTER_TESTS = "<rootDir>/test/core/platform/";
 const FLOW_TESTS = "<rootDir>/test/e2e/";
 
@@ -44,16 +42,11 @@ module.exports = {
         `${PHONE_ADAPTER_TESTS}**/*.test.[jt]s`,
       ],
       resolver: "<rootDir>/test/setup/resolver.js",
-      moduleNameMapper: {
-        // The package's CommonJS build hangs under Jest. Metro uses the source too.
-        "^@gorhom/bottom-sheet$":
-          "<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts",
-      },
       transform: {
-        "\\.ttf$": Object.values(reactNativePreset.transform)[1],
+        "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js",
       },
       transformIgnorePatterns: [
-        "/node_modules/(?!@?react-native|@react-navigation|@shopify|@gorhom|standard-navigation|uuid/)",
+        "/node_modules/(?!@?react-native|@react-navigation|@shopify|standard-navigation|uuid/)",
       ],
       setupFiles: [
         "react-native-gesture-handler/jestSetup",

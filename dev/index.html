@@ -16,6 +16,11 @@
         margin: 0;
         overflow: hidden;
       }
+      /* A phone keeps a covered screen's layout. With display: none its lists would measure each row as empty and build them all. */
+      #root div[style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #root input {
         outline: none;
       }

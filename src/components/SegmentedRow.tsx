@@ -28,12 +28,17 @@ export function SegmentedRow<Value>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-  label: { flexGrow: 100, minWidth: 160 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingVertical: spacing.xs,
+  },
+  label: { flexGrow: 100, minWidth: 160, marginVertical: -spacing.xs },
   control: {
     flexGrow: 1,
     maxWidth: "100%",
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
 });

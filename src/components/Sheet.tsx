@@ -9,6 +9,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import {
   BackHandler,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -44,7 +45,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 /** Open for as long as it is mounted. Its content renders outside the navigator. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const setOpenSheetCount = useSetAtom(openSheetCountAtom);
@@ -55,6 +56,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   }, [setOpenSheetCount]);
 
   useEffect(() => {
+    if (Platform.OS !== "android") {
+      return;
+    }
     const subscription = BackHandler.addEventListener(
       "hardwareBackPress",
       () => {
@@ -86,7 +90,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           style={[
             styles.sheet,
             {
-              backgroundColor: colors.background,
+              backgroundColor: dark ? colors.surface : colors.background,
+              boxShadow: `0 0 0 1px ${colors.outlineVariant}`,
               marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2),
             },
           ]}

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createFakePhone, readSnapshot } from "../fakes/createFakePhone";
 import { press, renderApp } from "../support/renderApp";
+import { expectLoggedErrors } from "../support/screenQueries";
 
 test("a fresh install writes the free default for every surface", async () => {
   const phone = await renderApp();
@@ -29,7 +30,49 @@ test.each([
 });
 
 test("a tab opens its screen", async () => {
-  await renderApp({ phone: await createFakePhone() });
+  await renderApp();
   await press("My Setup", "tab");
   expect(screen.getByRole("radio", { name: "Clocks" })).toBeChecked();
+});
+
+test("the launch screen shows until the fonts have loaded", async () => {
+  const phone = await createFakePhone();
+  phone.services.loadFonts = () => new Promise(() => undefined);
+  await renderApp({ phone });
+  expect(screen.getByLabelText("Opening Mantel")).toBeOnTheScreen();
+});
+
+test("a failed start can be retried", async () => {
+  expectLoggedErrors();
+  const phone = await createFakePhone({
+    databaseDump: "",
+    isStorageFull: true,
+  });
+  await renderApp({ phone });
+  expect(screen.getByText("Mantel couldn’t open")).toBeOnTheScreen();
+  phone.device.update({ isStorageFull: false });
+  await press("Try again");
+  expect(screen.getByRole("tab", { name: "Gallery" })).toBeSelected();
+});
+
+test("a newer database shows a message and leaves the snapshot alone", async () => {
+  expectLoggedErrors();
+  const phone = await createFakePhone({
+    databaseDump: "PRAGMA user_version = 99",
+    snapshotJson: '{"version":2}',
+  });
+  await renderApp({ phone });
+  expect(screen.getByText("Please update Mantel")).toBeOnTheScreen();
+  expect(readSnapshot(phone)).toEqual({ version: 2 });
+});
+
+test("a render error shows a way back into the app", async () => {
+  expectLoggedErrors();
+  const phone = await renderApp({
+    phone: await createFakePhone({ timeZone: "Nowhere/Land" }),
+  });
+  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  phone.device.update({ timeZone: "Europe/London" });
+  await press("Try again");
+  expect(screen.getByRole("tab", { name: "Gallery" })).toBeSelected();
 });

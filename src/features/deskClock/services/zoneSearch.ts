@@ -33,13 +33,15 @@ function getSearchEntries(): SearchEntry[] {
 
 /** Returns a lower rank for a better match, and -1 for no match. */
 function getMatchRank(
-  { terms, foldedCountry }: SearchEntry,
+  { terms, foldedCountry, isPrimaryCity }: SearchEntry,
   query: string,
 ): number {
   const [city] = terms;
   return [
+    city === query && isPrimaryCity,
     city === query,
     terms.includes(query),
+    city.startsWith(query) && isPrimaryCity,
     (city + foldedCountry).startsWith(query),
     terms.some((term) => term.startsWith(query)),
     terms.slice(0, 2).some((term) => term.includes(query)),

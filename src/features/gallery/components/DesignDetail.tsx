@@ -14,13 +14,18 @@ import { DesignOptions } from "./DesignOptions";
 import { DetailLayout } from "./DetailLayout";
 import { FavouriteButton } from "./FavouriteButton";
 import { PreviewStage } from "./PreviewStage";
+import { RelatedDesigns } from "./RelatedDesigns";
 import { UsageSection } from "./UsageSection";
 
 interface DesignDetailProps {
   design: Design;
   surface: Surface;
   recordId?: string;
-  onChange(changes: { surface?: Surface; recordId?: string }): void;
+  onChange(changes: {
+    designId?: string;
+    surface?: Surface;
+    recordId?: string;
+  }): void;
 }
 
 export function DesignDetail({
@@ -82,6 +87,11 @@ export function DesignDetail({
         onChange={changeDraft}
       />
       <UsageSection designId={design.id} />
+      <RelatedDesigns
+        design={design}
+        context={liveContext}
+        onSelect={(designId) => onChange({ designId })}
+      />
     </DetailLayout>
   );
 }

@@ -66,7 +66,7 @@ export function DetailLayout({
           width,
           height: Math.min(
             width,
-            height * (width > MAX_READING_WIDTH ? 0.46 : 0.38),
+            height * (width > MAX_READING_WIDTH ? 0.46 : 0.4),
           ),
         })}
         {options}

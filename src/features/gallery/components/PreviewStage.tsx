@@ -20,7 +20,7 @@ export const STAGE_CONTROLS_HEIGHT = 76;
 export function PreviewStage(props: ComponentProps<typeof SizeCarousel>) {
   const { design, surface, context, size, onChangeSurface } = props;
   const { t } = useTranslation(["gallery", "common"]);
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const isPro = useAtomValue(isProAtom);
   const caption = [
     t(`common:surfaces.${surface}`),
@@ -52,7 +52,11 @@ export function PreviewStage(props: ComponentProps<typeof SizeCarousel>) {
             onPress={() => onChangeSurface(option)}
             style={[
               styles.size,
-              option === surface && { backgroundColor: colors.surface },
+              option === surface && {
+                backgroundColor: dark
+                  ? colors.primaryContainer
+                  : colors.surface,
+              },
             ]}
           >
             <SurfaceGlyph
@@ -73,6 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     justifyContent: "center",
     marginTop: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
   size: {
     flexBasis: 50,

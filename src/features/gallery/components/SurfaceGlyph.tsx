@@ -15,7 +15,7 @@ const PATHS: Record<Surface, string> = {
   widget_l: createRoundedRect(19, 19),
   widget_xl: createRoundedRect(29, 16),
   lock: `${createRoundedRect(13, 22)}M13.5 7h5M14.5 10h3`,
-  standby: `${createRoundedRect(24, 13)}M16 8.5v7M16 18.5v3.5M12 22h8`,
+  standby: `${createRoundedRect(24, 13)}M8 9h6v6H8zM18 9h6v6h-6zM16 18.5V22M12 22h8`,
   desk: `${createRoundedRect(24, 15)}M16 8v4.5h3.5M9 19.5l-1.5 2.5M23 19.5l1.5 2.5`,
 };
 

@@ -25,11 +25,13 @@ export function useAssignFlow(
   const [surfaces, setSurfaces] = useState<Surface[]>([]);
 
   const { run: applyChoice, isPending } = useAsyncAction(async () => {
-    // A failed write leaves the choice on screen.
-    setOpenSheet("surfaces");
     const result = await assignDesign(
       surfaces.map((surface) => createAssignment(design, surface, draft)),
-    );
+    ).catch((error) => {
+      // The Pro sheet may be open, and only this one can retry.
+      setOpenSheet("surfaces");
+      throw error;
+    });
     setOpenSheet(result === "locked" ? "pro" : undefined);
     if (result === "assigned") {
       showNotice(t("use.saved", { name: design.name }));

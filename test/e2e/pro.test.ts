@@ -1,0 +1,36 @@
+import { press, updateDevice } from "./support/openPreview";
+import { setUpFlows } from "./support/setUpFlows";
+
+const openApp = setUpFlows();
+
+test("offline, Buy reports the store unavailable and a free design still works", async () => {
+  const page = await openApp({ path: "design/nixie-veridian?surface=lock" });
+  await press(page, "Use for…");
+  await press(page, "Use Veridian");
+  await page.getByText("Buy for £9.99").waitFor();
+  await updateDevice(page, { storeOutcome: "offline" });
+  await press(page, "Buy for £9.99");
+  await page.getByText("Store unavailable, try again").waitFor();
+  await press(page, "Close");
+  await press(page, "Desk clock", "radio");
+  await press(page, "Use for…");
+  await press(page, "Use Veridian");
+  expect(
+    await page.getByRole("button", { name: "In your setup" }).innerText(),
+  ).toContain("Desk clock");
+});
+
+test("Restore on a second device removes the locks", async () => {
+  // Launching offline keeps the automatic query from unlocking first.
+  const page = await openApp({
+    device: { purchase: "owned", storeOutcome: "offline" },
+  });
+  await page.getByRole("button", { name: "Departure, Locked" }).waitFor();
+  await updateDevice(page, { storeOutcome: "success" });
+  await press(page, "Settings", "tab");
+  await press(page, "Restore purchases");
+  await page.getByText("You have Pro").waitFor();
+  await press(page, "Gallery", "tab");
+  await page.getByRole("button", { name: "Departure", exact: true }).waitFor();
+  expect(await page.getByRole("button", { name: "Locked" }).count()).toBe(0);
+});
