@@ -1,0 +1,346 @@
+/** Lisbon from an Alfama street: a yellow tram below the tiled hillside, with the 25 de Abril Bridge over the Tagus. */
+import { WHITE } from "../primitives/colours";
+import { createPoint, createRange, createRect } from "../primitives/geometry";
+import {
+  clipNodes,
+  fillCircle,
+  fillPath,
+  ROUND_STROKE,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import { formatPath } from "../primitives/paths";
+import type { SceneNode } from "../scene";
+import {
+  drawLampGlow,
+  drawStreetLamp,
+  drawWindows,
+} from "./parts/architecture";
+import { drawSailboat } from "./parts/boats";
+import { drawBirds, drawFigures } from "./parts/figures";
+import {
+  CAST_SHADOW,
+  createSteps,
+  drawOpenings,
+  drawSquareTower,
+} from "./parts/monuments";
+import {
+  drawLeafMass,
+  drawTree,
+  FOLIAGE,
+  getGrassColour,
+} from "./parts/plants";
+import type { RoofscapeStyle } from "./parts/roofscape";
+import { drawRoofscape } from "./parts/roofscape";
+import {
+  applyHaze,
+  createCornerShading,
+  createRoundShading,
+  shadeColour,
+} from "./parts/shading";
+import { drawBlossoms, drawStringLights } from "./parts/streetLife";
+import type { ArtContext } from "./scene/CityArt";
+import { defineCity } from "./scene/defineCity";
+import { markEmissive, markFloodlit } from "./scene/grading";
+
+const WATER_Y = 128;
+const BRIDGE_RED = "#D2452F";
+const TRAM_YELLOW = "#F9C31F";
+const TRAM_WHITE = "#FBF6E8";
+const AZULEJO_BLUE = "#2A62B4";
+const ROOFSCAPE: RoofscapeStyle = {
+  wallColours: ["#FBF4E4", "#F2B6A4", "#FBF4E4", "#F4D27A", "#A9CDE0"],
+  roofColour: "#DD6A38",
+  roofPitch: 0.24,
+};
+
+function drawBridgeTower(
+  x: number,
+  topY: number,
+  halfWidth: number,
+): SceneNode[] {
+  const panelHeight = (104 - topY) / 4;
+  const bracing = [0, 1, 2, 3, 4.5].map(
+    (index) =>
+      formatPath`M${x - halfWidth} ${topY + 2 + index * panelHeight}h${2 * halfWidth}l${-2 * halfWidth} ${panelHeight - 2}h${2 * halfWidth}Z`,
+  );
+  return [
+    strokePath(
+      bracing.join(""),
+      shadeColour(BRIDGE_RED, 0.15),
+      halfWidth * 0.2,
+      { join: "bevel" },
+    ),
+    strokePath(
+      formatPath`M${x - halfWidth} ${topY}V${WATER_Y}m${2 * halfWidth} 0V${topY}`,
+      createCornerShading(BRIDGE_RED, x),
+      halfWidth * 0.42,
+    ),
+    drawLampGlow(createPoint(x, topY), 0.7, "#FF6A5A"),
+  ];
+}
+
+function drawSuspensionBridge(): SceneNode[] {
+  const cable = "M14 106Q44 98 62 81Q142 136 208 50Q240 94 300 106";
+  return [
+    clipNodes(`${cable}V108H14Z`, [
+      strokePath("M14 78H300", BRIDGE_RED, 60, { dash: [0.3, 3.2] }),
+    ]),
+    strokePath(cable, BRIDGE_RED, 1),
+    strokePath("M0 107 300 105M0 109.6 300 110", BRIDGE_RED, 1.1),
+    strokePath(`M0 109.6${"l2.5-3.4l2.5 3.4".repeat(60)}`, BRIDGE_RED, 0.6),
+    ...drawBridgeTower(62, 81, 2.4),
+    ...drawBridgeTower(208, 50, 4.4),
+    drawStringLights(cable, 6, 0.9),
+  ];
+}
+
+function drawCastle(): SceneNode[] {
+  const stone = "#D8BE92";
+  return [
+    fillPath("M300 54h84v24h-84Z", shadeColour(stone, 0.12)),
+    strokePath("M300 53h84", shadeColour(stone, 0.12), 2.4, {
+      dash: [1.8, 1.4],
+    }),
+    ...[304, 328, 352].flatMap((x) => [
+      drawSquareTower(x, "5.6,46 5.6,76", stone, 2.4),
+      strokePath(formatPath`M${x - 5.6} 45h11.2`, stone, 2.4, {
+        dash: [1.7, 1.46],
+      }),
+      strokePath(formatPath`M${x - 1.5} 50v3`, "#6A5848", 1),
+    ]),
+    strokePath("M328 45V32", "#59525A", 0.5),
+    fillPath("M328 32h3.4v5.4H328Z", "#1E7A45"),
+    fillPath("M331.4 32h5v5.4h-5Z", "#D8302A"),
+  ];
+}
+
+function drawHillside(context: ArtContext): SceneNode[] {
+  const rows = [
+    [296, 80, 68],
+    [276, 93, 82],
+    [254, 107, 96],
+    [230, 122, 110],
+  ];
+  return [
+    markFloodlit(drawCastle()),
+    ...drawLeafMass(
+      createPoint(338, 67),
+      52,
+      9,
+      FOLIAGE.evergreen[context.season],
+    ),
+    ...rows.flatMap(([x, leftY, rightY]) =>
+      drawRoofscape(
+        {
+          from: createPoint(x, leftY),
+          to: createPoint(380, rightY),
+          houseWidth: 16,
+          wallHeight: 22,
+          haze: 0.1,
+        },
+        ROOFSCAPE,
+        context,
+      ),
+    ),
+  ];
+}
+
+function drawTram(): SceneNode {
+  const glass = "M-15-47h7v17h-7ZM-6-48H8v18H-6ZM10-47h7v17h-7Z";
+  const sideGlass = createRange(6)
+    .map(
+      (index) =>
+        formatPath`M${21 + index * 6.4} ${-47 + index * 0.5}l4.6 .4v${16 - index * 0.9}l-4.6 .3Z`,
+    )
+    .join("");
+  return translateNodes(
+    createPoint(262, 166),
+    [
+      fillPath("M-20 3 24 5 74-8 56-12Z", CAST_SHADOW),
+      strokePath("M22-57 44-87", "#2A2C38", 0.9),
+      fillPath("M-14-8h32l38-6v5L19 1h-33Z", "#2A2C38"),
+      strokePath("M29-4h.01M47-8h.01", "#1C1E28", 7, ROUND_STROKE),
+      markFloodlit([
+        fillPath("M18-52 60-47v20l-42 2Z", shadeColour(TRAM_WHITE, 0.2)),
+        fillPath("M18-28 60-31v17L18-6Z", shadeColour(TRAM_YELLOW, 0.16)),
+        fillPath("M-17-52h36v26h-36Z", TRAM_WHITE),
+        fillPath(
+          "M-17-28q18 2 36 0V-7Q1-3-17-7Z",
+          createRoundShading(TRAM_YELLOW, 9, 26),
+        ),
+        fillPath(
+          "M-19-51q1-7 12-8h20l43 7q5 1 6 5l-42-4Z",
+          createCornerShading("#E8E4DC", 18, 0.2),
+        ),
+        strokePath(
+          "M-17-27.5q18 2 36 0l41-3.3M-17-9q18 4 36 0l41-7",
+          "#7A4A22",
+          0.7,
+        ),
+        fillPath("M-5-65H7v8H-5Z", "#2A2C38"),
+        strokePath(
+          "M-2.4-62.4q1.4-1.6 2.4 0q0 1-2.4 3h2.8M3.4-61.4a1 1 0 1 1 .01 0a1.1 1.1 0 1 1-.01 0",
+          WHITE,
+          0.7,
+        ),
+        strokePath("M-6-53H8", "#2A2C38", 2.6),
+        strokePath("M-4-53H6", WHITE, 0.9, { dash: [1.2, 0.5] }),
+      ]),
+      fillPath(glass + sideGlass, "#35566E"),
+      markEmissive([fillPath(glass + sideGlass, "#FFCE78")]),
+      fillPath("M-6-48h8l-8 12Z", "#FFFFFF38"),
+      fillPath("M-3-30q0-5 4-5t4 5ZM-1-38a2 2.2 0 1 1 0 .1Z", "#22283A"),
+      strokePath(glass + sideGlass, "#8A4E2A", 0.7),
+      fillCircle(createPoint(1, -17), 3.4, "#6A6258"),
+      fillCircle(createPoint(1, -17), 2.5, "#FFFBEA"),
+      drawLampGlow(createPoint(1, -17), 2.5),
+      strokePath("M-11-13h.01M13-13h.01", "#D8452F", 2, ROUND_STROKE),
+      strokePath("M-17-5q18 4 36 0", "#22242E", 2.2, ROUND_STROKE),
+    ],
+    1.12,
+  );
+}
+
+function drawTiledHouse(): SceneNode[] {
+  const wall = "M352 44 400 30V176L352 160Z";
+  const lattice = createSteps(-20, 190, 36)
+    .map((y) => formatPath`M352 ${y}l48 48m0-48l-48 48`)
+    .join("");
+  const windows = createRect(356, 50, 44, 102);
+  return [
+    fillPath(wall, "#EEF3F8"),
+    clipNodes(wall, [
+      strokePath(lattice, AZULEJO_BLUE, 0.7),
+      strokePath(
+        createSteps(355, 397, 8)
+          .map((x) => `M${x} 28V176`)
+          .join(""),
+        AZULEJO_BLUE,
+        2,
+        { cap: "round", dash: [0.01, 5.99] },
+      ),
+    ]),
+    strokePath("M353 44V160", "#E6DAC2", 3),
+    fillPath("M346 44 400 28V18L354 36Z", "#D8622F"),
+    strokePath("M348 44.5 400 29", "#FBF4E4", 2.2),
+    drawOpenings(
+      windows,
+      { columns: 2, rows: 3, widthRatio: 0.62, heightRatio: 0.7 },
+      "#F4E8CE",
+    ),
+    ...drawWindows(windows, {
+      columns: 2,
+      rows: 3,
+      widthRatio: 0.42,
+      colour: "#2A4A52",
+      litRatio: 0.7,
+    }),
+    strokePath("M367 57v90M389 57v90", "#F4E8CE", 0.7, { dash: [20, 14] }),
+    strokePath("M359 75h41M359 109h41", "#22302E", 8, { dash: [0.5, 1.3] }),
+    strokePath("M358 71h42M358 79h42M358 105h42M358 113h42", "#22302E", 1),
+  ];
+}
+
+function drawBackdrop(context: ArtContext): SceneNode[] {
+  return [
+    fillPath(
+      "M0 112q30-5 70 2t110 4l220 2v8H0Z",
+      applyHaze(getGrassColour(context), 0.55),
+    ),
+    drawSquareTower(22, "2,91 3,112", "#E4E8EC"),
+    strokePath("M22 91v-9M18.5 84.5h7", "#E4E8EC", 1.3, ROUND_STROKE),
+  ];
+}
+
+function drawForeground(context: ArtContext): SceneNode[] {
+  const street = "M100 190Q210 170 290 148h64l46 22v20Z";
+  const bunting = "M196 118Q270 92 352 84";
+  return [
+    drawSailboat(createPoint(104, 141), 0.7, "#E2573F"),
+    ...drawRoofscape(
+      {
+        from: createPoint(128, 148),
+        to: createPoint(350, 126),
+        houseWidth: 20,
+        wallHeight: 40,
+      },
+      ROOFSCAPE,
+      context,
+    ),
+    ...drawRoofscape(
+      {
+        from: createPoint(-6, 154),
+        to: createPoint(220, 158),
+        houseWidth: 23,
+        wallHeight: 30,
+      },
+      ROOFSCAPE,
+      context,
+    ),
+    ...drawRoofscape(
+      {
+        from: createPoint(-12, 176),
+        to: createPoint(140, 177),
+        houseWidth: 32,
+        wallHeight: 30,
+      },
+      ROOFSCAPE,
+      context,
+    ),
+    ...drawTree(createPoint(186, 174), 60, FOLIAGE.jacaranda, context),
+    strokePath("M100 187Q210 167 290 145", "#F4ECDC", 8),
+    strokePath("M100 187Q210 167 290 145", AZULEJO_BLUE, 3, { dash: [3, 1.4] }),
+    fillPath(street, "#A9A2A4"),
+    clipNodes(street, [
+      strokePath(
+        createSteps(152, 188, 11)
+          .map((y, index) => formatPath`M${100 + index * 1.7} ${y}H400`)
+          .join(""),
+        "#C4BDB8",
+        2.2,
+        { dash: [3.6, 1.2] },
+      ),
+    ]),
+    strokePath(
+      "M190 190Q236 174 300 152M246 190Q276 170 330 152",
+      "#4A4654",
+      1.3,
+    ),
+    ...drawTiledHouse(),
+    ...drawBlossoms(
+      createRect(358, 101, 42, 5),
+      {
+        spring: ["#F29CB8"],
+        summer: ["#3F8A48", "#E0368A"],
+        autumn: ["#E0902E"],
+        winter: [],
+      }[context.season],
+      2.4,
+    ),
+    ...(context.season === "summer"
+      ? [
+          strokePath(bunting, "#E2453A", 2.4, { dash: [2, 5] }),
+          strokePath(bunting, "#2FA56A", 2.4, { dash: [0, 3.5, 2, 1.5] }),
+        ]
+      : []),
+    strokePath("M262 76 352 61", "#2A2C38", 0.4),
+    drawTram(),
+    ...drawStreetLamp(createPoint(218, 168), 44),
+    ...drawFigures([346, 356], 180, 24, context),
+    drawBirds(createRect(226, 52, 44, 16), 4, WHITE),
+  ];
+}
+
+export const lisbonFace = defineCity({
+  focusX: 282,
+  horizonY: 116,
+  groundY: WATER_Y,
+  waterColour: "#2A8CC0",
+  drawBackdrop,
+  drawLandmarks: (context) => [
+    markFloodlit(drawSuspensionBridge()),
+    ...drawHillside(context),
+  ],
+  drawForeground,
+});
