@@ -20,7 +20,7 @@ import {
 } from "../primitives/paths";
 import type { Colour, Paint, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands, POLISHED_GOLD } from "./parts/dialHands";
+import { placeHands } from "./parts/dialHands";
 import { drawCaption, drawDots, drawTicks } from "./parts/dialMarks";
 import {
   createDiscPath,
@@ -28,6 +28,7 @@ import {
   drawCrystal,
   drawDisc,
   drawMoulding,
+  drawRimShadow,
   mirrorNodes,
   moveNodes,
   repeatAround,
@@ -48,7 +49,7 @@ function drawCell(path: string, fill: Paint, wireWidth = 1.1): SceneNode[] {
   return [
     fillPath(path, fill),
     moveNodes(0.35, 0.45, [
-      strokePath(path, "#3A270A99", wireWidth, ROUND_STROKE),
+      strokePath(path, "#5A3A0AB0", wireWidth, ROUND_STROKE),
     ]),
     strokePath(path, WIRE, wireWidth, ROUND_STROKE),
   ];
@@ -85,16 +86,27 @@ function drawPetalRing(
 function drawLotus(): SceneNode[] {
   return [
     drawDisc(104, COBALT, createDropShadows(4, 0.5)),
-    ...drawPetalRing(97, 15, ["#A5D46A", "#16714A"], 15),
-    ...drawPetalRing(98, 17, ["#C8283C", "#F29AA0", "#FFF6EA"], 0),
-    ...repeatAround(12, () =>
-      drawCell(createLeafPath(createPoint(0, -66), 22, 3, 0), "#B01E34", 0.8),
+    ...drawPetalRing(98, 15, ["#7CC45A", "#0F5E42"], 15),
+    ...drawPetalRing(99, 17, ["#B81E38", "#F08C98", "#FFE9E0"], 0),
+    ...repeatAround(12, (hour) =>
+      drawCell(
+        hour % 3 === 0
+          ? createLeafPath(createPoint(0, -70), 22, 4.4, 0)
+          : createCirclePath(createPoint(0, -81), 3.6),
+        COBALT,
+        1,
+      ),
     ),
-    ...drawPetalRing(68, 12, ["#7FB2F0", "#23479E", COBALT], 15),
-    ...drawPetalRing(50, 9, ["#23479E", "#0D1B50"], 0),
-    ...drawCell(createScallopPath(12, 23), "#0D1B50"),
+    ...drawPetalRing(72, 13, ["#F7C9C6", "#FFF6EA"], 15),
+    ...drawPetalRing(52, 9.4, ["#FFFDF6", "#F7EBCB"], 0),
+    ...drawCell(
+      createScallopPath(12, 23),
+      createRadialGradient(ORIGIN, 26, ["#FFF6D0", "#F3CF5E"]),
+    ),
+    drawDots(12, 18, 1.3, "#B98A2A"),
+    drawRimShadow(100, 6, 0.35),
     ...drawMoulding(102, 6, GOLD),
-    drawCrystal(98, 0.22),
+    drawCrystal(98, 0.18),
   ];
 }
 
@@ -142,7 +154,7 @@ function drawButterfly(): SceneNode[] {
 
 function drawBranch(): SceneNode[] {
   const branch =
-    "M130 110Q70 96 30 78T-90 70M70 94Q96 40 86 -10T96 -90M-20 68Q-70 50 -84 0";
+    "M170 136Q70 90 30 78T-90 70M70 94Q96 40 86 -10T96 -90M-20 68Q-70 50 -84 0";
   const leaves = [
     [-50, 66, 215],
     [-78, 20, 300],
@@ -204,19 +216,19 @@ export const cloisonneFace = defineAnalogFace({
     font: "EBGaramond-Bold",
     digitColour: "#FFF6EA",
     windowColour: "#0D1B50",
-    handColour: WHITE,
+    handColour: "#0F5E42",
     handLength: 92,
   },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,
-      createCathedralShape(64, 8.5),
-      createSwordShape(92, 4.6),
+      createCathedralShape(62, 8.5),
+      createSwordShape(92, 4.8),
       {
-        ...POLISHED_GOLD,
-        edge: "#1A1030",
-        inlay: WHITE,
-        pin: "#C8283C",
+        facets: ["#1F3C9A", "#0B1648"],
+        edge: "#F6E0A4",
+        edgeWidth: 1.4,
+        pin: WIRE,
         hubRadius: 7,
       },
     ),

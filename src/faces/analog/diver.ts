@@ -266,8 +266,8 @@ export const diverFace = defineAnalogFace({
   drawWallpaper: (bounds) => [
     ...drawWater(bounds),
     moveNodes(
-      30,
-      70,
+      0,
+      24,
       [
         turnNodes(-35, drawTimingBezel()),
         clipNodes(
@@ -278,7 +278,7 @@ export const diverFace = defineAnalogFace({
         ...drawMoulding(80, 3, METALS.chrome),
         drawCrystal(78),
       ],
-      1.1,
+      0.82,
     ),
   ],
 });

@@ -229,7 +229,7 @@ function createSewingNeedleShape(length: number, width: number): HandShape {
 
 export const embroideryFace = defineAnalogFace({
   fallbackColours: { background: "#F6EFDD", foreground: NAVY },
-  font: "Caveat-SemiBold",
+  font: "Nunito-SemiBold",
   seconds: {
     center: { x: 0, y: 40 },
     font: "Nunito-Black",

@@ -118,7 +118,7 @@ function drawTag(lines: string[]): SceneNode {
   const frame = createRect(-88, -48, 176, 96);
   const outline = createRectPath(frame, 34);
   const beads =
-    "M-71 0C-104 -30 -70 -84 -10 -78S90 -90 110 -170M-71 0C-84 -40 -40 -62 20 -62S130 -70 170 -130";
+    "M-71 0C-104 -30 -70 -84 -10 -78S130 -90 220 -190M-71 0C-84 -40 -40 -62 20 -62S160 -70 260 -180";
   return turnNodes(-7, [
     fillPath(
       outline,
@@ -210,11 +210,12 @@ export const fieldFace = defineAnalogFace({
     placeHands(
       localDateTime,
       createCathedralShape(58, 8),
-      createSyringeShape(84, 3.6),
+      createSyringeShape(84, 4),
       {
         facets: [WHITE, "#D9D5C3"],
         edge: "#1B2012",
-        inlay: "#C99A45",
+        edgeWidth: 1.8,
+        inlay: "#F3D999",
         pin: "#484A45",
       },
     ),

@@ -5,7 +5,7 @@ import { createConicGradient } from "../primitives/gradients";
 import { createDropShadows } from "../primitives/lighting";
 import type { Metal } from "../primitives/metals";
 import { createTurnedGradient } from "../primitives/metals";
-import { fillRect, strokePath } from "../primitives/nodes";
+import { fillPath, fillRect, strokePath } from "../primitives/nodes";
 import type { Colour, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { BLUED_STEEL, placeHands } from "./parts/dialHands";
@@ -31,7 +31,7 @@ import {
 } from "./parts/dialShapes";
 import type { DialView } from "./parts/dialView";
 import { CENTERED_FRAMING } from "./parts/dialView";
-import { drawFalloff } from "./parts/grounds";
+import { createSparklePath, drawFalloff } from "./parts/grounds";
 import { createBreguetShape } from "./parts/handShapes";
 import { LOCK_FAINT } from "./parts/lockLayout";
 import { GOLD } from "./parts/watchCase";
@@ -123,12 +123,19 @@ function drawMedallion(
   return moveNodes(x, y, [
     drawDisc(42, createTurnedGradient(ORIGIN, SILVER)),
     drawSnailing(0, 40, "#5F646E26"),
-    drawCaption(heading, -17, {
-      font: "Cinzel-Bold",
-      size: 13.5,
-      fill: "#8E1029",
-    }),
-    drawCaption(value, 7, {
+    heading
+      ? drawCaption(heading, -17, {
+          font: "Cinzel-Bold",
+          size: 13.5,
+          fill: "#8E1029",
+        })
+      : fillPath(
+          [-22, 22]
+            .map((starY) => createSparklePath(createPoint(0, starY), 6))
+            .join(""),
+          "#8E1029",
+        ),
+    drawCaption(value, heading ? 7 : 0, {
       font: "Cinzel-Bold",
       size: value.length > 2 ? 22 : 34,
       fill: INK,
@@ -148,7 +155,7 @@ function drawMedallions({ orientation, date }: DialView): SceneNode[] {
   }
   const { x, y } = getDialPoint(168, orientation === "wide" ? 90 : 180);
   return [
-    drawMedallion(-x, -y, "DAY", date.weekdayCode),
+    drawMedallion(-x, -y, "", date.weekdayCode),
     drawMedallion(x, y, date.monthCode, date.dayText),
   ];
 }

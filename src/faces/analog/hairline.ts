@@ -47,21 +47,21 @@ function createLineHand(length: number, width: number): Hand {
 function drawDate(date: DialDate): SceneNode[] {
   const style = {
     font: "Inter-Regular",
-    size: 30,
-    letterSpacing: 3,
+    size: 29,
+    letterSpacing: 2,
     align: "left",
     fill: WHITE,
   } as const;
   return [
     strokePath("M122 -66V66", LOCK_MEDIUM, 1.6),
-    drawLabel(date.dayText, createPoint(202, 0), {
+    drawLabel(date.dayText, createPoint(198, 0), {
       font: "Inter-ExtraLight",
-      size: 108,
+      size: 100,
       letterSpacing: -4,
       fill: WHITE,
     }),
-    drawLabel(date.weekdayCode, createPoint(278, -27), style),
-    drawLabel(date.monthCode, createPoint(278, 27), style),
+    drawLabel(date.weekdayCode, createPoint(272, -24), style),
+    drawLabel(date.monthCode, createPoint(272, 24), style),
   ];
 }
 

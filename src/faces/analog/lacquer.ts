@@ -95,10 +95,22 @@ function drawSun(): SceneNode[] {
   return [
     drawDisc(
       96,
-      createDomeGradient(96, ["#E2452A", [0.55, "#BC2416"], "#7E130C"]),
+      createDomeGradient(96, ["#CC3119", [0.55, "#A81B10"], "#650D08"]),
     ),
+    clipNodes(createDiscPath(96), [
+      ...[14, 34, 52, 66].map((top, index) =>
+        drawSpeckles(createRect(-96, top, 192, 96 - top), {
+          colour: withAlpha(GOLD_DUST, 0.55),
+          count: 300,
+          width: 0.6,
+          seed: index,
+        }),
+      ),
+      drawMist(-108, 28, 62),
+      drawMist(44, -36, 60),
+    ]),
     drawRing(96, GOLD_DUST, 1.2),
-    drawCrystal(93, 0.2),
+    drawCrystal(93, 0.16),
   ];
 }
 

@@ -1,4 +1,4 @@
-/** Marble: a veined green slab with thin gold hands, against fluted white stone with an arched niche. */
+/** Marble: a veined green slab with thin gold hands, against fluted white stone, beside a ledge of stone solids. */
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -12,6 +12,7 @@ import {
 } from "../primitives/geometry";
 import {
   createHorizontalGradient,
+  createLinearGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
 import {
@@ -21,26 +22,28 @@ import {
   drawGlassReflection,
   drawLitGround,
 } from "../primitives/lighting";
-import { createPolishedGradient } from "../primitives/metals";
 import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
 import { createLinePath, createRectPath } from "../primitives/paths";
 import type { Random } from "../primitives/random";
 import { createRandom } from "../primitives/random";
-import type { TextStyle } from "../primitives/text";
-import type { Colour, Point, Rect, SceneNode } from "../scene";
+import { drawLabel } from "../primitives/text";
+import type { Colour, Point, Rect, SceneNode, Size } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { placeHands, POLISHED_GOLD } from "./parts/dialHands";
-import { drawCaption, drawTicks } from "./parts/dialMarks";
+import { drawTicks } from "./parts/dialMarks";
 import {
   createDiscPath,
+  createDomeGradient,
   createLitGradient,
   drawDisc,
+  drawRing,
   drawSphere,
   getDialPoint,
+  moveNodes,
 } from "./parts/dialShapes";
-import type { DialDate } from "./parts/dialView";
+import type { DialView } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
-import { drawFalloff, drawMottling, getBand, listSteps } from "./parts/grounds";
+import { drawFalloff, drawMottling, listSteps } from "./parts/grounds";
 import { createTaperShape } from "./parts/handShapes";
 import { GOLD } from "./parts/watchCase";
 
@@ -151,46 +154,96 @@ function drawGreenStone(
   ];
 }
 
-function drawArch(contents: SceneNode[]): SceneNode[] {
-  const frame = createRect(-72, -94, 144, 176);
-  const plinth = createRect(-86, 80, 172, 9);
+function drawRoseSphere(x: number, y: number, radius: number): SceneNode {
+  return moveNodes(x, y, [
+    drawDisc(radius, "#D99A88", [createShadow("#00000055", 10, 9, 4)]),
+    clipNodes(
+      createDiscPath(radius),
+      drawVeins(createCenteredRect(ORIGIN, 2 * radius), WHITE, 3, 6),
+    ),
+    drawDisc(
+      radius,
+      createDomeGradient(radius, [
+        "#FFFFFFCC",
+        [0.16, "#FFFFFF33"],
+        [0.5, "#5A1E1400"],
+        [0.85, "#5A1E1499"],
+        "#5A1E1466",
+      ]),
+    ),
+  ]);
+}
+
+/** A block on y = 0, with its right side in shade. */
+function drawBlock(
+  x: number,
+  size: Size,
+  colour: Colour,
+  veinColour: Colour,
+): SceneNode[] {
+  const front = createRect(x, -size.height, size.width, size.height);
+  const outline = createRectPath({ ...front, width: size.width + 12 }, 1.5);
   return [
-    ...drawGreenStone(createRectPath(frame, [72, 72, 0, 0]), frame, 12),
-    strokePath(
-      createRectPath(insetRect(frame, 8), [64, 64, 0, 0]),
-      GOLD.base,
-      0.9,
-    ),
-    fillRect(
-      plinth,
-      createPolishedGradient(plinth, GOLD),
-      1,
-      createDropShadows(3),
-    ),
-    ...contents,
+    fillPath(outline, colour, [createShadow("#00000066", 10, 9, 2)]),
+    clipNodes(outline, [
+      ...drawMottling(front, veinColour, 0.08, 20, 4),
+      ...drawVeins(front, veinColour, 2, size.height),
+      fillRect(
+        createRect(getRight(front), front.y, 12, size.height),
+        "#00000055",
+      ),
+      drawGlassReflection(createRectPath(front), front, 0.14),
+      drawBevel(createRectPath(front), front, 1.2, 0.5),
+    ]),
   ];
 }
 
-function drawGildedDate(date: DialDate): SceneNode[] {
-  const style = {
-    font: "Cinzel-Bold",
-    size: 14,
-    letterSpacing: 1,
-    fill: "#F6E0A4",
-    shadows: [createShadow("#02100C", 2, 0.4, 0.8)],
-  } satisfies TextStyle;
+/** The day is inlaid in a black cube, and the weekday in the ochre step beside it. */
+function drawStillLife({ bounds, orientation, date }: DialView): SceneNode[] {
+  const ledge = createRect(
+    -106,
+    0,
+    orientation === "wide" ? bounds.width : 212,
+    7,
+  );
   return [
-    drawCaption(date.weekdayCode, -50, style),
-    drawCaption(date.dayText, 0, {
-      ...style,
-      font: "Cinzel-Regular",
-      size: 76,
-      fill: createVerticalGradient(createCenteredRect(ORIGIN, 56), [
+    ...drawBlock(-98, { width: 74, height: 44 }, "#DDB35E", "#FFF6DC"),
+    drawRoseSphere(-58, -78, 34),
+    ...drawBlock(-8, { width: 96, height: 100 }, "#17171A", "#9A958C"),
+    fillPath("M18 -100L44 -166L52 -100Z", GOLD.highlight, [
+      createShadow("#00000055", 8, 12, 2),
+    ]),
+    fillPath("M52 -100L44 -166L70 -100Z", "#A97A2C"),
+    fillPath(
+      "M18 -100L44 -166L52 -100Z",
+      createLinearGradient(createPoint(24, -150), createPoint(52, -100), [
         GOLD.highlight,
         GOLD.base,
       ]),
+    ),
+    drawLabel(date.weekdayCode, createPoint(-61, -22), {
+      font: "Jost-Medium",
+      size: 20,
+      letterSpacing: 3,
+      fill: "#2A1E08",
     }),
-    drawCaption(date.monthName.toUpperCase(), 52, style),
+    drawLabel(date.dayText, createPoint(40, -60), {
+      font: "Jost-Light",
+      size: 62,
+      fill: "#F6E0A4",
+    }),
+    drawLabel(date.monthCode, createPoint(40, -20), {
+      font: "Jost-Medium",
+      size: 14,
+      letterSpacing: 4,
+      fill: "#F6E0A4",
+    }),
+    fillRect(
+      ledge,
+      createVerticalGradient(ledge, Object.values(GOLD)),
+      1,
+      createDropShadows(5),
+    ),
   ];
 }
 
@@ -204,7 +257,7 @@ function drawSlab(): SceneNode[] {
 
 export const marbleFace = defineAnalogFace({
   fallbackColours: { background: "#12392E", foreground: "#F6E0A4" },
-  font: "Cinzel-Regular",
+  font: "Jost-Medium",
   seconds: {
     center: { x: 0, y: 50 },
     font: "Jost-Medium",
@@ -224,7 +277,7 @@ export const marbleFace = defineAnalogFace({
     ...drawFlutedWall(view.bounds),
     ...placeCompanion(
       view,
-      () => drawArch(drawGildedDate(view.date)),
+      () => [moveNodes(0, 78, drawStillLife(view))],
       234,
       222,
     ),
@@ -250,10 +303,14 @@ export const marbleFace = defineAnalogFace({
   ],
   drawWallpaper: (bounds) => [
     ...drawGreenStone(createRectPath(insetRect(bounds, -4)), bounds, 8),
-    clipNodes(
-      "M-72 400V20A72 72 0 0 1 72 20V400Z",
-      drawFlutedWall(getBand(bounds, -60)),
-    ),
-    strokePath("M-72 400V20A72 72 0 0 1 72 20V400", GOLD.base, 2),
+    moveNodes(96, 110, [
+      clipNodes(
+        createDiscPath(130),
+        drawFlutedWall(createCenteredRect(ORIGIN, 260)),
+      ),
+      drawRing(130, GOLD.base, 2),
+      drawRing(146, GOLD.base, 0.6),
+    ]),
+    drawRoseSphere(-20, 34, 36),
   ],
 });

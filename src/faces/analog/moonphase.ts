@@ -4,25 +4,28 @@ import type { FaceInput } from "../FaceInput";
 import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
-  createPoint,
   createRange,
   ORIGIN,
 } from "../primitives/geometry";
+import { createRadialGradient } from "../primitives/gradients";
 import {
   createDropShadows,
   drawLightPool,
   drawLitGround,
+  drawSoftShape,
 } from "../primitives/lighting";
 import { createMoonPhasePath } from "../primitives/moon";
 import {
   clipNodes,
   fillPath,
-  groupNodes,
+  fillPathWithHoles,
   ROUND_STROKE,
   strokeCircle,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
+import { createCirclePath } from "../primitives/paths";
+import { createRandom } from "../primitives/random";
 import type { Stage } from "../primitives/stage";
 import { drawCurvedText } from "../primitives/text";
 import type { Layer, Paint, Point, Rect, SceneNode } from "../scene";
@@ -31,7 +34,6 @@ import { placeHands, POLISHED_GOLD } from "./parts/dialHands";
 import { drawDots, drawTicks } from "./parts/dialMarks";
 import {
   createDiscPath,
-  createDomeGradient,
   createLitGradient,
   drawCrystal,
   drawDisc,
@@ -53,6 +55,10 @@ const GILT = "#EFD594";
 const MOON_CENTER = { x: 0, y: 41 };
 const LUNATION_CENTERS = { wide: { x: 234, y: 0 }, tall: { x: 0, y: 220 } };
 const LUNATION_STEP_COUNT = 16;
+const LUNAR_SEAS =
+  "M-24 -33Q-10 -41 -3 -31Q2 -22 -6 -16Q-4 -9 -13 -9Q-20 -5 -15 2Q-5 5 -6 16Q-9 26 -18 20Q-22 14 -25 21Q-34 25 -33 13Q-46 6 -43 -9Q-40 -24 -31 -25Z" +
+  "M5 -28Q16 -34 20 -23Q20 -16 28 -13Q35 -6 32 0Q42 2 39 13Q34 20 30 9Q26 4 26 16Q20 21 18 10Q20 3 13 -1Q8 -6 11 -12Q1 -15 5 -28Z" +
+  "M33 -22Q40 -25 43 -15Q42 -8 36 -11ZM-18 -42Q0 -48 14 -39Q-2 -43 -18 -42Z";
 const PHASE_NAMES = [
   "New moon",
   "Waxing crescent",
@@ -72,48 +78,46 @@ function drawAventurine(bounds: Rect): SceneNode[] {
   ];
 }
 
+/** Drawn at a radius of 50 and scaled. The unlit part shows by earthshine. */
 function drawMoon(radius: number, ageDays: number): SceneNode[] {
-  const seas = [
-    [-0.35, -0.35, 0.4],
-    [0.18, -0.4, 0.3],
-    [0.42, -0.08, 0.32],
-    [-0.55, 0.1, 0.38],
-    [-0.15, 0.35, 0.28],
-    [0.62, 0.25, 0.2],
-  ];
+  const random = createRandom(6);
+  const craters = createRange(34)
+    .map(() =>
+      createCirclePath(
+        getDialPoint(48 * Math.sqrt(random()), random(0, 360)),
+        0.7 + random() ** 3 * 3,
+      ),
+    )
+    .join("");
   const surface = [
     drawDisc(
-      radius,
-      createDomeGradient(radius, ["#FFFBE6", "#EBD49A", "#B8964F"]),
-    ),
-    ...seas.map(([x, y, seaRadius]) =>
-      drawLightPool(
-        createPoint(x * radius, y * radius),
-        seaRadius * radius * 1.2,
-        "#7E6534",
-        0.6,
-      ),
-    ),
-    ...[
-      [0.1, 0.7, 0.07],
-      [-0.3, -0.02, 0.06],
-      [0.45, 0.55, 0.05],
-      [0.05, 0.1, 0.04],
-      [-0.5, 0.58, 0.05],
-    ].map(([x, y, size]) =>
-      moveNodes(x * radius, y * radius, [
-        drawRing(
-          size * radius,
-          createLitGradient(size * radius, ["#7E6534AA", "#FFFFFFCC"]),
-          radius * 0.02,
-        ),
+      50,
+      createRadialGradient(ORIGIN, 50, [
+        "#FFFBEA",
+        [0.8, "#F3EAD0"],
+        "#D9CBA4",
       ]),
     ),
+    drawSoftShape(LUNAR_SEAS, "#7C7A80A0", 2.4),
+    moveNodes(0.35, 0.35, [strokePath(craters, "#FFFFFFAA", 0.5)]),
+    strokePath(craters, "#6E675A66", 0.5),
+    moveNodes(-6, 35, [
+      drawTicks(13, 3, 14, "#FFFFFF88", 0.7),
+      drawRing(2.2, "#8A8270", 0.6),
+    ]),
   ];
+  const unlitPart =
+    createDiscPath(50.4) + createMoonPhasePath(ORIGIN, 50.4, ageDays);
   return [
-    drawDisc(radius, "#0B1030"),
-    groupNodes(surface, { opacity: 0.16 }),
-    clipNodes(createMoonPhasePath(ORIGIN, radius, ageDays), surface),
+    moveNodes(
+      0,
+      0,
+      [
+        clipNodes(createDiscPath(50), surface),
+        fillPathWithHoles(unlitPart, "#18205AD8"),
+      ],
+      radius / 50,
+    ),
   ];
 }
 
@@ -223,7 +227,7 @@ function createIndicators(
       () => [translateNodes(center, draw())],
     );
   const aperture = createMoonLayer("aperture", MOON_CENTER, 48, () =>
-    drawMoon(22, ageDays),
+    drawMoon(23.5, ageDays),
   );
   return orientation === "square"
     ? [aperture]
@@ -240,6 +244,7 @@ export const moonphaseFace = defineAnalogFace({
   font: "Cinzel-Bold",
   seconds: {
     center: { x: 0, y: -59 },
+    windowColour: "#04061A",
     font: "EBGaramond-Bold",
     digitColour: GILT,
     handColour: "#DDE4FA",
@@ -272,6 +277,6 @@ export const moonphaseFace = defineAnalogFace({
     ...drawAventurine(bounds),
     drawLightPool(ORIGIN, 100, "#9FB0FF", 0.35),
     ...drawLunation(),
-    ...drawMoon(52, 10.5),
+    ...drawMoon(56, 13),
   ],
 });

@@ -23,7 +23,7 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import { createArcPath, createRectPath, formatPath } from "../primitives/paths";
+import { createArcPath, createRectPath } from "../primitives/paths";
 import { drawText } from "../primitives/text";
 import type { Colour, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
@@ -44,10 +44,10 @@ import {
 } from "./parts/dialShapes";
 import { placeCompanion } from "./parts/dialView";
 import {
+  createChequerPath,
   createColumnsPath,
   createSparklePath,
   getBand,
-  listGridCells,
 } from "./parts/grounds";
 import { createDauphineShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
@@ -58,9 +58,7 @@ const YELLOW = "#FFC83D";
 
 function drawWall(bounds: Rect, dadoTop: number): SceneNode[] {
   const dado = getBand(bounds, dadoTop);
-  const chequers = listGridCells(dado, 13)
-    .filter(({ column, row }) => (column + row) % 2 === 0)
-    .map(({ x, y }) => formatPath`M${x} ${y}h13v13h-13Z`);
+
   const trim = getBand(bounds, dadoTop - 7, dadoTop);
   return [
     drawLitGround(bounds, "#24173D", "#0B0818"),
@@ -69,7 +67,9 @@ function drawWall(bounds: Rect, dadoTop: number): SceneNode[] {
       strokePath(createColumnsPath(bounds, 12), "#FFFFFF0D", 1),
     ]),
     fillRect(dado, "#100C1A"),
-    clipNodes(createRectPath(dado), [fillPath(chequers.join(""), "#9B90B4")]),
+    clipNodes(createRectPath(dado), [
+      fillPath(createChequerPath(dado, 13), "#9B90B4"),
+    ]),
     fillRect(
       trim,
       createVerticalGradient(trim, [
@@ -146,7 +146,7 @@ function drawClock(): SceneNode[] {
       fill: "#1A1226",
     }),
     drawRing(39, "#E0246A", 1.4),
-    drawCaption("Time to Eat", -19, {
+    drawCaption("Diner", -22, {
       font: "Pacifico-Regular",
       size: 11,
       fill: "#C81858",
@@ -164,7 +164,7 @@ function drawClock(): SceneNode[] {
 
 export const neonDinerFace = defineAnalogFace({
   fallbackColours: { background: "#1A1226", foreground: "#FF8FBC" },
-  font: "Pacifico-Regular",
+  font: "Nunito-Black",
   seconds: {
     center: { x: 0, y: 23 },
     font: "Nunito-Black",

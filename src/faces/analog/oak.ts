@@ -7,7 +7,6 @@ import {
   withAlpha,
 } from "../primitives/colours";
 import {
-  createPoint,
   createRange,
   getPolarPoint,
   insetRect,
@@ -35,9 +34,11 @@ import {
   drawCaption,
   drawDots,
   drawNumerals,
+  drawSnailing,
   QUARTER_LABELS,
 } from "./parts/dialMarks";
 import {
+  createDomeGradient,
   createLitGradient,
   createPolarPath,
   drawDisc,
@@ -120,15 +121,15 @@ function drawLog(radius: number, seed: number, tint: Colour): SceneNode[] {
     fillPath(
       createGrowthRingPath(woodRadius, seed),
       createRadialGradient(ORIGIN, woodRadius, [
-        darkenColour(tint, 0.16),
+        mixColours(tint, "#9A5420", 0.5),
         [0.72, tint],
         [0.84, lightenColour(tint, 0.35)],
         [0.95, lightenColour(tint, 0.3)],
         darkenColour(tint, 0.15),
       ]),
     ),
-    strokePath(createRings(0.3), "#7A451A55", 0.6, { join: "round" }),
-    strokePath(createRings(0.6), "#7A451A22", 1.5, { join: "round" }),
+    strokePath(createRings(0.3), "#6E3A1277", 0.7, { join: "round" }),
+    strokePath(createRings(0.6), "#8A4A162E", 2, { join: "round" }),
     strokePath(
       createTickPath(ORIGIN, radius * 0.12, radius * 0.84, { count: 37 }),
       "#FFF0D233",
@@ -139,27 +140,41 @@ function drawLog(radius: number, seed: number, tint: Colour): SceneNode[] {
   ];
 }
 
+/** A log in the pile, with circular rings, which keep the drawing small. */
+function drawStackedLog(
+  radius: number,
+  seed: number,
+  tint: Colour,
+): SceneNode[] {
+  const pith = getDialPoint(radius * 0.14, seed * 67);
+  return [
+    {
+      ...fillPath(
+        createGrowthRingPath(radius - 1.5, seed, 20),
+        createDomeGradient(radius, [tint, darkenColour(tint, 0.3)]),
+      ),
+      stroke: { paint: "#3D2816", width: 3.4, join: "round" },
+    },
+    translateNodes(pith, [drawSnailing(0, radius * 0.76, "#5A2F1066", 3.2)]),
+    drawChecks(radius - 2, seed),
+  ];
+}
+
 function drawWoodpile(bounds: Rect, shadeAlpha: number): SceneNode[] {
   const random = createRandom(7);
   return [
     fillRect(bounds, "#140B05"),
-    ...listGridCells(insetRect(bounds, -30), 62, 54).flatMap(
-      ({ x, y, row }, index) => {
-        const center = createPoint(
-          x + (row % 2) * 31 + random(-3, 3),
-          y + random(-3, 3),
-        );
-        return [
-          translateNodes(
-            center,
-            drawLog(
-              random(25, 32),
-              index,
-              mixColours("#A9713A", "#D9B27A", random()),
-            ),
+    ...listGridCells(insetRect(bounds, -30), 62, 54).map(
+      ({ x, y, row }, index) =>
+        moveNodes(
+          x + (row % 2) * 31 + Math.round(random(-3, 3)),
+          y + Math.round(random(-3, 3)),
+          drawStackedLog(
+            Math.round(random(26, 33)),
+            index,
+            mixColours("#B5733A", "#E3BC82", random()),
           ),
-        ];
-      },
+        ),
     ),
     fillRect(bounds, withAlpha("#140B05", shadeAlpha)),
   ];
@@ -205,7 +220,7 @@ export const oakFace = defineAnalogFace({
       pin: "#D9A066",
     }),
   drawBackground: (view) => [
-    ...drawWoodpile(view.bounds, 0.5),
+    ...drawWoodpile(view.bounds, 0.42),
     ...placeCompanion(
       view,
       () => [

@@ -1,13 +1,14 @@
 /** Oblong: a rectangular dress dial with radiating numerals, in a stepped case that takes the frame's shape. */
 import { BLACK, mixColours, WHITE, withAlpha } from "../primitives/colours";
 import {
+  clamp,
   createCenteredRect,
   createPoint,
   createRange,
-  createRect,
   getRight,
   insetRect,
   ORIGIN,
+  toRadians,
 } from "../primitives/geometry";
 import { createDiagonalGradient } from "../primitives/gradients";
 import {
@@ -20,11 +21,16 @@ import type { Metal } from "../primitives/metals";
 import { createPolishedGradient } from "../primitives/metals";
 import {
   clipNodes,
+  fillPath,
   fillRect,
   groupNodes,
   strokePath,
 } from "../primitives/nodes";
-import { createLinePath, createRectPath } from "../primitives/paths";
+import {
+  createLinePath,
+  createPolygonPath,
+  createRectPath,
+} from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import { drawText } from "../primitives/text";
 import type { Colour, Point, Rect, SceneNode, Size } from "../scene";
@@ -39,7 +45,7 @@ import {
 } from "./parts/dialShapes";
 import type { DialView, Orientation } from "./parts/dialView";
 import { CENTERED_FRAMING } from "./parts/dialView";
-import { drawFalloff, listGridCells } from "./parts/grounds";
+import { drawFalloff } from "./parts/grounds";
 import { createSwordShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
 import { drawCrown } from "./parts/watchCase";
@@ -51,9 +57,9 @@ const ROSE_GOLD: Metal = {
   shade: "#7E4A30",
 };
 const DIAL_SIZES: Record<Orientation, Size> = {
-  square: { width: 146, height: 184 },
+  square: { width: 152, height: 188 },
   wide: { width: 340, height: 184 },
-  tall: { width: 146, height: 300 },
+  tall: { width: 152, height: 300 },
 };
 
 /** Where the ray at `degrees` meets the edge of `frame`, which is centred on the origin. */
@@ -76,28 +82,21 @@ function createRaysPath(inner: Rect, outer: Rect, count: number): string {
     .join("");
 }
 
-function drawAlligator(bounds: Rect): SceneNode[] {
+/** Straw marquetry, laid in a sunburst. */
+function drawMarquetry(bounds: Rect): SceneNode[] {
   const random = createRandom(3);
-  return [
-    fillRect(bounds, "#1C0A1C"),
-    ...listGridCells(insetRect(bounds, -20, 0), 27, 17).map(({ x, y, row }) => {
-      const scale = createRect(
-        x + Math.sin(row * 2.4) * 9,
-        y + random(-0.6, 0.6),
-        random(25, 26.4),
-        random(15, 16.2),
-      );
-      return fillRect(
-        scale,
-        createDiagonalGradient(scale, [
-          mixColours("#5C2A58", "#753A6C", random()),
-          "#3A1638",
-        ]),
-        random(3, 6),
-      );
-    }),
-    drawFalloff(bounds, 0.55),
-  ];
+  const straws = createRange(120).map((index) => {
+    const sheen = Math.cos(toRadians(index * 6 + 90)) * 0.3 + random(0.25, 0.7);
+    return fillPath(
+      createPolygonPath([
+        ORIGIN,
+        getDialPoint(700, index * 3),
+        getDialPoint(700, index * 3 + 2.85),
+      ]),
+      mixColours("#250B26", "#843C78", sheen),
+    );
+  });
+  return [fillRect(bounds, "#1C0A1C"), ...straws, drawFalloff(bounds, 0.4)];
 }
 
 function drawCase(dial: Rect): SceneNode[] {
@@ -143,30 +142,35 @@ function drawTrack(
   ];
 }
 
-/** Upright numerals that lean and stretch along the ray of their hour. */
+/** Numerals that grow taller towards the corners, on rays from the centre. */
 function drawRadiatingNumerals(dial: Rect): SceneNode[] {
-  return HOUR_LABELS.map((label, hour) => {
-    const { x, y } = getEdgePoint(insetRect(dial, 25, 30), hour * 30);
-    const isBesideTwelveOrSix = [1, 5, 7, 11].includes(hour);
-    const lean =
-      hour % 3 === 0
-        ? 0
-        : Math.sign(x * y) * (isBesideTwelveOrSix ? 0.36 : 0.2);
-    const stretch = isBesideTwelveOrSix || hour % 6 === 0 ? 1.34 : 1;
-    return groupNodes(
-      [
-        drawCaption(label, 0, {
-          font: "BodoniModa-ExtraBold",
-          size: 27,
-          letterSpacing: -1.5,
-          fill: INK,
-        }),
-      ],
-      {
-        transform: [0.74, 0, lean * stretch, stretch, x, y],
-      },
-    );
-  });
+  const inner = createCenteredRect(ORIGIN, 22, 30);
+  return [
+    strokePath(
+      createRaysPath(inner, insetRect(dial, 40, 52), 12),
+      ROSE_GOLD.base,
+      0.8,
+    ),
+    strokePath(createRectPath(insetRect(dial, 40, 52)), ROSE_GOLD.base, 0.8),
+    ...HOUR_LABELS.map((label, hour) => {
+      const center = getEdgePoint(insetRect(dial, 25, 31), hour * 30);
+      const isOnEnd = Math.abs(center.y) > dial.height / 2 - 32;
+      const lean = isOnEnd ? clamp(center.x / center.y, -1, 1) * 0.3 : 0;
+      return groupNodes(
+        [
+          drawCaption(label, 0, {
+            font: "Oswald-Light",
+            size: 23,
+            fill: INK,
+            stroke: { paint: INK, width: 0.4 },
+          }),
+        ],
+        {
+          transform: [1, 0, lean, isOnEnd ? 1.5 : 1, center.x, center.y],
+        },
+      );
+    }),
+  ];
 }
 
 function drawCalendarWindow(center: Point, text: string): SceneNode[] {
@@ -190,9 +194,9 @@ function drawBackground({ bounds, orientation, date }: DialView): SceneNode[] {
     DIAL_SIZES[orientation].height,
   );
   const windowCenter =
-    orientation === "wide" ? createPoint(90, 0) : createPoint(0, 58);
+    orientation === "wide" ? createPoint(90, 0) : createPoint(0, 80);
   return [
-    ...drawAlligator(bounds),
+    ...drawMarquetry(bounds),
     ...drawCase(dial),
     ...drawTrack(insetRect(dial, 5), 5, INK, 0.5),
     ...drawRadiatingNumerals(dial),
@@ -214,7 +218,7 @@ function drawBackground({ bounds, orientation, date }: DialView): SceneNode[] {
 
 export const oblongFace = defineAnalogFace({
   fallbackColours: { background: "#F6EEDD", foreground: INK },
-  font: "BodoniModa-Medium",
+  font: "Oswald-Medium",
   framing: { ...CENTERED_FRAMING, extent: 216 },
   seconds: {
     center: { x: 0, y: 29 },
@@ -226,8 +230,8 @@ export const oblongFace = defineAnalogFace({
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,
-      createSwordShape(44, 4.6),
-      createSwordShape(65, 3.6),
+      createSwordShape(47, 5.6),
+      createSwordShape(70, 4.2),
       BLUED_STEEL,
     ),
   drawBackground,
@@ -248,14 +252,20 @@ export const oblongFace = defineAnalogFace({
       3,
     ),
   ],
-  drawWallpaper: (bounds) => {
-    const dial = createCenteredRect(ORIGIN, 110, 170);
-    return [
-      ...drawAlligator(bounds),
-      ...drawCase(dial),
-      ...[5, 24, 43].flatMap((inset) =>
-        drawTrack(insetRect(dial, inset), 4, ROSE_GOLD.shade, 0.4),
-      ),
-    ];
-  },
+  drawWallpaper: (bounds) => [
+    ...drawMarquetry(bounds),
+    ...[3, 2, 1, 0].flatMap((step) => {
+      const frame = createCenteredRect(ORIGIN, 44 + step * 30, 190 - step * 40);
+      return [
+        fillRect(
+          frame,
+          createPolishedGradient(frame, ROSE_GOLD),
+          2,
+          createDropShadows(3, 0.6),
+        ),
+        fillRect(insetRect(frame, 3), step % 2 ? "#F6EEDD" : "#2A0E2A"),
+      ];
+    }),
+    strokePath("M0 -84V84M-8 -64V64M8 -64V64", ROSE_GOLD.base, 1),
+  ],
 });

@@ -347,12 +347,12 @@ export const orreryFace = defineAnalogFace({
     drawDisc(15, WHITE),
   ],
   drawWallpaper: (bounds) => [
-    moveNodes(0, 120, drawStarChart(offsetRect(bounds, 0, -120))),
+    moveNodes(0, 76, drawStarChart(offsetRect(bounds, 0, -76))),
     moveNodes(
       0,
-      120,
+      76,
       [...drawOuterPlanets(0), ...drawMechanism(), ...drawSun()],
-      0.78,
+      0.72,
     ),
   ],
 });

@@ -23,11 +23,7 @@ import { drawCurvedText, drawDialLabels } from "../primitives/text";
 import type { Point, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import type { DialHand } from "./parts/dialHands";
-import {
-  BLACK_STEEL,
-  createPaintedFinish,
-  placeHands,
-} from "./parts/dialHands";
+import { createPaintedFinish, placeHands } from "./parts/dialHands";
 import { drawCaption, drawSnailing, drawTicks } from "./parts/dialMarks";
 import {
   createDomeGradient,
@@ -43,7 +39,7 @@ import {
 } from "./parts/dialShapes";
 import type { DialView } from "./parts/dialView";
 import { CENTERED_FRAMING } from "./parts/dialView";
-import { getBand, listGridCells } from "./parts/grounds";
+import { createChequerPath } from "./parts/grounds";
 import { createBatonShape, createTaperShape } from "./parts/handShapes";
 import { drawCrown, orientStrap } from "./parts/watchCase";
 
@@ -83,10 +79,15 @@ function drawPaintwork(bounds: Rect, livery: SceneNode[]): SceneNode[] {
         [0.24, "#FFFFFF08"],
         [0.24, "#00000008"],
         [0.7, "#00000030"],
-        "#00000070",
+        "#00000055",
       ]),
     ),
   ];
+}
+
+function drawChequeredBand(): SceneNode[] {
+  const band = createRect(-440, 66, 880, 44);
+  return [fillRect(band, CREAM), fillPath(createChequerPath(band, 11), INK)];
 }
 
 function drawRoundel(center: Point, text: string, size: number): SceneNode {
@@ -233,8 +234,8 @@ function listHands({ localDateTime, surface }: FaceInput): DialHand[] {
   ): DialHand => ({
     name,
     pivot,
-    shape: createTaperShape(21, 1.5, 5),
-    finish: createPaintedFinish("#FF6A45", 2.6),
+    shape: createTaperShape(20, 1.2, 4),
+    finish: createPaintedFinish("#C9CCD1", 2.4),
     degrees: turns * 360,
     elevation: 0,
   });
@@ -255,9 +256,15 @@ function listHands({ localDateTime, surface }: FaceInput): DialHand[] {
     ...(surface === "lock" ? [] : pointers),
     ...placeHands(
       localDateTime,
-      createBatonShape(54, 4.4),
-      createBatonShape(79, 3.4),
-      { ...BLACK_STEEL, edge: WHITE, inlay: WHITE, pin: RED },
+      createBatonShape(55, 4.8),
+      createBatonShape(80, 3.6),
+      {
+        facets: ["#E8301A", "#BC1A0E"],
+        edge: WHITE,
+        edgeWidth: 2,
+        pin: INK,
+        hubRadius: 6,
+      },
     ),
   ];
 }
@@ -271,7 +278,7 @@ export const pandaFace = defineAnalogFace({
     font: "BarlowCondensed-SemiBold",
     digitColour: CREAM,
     windowColour: INK,
-    handColour: RED,
+    handColour: "#F0A81E",
     handLength: 80,
   },
   listHands,
@@ -285,14 +292,12 @@ export const pandaFace = defineAnalogFace({
   ],
   drawWallpaper: (bounds) =>
     drawPaintwork(bounds, [
-      moveNodes(40, 0, drawStripes(500)),
-      fillPath(
-        listGridCells(getBand(bounds, 100), 11)
-          .filter(({ column, row }) => (column + row) % 2 === 0)
-          .map(({ x, y }) => formatPath`M${x} ${y}h11v11h-11Z`)
-          .join(""),
-        INK,
-      ),
-      drawRoundel(createPoint(40, 10), "M", 56),
+      moveNodes(0, 40, [
+        turnNodes(24, [
+          moveNodes(30, 0, drawStripes(620)),
+          ...drawChequeredBand(),
+        ]),
+      ]),
+      drawRoundel(createPoint(38, 28), "M", 56),
     ]),
 });

@@ -3,13 +3,15 @@ import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
   createRange,
+  insetRect,
   ORIGIN,
   toRadians,
 } from "../primitives/geometry";
 import { createDropShadows } from "../primitives/lighting";
 import type { Metal } from "../primitives/metals";
 import { createTurnedGradient, METALS } from "../primitives/metals";
-import { fillPath, fillRect, strokePath } from "../primitives/nodes";
+import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
+import { createRectPath } from "../primitives/paths";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { placeHands } from "./parts/dialHands";
@@ -103,8 +105,8 @@ function drawCompassRose(x: number, y: number): SceneNode {
   ]);
 }
 
-function drawChart(bounds: Rect): SceneNode[] {
-  return [
+function drawChart(bounds: Rect, rosePositions: number[][]): SceneNode[] {
+  const terrain = [
     fillRect(bounds, "#CBDAB5"),
     drawHill(-170, -70, 110),
     drawHill(150, 110, 120),
@@ -119,9 +121,10 @@ function drawChart(bounds: Rect): SceneNode[] {
     strokePath(createGridPath(bounds, 76), "#33403A66", 3, {
       dash: [0.5, 7.1],
     }),
-    drawCompassRose(-168, 78),
-    drawCompassRose(176, -84),
-    drawCompassRose(64, -120),
+    ...rosePositions.map(([x, y]) => drawCompassRose(x, y)),
+  ];
+  return [
+    clipNodes(createRectPath(insetRect(bounds, -1)), terrain),
     drawFalloff(bounds, 0.22),
   ];
 }
@@ -209,7 +212,11 @@ export const pilotFace = defineAnalogFace({
       { facets: ["#4F79D8", "#24408F"], inlay: LUME, pin: "#C9CED6" },
     ),
   drawBackground: (view) => [
-    ...drawChart(view.bounds),
+    ...drawChart(view.bounds, [
+      [-168, 78],
+      [176, -84],
+      [-70, -160],
+    ]),
     orientStrap(view, drawStrap),
     ...drawDateStamps(view),
     turnNodes(45, drawCrown(106, 34, 22, CASE_METAL, 11)),
@@ -221,5 +228,9 @@ export const pilotFace = defineAnalogFace({
     fillPath("M0 -101L15 -72H-15Z", WHITE),
     drawRing(52, LOCK_MEDIUM, 2.6),
   ],
-  drawWallpaper: (bounds) => [...drawChart(bounds), drawCompassRose(-20, 60)],
+  drawWallpaper: (bounds) =>
+    drawChart(bounds, [
+      [-30, 60],
+      [64, -80],
+    ]),
 });

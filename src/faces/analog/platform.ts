@@ -42,7 +42,7 @@ import {
   moveNodes,
   repeatAround,
 } from "./parts/dialShapes";
-import type { DialDate, DialView } from "./parts/dialView";
+import type { DialView } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
 import { createArrowShape, createTaperShape } from "./parts/handShapes";
 import { createCylinderGradient, GOLD } from "./parts/watchCase";
@@ -100,7 +100,7 @@ function drawBracket(wallX: number): SceneNode[] {
     "M96 -26C130 -22 150 -26 168 -36C186 -48 176 -68 160 -64C148 -60 152 -46 162 -49" +
     "M150 -26C200 -24 222 -32 240 -48C262 -70 240 -94 220 -86C202 -78 208 -56 222 -58C230 -60 229 -70 223 -70" +
     "M222 -25C270 -24 304 -32 318 -58C332 -90 300 -110 279 -96C260 -82 270 -56 289 -58C302 -60 303 -78 291 -78";
-  const column = createRect(wallX, -400, 26, 800);
+  const column = createRect(wallX, -700, 26, 1400);
   return [
     ...drawIronwork(scrolls, 4.4),
     ...drawIronwork(formatPath`M90 -18H${wallX}`, 11),
@@ -116,7 +116,7 @@ function drawBracket(wallX: number): SceneNode[] {
   ];
 }
 
-function drawEnamelSign(date: DialDate): SceneNode[] {
+function drawEnamelSign(heading: string, text: string): SceneNode[] {
   const frame = createRect(-92, 6, 184, 82);
   const style = {
     font: "Jost-Bold",
@@ -132,12 +132,12 @@ function drawEnamelSign(date: DialDate): SceneNode[] {
       createDropShadows(2, 0.3),
     ),
     strokePath(createRectPath(insetRect(frame, 5), 8), "#FFF8E8", 1.6),
-    drawCaption(date.weekdayName.toUpperCase(), 29, {
+    drawCaption(heading, 29, {
       ...style,
       size: 17,
       letterSpacing: 3,
     }),
-    drawCaption(`${date.dayText} ${date.monthCode}`, 59, {
+    drawCaption(text, 59, {
       ...style,
       size: 37,
     }),
@@ -207,7 +207,16 @@ function drawBackground(view: DialView): SceneNode[] {
     ...(view.orientation === "tall"
       ? drawIronwork("M-64 60V150M64 60V150", 2.6)
       : []),
-    ...placeCompanion(view, () => drawEnamelSign(view.date), 220, 150),
+    ...placeCompanion(
+      view,
+      () =>
+        drawEnamelSign(
+          view.date.weekdayName.toUpperCase(),
+          `${view.date.dayText} ${view.date.monthCode}`,
+        ),
+      220,
+      150,
+    ),
     ...drawDrum(),
   ];
 }
@@ -235,6 +244,14 @@ export const platformFace = defineAnalogFace({
   drawLockDial: () => [drawRing(95, WHITE, 9), ...drawHourMarks(WHITE)],
   drawWallpaper: (bounds) => [
     ...drawShed(bounds, createPoint(0, 110)),
-    moveNodes(-186, 70, drawBracket(332), 0.82),
+    moveNodes(
+      -186,
+      10,
+      [
+        ...drawBracket(332),
+        moveNodes(214, 0, drawEnamelSign("PLATFORM", "No. 1")),
+      ],
+      0.82,
+    ),
   ],
 });

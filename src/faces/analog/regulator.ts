@@ -50,6 +50,7 @@ import {
   drawTicks,
   HOUR_LABELS,
   MINUTE_LABELS,
+  omitLabels,
 } from "./parts/dialMarks";
 import {
   drawDisc,
@@ -63,13 +64,13 @@ import {
 import type { DialDate } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
 import { drawGrain, drawTimber } from "./parts/grounds";
-import { createSpadeShape, createTaperShape } from "./parts/handShapes";
+import { createTaperShape } from "./parts/handShapes";
 import { LOCK_FAINT, LOCK_MEDIUM } from "./parts/lockLayout";
 import { createCylinderGradient } from "./parts/watchCase";
 
 const INK = "#17181B";
-const SECONDS_CENTER = { x: 0, y: -43 };
-const HOUR_CENTER = { x: 0, y: 40 };
+const SECONDS_CENTER = { x: 0, y: -46 };
+const HOUR_CENTER = { x: 0, y: 48 };
 
 function drawCabinet(bounds: Rect): SceneNode {
   return drawTimber(bounds, "#3B2A22", "#120B08", 4);
@@ -116,13 +117,13 @@ function drawPlate(): SceneNode[] {
       ),
     ),
     ...drawRailwayTrack(93, 99, INK),
-    ...drawNumerals(MINUTE_LABELS, 82, {
+    ...drawNumerals(omitLabels(MINUTE_LABELS, 5, 6, 7), 81, {
       font: "BodoniModa-ExtraBold",
-      size: 12.5,
+      size: 13.5,
       fill: INK,
     }),
     ...[-46, 46].map((x) =>
-      drawLabel(x < 0 ? "Mantel" : "Mean Time", createPoint(x, -4), {
+      drawLabel(x < 0 ? "Mantel" : "Mean Time", createPoint(x * 0.9, -12), {
         font: "EBGaramond-MediumItalic",
         size: 10.5,
         fill: INK,
@@ -133,12 +134,12 @@ function drawPlate(): SceneNode[] {
 
 function drawHourDial(): SceneNode {
   return translateNodes(HOUR_CENTER, [
-    drawDisc(34, "#1C1D22"),
-    drawRing(34, createTurnedGradient(ORIGIN, METALS.brass), 1.4),
-    drawSnailing(0, 19, "#FFFFFF18"),
-    ...drawNumerals(HOUR_LABELS, 26.5, {
+    drawDisc(42, "#1C1D22"),
+    drawRing(42, createTurnedGradient(ORIGIN, METALS.brass), 1.4),
+    drawSnailing(0, 24, "#FFFFFF18"),
+    ...drawNumerals(HOUR_LABELS, 33, {
       font: "EBGaramond-Bold",
-      size: 11.5,
+      size: 13.5,
       fill: "#FBF6E6",
     }),
   ]);
@@ -248,21 +249,25 @@ export const regulatorFace = defineAnalogFace({
     font: "EBGaramond-Bold",
     digitColour: INK,
     handColour: "#1B3480",
-    handLength: 26,
+    handLength: 22,
     isSubdial: true,
   },
   listHands: ({ localDateTime }) => [
     {
       name: "hour",
-      shape: createSpadeShape(27, 4.4),
-      finish: { ...POLISHED_GOLD, hubRadius: 3 },
+      shape: createTaperShape(29, 3.4, 5),
+      finish: {
+        ...POLISHED_GOLD,
+        facets: ["#FFF4C9", "#F0C25A"],
+        hubRadius: 3,
+      },
       degrees: getHourHandDegrees(localDateTime),
       pivot: HOUR_CENTER,
       elevation: 1,
     },
     {
       name: "minute",
-      shape: createTaperShape(96, 2.6, 16),
+      shape: createTaperShape(97, 3.6, 4),
       finish: BLUED_STEEL,
       degrees: getMinuteHandDegrees(localDateTime),
       elevation: 3,
@@ -273,7 +278,7 @@ export const regulatorFace = defineAnalogFace({
     ...drawPlate(),
     translateNodes(
       SECONDS_CENTER,
-      drawSecondsDial(29, "#EFEFEB", INK, view.hasSecondsDigits),
+      drawSecondsDial(25, "#EFEFEB", INK, view.hasSecondsDigits),
     ),
     drawHourDial(),
     ...placeCompanion(view, () => drawTrunk(view.date)),
@@ -282,8 +287,8 @@ export const regulatorFace = defineAnalogFace({
     drawTicks(60, 93, 101, LOCK_MEDIUM, 2.2, 5),
     drawTicks(12, 86, 101, WHITE, 4),
     translateNodes(HOUR_CENTER, [
-      drawDisc(38, LOCK_FAINT),
-      drawTicks(12, 31, 38, WHITE, 2.6),
+      drawDisc(42, LOCK_FAINT),
+      drawTicks(12, 35, 42, WHITE, 2.6),
     ]),
     translateNodes(SECONDS_CENTER, [drawRing(26, LOCK_MEDIUM, 2.4)]),
   ],

@@ -1,9 +1,5 @@
 /** Single Hand: one needle over a five-minute scale, with the present hour enlarged on a rule. */
-import {
-  getTimeParts,
-  padTwoDigits,
-  toHour12,
-} from "../../core/time/formatting";
+import { getTimeParts } from "../../core/time/formatting";
 import type { FaceInput } from "../FaceInput";
 import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
@@ -17,12 +13,12 @@ import {
 } from "../primitives/geometry";
 import { createDiagonalGradient } from "../primitives/gradients";
 import { getHourHandDegrees } from "../primitives/hands";
+import { createDropShadows, drawInnerShadow } from "../primitives/lighting";
 import {
-  createDropShadows,
-  drawInnerShadow,
-  drawLitGround,
-} from "../primitives/lighting";
-import { createPolishedGradient, METALS } from "../primitives/metals";
+  createPolishedGradient,
+  createTurnedGradient,
+  METALS,
+} from "../primitives/metals";
 import { fillPath, fillRect, strokePath } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
@@ -30,9 +26,16 @@ import { drawLabel, drawText } from "../primitives/text";
 import type { Layer, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { BLACK_STEEL } from "./parts/dialHands";
-import { drawCaption, drawNumerals, drawTicks } from "./parts/dialMarks";
+import {
+  drawCaption,
+  drawNumerals,
+  drawSnailing,
+  drawTicks,
+  HOUR_LABELS,
+} from "./parts/dialMarks";
 import {
   createDomeGradient,
+  createLitGradient,
   drawCrystal,
   drawDisc,
   drawMoulding,
@@ -42,7 +45,7 @@ import {
 } from "./parts/dialShapes";
 import type { DialDate, Orientation } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
-import { drawWeave } from "./parts/grounds";
+import { drawFalloff, drawTimber } from "./parts/grounds";
 import type { HandShape } from "./parts/handShapes";
 import { createHandShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
@@ -55,8 +58,8 @@ const RULE_HALF_LENGTH = 84;
 
 function drawGround(bounds: Rect): SceneNode[] {
   return [
-    drawLitGround(bounds, "#34363A", "#141517"),
-    ...drawWeave(bounds, 2, 0.07),
+    drawTimber(bounds, "#4A3626", "#1C130C", 9),
+    drawFalloff(bounds, 0.2),
   ];
 }
 
@@ -106,9 +109,9 @@ function drawRule(date: DialDate): SceneNode[] {
         { font: "Inter-Medium", size: 13.5, fill: INK },
       ),
     ),
-    drawCaption(`${date.weekdayName} ${date.dayText}`, 46, {
+    drawCaption(`${date.weekdayName} ${date.dayText} ${date.monthName}`, 46, {
       font: "Inter-SemiBold",
-      size: 15,
+      size: 14,
       fill: INK,
     }),
     drawInnerShadow(
@@ -177,7 +180,7 @@ export const singleHandFace = defineAnalogFace({
   fallbackColours: { background: SAFFRON, foreground: INK },
   font: "Inter-SemiBold",
   seconds: {
-    center: { x: 0, y: 38 },
+    center: { x: 0, y: 32 },
     font: "Inter-SemiBold",
     digitColour: INK,
     handColour: RED,
@@ -196,12 +199,18 @@ export const singleHandFace = defineAnalogFace({
   drawBackground: (view) => [
     ...drawGround(view.bounds),
     ...drawScale(),
-    ...drawNumerals(
-      createRange(12).map((hour) => padTwoDigits(toHour12(hour))),
-      66,
-      { font: "Inter-Medium", size: 15.5, fill: INK },
-    ),
-    moveNodes(0, 38, [drawRing(15, withAlpha(INK, 0.3), 0.5)]),
+    ...drawNumerals(HOUR_LABELS, 66, {
+      font: "Inter-Medium",
+      size: 18,
+      fill: INK,
+    }),
+    drawSnailing(0, 52, "#8A5A0022", 2),
+    drawRing(52, createLitGradient(52, ["#8A5A0088", "#FFF3C4"]), 1),
+    moveNodes(0, 32, [
+      drawDisc(16, "#FFF3CC"),
+      drawRimShadow(16, 2, 0.35),
+      drawTicks(12, 13.5, 15.4, INK, 0.5),
+    ]),
     ...placeCompanion(
       view,
       () => drawRule(view.date),
@@ -217,6 +226,15 @@ export const singleHandFace = defineAnalogFace({
   ],
   drawWallpaper: (bounds) => [
     ...drawGround(bounds),
-    moveNodes(70, 120, drawScale(), 2.1),
+    moveNodes(
+      40,
+      90,
+      [
+        ...drawScale(),
+        drawSnailing(0, 66, "#8A5A0033", 2),
+        drawDisc(5, createTurnedGradient(ORIGIN, METALS.chrome)),
+      ],
+      1.6,
+    ),
   ],
 });

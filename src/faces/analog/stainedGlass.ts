@@ -34,13 +34,13 @@ import {
 import type { DialView } from "./parts/dialView";
 import { createLeafPath } from "./parts/furniture";
 import { drawFalloff, drawGrain, listGridCells } from "./parts/grounds";
-import { createDauphineShape, createTrefoilShape } from "./parts/handShapes";
+import { createDauphineShape } from "./parts/handShapes";
 
 const LEAD = "#12101A";
 const STONE = "#8D8477";
 const PANE = "M-7 -34L-18 -75Q-17 -91 0 -98Q17 -91 18 -75L7 -34Q0 -37 -7 -34Z";
-const BLUES = ["#12308F", "#1D4CC0", "#0E2270", "#2A63D0", "#3A2A94"];
-const REDS = ["#8E0F26", "#B81A30", "#6E0B28", "#C4372A"];
+const BLUES = ["#173CB4", "#2360E4", "#122C92", "#3583F0", "#4F36BC"];
+const REDS = ["#B01230", "#DC2038", "#8E0F34", "#E8482E"];
 const AMBERS = ["#FFE27A", "#FFC94A", "#FFF2B8", "#FFB02E"];
 
 function drawMasonry(bounds: Rect): SceneNode[] {
@@ -260,9 +260,15 @@ export const stainedGlassFace = defineAnalogFace({
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,
-      createTrefoilShape(62, 9),
-      createDauphineShape(95, 4.8),
-      { facets: [WHITE, "#E9DFC4"], edge: LEAD, pin: "#B81A30", hubRadius: 7 },
+      createDauphineShape(60, 7.4),
+      createDauphineShape(96, 5),
+      {
+        facets: [WHITE, "#E9DFC4"],
+        edge: LEAD,
+        edgeWidth: 3.4,
+        pin: "#B81A30",
+        hubRadius: 7,
+      },
     ),
   drawBackground: (view) => [
     ...drawMasonry(view.bounds),

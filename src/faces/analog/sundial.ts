@@ -15,6 +15,7 @@ import {
   getPolarPoint,
   offsetPoint,
   ORIGIN,
+  toRadians,
 } from "../primitives/geometry";
 import {
   createLinearGradient,
@@ -31,6 +32,7 @@ import type { Metal } from "../primitives/metals";
 import { createTurnedGradient } from "../primitives/metals";
 import {
   clipNodes,
+  fillCircle,
   fillPath,
   ROUND_STROKE,
   strokePath,
@@ -56,6 +58,7 @@ import {
   drawMoulding,
   drawRing,
   drawSphere,
+  getDialPoint,
   moveNodes,
   repeatAround,
   turnNodes,
@@ -137,6 +140,37 @@ function drawIvy(
   ];
 }
 
+/** Streaks of pale crust, and ragged patches where the bronze shows through. */
+function drawPatina(): SceneNode[] {
+  const random = createRandom(12);
+  const drawPatches = (
+    colour: Colour,
+    count: number,
+    minimumDistance: number,
+    size: number,
+  ) =>
+    createRange(count).map(() => {
+      const radius = size * random(0.3, 1);
+      const phase = random(0, 6);
+      const outline = createPolarPath(
+        22,
+        (degrees) =>
+          radius *
+          (random(0.7, 1.1) + 0.3 * Math.sin(toRadians(degrees) * 2 + phase)),
+      );
+      return translateNodes(
+        getDialPoint(random(minimumDistance, 102), random(0, 360)),
+        [fillPath(outline, colour)],
+      );
+    });
+  return [
+    ...drawPatches("#DDF7E833", 26, 20, 20),
+    ...drawPatches("#2E7C6C24", 22, 20, 16),
+    ...drawPatches("#7A562A66", 26, 90, 11),
+    ...drawPatches("#7A562A55", 20, 20, 3),
+  ];
+}
+
 function drawPlate(): SceneNode[] {
   const frame = createCenteredRect(ORIGIN, 206);
   const drawEngravedLines = (colour: Colour) => [
@@ -163,7 +197,7 @@ function drawPlate(): SceneNode[] {
       drawDisc(102, createLitGradient(102, ["#9AD8C0", "#5FAE98"])),
       ...drawMottling(frame, "#D5F3E2", 0.45, 24, 3),
       ...drawMottling(frame, "#2E7C6C", 0.35, 20, 5),
-      ...drawMottling(frame, "#8F6B36", 0.55, 9, 8),
+      ...drawPatina(),
       drawDisc(
         102,
         createRadialGradient(ORIGIN, 102, [
@@ -209,9 +243,9 @@ function drawMotto(lines: string[]): SceneNode[] {
 }
 
 function listShadowAndSpot({ localDateTime }: FaceInput): DialHand[] {
-  const shadow = createHandShape("M-11 -8L0 -86L11 -8Z", 86, 14, 0);
+  const shadow = createHandShape("M-11 -9L0 -72L11 -9Z", 72, 14, 0);
   const spot = createHandShape(
-    createCirclePath(createPoint(0, -92), 6.5),
+    `M-.5 -15V-92h1V-15Z${createCirclePath(createPoint(0, -92), 6.5)}`,
     106,
     14,
     0,
@@ -233,17 +267,14 @@ function listShadowAndSpot({ localDateTime }: FaceInput): DialHand[] {
       degrees: getMinuteHandDegrees(localDateTime),
       elevation: 0,
       drawDetail: () => [
-        fillPath(
-          "M-1 -15L-3.4 -92H3.4L1 -15Z",
-          createLinearGradient(ORIGIN, createPoint(0, -92), [
-            "#FFF3B088",
-            "#FFFBE0",
-          ]),
-        ),
+        {
+          ...fillPath("M-1.4 -15L-3 -92H3L1.4 -15Z", "#FFF6C4"),
+          stroke: { paint: "#6B4410", width: 0.8 },
+        },
         drawLightPool(createPoint(0, -92), 14, "#FFD24D", 1),
         {
-          ...fillPath(spot.outline, "#FFFDEB"),
-          stroke: { paint: "#C9821A", width: 0.8 },
+          ...fillCircle(createPoint(0, -92), 6.5, "#FFFDEB"),
+          stroke: { paint: "#6B4410", width: 0.8 },
         },
       ],
     },

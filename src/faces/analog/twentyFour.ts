@@ -12,6 +12,7 @@ import {
   createVerticalGradient,
 } from "../primitives/gradients";
 import { createDropShadows, drawLightPool } from "../primitives/lighting";
+import { createTurnedGradient } from "../primitives/metals";
 import { createMoonPhasePath } from "../primitives/moon";
 import {
   clipNodes,
@@ -30,13 +31,19 @@ import { drawLabel } from "../primitives/text";
 import type { Colour, Paint, Point, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { placeHands } from "./parts/dialHands";
-import { drawNumerals, drawTicks } from "./parts/dialMarks";
+import {
+  drawCaption,
+  drawNumerals,
+  drawSnailing,
+  drawTicks,
+} from "./parts/dialMarks";
 import {
   createDiscPath,
-  createDomeGradient,
+  createLitGradient,
   drawDisc,
   drawMoulding,
   drawRimShadow,
+  drawRing,
   getDialPoint,
   moveNodes,
   repeatAround,
@@ -70,14 +77,20 @@ function createRidgePath(bounds: Rect, height: number, seed: number): string {
   ]);
 }
 
+/** Bands of stratus, lit from beneath. */
 function drawCloud(x: number, y: number, scale: number): SceneNode {
+  const bands =
+    "M-52 0Q-20 -7 6 -4T54 0Q0 3 -52 0ZM-30 -8Q-8 -17 10 -13T38 -8Q4 -6 -30 -8ZM-14 7Q16 2 62 7Q20 10 -14 7Z";
   return moveNodes(
     x,
     y,
     [
       fillPath(
-        "M-30 0a7 7 0 0 1 8 -9a12 12 0 0 1 22 -6a9 9 0 0 1 15 5a8 8 0 0 1 15 10Z",
-        "#FFFFFFCC",
+        bands,
+        createVerticalGradient(createRect(0, -16, 1, 26), [
+          "#FFFFFFE0",
+          "#FFE6C8C0",
+        ]),
       ),
     ],
     scale,
@@ -104,7 +117,7 @@ function drawHorizon(bounds: Rect): SceneNode[] {
     ...drawStars(night, "#DDE6FF", 260),
     translateNodes(
       ORIGIN,
-      drawRidges(["#29296A", "#1A1D50", "#0D1236"]),
+      drawRidges(["#23266A", "#171C52", "#0D1236"]),
       1,
       -1,
     ),
@@ -112,22 +125,52 @@ function drawHorizon(bounds: Rect): SceneNode[] {
   ];
 }
 
+/** An applied gold sun, with straight and flaming rays. */
 function drawSun(radius: number): SceneNode[] {
-  return [
-    ...repeatAround(16, (index) => [
-      fillPath(
-        formatPath`M${-radius * 0.16} ${-radius * 1.12}L0 ${-radius * (index % 2 ? 1.45 : 1.75)}L${radius * 0.16} ${-radius * 1.12}Z`,
-        "#F5A623",
-      ),
+  const rays = [
+    ...repeatAround(12, () => [
+      fillPath("M-3 -19L0 -40V-19Z", "#FFE9A0"),
+      fillPath("M3 -19L0 -40V-19Z", "#B9791A"),
     ]),
-    drawDisc(radius, createDomeGradient(radius, ["#FFE98A", "#F5A623"])),
+    ...repeatAround(
+      12,
+      () => [
+        fillPath(
+          "M-2.4 -19Q-4 -24 -1 -27T0 -35Q4 -30 2 -26T2.4 -19Z",
+          "#D99A2B",
+        ),
+      ],
+      15,
+    ),
+  ];
+  return [
+    moveNodes(
+      0,
+      0,
+      [
+        ...rays,
+        drawDisc(
+          20,
+          createTurnedGradient(ORIGIN, { ...GOLD, shade: "#B9852E" }),
+          createDropShadows(1),
+        ),
+        drawSnailing(0, 17, "#7A521833", 2.4),
+        ...drawMoulding(19, 2.4, GOLD),
+      ],
+      radius / 20,
+    ),
   ];
 }
 
 function drawCrescent(radius: number): SceneNode[] {
   return [
+    drawDisc(radius, "#C9D4FF1C"),
+    drawRing(radius, "#C9D4FF44", 0.4),
     turnNodes(24, [
-      fillPath(createMoonPhasePath(ORIGIN, radius, 5.6), "#F1E6BC"),
+      fillPath(
+        createMoonPhasePath(ORIGIN, radius, 5.4),
+        createLitGradient(radius, [WHITE, "#B9C0D6"]),
+      ),
     ]),
   ];
 }
@@ -141,6 +184,30 @@ function drawHeavens(sun: Point, moon: Point): SceneNode[] {
     drawLightPool(moon, 54, "#9FB0FF", 0.3),
     translateNodes(moon, drawCrescent(21)),
   ];
+}
+
+function drawDateCaptions({ orientation, date }: DialView): SceneNode[] {
+  const center =
+    orientation === "wide" ? createPoint(-170, 58) : createPoint(-46, 152);
+  const style = {
+    font: "Jost-Medium",
+    size: 14,
+    letterSpacing: 2,
+    fill: "#F3D58A",
+  } as const;
+  return orientation === "square"
+    ? []
+    : [
+        translateNodes(center, [
+          drawCaption(date.weekdayName.toUpperCase(), 0, style),
+          drawCaption(`${date.dayText} ${date.monthCode}`, 24, {
+            ...style,
+            font: "Jost-Light",
+            size: 27,
+            fill: DAY,
+          }),
+        ]),
+      ];
 }
 
 function drawHourScale(): SceneNode[] {
@@ -195,11 +262,8 @@ function drawDial(): SceneNode[] {
   ];
 }
 
-function drawBackground({
-  bounds,
-  orientation,
-  hasSecondsDigits,
-}: DialView): SceneNode[] {
+function drawBackground(view: DialView): SceneNode[] {
+  const { bounds, orientation, hasSecondsDigits } = view;
   const heavens = {
     square: () => [],
     wide: () => drawHeavens(createPoint(-170, -68), createPoint(168, 68)),
@@ -208,6 +272,7 @@ function drawBackground({
   return [
     ...drawHorizon(bounds),
     ...heavens(),
+    ...drawDateCaptions(view),
     ...drawDial(),
     ...(hasSecondsDigits ? [] : [moveNodes(-3, 33, drawCrescent(12))]),
   ];
@@ -228,14 +293,18 @@ export const twentyFourFace = defineAnalogFace({
     const [hour, minute] = placeHands(
       localDateTime,
       createArrowShape(64, 10),
-      createTaperShape(92, 2.4, 16),
-      { facets: [WHITE, "#D9DCE6"], edge: NIGHT, pin: NIGHT },
+      createTaperShape(92, 3, 16),
+      { facets: [WHITE, WHITE], edge: NIGHT, edgeWidth: 2.6, pin: NIGHT },
     );
     const degrees =
       ((localDateTime.hour + 12) % 24) * 15 + localDateTime.minute / 4;
     return [
-      { ...hour, degrees, finish: { facets: [AMBER, "#E5620C"], edge: NIGHT } },
-      { ...minute, finish: { ...minute.finish, facets: [WHITE, NIGHT] } },
+      {
+        ...hour,
+        degrees,
+        finish: { ...hour.finish, facets: [AMBER, "#E5620C"], edgeWidth: 1.6 },
+      },
+      minute,
     ];
   },
   drawBackground,

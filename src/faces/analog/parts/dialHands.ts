@@ -27,6 +27,8 @@ export interface HandFinish {
   /** Omitted for a solid hand. */
   inlay?: Colour;
   edge?: Colour;
+  /** Default 0.9. At most 4, which `getHandBounds` leaves room for. */
+  edgeWidth?: number;
   /** The colour of the arbor's end. */
   pin?: Colour;
   /** Default 5. */
@@ -100,14 +102,21 @@ export function placeHands(
 }
 
 export function drawHand(shape: HandShape, finish: HandFinish): SceneNode[] {
-  const { facets, inlay, edge, pin, hubRadius = DEFAULT_HUB_RADIUS } = finish;
+  const {
+    facets,
+    inlay,
+    edge,
+    edgeWidth = 0.9,
+    pin,
+    hubRadius = DEFAULT_HUB_RADIUS,
+  } = finish;
   const facetPaint = createLinearGradient(
     createPoint(-0.3, 0),
     createPoint(0.3, 0),
     facets,
   );
   return [
-    ...(edge ? [strokePath(shape.outline, edge, 0.9, ROUND_STROKE)] : []),
+    ...(edge ? [strokePath(shape.outline, edge, edgeWidth, ROUND_STROKE)] : []),
     fillPath(shape.outline, facetPaint),
     ...(inlay && shape.inlay ? [fillPath(shape.inlay, inlay)] : []),
     ...(hubRadius > 0

@@ -59,6 +59,13 @@ export function createGridPath(bounds: Rect, pitch: number): string {
   return createRowsPath(bounds, pitch) + createColumnsPath(bounds, pitch);
 }
 
+export function createChequerPath(bounds: Rect, pitch: number): string {
+  return listGridCells(bounds, pitch)
+    .filter(({ column, row }) => (column + row) % 2 === 0)
+    .map(({ x, y }) => createRectPath(createRect(x, y, pitch, pitch)))
+    .join("");
+}
+
 /** Returns the part of `bounds` between `top` and `bottom`. */
 export function getBand(
   bounds: Rect,

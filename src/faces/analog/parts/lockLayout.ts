@@ -31,7 +31,7 @@ export const LOCK_MEDIUM = "#FFFFFFA6";
 export const LOCK_FAINT = "#FFFFFF38";
 
 const TEXT_LEFT = 124;
-const TEXT_WIDTH = 240;
+const TEXT_WIDTH = 228;
 
 function createLockHandLayers(stage: Stage, dialHand: DialHand): Layer[] {
   const { name, shape, finish, degrees, pivot = ORIGIN } = dialHand;
@@ -73,7 +73,7 @@ function createCaptionLayers(
       createRect(
         TEXT_LEFT,
         -62,
-        input.showSeconds ? TEXT_WIDTH - 54 : TEXT_WIDTH,
+        input.showSeconds ? TEXT_WIDTH - 46 : TEXT_WIDTH,
         72,
       ),
       42,
@@ -102,7 +102,7 @@ export function composeAnalogLock(
     seconds:
       isWide && input.showSeconds
         ? stage.createSeconds(
-            createRect(TEXT_LEFT + TEXT_WIDTH - 50, -38, 52, 42),
+            createRect(TEXT_LEFT + TEXT_WIDTH - 42, -38, 48, 42),
             { font: "Inter-Medium", size: 33, colour: WHITE },
           )
         : undefined,
