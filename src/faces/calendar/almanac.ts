@@ -215,6 +215,7 @@ export const almanacFace = defineCalendarFace({
     titleFont: "EBGaramond-Medium",
     titleSize: 16,
     captionFont: FONT,
+    gridFont: "EBGaramond-Medium",
     ink: INK,
     accent: GOLD,
     singleAlign: "center",

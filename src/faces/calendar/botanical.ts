@@ -171,16 +171,11 @@ export const botanicalFace = defineCalendarFace({
   drawWallpaper: (bounds) => [
     ...drawFoxedPaper(bounds),
     ...[
-      [11, -22, 212, 150],
-      [8, 84, 196, 160],
-      [7, 24, 250, 170],
-      [5, 112, 292, 130],
-      [2, -14, 316, 110],
-    ].map(([month, x, y, height]) =>
-      drawPlant(
-        month,
-        createRect(x, y + (424 - y - height) * 0.5, 130, 424 - y),
-      ),
-    ),
+      [11, -26, 240],
+      [8, 76, 196],
+      [7, 8, 226],
+      [5, 104, 296],
+      [2, 10, 326],
+    ].map(([month, x, y]) => drawPlant(month, createRect(x, y, 140, 426 - y))),
   ],
 });

@@ -42,18 +42,18 @@ function drawRectangular(
   events: FaceEvent[] | null,
 ): SceneNode[] {
   return [
-    drawText(formatDate(date, locale), createRect(3, 7, 166, 14), {
+    drawText(formatDate(date, locale), createRect(6, 7, 160, 14), {
       font: FONT,
       size: 19,
       fill: WHITE,
       align: "left",
     }),
-    strokePath("M3 28H169", WHITE, 1.4),
-    strokePath("M3 31H169", LOCK_SECONDARY_COLOUR, 0.5),
-    ...drawLockEvent(events, createRect(3, events?.length ? 39 : 43, 166, 30), {
+    strokePath("M6 28H166", WHITE, 1.4),
+    strokePath("M6 31H166", LOCK_SECONDARY_COLOUR, 0.5),
+    ...drawLockEvent(events, createRect(6, events?.length ? 39 : 43, 160, 30), {
       titleFont: "Fraunces-Regular",
       captionFont: "Inter-SemiBold",
-      titleSize: 16,
+      titleSize: 17,
     }),
   ];
 }

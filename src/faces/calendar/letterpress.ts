@@ -150,7 +150,7 @@ function drawPage({
       dayText,
       numeralFrame,
       { font: NUMERAL_FONT },
-      block.height * 0.009,
+      block.height * 0.011,
       createDiagonalGradient(numeralFrame, ["#14161C", "#39404F"]),
     ),
     drawSpeckles(numeralFrame, {

@@ -44,7 +44,7 @@ import {
 const MAPLE = "#EACB98";
 const WALNUT = "#5E3A22";
 const BURN = "#2E1A0D";
-const FONT = "ZillaSlab-Bold";
+const FONT = "Jost-Bold";
 const CRADLE_WIDTH = 156;
 const CRADLE_HEIGHT = 116;
 
@@ -132,7 +132,7 @@ function drawCradle({
 function drawRoom(bounds: Rect, shelfY: number): SceneNode[] {
   const shelf = trimRect(bounds, shelfY - bounds.y);
   return [
-    ...drawMatteGround(bounds, "#B4532F", "#7E3119", 1),
+    ...drawMatteGround(bounds, "#A84A29", "#6F2A15", 1),
     drawWoodBoard(trimRect(shelf, 0, -4, -4, -4), "#3C2416", 0, 12),
     fillRect(
       getTopStrip(shelf, 16),
@@ -168,10 +168,9 @@ export const perpetualFace = defineCalendarFace({
   },
   drawPage,
   getListStyle: () => ({
-    titleFont: "ZillaSlab-Medium",
-    titleSize: 15,
+    titleFont: "Fraunces-Regular",
     captionFont: FONT,
-    gridFont: "ZillaSlab-Medium",
+    gridFont: "Jost-Medium",
     ink: "#FFF6E6",
     accent: "#FFE3B0",
     singleAlign: "center",

@@ -4,12 +4,12 @@ import { darkenColour, lightenColour, WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
+  createRange,
   createRect,
   getCenter,
   getRectPoint,
   insetRect,
   offsetPoint,
-  offsetRect,
 } from "../primitives/geometry";
 import {
   createDiagonalGradient,
@@ -18,10 +18,12 @@ import {
 } from "../primitives/gradients";
 import { createDropShadows, drawLitGround } from "../primitives/lighting";
 import {
+  clipNodes,
   fillCircle,
   fillPath,
   fillRect,
   rotateNodes,
+  ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
@@ -29,10 +31,9 @@ import { LOCK_FAINT_COLOUR, splitPage } from "../primitives/page";
 import {
   drawFitted,
   drawFittedText,
-  getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
-import { createRectPath, formatPath } from "../primitives/paths";
+import { formatPath } from "../primitives/paths";
 import { drawText } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
@@ -42,6 +43,7 @@ import type { EventListStyle } from "./parts/eventList";
 import { drawEventText } from "./parts/eventList";
 
 const INK = "#2A2420";
+const MARKER = "#1B2F6E";
 const HAND = "Caveat-SemiBold";
 const NOTE_COLOURS = ["#FFEE8C", "#FFC9D0", "#BFE8DD"];
 const PIN_COLOURS = ["#2563C9", "#1F9A5B", "#F08A1C"];
@@ -49,13 +51,13 @@ const PIN_COLOURS = ["#2563C9", "#1F9A5B", "#F08A1C"];
 function drawCork(bounds: Rect): SceneNode[] {
   const count = Math.min(1200, Math.round((bounds.width * bounds.height) / 45));
   const grains: [colour: Colour, width: number][] = [
-    ["#E6BC8350", 3.6],
-    ["#7A4A1E38", 2.8],
+    ["#E6BC8338", 2.8],
+    ["#7A4A1E30", 2.2],
     ["#F5D6A570", 1.4],
     ["#4E2A0E78", 1],
   ];
   return [
-    drawLitGround(bounds, "#CF9D5F", "#A06C35"),
+    drawLitGround(bounds, "#D2A062", "#B47F45"),
     ...grains.map(([colour, width], seed) =>
       drawSpeckles(bounds, { colour, count, width, seed: seed * 7 }),
     ),
@@ -101,38 +103,65 @@ function drawSlip(frame: Rect, colour: Colour): SceneNode {
   );
 }
 
+/** A leaf of squared paper, torn from a spiral pad. */
+function drawSquaredLeaf(leaf: Rect): SceneNode[] {
+  const { x, y, width, height } = leaf;
+  const outline = formatPath`M${x} ${y}h${width}v${height}H${x}${"v-4h3a2.6 2.6 0 1 0 0-2.4h-3v-4".repeat(Math.round(height / 10.4))}Z`;
+  const squares = createRange(16)
+    .map(
+      (index) =>
+        formatPath`M${x + index * 7.4} ${y}v${height}M${x} ${y + index * 7.4}h${width}`,
+    )
+    .join("");
+  return [
+    fillPath(
+      outline,
+      createDiagonalGradient(leaf, [WHITE, "#F0EDE2"]),
+      createDropShadows(2, 0.5, "#2E1604"),
+    ),
+    clipNodes(outline, [strokePath(squares, "#5B93C748", 0.45)]),
+  ];
+}
+
 function drawDateCard({
   dayText,
   weekdayName,
   monthName,
 }: CalendarText): SceneNode[] {
-  const card = createRect(8, 5, 114, 104);
+  const leaf = createRect(10, 7, 112, 104);
   return [
-    rotateNodes(getCenter(card), 7, [
-      drawSlip(offsetRect(card, 1, 0), "#7FB2D9"),
-      strokePath(createRectPath(insetRect(card, 2)), WHITE, 2.5, {
-        dash: [6, 6],
+    rotateNodes(getCenter(leaf), 3, [
+      ...drawSquaredLeaf(leaf),
+      drawFittedText(dayText, createRect(30, 36, 68, 39), {
+        font: HAND,
+        fill: MARKER,
+        stroke: { paint: MARKER, width: 1.4, join: "round" },
       }),
-    ]),
-    rotateNodes(getCenter(card), -3, [
-      drawSlip(card, "#FCF9F0"),
-      fillRect(getTopStrip(card, 29), "#C8352A"),
-      drawText(monthName.toUpperCase(), createRect(14, 17, 102, 12), {
-        font: "Nunito-Black",
-        size: 13,
-        letterSpacing: 1.5,
-        fill: WHITE,
-      }),
-      drawFittedText(dayText, createRect(14, 42, 102, 42), {
-        font: "Nunito-Black",
+      strokePath(
+        "M98 33C76 21 30 28 27 56 25 82 66 88 92 78 116 68 114 34 80 28",
+        "#D8342AD8",
+        2.2,
+        ROUND_STROKE,
+      ),
+      drawText(weekdayName, createRect(22, 91, 92, 12), {
+        font: HAND,
+        size: 21,
         fill: INK,
       }),
-      drawText(weekdayName, createRect(14, 90, 102, 12), {
-        font: HAND,
-        size: 19,
-        fill: "#A5261D",
+      ...drawPin(createPoint(112, 15), "#D8342A", 5),
+    ]),
+    rotateNodes(createPoint(40, 12), -7, [
+      fillPath(
+        "M0 4H84l-2 3 2 3-2 3 2 3-2 3 2 3H0l2-3-2-3 2-3-2-3 2-3Z",
+        "#16706BF2",
+        createDropShadows(0.6, 0.4),
+      ),
+      drawText(monthName.toUpperCase(), createRect(5, 8, 74, 10), {
+        font: "Nunito-Black",
+        size: 11.5,
+        letterSpacing: 1.2,
+        fill: WHITE,
       }),
-      ...drawPin(createPoint(65, 8), "#F2C230", 5),
     ]),
   ];
 }

@@ -1,7 +1,9 @@
 /** Tear-Off: a day pad with a red binding, torn stubs and a lifting corner, hung on a teal wall. */
-import { getWeekday } from "../../core/time/calendarDate";
+import type { CalendarDate } from "../../core/time/calendarDate";
+import { countDaysBetween, getWeekday } from "../../core/time/calendarDate";
 import { WHITE } from "../primitives/colours";
 import {
+  clamp,
   createPoint,
   createRange,
   createRect,
@@ -15,7 +17,6 @@ import {
 import { createDropShadows, createShadow } from "../primitives/lighting";
 import { drawScrew, METALS } from "../primitives/metals";
 import {
-  fillCircle,
   fillPath,
   fillPathWithHoles,
   fillRect,
@@ -37,18 +38,20 @@ import {
   createCirclePath,
   createPolygonPath,
   createRectPath,
+  formatPath,
 } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import { drawText } from "../primitives/text";
-import type { Rect, SceneNode } from "../scene";
+import { drawLabel, drawText } from "../primitives/text";
+import type { Rect, SceneNode, Shadow } from "../scene";
 import type { CalendarText } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
+import { getDayOfYear } from "./parts/monthGrid";
 
 const RED = "#C0291F";
 const INK = "#1C1B1A";
-const PAD_WIDTH = 120;
 const PAD_HEIGHT = 128;
-const TOP_SHEET = "M0 20H120V102L98 124H0Z";
+const MIN_PAD_WIDTH = 120;
+const MAX_PAD_WIDTH = 190;
 
 function createTornEdgePath(
   y: number,
@@ -57,10 +60,10 @@ function createTornEdgePath(
   seed: number,
 ): string {
   const random = createRandom(seed);
-  const points = createRange(25).map((index) =>
+  const points = createRange(33).map((index) =>
     createPoint(
-      interpolate(fromX, toX, index / 24),
-      y + random(-1.3, 1.3) + 2 * Math.sin(index / 4 + seed),
+      interpolate(fromX, toX, index / 32),
+      y + random(-1.1, 1.1) + 2 * Math.sin(index / 5 + seed),
     ),
   );
   return createPolygonPath([
@@ -70,53 +73,65 @@ function createTornEdgePath(
   ]);
 }
 
-function drawPadBlock(): SceneNode[] {
+/** The top sheet, with its lower right corner turned up. */
+function drawSheet(width: number, shadows: Shadow[]): SceneNode[] {
+  const curl =
+    "M0 102C-4 106-12 106-19 103-16 111-17 119-22 124-12 119-4 111 0 102Z";
+  return [
+    fillPath(
+      formatPath`M0 20H${width}V102l-22 22H0Z`,
+      createDiagonalGradient(createRect(0, 20, width, 104), [
+        "#FFFEF8",
+        "#F1EBDA",
+      ]),
+      shadows,
+    ),
+    translateNodes(createPoint(width, 0), [
+      fillPath(
+        curl,
+        createLinearGradient(createPoint(-19, 103), createPoint(-9, 115), [
+          WHITE,
+          [0.55, "#F1EBDC"],
+          "#B5AC97",
+        ]),
+        [createShadow("#00000055", 3, -0.6, 0.8)],
+      ),
+    ]),
+  ];
+}
+
+function drawPadBlock(width: number): SceneNode[] {
   return [
     fillRect(
-      createRect(0, 4, 122, 124),
+      createRect(0, 4, width + 2, 124),
       "#B9B09C",
       1.5,
       createDropShadows(5, 0.55, "#021416"),
     ),
     ...createRange(4).map((index) =>
       fillRect(
-        createRect(0, 4, 121.6 - index * 0.5, 123.4 - index),
+        createRect(0, 4, width + 1.6 - index * 0.5, 123.4 - index),
         index % 2 ? "#CFC7B4" : "#F5F0E3",
         1,
       ),
     ),
-    fillRect(createRect(0, 20, 120, 104), "#ECE6D6"),
-    fillPath(
-      TOP_SHEET,
-      createDiagonalGradient(createRect(0, 20, 120, 104), [
-        "#FFFEF8",
-        "#F3EEDF",
-      ]),
-      [createShadow("#00000055", 5, 1, 1.5)],
-    ),
-    ...drawSurfaceGrain(createRect(0, 20, 118, 100), 0.7),
+    fillRect(createRect(0, 20, width, 104), "#ECE6D6"),
+    ...drawSheet(width, [createShadow("#00000055", 5, 1, 1.5)]),
+    ...drawSurfaceGrain(createRect(0, 20, width - 2, 100), 0.7),
   ];
 }
 
-function drawCurl(): SceneNode {
-  return fillPath(
-    "M120 102C116 106 108 106 101 103 104 111 103 119 98 124 108 119 116 111 120 102Z",
-    createLinearGradient(createPoint(101, 103), createPoint(111, 115), [
-      "#FFFFFF",
-      [0.55, "#F1EBDC"],
-      "#B5AC97",
-    ]),
-    [createShadow("#00000055", 3, -0.6, 0.8)],
-  );
-}
-
-function drawBinding(): SceneNode[] {
-  const binding = createRect(-1.5, 0, 124, 21);
+function drawBinding(width: number): SceneNode[] {
+  const binding = createRect(-1.5, 0, width + 4, 21);
   const stubShadow = [createShadow("#00000050", 1.6, 0.2, 0.9)];
   return [
-    fillPath(createTornEdgePath(27, 0, 120, 2), "#F1EBDB", stubShadow),
-    fillPath(createTornEdgePath(26, 0, 74, 7), "#FFFEF9", stubShadow),
-    fillPath(createTornEdgePath(24.5, 52, 120, 11), "#FAF6EA", stubShadow),
+    fillPath(createTornEdgePath(27, 0, width, 2), "#F1EBDB", stubShadow),
+    fillPath(createTornEdgePath(26, 0, width * 0.62, 7), "#FFFEF9", stubShadow),
+    fillPath(
+      createTornEdgePath(24.5, width * 0.43, width, 11),
+      "#FAF6EA",
+      stubShadow,
+    ),
     fillRect(
       binding,
       createVerticalGradient(binding, [
@@ -128,40 +143,78 @@ function drawBinding(): SceneNode[] {
       2.5,
       [createShadow("#00000070", 2.5, 0.3, 1.4)],
     ),
-    ...[9, 112].flatMap((x) =>
+    ...[9, width - 8].flatMap((x) =>
       drawScrew(createPoint(x, 10.5), 3.4, METALS.brass, x),
     ),
   ];
 }
 
-function drawPad({
-  dayText,
-  weekdayName,
-  monthName,
-  date,
-}: CalendarText): SceneNode[] {
-  return [
-    ...drawPadBlock(),
-    drawFittedText(dayText, createRect(10, 38, 100, 60), {
+/** The days gone and the days left in the year, on either side of the numeral. */
+function drawYearCounts(date: CalendarDate, width: number): SceneNode[] {
+  const counts: [label: string, count: number, x: number][] = [
+    ["DAY", getDayOfYear(date), 24],
+    [
+      "LEFT",
+      countDaysBetween(date, { ...date, month: 12, day: 31 }),
+      width - 24,
+    ],
+  ];
+  return counts.flatMap(([label, count, x]) => [
+    strokePath(formatPath`M${x - 13} 52h26m-26 32h26`, RED, 0.7),
+    drawLabel(String(count), createPoint(x, 63), {
+      font: "Oswald-Medium",
+      size: 13,
+      fill: INK,
+    }),
+    drawLabel(label, createPoint(x, 76), {
+      font: "Oswald-Medium",
+      size: 7.5,
+      letterSpacing: 1,
+      fill: RED,
+    }),
+  ]);
+}
+
+function drawPad(
+  { dayText, weekdayName, monthName, date }: CalendarText,
+  frame: Rect,
+): SceneNode {
+  const width = clamp(
+    (frame.width / frame.height) * PAD_HEIGHT,
+    MIN_PAD_WIDTH,
+    MAX_PAD_WIDTH,
+  );
+  const createLine = (y: number, height: number) =>
+    createRect(20, y, width - 40, height);
+  return drawFitted(frame, width, PAD_HEIGHT, [
+    ...drawPadBlock(width),
+    drawFittedText(dayText, createLine(37, 62), {
       font: "Anton-Regular",
       fill: getWeekday(date) === 7 ? RED : INK,
     }),
-    drawText(weekdayName.toUpperCase(), createRect(20, 106, 78, 10), {
+    drawText(weekdayName.toUpperCase(), createLine(106, 10), {
       font: "Oswald-Medium",
       size: 12.5,
       letterSpacing: 1,
       fill: RED,
     }),
-    strokePath("M9 66h14M9 69h14M97 66h14M97 69h14", RED, 0.7),
-    drawCurl(),
-    ...drawBinding(),
-    drawText(monthName.toUpperCase(), createRect(17, 5, 87, 11), {
+    ...(width > 165
+      ? drawYearCounts(date, width)
+      : [
+          strokePath(
+            formatPath`M8 66h13m-13 3h13M${width - 8} 66h-13m13 3h-13`,
+            RED,
+            0.7,
+          ),
+        ]),
+    ...drawBinding(width),
+    drawText(monthName.toUpperCase(), createLine(5, 11), {
       font: "Oswald-Medium",
       size: 12.5,
       letterSpacing: 2,
       fill: "#FFF6E2",
     }),
-  ];
+  ]);
 }
 
 function drawWall(bounds: Rect): SceneNode[] {
@@ -181,12 +234,11 @@ function drawWall(bounds: Rect): SceneNode[] {
 /** Torn sheets flutter down the wall. */
 function drawWallpaper(bounds: Rect): SceneNode[] {
   const sheets = [
-    [8, 196, -22],
-    [116, 226, 17],
-    [36, 282, 8],
-    [122, 330, -14],
-    [-8, 362, 26],
-    [70, 386, -5],
+    [8, 186, -22],
+    [116, 216, 17],
+    [30, 268, 8],
+    [120, 312, -14],
+    [40, 346, -7],
   ];
   return [
     ...drawWall(bounds),
@@ -195,22 +247,17 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
         translateNodes(
           createPoint(x, y),
           [
-            fillPath(
-              TOP_SHEET,
-              createDiagonalGradient(createRect(0, 0, 120, 124), [
-                "#FFFEF8",
-                "#E4DDCA",
-              ]),
-              createDropShadows(8, 0.4, "#021416"),
-            ),
+            ...drawSheet(MIN_PAD_WIDTH, createDropShadows(8, 0.4, "#021416")),
             strokePath("M0 20H120", "#FFFEF8", 3, { dash: [3, 2] }),
-            fillCircle(createPoint(60, 66), 24, index % 3 === 2 ? RED : INK),
+            drawFittedText(String(index + 5), createRect(20, 37, 80, 62), {
+              font: "Anton-Regular",
+              fill: index === 2 ? RED : INK,
+            }),
             strokePath(
-              "M12 64h14M12 68h14M94 64h14M94 68h14M36 105h48",
+              "M12 66h18M12 70h18M90 66h18M90 70h18M36 111h48",
               RED,
               1.4,
             ),
-            drawCurl(),
           ],
           0.6,
         ),
@@ -225,17 +272,15 @@ export const tearOffFace = defineCalendarFace({
     splitPage(page, { small: 0.79, wide: 0.45, large: 0.62, tall: 0.55 }),
   drawPage: (page) => [
     ...drawWall(page.frame),
-    drawFitted(
+    drawPad(
+      page,
       trimRect(
         page.art,
-        page.layout === "small" ? 9 : 13,
-        12,
-        page.layout === "wide" ? 15 : 5,
-        12,
+        page.layout === "small" ? 10 : 15,
+        page.layout === "wide" ? 10 : 18,
+        page.layout === "wide" ? 16 : 5,
+        16,
       ),
-      PAD_WIDTH,
-      PAD_HEIGHT,
-      drawPad(page),
     ),
   ],
   getListStyle: () => ({

@@ -16,8 +16,10 @@ import {
   getRectPoint,
   insetRect,
   offsetPoint,
+  ORIGIN,
   splitIntoRows,
 } from "../primitives/geometry";
+import type { Stops } from "../primitives/gradients";
 import {
   createHorizontalGradient,
   createRadialGradient,
@@ -28,6 +30,7 @@ import {
   drawInnerShadow,
   drawLightPool,
 } from "../primitives/lighting";
+import { createMoonPhasePath } from "../primitives/moon";
 import {
   clipNodes,
   fillCircle,
@@ -35,6 +38,7 @@ import {
   fillRect,
   ROUND_STROKE,
   strokePath,
+  translateNodes,
 } from "../primitives/nodes";
 import type { Page, PageRegions } from "../primitives/page";
 import {
@@ -46,7 +50,6 @@ import {
   drawFittedText,
   getBottomStrip,
   getLeftStrip,
-  getRightStrip,
   trimRect,
 } from "../primitives/pageRegions";
 import {
@@ -57,7 +60,7 @@ import {
 } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
-import type { GradientStop, Layer, Rect, SceneNode } from "../scene";
+import type { Layer, Rect, SceneNode } from "../scene";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
 import type { EventListStyle } from "./parts/eventList";
@@ -67,17 +70,6 @@ const INK = "#14263B";
 const RED = "#C92F22";
 const FONT = "BarlowCondensed-SemiBold";
 const SLEEVE_COLOURS = ["#0B6E74", "#9A4A00", "#6B3FA8"];
-const DAY_STOPS: GradientStop[] = [
-  [0, "#141B3D"],
-  [0.18, "#34367A"],
-  [0.27, "#F2A07B"],
-  [0.36, "#A6D8F5"],
-  [0.62, "#7CC3F0"],
-  [0.76, "#FFC46B"],
-  [0.83, "#B4527E"],
-  [0.9, "#2B2C66"],
-  [1, "#141B3D"],
-];
 
 function getDayFraction({ hour, minute }: TimeOfDay): number {
   return (hour * 60 + minute) / MINUTES_PER_DAY;
@@ -102,46 +94,106 @@ function getRailFrame(sky: Rect): Rect {
   return createRect(sky.x, getBottom(sky) + 5, sky.width, 7);
 }
 
-function drawSkyStrip(sky: Rect): SceneNode {
-  const outline = createRectPath(sky, 6);
+/** An elliptical glow that rises from the bottom edge of `sky`. Its sizes are fractions of that frame. */
+function drawHorizonGlow(
+  sky: Rect,
+  fractionX: number,
+  widthFraction: number,
+  heightFraction: number,
+  stops: Stops,
+): SceneNode {
+  return translateNodes(
+    getRectPoint(sky, fractionX, 1),
+    [fillCircle(ORIGIN, 100, createRadialGradient(ORIGIN, 100, stops))],
+    (sky.width * widthFraction) / 100,
+    (sky.height * heightFraction) / 100,
+  );
+}
+
+/** The whole day as one landscape: night at both ends, and a dome of daylight between dawn and dusk. */
+function drawPanorama(sky: Rect): SceneNode[] {
   const sun = getRectPoint(sky, 0.5, 0.3);
-  const sunRadius = Math.min(8, sky.height * 0.15);
-  const createHills = (rise: number, phase: number) =>
+  const radius = clamp(sky.height * 0.11, 4, 10);
+  const rise = Math.min(sky.height * 0.17, sky.width * 0.06);
+  const createHills = (scale: number, phase: number) =>
     createPolygonPath([
       getRectPoint(sky, 0, 1),
-      ...createRange(41).map((index) =>
-        getRectPoint(
-          sky,
-          index / 40,
-          1 -
-            rise *
-              (1.4 +
-                Math.sin(index * 0.42 + phase) * 0.5 +
-                Math.sin(index * 0.9) * 0.18),
+      ...createRange(61).map((index) =>
+        offsetPoint(
+          getRectPoint(sky, index / 60, 1),
+          0,
+          -rise *
+            scale *
+            (1.3 +
+              Math.sin(index * 0.27 + phase) * 0.45 +
+              Math.sin(index * 0.62) * 0.15),
         ),
       ),
       getRectPoint(sky, 1, 1),
     ]);
-  return clipNodes(outline, [
-    fillRect(sky, createHorizontalGradient(sky, DAY_STOPS)),
-    ...[getLeftStrip, getRightStrip].map((getStrip, seed) =>
-      drawSpeckles(getStrip(sky, sky.width * 0.15), {
-        colour: "#FFFFFFCC",
-        count: 14,
-        width: 0.8,
-        seed,
-      }),
-    ),
+  return [
+    fillRect(sky, createVerticalGradient(sky, ["#0D1436", "#2B2F70"])),
+    drawSpeckles(sky, {
+      colour: "#FFFFFFCC",
+      count: Math.round(sky.width / 2.4),
+      width: 0.75,
+      seed: 4,
+    }),
+    drawHorizonGlow(sky, 0.51, 0.42, 2, [
+      "#D5F0FF",
+      [0.4, "#79C2F2"],
+      [0.62, "#4C8FD8F0"],
+      "#3B4FA000",
+    ]),
+    drawHorizonGlow(sky, 0.25, 0.18, 1, [
+      "#FFE3A8",
+      [0.35, "#FF9E8AC0"],
+      "#C86BA800",
+    ]),
+    drawHorizonGlow(sky, 0.78, 0.19, 1.05, [
+      "#FFD36B",
+      [0.35, "#FF7E4FC8"],
+      "#B4458E00",
+    ]),
     strokePath(
-      formatPath`M${getRectPoint(sky, 0.25, 1)}Q${getRectPoint(sky, 0.5, -0.4)} ${getRectPoint(sky, 0.78, 1)}`,
+      formatPath`M${getRectPoint(sky, 0.25, 1)}Q${getRectPoint(sky, 0.49, -0.4)} ${getRectPoint(sky, 0.78, 1)}`,
       "#FFFFFFB0",
       0.7,
       { dash: [1.5, 2] },
     ),
-    drawLightPool(sun, sunRadius * 3.5, WHITE, 0.7),
-    fillCircle(sun, sunRadius, "#FFF3B8"),
-    fillPath(createHills(0.2, 0), "#1B2A5540"),
-    fillPath(createHills(0.11, 2.4), "#101C3C80"),
+    drawLightPool(sun, radius * 3.5, WHITE, 0.7),
+    fillCircle(sun, radius, "#FFF3B8"),
+    fillPath(
+      createMoonPhasePath(getRectPoint(sky, 0.07, 0.32), radius * 0.75, 24),
+      "#F5EEDC",
+    ),
+    fillPath(
+      createHills(1.1, 0),
+      createHorizontalGradient(sky, [
+        "#1A2050",
+        "#7A5C86",
+        "#6FA58E",
+        "#7A4E6E",
+        "#1A2050",
+      ]),
+    ),
+    fillPath(
+      createHills(0.6, 2.4),
+      createHorizontalGradient(sky, [
+        "#0B1030",
+        "#33355C",
+        "#35785A",
+        "#3A2C4C",
+        "#0B1030",
+      ]),
+    ),
+  ];
+}
+
+function drawSkyStrip(sky: Rect): SceneNode {
+  const outline = createRectPath(sky, 6);
+  return clipNodes(outline, [
+    ...drawPanorama(sky),
     drawInnerShadow(outline, sky, 1.6),
   ]);
 }
@@ -358,10 +410,23 @@ export const timelineFace = defineCalendarFace({
     ),
   ],
   drawWallpaper: (bounds) => {
-    const sky = createRect(14, 230, 172, 120);
+    const sky = createRect(bounds.x, 230, bounds.width, 130);
     return [
-      ...drawMatteGround(bounds, "#F8FBFD", "#C9D6E2", 0.4),
-      drawSkyStrip(sky),
+      fillRect(
+        bounds,
+        createVerticalGradient(createRect(0, 0, 1, 230), [
+          "#070B24",
+          "#0D1436",
+        ]),
+      ),
+      drawSpeckles(bounds, {
+        colour: "#FFFFFF80",
+        count: 90,
+        width: 0.6,
+        seed: 2,
+      }),
+      ...drawPanorama(sky),
+      fillRect(trimRect(bounds, getBottom(sky) - bounds.y), "#0B1030"),
       ...drawRail(getRailFrame(sky)),
       ...drawSleeves(
         [

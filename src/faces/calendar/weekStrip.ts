@@ -85,7 +85,7 @@ function drawDayKey(
           frame.width,
           Math.min(frame.height * (isToday ? 0.33 : 0.22), frame.width * 0.45),
         ),
-        isToday ? 4 : 1.5,
+        frame.width * 0.13 - (frame.width < 20 ? 1 : 0),
         0,
       ),
       { font: isToday ? "Jost-Bold" : FONT, fill },
@@ -151,7 +151,7 @@ export const weekStripFace = defineCalendarFace({
   background: "#BFD2BB",
   getRegions: (page) =>
     splitAboveFooter(page, {
-      small: 0.72,
+      small: 0.73,
       wide: 0.72,
       large: 0.56,
       tall: 0.46,

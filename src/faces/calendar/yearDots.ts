@@ -1,6 +1,5 @@
 /** Year Dots: a graphite plate drilled with a lamp for each day of the year, lit up to today. */
-import type { CalendarDate } from "../../core/time/calendarDate";
-import { countDaysBetween, getDaysInMonth } from "../../core/time/calendarDate";
+import { getDaysInMonth } from "../../core/time/calendarDate";
 import { formatDayAndMonth } from "../../core/time/formatting";
 import { WHITE } from "../primitives/colours";
 import {
@@ -28,6 +27,7 @@ import { drawBrushMarks } from "../primitives/textures";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { CalendarPage } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
+import { getDayOfYear } from "./parts/monthGrid";
 
 const AMBER = "#FFB13B";
 const INK = "#F2F0EA";
@@ -35,10 +35,6 @@ const FONT = "IBMPlexMono-SemiBold";
 
 function createDotsPath(points: Point[]): string {
   return points.map((point) => formatPath`M${point}h.01`).join("");
-}
-
-function getDayOfYear(date: CalendarDate): number {
-  return countDaysBetween({ ...date, month: 1, day: 1 }, date) + 1;
 }
 
 /** Returns a point for each day: a row for each month, or a column for each month in an upright `frame`. */

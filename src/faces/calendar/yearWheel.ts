@@ -13,11 +13,17 @@ import {
   createPoint,
   createRange,
   createRect,
+  getBottom,
   getPolarPoint,
+  insetRect,
   offsetPoint,
 } from "../primitives/geometry";
 import { createDiagonalGradient } from "../primitives/gradients";
-import { createDropShadows, drawBevel } from "../primitives/lighting";
+import {
+  createDropShadows,
+  createShadow,
+  drawBevel,
+} from "../primitives/lighting";
 import {
   createPolishedGradient,
   createTurnedGradient,
@@ -25,6 +31,7 @@ import {
   METALS,
 } from "../primitives/metals";
 import {
+  clipNodes,
   fillCircle,
   fillPath,
   rotateNodes,
@@ -41,14 +48,16 @@ import {
 import {
   createCirclePath,
   createPolygonPath,
+  createRectPath,
   createSectorPath,
   createTickPath,
+  formatPath,
 } from "../primitives/paths";
 import type { TextStyle } from "../primitives/text";
 import { drawLabel } from "../primitives/text";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Colour, Rect, SceneNode } from "../scene";
-import type { CalendarText } from "./parts/defineCalendarFace";
+import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
 import {
   abbreviateInCapitals,
   defineCalendarFace,
@@ -136,36 +145,39 @@ function drawRings(date: CalendarDate): SceneNode[] {
 }
 
 function drawCursor(): SceneNode[] {
-  const aperture = "M71 3.5Q80 2 89 3.5L92.5 22 92 38Q80 35 68 38L67.5 22Z";
+  const aperture =
+    "M72.6 4.5Q80 3.6 87.4 4.5L86.4 19.5 95 21.5 90.5 39Q80 36.5 69.5 39L65 21.5 73.6 19.5Z";
   return [
     fillPath(aperture, "#FFFFFF30"),
     strokePath(
       aperture,
       createPolishedGradient(createRect(60, 0, 40, 44), METALS.brass),
-      2,
+      1.5,
       { ...ROUND_STROKE, shadows: createDropShadows(1, 0.55) },
     ),
     fillPath("M74-2H86L80 6Z", "#C73A2B", createDropShadows(0.7, 0.5)),
   ];
 }
 
-function drawWheel({
-  date,
-  dayText,
-  weekdayName,
-  monthName,
-}: CalendarText): SceneNode[] {
+/** Sets the date in the middle of the hub, or higher where the sleeve hides the wheel's lower part. */
+function drawWheel(
+  { date, dayText, weekdayName, monthName }: CalendarText,
+  isInSleeve: boolean,
+): SceneNode[] {
+  const numeralFrame = isInSleeve
+    ? createRect(56, 54, 48, 26)
+    : createRect(52, 59, 56, 30);
   return [
     ...drawRings(date),
     ...drawCursor(),
-    drawFittedText(dayText, createRect(52, 59, 56, 30), {
+    drawFittedText(dayText, numeralFrame, {
       font: "EBGaramond-Bold",
       fill: IVORY,
     }),
     drawLabel(
       `${weekdayName.slice(0, 3)} · ${monthName.slice(0, 3)}`,
-      createPoint(80, 99),
-      { font: "EBGaramond-Medium", size: 12, fill: "#F0D594" },
+      createPoint(80, getBottom(numeralFrame) + 9.5),
+      { font: "EBGaramond-Medium", size: 11.5, fill: "#F0D594" },
     ),
   ];
 }
@@ -182,19 +194,41 @@ function drawCloth(bounds: Rect): SceneNode[] {
   ];
 }
 
+/** A cloth sleeve with a gilt edge, from `top` to the bottom of `frame`. */
+function drawSleeve(frame: Rect, top: number): SceneNode[] {
+  const edge = formatPath`M0 ${top - 7}Q${frame.width / 2} ${top + 5} ${frame.width} ${top - 7}`;
+  const outline = formatPath`${edge}V${frame.height}H0Z`;
+  return [
+    fillPath(outline, "#3A1830", [createShadow("#000000B0", 7, 0, -1.5)]),
+    clipNodes(outline, drawCloth(trimRect(frame, top - 8))),
+    strokePath(edge, "#D9B25E", 1.2),
+  ];
+}
+
+function drawPage(page: CalendarPage): SceneNode[] {
+  const { frame, art, layout } = page;
+  if (layout === "wide" || layout === "tall") {
+    return [
+      ...drawCloth(frame),
+      drawFitted(insetRect(art, 7), 160, 160, drawWheel(page, false)),
+    ];
+  }
+  const diameter = Math.min(frame.width * 1.1, ((art.height - 8) * 160) / 102);
+  const wheel = createRect((frame.width - diameter) / 2, 9, diameter, diameter);
+  return [
+    ...drawCloth(frame),
+    clipNodes(createRectPath(art), [
+      drawFitted(wheel, 160, 160, drawWheel(page, true)),
+    ]),
+    ...drawSleeve(frame, art.height),
+  ];
+}
+
 export const yearWheelFace = defineCalendarFace({
   background: "#48203A",
   getRegions: (page) =>
-    splitPage(page, { small: 0.84, wide: 0.48, large: 0.66, tall: 0.54 }),
-  drawPage: (page) => [
-    ...drawCloth(page.frame),
-    drawFitted(
-      trimRect(page.art, 7, 6, page.layout === "wide" ? 6 : 0, 7),
-      160,
-      160,
-      drawWheel(page),
-    ),
-  ],
+    splitPage(page, { small: 0.74, wide: 0.48, large: 0.63, tall: 0.54 }),
+  drawPage,
   getListStyle: () => ({
     titleFont: "Fraunces-Regular",
     captionFont: "EBGaramond-Bold",
@@ -223,7 +257,7 @@ export const yearWheelFace = defineCalendarFace({
   },
   drawWallpaper: (bounds) => [
     ...drawCloth(bounds),
-    drawFitted(createRect(-25, 205, 250, 250), 160, 160, [
+    drawFitted(createRect(4, 204, 192, 192), 160, 160, [
       ...drawRings({ year: 2000, month: 1, day: 1 }),
       fillPath(
         createPolygonPath(

@@ -11,6 +11,7 @@ import {
   getRectPoint,
   getRight,
   insetRect,
+  interpolate,
   offsetRect,
 } from "../primitives/geometry";
 import {
@@ -18,7 +19,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
-import { createDropShadows, drawLightPool } from "../primitives/lighting";
+import { createDropShadows } from "../primitives/lighting";
 import {
   clipNodes,
   fillCircle,
@@ -45,10 +46,10 @@ import {
 } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import { drawLabel, drawText } from "../primitives/text";
-import type { Rect, SceneNode } from "../scene";
+import type { Colour, Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
 import { defineGoalFace } from "./parts/defineGoalFace";
-import type { ReadoutFrames } from "./parts/readout";
+import type { ReadoutFrames } from "./parts/readoutLayout";
 
 const NAVY = "#12305E";
 const ORANGE = "#B93C0B";
@@ -93,25 +94,43 @@ function layOutBody(art: Rect): { title: Rect; route: Rect; details?: Rect } {
   if (body.height < 90) {
     return { title: trimRect(body, 0, 0, 16), route: getBottomStrip(body, 12) };
   }
+  const title = getTopStrip(
+    trimRect(body, 10),
+    clamp(body.height * 0.34, 38, 52),
+  );
   return {
-    title: trimRect(body, 14, 0, 54),
-    route: getTopStrip(getBottomStrip(body, 47), 16),
+    title,
+    route: trimRect(body, 10 + title.height, 0, 28),
     details: getBottomStrip(body, 22),
   };
 }
 
 function drawSky(bounds: Rect): SceneNode[] {
   const random = createRandom(3);
-  return [
-    fillRect(bounds, createVerticalGradient(bounds, ["#2C7CCB", "#8CCBF2"])),
-    ...createRange(12).map(() =>
-      drawLightPool(
-        getRectPoint(bounds, random(), random(0.6, 1.05)),
-        random(24, 56),
-        WHITE,
-        0.55,
+  const drawCloudBank = (rise: number, colour: Colour) => {
+    const top = getBottom(bounds) - rise;
+    const puffs = createRange(Math.ceil(bounds.width / 17) + 1).map((index) =>
+      createCirclePath(
+        createPoint(
+          bounds.x + index * 17,
+          top + 14 + 9 * Math.sin(index * 0.9 + rise),
+        ),
+        random(11, 20),
       ),
-    ),
+    );
+    return fillPath(
+      puffs.join("") + createRectPath(getBottomStrip(bounds, rise - 16)),
+      createVerticalGradient(createRect(0, top - 10, 1, 60), [
+        colour,
+        "#A9D3F2",
+      ]),
+    );
+  };
+  return [
+    fillRect(bounds, createVerticalGradient(bounds, ["#1F66B8", "#9AD4F5"])),
+    drawCloudBank(92, "#D3EAFB"),
+    drawCloudBank(60, "#ECF6FE"),
+    drawCloudBank(30, WHITE),
   ];
 }
 
@@ -193,19 +212,37 @@ function drawTicket(ticket: Rect, main: Rect): SceneNode[] {
   ];
 }
 
+/** A flight path that arches as high as `frame` allows, with the aircraft at `progress` along it. */
 function drawRoute(frame: Rect, progress: number): SceneNode[] {
-  const from = getRectPoint(insetRect(frame, 3, 0), 0, 0.5);
-  const to = getRectPoint(insetRect(frame, 3, 0), 1, 0.5);
-  const aircraft = getRectPoint(insetRect(frame, 16, 0), progress, 0.5);
+  const track = trimRect(frame, 6, 3, 4, 3);
+  const getPosition = (fraction: number) =>
+    getRectPoint(track, fraction, (2 * fraction - 1) ** 2);
+  const createLeg = (from: number, to: number) =>
+    createLinePath(
+      ...createRange(21).map((index) =>
+        getPosition(interpolate(from, to, index / 20)),
+      ),
+    );
+  const fraction = interpolate(0.1, 0.9, progress);
+  const aircraft = getPosition(fraction);
+  const pitchDegrees =
+    (Math.atan2(4 * (2 * fraction - 1) * track.height, track.width) * 180) /
+    Math.PI;
   return [
-    strokePath(createLinePath(aircraft, to), "#12305E80", 1, {
+    strokePath(createLeg(fraction, 1), "#12305E90", 1, {
       cap: "round",
       dash: [0.01, 3],
     }),
-    strokePath(createLinePath(from, aircraft), "#F2762E", 1.5),
-    fillCircle(from, 2.6, "#F2762E"),
-    strokeCircle(to, 2.6, NAVY, 1.2),
-    translateNodes(aircraft, [fillPath(AIRCRAFT, NAVY)], frame.height / 17),
+    strokePath(createLeg(0, fraction), "#F2762E", 1.5),
+    fillCircle(getPosition(0), 2.6, "#F2762E"),
+    strokeCircle(getPosition(1), 2.6, NAVY, 1.2),
+    rotateNodes(aircraft, pitchDegrees, [
+      translateNodes(
+        aircraft,
+        [fillPath(AIRCRAFT, NAVY)],
+        clamp(frame.height / 20, 0.7, 1.1),
+      ),
+    ]),
   ];
 }
 
@@ -244,7 +281,7 @@ function drawPage({
     ...drawRoute(route, progress),
     ...(details
       ? [
-          drawText("DESTINATION", offsetRect(getTopStrip(title, 7), 0, -11), {
+          drawText("DESTINATION", offsetRect(getTopStrip(title, 7), 0, -8), {
             font: FONT,
             size: 9,
             letterSpacing: 1,
@@ -277,7 +314,7 @@ function getReadoutFrames({ art, panel }: GoalPage): ReadoutFrames {
   );
   const detailHeight = clamp(block.height * 0.15, 8, 12);
   return {
-    title: trimRect(layOutBody(art).title, 2, 0, 3),
+    title: trimRect(layOutBody(art).title, 3, 0, 2),
     count: trimRect(block, 0, 0, detailHeight * 1.8),
     detail: getBottomStrip(block, detailHeight),
   };

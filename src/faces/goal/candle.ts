@@ -37,7 +37,11 @@ import {
 import { createEllipsePath, formatPath } from "../primitives/paths";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
-import { defineGoalFace, splitBesideUprightArt } from "./parts/defineGoalFace";
+import { defineGoalFace } from "./parts/defineGoalFace";
+import {
+  layOutBesideUprightArt,
+  splitBesideUprightArt,
+} from "./parts/readoutLayout";
 
 const CANDLE_SIZE = { width: 96, height: 170 };
 const SOCKET_Y = 142;
@@ -45,7 +49,7 @@ const FLAME =
   "M0-30C2-20 7.5-14 7.5-6.5 7.5-1 4 2 0 2S-7.5-1-7.5-6.5C-7.5-15-2-19 0-30Z";
 
 function getWaxTopY(progress: number): number {
-  return interpolate(42, SOCKET_Y - 10, progress);
+  return interpolate(40, SOCKET_Y - 12, progress ** 1.2);
 }
 
 function drawWax(topY: number, isLit: boolean): SceneNode[] {
@@ -194,7 +198,7 @@ function drawPage({ frame, art, progress, state }: GoalPage): SceneNode[] {
     trimRect(art, 5, 0, 9, 8),
     CANDLE_SIZE.width,
     CANDLE_SIZE.height,
-    0.7,
+    1,
   );
   return [
     ...drawDarkRoom(frame, getBottom(box) - box.height * 0.08),
@@ -209,15 +213,10 @@ function drawPage({ frame, art, progress, state }: GoalPage): SceneNode[] {
 
 export const candleFace = defineGoalFace({
   background: "#190D0B",
-  getRegions: (page) => {
-    const { art, panel } = splitBesideUprightArt(page);
-    return {
-      art,
-      panel: page.layout === "wide" ? trimRect(panel, -4, 0, 12) : panel,
-    };
-  },
+  getRegions: splitBesideUprightArt,
+  getReadoutFrames: layOutBesideUprightArt,
   getReadoutStyle: () => ({
-    valueFont: "BodoniModa-Medium",
+    valueFont: "BodoniModa-ExtraBold",
     textFont: "EBGaramond-MediumItalic",
     textScale: 1.2,
     ink: "#FFEFD2",

@@ -6,10 +6,12 @@ import {
   createRect,
   getRectPoint,
   getRight,
+  splitIntoRows,
 } from "../primitives/geometry";
 import { createDropShadows, createShadow } from "../primitives/lighting";
 import {
   fillCircle,
+  fillPath,
   fillRect,
   ROUND_STROKE,
   strokePath,
@@ -28,10 +30,10 @@ import {
 } from "../primitives/pageRegions";
 import { createTickPath, formatPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
-import type { Point, Rect, SceneNode } from "../scene";
+import type { Colour, Point, Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
 import { defineGoalFace } from "./parts/defineGoalFace";
-import type { ReadoutFrames } from "./parts/readout";
+import type { ReadoutFrames } from "./parts/readoutLayout";
 
 const CREAM = "#FFF6E4";
 const GOLD = "#FFE9A8";
@@ -116,10 +118,17 @@ function drawPage({
 
 function getReadoutFrames({ layout, art, panel }: GoalPage): ReadoutFrames {
   if (layout === "wide") {
+    const [unit, detail] = splitIntoRows(
+      getBand(panel, 0.54, 0.96),
+      2,
+      panel.height * 0.12,
+    );
     return {
-      count: trimRect(art, 22, 10, 22, 18),
-      title: getBand(panel, 0.04, 0.56),
-      detail: { ...getBand(panel, 0.68, 1), height: 14 },
+      count: trimRect(art, 20, 8, 20, 16),
+      countAlign: "center",
+      title: getBand(panel, 0.02, 0.42),
+      unit,
+      detail,
     };
   }
   const isSmall = layout === "small";
@@ -132,6 +141,27 @@ function getReadoutFrames({ layout, art, panel }: GoalPage): ReadoutFrames {
     count: trimRect(block, titleHeight + gap, 0, detailHeight + gap),
     detail: getBottomStrip(block, detailHeight),
   };
+}
+
+function drawWallpaper(bounds: Rect): SceneNode[] {
+  const center = createPoint(100, 310);
+  const drawTicks = (count: number, colour: Colour) =>
+    strokePath(
+      createTickPath(center, 76, 92, { count, stepDegrees: 6 }),
+      colour,
+      2.2,
+      ROUND_STROKE,
+    );
+  return [
+    ...drawRipples(bounds, center, 34),
+    drawTicks(60, "#5C0A0470"),
+    drawTicks(44, CREAM),
+    fillPath(
+      "M62 299H106V280L140 310 106 340V321H62Z",
+      CREAM,
+      createDropShadows(3, 0.5, "#3D0400"),
+    ),
+  ];
 }
 
 export const daysToGoFace = defineGoalFace({
@@ -149,7 +179,7 @@ export const daysToGoFace = defineGoalFace({
     }
     const { art, panel } = splitPage(
       page,
-      { small: 0, large: 0, tall: 0, wide: 0.57 },
+      { small: 0, large: 0, tall: 0, wide: 0.52 },
       18,
     );
     return { art, panel: trimRect(panel, 0, 0, 14) };
@@ -181,13 +211,5 @@ export const daysToGoFace = defineGoalFace({
     ),
     strokePath("M20 30H39M31 22l8 8-8 8", WHITE, 3.6, ROUND_STROKE),
   ],
-  drawWallpaper: (bounds) => [
-    ...drawRipples(bounds, createPoint(100, 320), 34),
-    fillCircle(
-      createPoint(100, 320),
-      17,
-      CREAM,
-      createDropShadows(2.5, 0.5, "#3D0400"),
-    ),
-  ],
+  drawWallpaper,
 });

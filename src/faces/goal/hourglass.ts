@@ -25,7 +25,11 @@ import { formatPath } from "../primitives/paths";
 import { drawSpeckles } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
-import { defineGoalFace, splitBesideUprightArt } from "./parts/defineGoalFace";
+import { defineGoalFace } from "./parts/defineGoalFace";
+import {
+  layOutBesideUprightArt,
+  splitBesideUprightArt,
+} from "./parts/readoutLayout";
 
 const GLASS =
   "M24 16C20 30 17 46 28 62 36 73 47.5 78 47.5 85S36 97 28 108C17 124 20 140 24 154H76C80 140 83 124 72 108 64 97 52.5 92 52.5 85S64 73 72 62C83 46 80 30 76 16Z";
@@ -158,7 +162,7 @@ function drawStudy(bounds: Rect, tableY: number): SceneNode[] {
 }
 
 function drawPage({ frame, art, progress, state }: GoalPage): SceneNode[] {
-  const box = getFittedRect(trimRect(art, 9, 1, 7, 7), 100, 168, 0.7);
+  const box = getFittedRect(trimRect(art, 7, 2, 8, 10), 100, 168, 1);
   return [
     ...drawStudy(frame, getBottom(box) - box.height * 0.07),
     drawFitted(box, 100, 168, drawHourglass(progress, state === "active")),
@@ -167,13 +171,8 @@ function drawPage({ frame, art, progress, state }: GoalPage): SceneNode[] {
 
 export const hourglassFace = defineGoalFace({
   background: "#12342C",
-  getRegions: (page) => {
-    const { art, panel } = splitBesideUprightArt(page);
-    return {
-      art,
-      panel: page.layout === "wide" ? trimRect(panel, -4, 0, 12) : panel,
-    };
-  },
+  getRegions: splitBesideUprightArt,
+  getReadoutFrames: layOutBesideUprightArt,
   getReadoutStyle: () => ({
     valueFont: "Fraunces-SemiBold",
     textFont: "Fraunces-Regular",

@@ -1,13 +1,13 @@
 /** Kerbside: a brick terrace with the due bins out on the pavement, and the following collection on the road. */
 import type { FaceBinCollection } from "../FaceInput";
 import { FACE_TEXT } from "../faceText";
-import { WHITE } from "../primitives/colours";
+import { WHITE, withAlpha } from "../primitives/colours";
 import {
   clamp,
   createRange,
   createRect,
   getBottom,
-  getRight,
+  insetRect,
   offsetRect,
   splitIntoColumns,
 } from "../primitives/geometry";
@@ -15,6 +15,7 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createDropShadows } from "../primitives/lighting";
 import {
   clipNodes,
   fillRect,
@@ -50,9 +51,10 @@ const HEADING_FONT = "Jost-Bold";
 const TEXT_FONT = "Jost-Medium";
 const MAX_INLINE_BIN_COUNT = 4;
 
-/** Draws the terrace, the pavement with `bins` on it, and the kerb along the bottom edge of `frame`. */
+/** Draws the terrace, the pavement with `bins` in its first `standWidth` units, and the kerb. */
 function drawStreet(
   frame: Rect,
+  standWidth: number,
   bins: Pick<FaceBin, "colour">[],
   scale: number,
 ): SceneNode {
@@ -66,13 +68,13 @@ function drawStreet(
     .join("");
   const binWidth = Math.min(
     33 * scale,
-    (frame.width - 16) / Math.max(1, bins.length),
+    (standWidth - 16) / Math.max(1, bins.length),
   );
   const rowWidth = binWidth * bins.length;
   const row = createRect(
     Math.max(
       frame.x + 8,
-      Math.min(frame.x + 56 * scale, getRight(frame) - 8 - rowWidth),
+      Math.min(frame.x + 56 * scale, frame.x + standWidth - 8 - rowWidth),
     ),
     kerb.y - 52 * scale,
     rowWidth,
@@ -127,7 +129,7 @@ function drawFollowing(following: FaceBinCollection, frame: Rect): SceneNode[] {
 }
 
 function drawNotice(
-  { next, following, layout }: BinPage,
+  { next, following, layout, dateText }: BinPage,
   frame: Rect,
 ): SceneNode[] {
   if (!next) {
@@ -144,16 +146,32 @@ function drawNotice(
   }
   const isCrowded = next.bins.length > MAX_INLINE_BIN_COUNT;
   const headingHeight =
-    layout === "small" || frame.height < 100 || isCrowded ? 13 : 20;
+    layout === "small" || frame.height < 70 || isCrowded ? 13 : 19;
   const footerHeight =
     frame.width < 220 && frame.height > 110 && !isCrowded ? 26 : 12;
-  const legend = trimRect(frame, headingHeight * 1.4, 0, footerHeight + 6);
+  const hasDateLine =
+    next.daysUntil < 7 && frame.height - 23 * next.bins.length > 74;
+  const legend = trimRect(
+    frame,
+    headingHeight * 1.4 + (hasDateLine ? 17 : 0),
+    0,
+    footerHeight + 6,
+  );
   return [
     drawFittedText(next.dayText, getTopStrip(frame, headingHeight), {
       font: HEADING_FONT,
       fill: YELLOW,
       align: "left",
     }),
+    ...(hasDateLine
+      ? [
+          drawText(
+            dateText,
+            createRect(frame.x, legend.y - 16, frame.width, 10),
+            { font: TEXT_FONT, size: 12, fill: "#D5D9E0", align: "left" },
+          ),
+        ]
+      : []),
     ...drawBinLegend(next.bins, legend, TEXT_FONT, INK),
     ...(following
       ? drawFollowing(following, getBottomStrip(frame, footerHeight))
@@ -168,15 +186,15 @@ function getRegions({ frame, layout, next, hasClock }: BinPage): PageRegions {
   if (layout === "wide") {
     const art = getLeftStrip(
       frame,
-      frame.width * (binCount > MAX_INLINE_BIN_COUNT ? 0.42 : 0.56),
+      frame.width * (binCount > MAX_INLINE_BIN_COUNT ? 0.38 : 0.54),
     );
     return {
       art,
-      panel: trimRect(frame, 16, 14, 12 + clockHeight, art.width + 14),
+      panel: trimRect(frame, 20, 20, 24 + clockHeight, art.width + 11),
     };
   }
   const columnCount = layout === "large" ? 3 : 2;
-  const baseHeight = { small: 54, large: 86, tall: 104 }[layout];
+  const baseHeight = { small: 54, large: 84, tall: 104 }[layout];
   const art = trimRect(
     frame,
     0,
@@ -197,23 +215,51 @@ function getRegions({ frame, layout, next, hasClock }: BinPage): PageRegions {
   };
 }
 
+/** An enamel sign on two posts that reach down to `footY`. */
+function drawSign(sign: Rect, footY: number): SceneNode[] {
+  return [
+    ...[0.16, 0.84].map((fraction) =>
+      fillRect(
+        createRect(
+          sign.x + sign.width * fraction - 2,
+          sign.y,
+          4,
+          footY - sign.y,
+        ),
+        "#3A3F47",
+      ),
+    ),
+    fillRect(
+      sign,
+      createDiagonalGradient(sign, ["#2C3E55", "#172233"]),
+      12,
+      createDropShadows(3, 0.55),
+    ),
+    strokePath(createRectPath(insetRect(sign, 3), 9), withAlpha(INK, 0.8), 0.9),
+  ];
+}
+
 function drawPage(page: BinPage): SceneNode[] {
+  const { frame, layout, next } = page;
   const { art, panel } = getRegions(page);
-  const isWide = page.layout === "wide";
-  const street = isWide ? trimRect(art, 0, 0, 12) : art;
+  const isWide = layout === "wide";
+  const street = isWide ? trimRect(frame, 0, 0, 7) : art;
   const scale = clamp(
-    Math.min(street.height / 100, street.width / 132),
+    Math.min(street.height / 100, art.width / 132),
     0.45,
     1.6,
   );
   return [
-    ...drawRoad(page.frame),
-    drawStreet(street, page.next?.bins ?? [], scale),
+    ...drawRoad(frame),
+    drawStreet(street, art.width, next?.bins ?? [], scale),
     strokePath(
       formatPath`M0 ${getBottom(street) + 3}h${street.width}`,
       YELLOW,
       1.2,
     ),
+    ...(isWide
+      ? drawSign(trimRect(frame, 9, 9, 17, art.width), getBottom(street) - 5)
+      : []),
     ...drawNotice(page, panel),
   ];
 }
@@ -223,8 +269,13 @@ export const kerbsideFace = defineBinFace({
   headingFont: HEADING_FONT,
   textFont: TEXT_FONT,
   ink: INK,
-  getClockFrame: ({ frame }) =>
-    createRect(frame.width - 104, frame.height - 31, 88, 20),
+  getClockFrame: ({ frame, layout }) =>
+    createRect(
+      frame.width - 108,
+      frame.height - (layout === "wide" ? 44 : 31),
+      88,
+      20,
+    ),
   drawPage,
   drawEmblem: () => [
     strokePath(
@@ -239,6 +290,7 @@ export const kerbsideFace = defineBinFace({
     ...drawRoad(bounds),
     drawStreet(
       getTopStrip(bounds, 384 - bounds.y),
+      bounds.width,
       [{ colour: "#2F6FB5" }, { colour: "#3F8A4B" }],
       1.52,
     ),

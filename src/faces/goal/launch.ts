@@ -1,12 +1,11 @@
 /** Launch: a floodlit rocket on its pad, beside an amber mission board. It lifts off on the day. */
-import { darkenColour, WHITE, withAlpha } from "../primitives/colours";
+import { mixColours, WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
   createRange,
   createRect,
   getBottom,
   insetRect,
-  offsetPoint,
   splitIntoColumns,
 } from "../primitives/geometry";
 import {
@@ -18,6 +17,7 @@ import {
 import {
   createDropShadows,
   createGlow,
+  createShadow,
   drawGlassReflection,
   drawLightPool,
 } from "../primitives/lighting";
@@ -32,7 +32,7 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import type { Page, PageRegions } from "../primitives/page";
-import { LOCK_SECONDARY_COLOUR } from "../primitives/page";
+import { LOCK_SECONDARY_COLOUR, splitPage } from "../primitives/page";
 import {
   drawFitted,
   getBand,
@@ -50,8 +50,10 @@ import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
 import type { Colour, Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
-import { defineGoalFace, splitBesideUprightArt } from "./parts/defineGoalFace";
+import { defineGoalFace } from "./parts/defineGoalFace";
 import type { GoalStatus } from "./parts/goalStatus";
+import type { ReadoutFrames } from "./parts/readoutLayout";
+import { layOutCountColumn, layOutReadout } from "./parts/readoutLayout";
 
 const AMBER = "#FFB638";
 const MONO = "IBMPlexMono-SemiBold";
@@ -143,30 +145,36 @@ function drawGantry(hasArms: boolean): SceneNode[] {
   ];
 }
 
+/** A bank of cloud about the foot of the rocket, lit from the middle. */
 function drawVapour(
   radius: number,
-  count: number,
-  colour: Colour,
+  litColour: Colour,
+  shadedColour: Colour,
 ): SceneNode[] {
   const random = createRandom(8);
-  return createRange(count).map(() => {
-    const center = createPoint(
-      52 + random(-4, 4) * radius,
-      153 - random(0, radius * 0.7),
-    );
-    const puffRadius = radius * random(0.6, 1.1);
-    return fillCircle(
-      center,
-      puffRadius,
-      createRadialGradient(
-        offsetPoint(center, 0, -puffRadius * 0.3),
-        puffRadius * 1.3,
-        [
-          colour,
-          [0.6, withAlpha(darkenColour(colour, 0.15), 0.85)],
-          withAlpha(darkenColour(colour, 0.4), 0.2),
-        ],
-      ),
+  return [1, 0.72, 0.45].map((scale) => {
+    const puffs = createRange(15).map((index) => {
+      const offset = (index - 7) / 7;
+      const puffRadius =
+        radius *
+        scale *
+        random(0.7, 1.1) *
+        (0.55 + 0.6 * Math.sin(Math.abs(offset) * 2.6));
+      return createCirclePath(
+        createPoint(
+          52 + offset * radius * (4 + scale),
+          157 - puffRadius * random(0.7, 1.2),
+        ),
+        puffRadius,
+      );
+    });
+    return fillPath(
+      puffs.join(""),
+      createRadialGradient(createPoint(52, 150), radius * 5.5, [
+        litColour,
+        mixColours(litColour, shadedColour, scale),
+      ]),
+      [createShadow(withAlpha(shadedColour, 0.7), 3, 0, -0.5)],
     );
   });
 }
@@ -207,14 +215,14 @@ function drawLaunchPad(state: GoalStatus["state"]): SceneNode[] {
       ...drawGantry(false),
       exhaust,
       translateNodes(createPoint(9.4, -4), drawRocket(), 0.82),
-      ...drawVapour(10, 20, "#FFE6C7"),
+      ...drawVapour(14, "#FFF3D6", "#A5604A"),
     ];
   }
   return [
     ...beams,
     ...drawGantry(true),
     ...drawRocket(),
-    ...(state === "active" ? drawVapour(5, 10, "#DDE6F7") : []),
+    ...(state === "active" ? drawVapour(6.5, "#E8EFFB", "#5A6E9E") : []),
   ];
 }
 
@@ -248,7 +256,7 @@ function drawRange(
 
 function drawBoard(board: Rect, { state, progress }: GoalStatus): SceneNode[] {
   const lamps = splitIntoColumns(
-    createRect(board.x + 7, getBottom(board) - 11, board.width - 14, 4.5),
+    createRect(board.x + 7, getBottom(board) - 10, board.width - 14, 4.5),
     LAMP_COUNT,
     1.6,
   );
@@ -284,17 +292,40 @@ function drawBoard(board: Rect, { state, progress }: GoalStatus): SceneNode[] {
 }
 
 function getRegions(page: Page): PageRegions {
-  const { art, panel } = splitBesideUprightArt(page);
-  const inner =
-    page.layout === "large"
-      ? trimRect(panel, 52, 12, 52, 2)
-      : page.layout === "small"
-        ? trimRect(panel, 19, 5, 13, -2)
-        : trimRect(panel, 24, 7, 15, 7);
+  const { layout, frame } = page;
+  if (layout === "wide" || layout === "tall") {
+    const { art, panel } = splitPage(page, {
+      small: 0,
+      large: 0,
+      wide: 0.42,
+      tall: 0.56,
+    });
+    return { art, panel: trimRect(panel, 22, 7, 15, 7) };
+  }
+  const artWidth = frame.width * (layout === "small" ? 0.37 : 0.5);
+  const margin = layout === "small" ? 9 : 22;
   return {
-    art: page.layout === "small" ? trimRect(art, 0, 10) : art,
-    panel: inner,
+    art: createRect(
+      artWidth - frame.width * 0.52,
+      0,
+      frame.width * 0.56,
+      frame.height,
+    ),
+    panel: trimRect(
+      frame,
+      margin + 25,
+      margin * 0.5 + 12,
+      margin + 19,
+      artWidth + 7,
+    ),
   };
+}
+
+function getReadoutFrames({ panel }: GoalPage): ReadoutFrames {
+  const title = getTopStrip(panel, panel.height * 0.3);
+  return panel.height > panel.width
+    ? { ...layOutCountColumn(trimRect(panel, title.height + 7)), title }
+    : layOutReadout(panel);
 }
 
 function drawPage(page: GoalPage): SceneNode[] {
@@ -313,6 +344,7 @@ function drawPage(page: GoalPage): SceneNode[] {
 export const launchFace = defineGoalFace({
   background: "#0D1738",
   getRegions,
+  getReadoutFrames,
   getReadoutStyle: () => ({
     valueFont: MONO,
     textFont: "BarlowCondensed-SemiBold",

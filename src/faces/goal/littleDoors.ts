@@ -31,6 +31,7 @@ import {
   fillCircle,
   fillPath,
   fillRect,
+  ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
@@ -45,18 +46,24 @@ import {
   splitIntoCells,
   trimRect,
 } from "../primitives/pageRegions";
-import { createRectPath, formatPath } from "../primitives/paths";
+import {
+  createCirclePath,
+  createRectPath,
+  formatPath,
+} from "../primitives/paths";
 import { drawText } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
 import type { Colour, Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
 import { defineGoalFace } from "./parts/defineGoalFace";
+import type { GoalStatus } from "./parts/goalStatus";
 
 const GOLD = "#F2CF7E";
-/** A multiple of every possible door count, so that no door is open. */
-const ALL_CLOSED_DAY_COUNT = 1200;
+
 const DOOR_COLOURS = ["#A82C33", "#1F6B62", "#2C4A8A", "#8A4A14"];
 const GIFTS: [path: string, colour: Colour][] = [
+  ["M0-10L5-3H2.5L7 4H1.3V8H-1.3V4H-7L-2.5-3H-5Z", "#2F7A45"],
+  ["M-9-4L-4-1A4.2 4.2 0 0 1 4-1L9-4V4L4 1A4.2 4.2 0 0 1-4 1L-9 4Z", "#A83A7A"],
   [
     "M0-9L2.6-3.2 9-2.8 4.2 1.6 5.6 8 0 4.6-5.6 8-4.2 1.6-9-2.8-2.6-3.2Z",
     "#C9601A",
@@ -160,11 +167,36 @@ function drawRoof(frame: Rect): SceneNode[] {
   ];
 }
 
+/** A gable with a round window, in the middle of the roof. */
+function drawGable(roof: Rect): SceneNode {
+  const verge = "M-25 20L0-5 25 20";
+  return translateNodes(
+    getRectPoint(roof, 0.5, 0),
+    [
+      fillPath(`${verge}v3h-50Z`, "#F3E1C2"),
+      strokePath("M-23 20.5L0-2.5 23 20.5", "#B9573F", 3, {
+        cap: "round",
+        dash: [0.01, 4],
+      }),
+      strokePath(verge, "#FFFBF0", 2.6, {
+        ...ROUND_STROKE,
+        shadows: createDropShadows(0.8, 0.5),
+      }),
+      fillCircle(createPoint(0, 13), 5.4, "#FFD36B"),
+      strokePath(
+        `${createCirclePath(createPoint(0, 13), 5.4)}M0 8v10M-5 13H5`,
+        "#8A4A14",
+        1,
+      ),
+    ],
+    roof.height / 20,
+  );
+}
+
 /** Doors count down in batches, so the house always holds the one for `remainingDays`. Each higher number is open. */
 function drawHouse(
   frame: Rect,
-  remainingDays: number,
-  hasNumbers: boolean,
+  { state, remainingDays, totalDays }: Omit<GoalStatus, "progress">,
 ): SceneNode[] {
   const roof = getTopStrip(frame, clamp(frame.height * 0.15, 12, 28));
   const wall = trimRect(frame, roof.height, 4, 0, 4);
@@ -175,8 +207,11 @@ function drawHouse(
     5,
   );
   const doorCount = columnCount * rowCount;
-  const firstNumber =
-    Math.max(1, Math.ceil(remainingDays / doorCount)) * doorCount;
+  const firstNumber = Math.max(
+    doorCount,
+    Math.min(totalDays, Math.ceil(remainingDays / doorCount) * doorCount),
+  );
+  const isUnset = state === "unset";
   const cells = splitIntoCells(insetRect(wall, 4, 3), columnCount, rowCount);
   return [
     fillRect(
@@ -209,12 +244,13 @@ function drawHouse(
           "#A5845A",
           0.8,
         ),
-        ...(doorNumber > remainingDays
+        ...(doorNumber > remainingDays && !isUnset
           ? drawOpenDoor(door, colour, doorNumber)
-          : drawClosedDoor(door, colour, hasNumbers ? String(doorNumber) : "")),
+          : drawClosedDoor(door, colour, isUnset ? "" : String(doorNumber))),
       ];
     }),
     ...drawRoof(roof),
+    drawGable(roof),
   ];
 }
 
@@ -231,51 +267,41 @@ function drawEvening(bounds: Rect, groundY: number): SceneNode[] {
   ];
 }
 
-function drawPage({
-  frame,
-  art,
-  layout,
-  state,
-  remainingDays,
-}: GoalPage): SceneNode[] {
+function drawPage(page: GoalPage): SceneNode[] {
+  const { frame, art, layout } = page;
   const house = trimRect(
     art,
-    layout === "small" ? 12 : 17,
+    layout === "small" ? 12 : 19,
     layout === "wide" ? 8 : 13,
     layout === "wide" ? 11 : 4,
     13,
   );
-  const isUnset = state === "unset";
-  return [
-    ...drawEvening(frame, getBottom(house)),
-    ...drawHouse(
-      house,
-      isUnset ? ALL_CLOSED_DAY_COUNT : remainingDays,
-      !isUnset,
-    ),
-  ];
+  return [...drawEvening(frame, getBottom(house)), ...drawHouse(house, page)];
 }
 
 export const littleDoorsFace = defineGoalFace({
   background: "#3C1C4A",
   getRegions: (page) =>
     splitPage(page, { small: 0.6, wide: 0.56, large: 0.66, tall: 0.6 }),
-  getReadoutStyle: ({ layout }) => ({
+  getReadoutStyle: () => ({
     valueFont: "Fraunces-Black",
     textFont: "Fraunces-SemiBold",
     ink: "#FFF6E2",
     accent: GOLD,
-    align: layout === "wide" ? "left" : "center",
   }),
   drawPage,
   drawEmblem: () => [
     fillPath(createArchPath(createRect(19, 5, 34, 50)), LOCK_FAINT_COLOUR),
     strokePath(createArchPath(createRect(19, 5, 34, 50)), WHITE, 2),
     fillPath("M19 20Q14 4 5 16V60L19 55Z", WHITE),
-    translateNodes(createPoint(36, 33), [fillPath(GIFTS[0][0], WHITE)], 1.2),
+    translateNodes(createPoint(36, 33), [fillPath(GIFTS[2][0], WHITE)], 1.2),
   ],
   drawWallpaper: (bounds) => [
     ...drawEvening(bounds, 392),
-    ...drawHouse(createRect(20, 196, 160, 196), 9, false),
+    ...drawHouse(createRect(20, 196, 160, 196), {
+      state: "active",
+      remainingDays: 9,
+      totalDays: 16,
+    }),
   ],
 });

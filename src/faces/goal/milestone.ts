@@ -1,4 +1,4 @@
-/** Milestone: the title, the days and the hours over a thin bar that ends at a waymarker. */
+/** Milestone: the title, the days and the hours over a thin bar that ends at a pennant. */
 import { defineFace } from "../defineFace";
 import type { FaceInput } from "../FaceInput";
 import { darkenColour, WHITE } from "../primitives/colours";
@@ -44,6 +44,7 @@ import { getGoalStatus, getGoalText } from "./parts/goalStatus";
 import { createReadoutLayers } from "./parts/readout";
 
 const FONT = "Inter-SemiBold";
+const PENNANT = "M-3.5 0V-13L6-9-2-5.6V0Z";
 const STONE = "M-4 0V-7a4 4 0 0 1 8 0V0Z";
 
 function drawBar(progress: number): SceneNode[] {
@@ -52,7 +53,7 @@ function drawBar(progress: number): SceneNode[] {
     strokePath("M6 68H154", LOCK_FAINT_COLOUR, 2.4, ROUND_STROKE),
     strokePath(formatPath`M6 68L${position}`, WHITE, 2.4, ROUND_STROKE),
     fillCircle(position, 3.4, WHITE),
-    translateNodes(createPoint(165, 72), [fillPath(STONE, WHITE)]),
+    translateNodes(createPoint(162, 70), [fillPath(PENNANT, WHITE)], 0.9),
   ];
 }
 
@@ -71,16 +72,16 @@ function drawGauge(progress: number): SceneNode[] {
       2.6,
       ROUND_STROKE,
     ),
-    translateNodes(createPoint(38, 70), [fillPath(STONE, WHITE)], 1.3),
+    translateNodes(createPoint(38, 70), [fillPath(PENNANT, WHITE)], 1.1),
   ];
 }
 
 function createRectangularLayers(stage: Stage, input: FaceInput): Layer[] {
   const text = getGoalText(input);
   const frames = {
-    title: createRect(3, 2, 166, 22),
-    count: createRect(3, 32, text.value ? 92 : 166, 24),
-    detail: createRect(98, 47, 72, 9),
+    title: createRect(6, 5, 160, 21),
+    count: createRect(5, 31, 92, 22),
+    detail: createRect(100, 44, 68, 9),
   };
   return createReadoutLayers(stage, text, frames, {
     valueFont: FONT,
@@ -138,7 +139,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
     drawHill(296, -30, "#6F9272"),
     drawHill(338, 34, "#456F54"),
     fillPath(
-      "M118 302C80 316 140 326 104 346S30 380 10 422H104C96 388 150 366 134 342S96 318 121 302Z",
+      "M118 302C80 316 140 326 104 346S30 380 -6 460H120C96 388 150 366 134 342S96 318 121 302Z",
       "#EBD9AE",
     ),
     translateNodes(

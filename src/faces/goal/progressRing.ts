@@ -31,16 +31,22 @@ import {
   ROUND_STROKE,
   strokeCircle,
   strokePath,
-  translateNodes,
 } from "../primitives/nodes";
 import { LOCK_FAINT_COLOUR, splitPage } from "../primitives/page";
-import { getFittedRect, trimRect } from "../primitives/pageRegions";
+import {
+  getBand,
+  getBottomStrip,
+  getFittedRect,
+  trimRect,
+} from "../primitives/pageRegions";
 import { createArcPath, createCirclePath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
 import type { Colour, Layer, Point, Rect, SceneNode, Stroke } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
 import { defineGoalFace } from "./parts/defineGoalFace";
 import { hasArrived } from "./parts/goalStatus";
+import type { ReadoutFrames } from "./parts/readoutLayout";
+import { layOutCountColumn } from "./parts/readoutLayout";
 
 interface Ring {
   name: string;
@@ -52,27 +58,52 @@ interface Ring {
 const DAY_RING: Ring = {
   name: "days",
   colour: "#4B3FD6",
-  radiusFraction: 0.88,
+  radiusFraction: 0.925,
 };
 const HOUR_RING: Ring = {
   name: "hours",
   colour: "#0E9AA7",
-  radiusFraction: 0.665,
+  radiusFraction: 0.8,
 };
 const MINUTE_RING: Ring = {
   name: "minutes",
   colour: "#F2803A",
-  radiusFraction: 0.45,
+  radiusFraction: 0.675,
 };
 const RINGS = [DAY_RING, HOUR_RING, MINUTE_RING];
-const WIDTH_FRACTION = 0.15;
+const WIDTH_FRACTION = 0.095;
 
 function getDial(art: Rect): Rect {
   return getFittedRect(
-    trimRect(art, 11, 8, art.height > art.width * 0.7 ? 11 : 4, 11),
+    trimRect(art, 8, 8, art.width > art.height ? 2 : 8, 8),
     1,
     1,
   );
+}
+
+/** The count sits inside the rings. The detail joins it there, except on a wide page. */
+function getReadoutFrames({ art, panel, layout }: GoalPage): ReadoutFrames {
+  const dial = getDial(art);
+  const hub = createCenteredRect(
+    getCenter(dial),
+    dial.width * 0.48,
+    dial.width * 0.42,
+  );
+  if (layout !== "wide") {
+    return { ...layOutCountColumn(hub), title: panel, align: "center" };
+  }
+  const block = createCenteredRect(
+    getCenter(panel),
+    panel.width,
+    Math.min(panel.height, 92),
+  );
+  return {
+    title: trimRect(block, 0, 0, 28),
+    count: getBand(hub, 0.02, 0.66),
+    unit: getBand(hub, 0.82, 1),
+    detail: getBottomStrip(block, 15),
+    align: "center",
+  };
 }
 
 /** Strokes `path`, an arc of `radius` about `center`, as a rounded bead of enamel. */
@@ -134,25 +165,25 @@ function drawGroove(dial: Rect, { colour, radiusFraction }: Ring): SceneNode[] {
   ];
 }
 
-function drawDial(dial: Rect, isComplete: boolean): SceneNode[] {
+function drawDial(dial: Rect): SceneNode[] {
   const center = getCenter(dial);
   const radius = dial.width / 2;
-  const symbol = isComplete ? "M-9 1l6 6 12-14" : "M-6 11V-10H9L4-4.5 9 1H-6";
   return [
     fillCircle(
       center,
       radius * 1.02,
       createDiagonalGradient(dial, [WHITE, "#E7E8F0"]),
       [
-        ...createDropShadows(radius * 0.06, 0.26, "#2A2A60"),
+        ...createDropShadows(radius * 0.06, 0.3, "#2A2A60"),
         createShadow(WHITE, radius * 0.12, -radius * 0.04, -radius * 0.05),
       ],
     ),
     ...RINGS.flatMap((ring) => drawGroove(dial, ring)),
-    translateNodes(
+    fillCircle(
       center,
-      [strokePath(symbol, DAY_RING.colour, 3, ROUND_STROKE)],
-      radius / 68,
+      radius * 0.6,
+      createDiagonalGradient(insetRect(dial, radius * 0.4), ["#E9EAF3", WHITE]),
+      createDropShadows(radius * 0.02, 0.25, "#2A2A60"),
     ),
   ];
 }
@@ -220,7 +251,7 @@ function createLiveLayers(
 }
 
 function drawPorcelain(bounds: Rect): SceneNode {
-  return drawLitGround(bounds, "#F7F7FC", "#D9DBEA");
+  return drawLitGround(bounds, "#EDEBFF", "#BDBDEB");
 }
 
 function drawPage(page: GoalPage): SceneNode[] {
@@ -231,7 +262,7 @@ function drawPage(page: GoalPage): SceneNode[] {
       : [];
   return [
     drawPorcelain(page.frame),
-    ...drawDial(dial, hasArrived(page)),
+    ...drawDial(dial),
     ...(hasArrived(page)
       ? RINGS.map((ring) => drawArc(dial, ring, 360))
       : activeArcs),
@@ -241,14 +272,15 @@ function drawPage(page: GoalPage): SceneNode[] {
 export const progressRingFace = defineGoalFace({
   background: "#ECEDF5",
   getRegions: (page) =>
-    splitPage(page, { small: 0.6, wide: 0.48, large: 0.65, tall: 0.56 }),
-  getReadoutStyle: ({ layout }) => ({
+    splitPage(page, { small: 0.8, wide: 0.48, large: 0.82, tall: 0.66 }, 14),
+  getReadoutFrames,
+  getReadoutStyle: () => ({
     valueFont: "Nunito-Black",
-    textFont: "Nunito-SemiBold",
+    textFont: "Nunito-Black",
+    maxTitleSize: 22,
     ink: "#1F2140",
     valueColour: DAY_RING.colour,
-    accent: "#0A6670",
-    align: layout === "wide" ? "left" : "center",
+    accent: "#08555E",
   }),
   drawPage,
   createLiveLayers,
@@ -276,7 +308,7 @@ export const progressRingFace = defineGoalFace({
     const dial = createRect(16, 208, 168, 168);
     return [
       drawPorcelain(bounds),
-      ...drawDial(dial, false),
+      ...drawDial(dial),
       ...RINGS.map((ring, index) => drawArc(dial, ring, 290 - index * 65)),
     ];
   },

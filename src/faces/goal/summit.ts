@@ -235,12 +235,11 @@ export const summitFace = defineGoalFace({
   background: "#141B45",
   getRegions: (page) =>
     splitPage(page, { small: 0.6, wide: 0.56, large: 0.66, tall: 0.56 }),
-  getReadoutStyle: ({ layout }) => ({
+  getReadoutStyle: () => ({
     valueFont: "Jost-Bold",
     textFont: "Jost-Medium",
     ink: INK,
     accent: "#FFD98A",
-    align: layout === "wide" ? "left" : "center",
   }),
   drawPage,
   drawEmblem: ({ progress }) => [

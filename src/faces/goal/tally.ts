@@ -6,9 +6,11 @@ import {
   withAlpha,
 } from "../primitives/colours";
 import {
+  createCenteredRect,
   createPoint,
   createRange,
   createRect,
+  getCenter,
   getRectPoint,
   insetRect,
 } from "../primitives/geometry";
@@ -68,16 +70,40 @@ function drawOakFrame(frame: Rect): SceneNode[] {
   ];
 }
 
+/** Returns the grid in the middle of `frame` that makes `gateCount` gates largest. */
+function layOutGates(frame: Rect, gateCount: number): Rect[] {
+  const grids = createRange(gateCount).map((index) => {
+    const columnCount = index + 1;
+    const rowCount = Math.ceil(gateCount / columnCount);
+    return {
+      columnCount,
+      rowCount,
+      width: Math.min(
+        frame.width / columnCount,
+        (frame.height / rowCount) * 1.5,
+        90,
+      ),
+    };
+  });
+  const { columnCount, rowCount, width } = grids.reduce((best, grid) =>
+    grid.width > best.width ? grid : best,
+  );
+  return splitIntoCells(
+    createCenteredRect(
+      getCenter(frame),
+      width * columnCount,
+      Math.min(frame.height, width * rowCount),
+    ),
+    columnCount,
+    rowCount,
+  );
+}
+
 /** Returns the strokes of `markCount` marks in gates of five, in reading order. */
-function listMarkPaths(
-  frame: Rect,
-  columnCount: number,
-  rowCount: number,
-  markCount: number,
-): string[] {
+function listMarkPaths(frame: Rect, markCount: number): string[] {
   const random = createRandom(9);
-  const gates = splitIntoCells(frame, columnCount, rowCount).map((cell) =>
-    insetRect(cell, cell.width * 0.13, cell.height * 0.15),
+  const gates = layOutGates(frame, Math.ceil(markCount / MARKS_PER_GATE)).map(
+    (cell) => insetRect(cell, cell.width * 0.13, cell.height * 0.15),
   );
   return createRange(markCount).map((index) => {
     const gate = gates[Math.floor(index / MARKS_PER_GATE)];
@@ -100,24 +126,26 @@ function drawMarks(
     remainingDays,
   }: Pick<GoalStatus, "state" | "totalDays" | "remainingDays">,
 ): SceneNode[] {
-  const columnCount = Math.max(2, Math.round(frame.width / 44));
-  const maxRowCount = Math.max(1, Math.round(frame.height / 36));
-  const capacity = columnCount * maxRowCount * MARKS_PER_GATE;
+  const capacity =
+    Math.max(2, Math.round(frame.width / 44)) *
+    Math.max(1, Math.round(frame.height / 36)) *
+    MARKS_PER_GATE;
   const markCount =
     state === "unset" ? capacity : Math.min(totalDays, capacity);
-  const elapsedDays =
-    state === "active" ? totalDays - remainingDays - 1 : totalDays;
+  const elapsedDays = totalDays - remainingDays - (state === "active" ? 1 : 0);
   const struckCount =
     state === "unset"
       ? 0
       : Math.max(0, Math.floor((markCount * elapsedDays) / totalDays));
-  const paths = listMarkPaths(frame, columnCount, maxRowCount, markCount);
+  const paths = listMarkPaths(frame, markCount);
   const struck = paths.slice(0, struckCount);
   return [
-    strokePath(paths.slice(struckCount).join(""), withAlpha(CHALK, 0.22), 1.6, {
-      cap: "round",
-      dash: [2, 3],
-    }),
+    strokePath(
+      paths.slice(struckCount).join(""),
+      withAlpha(CHALK, 0.2),
+      2.2,
+      ROUND_STROKE,
+    ),
     strokePath(struck.join(""), withAlpha(CHALK, 0.1), 5.5, ROUND_STROKE),
     strokePath(
       struck.filter((_, index) => index % MARKS_PER_GATE < 4).join(""),
@@ -190,19 +218,18 @@ function drawPage(page: GoalPage): SceneNode[] {
 export const tallyFace = defineGoalFace({
   background: SLATE,
   getRegions: (page) =>
-    splitPage(page, { small: 0.46, wide: 0.56, large: 0.56, tall: 0.56 }, 20),
-  getReadoutStyle: ({ layout }) => ({
+    splitPage(page, { small: 0.51, wide: 0.56, large: 0.62, tall: 0.56 }, 20),
+  getReadoutStyle: () => ({
     valueFont: HAND,
     textFont: HAND,
     textScale: 1.35,
     ink: CHALK,
     accent: YELLOW,
-    align: layout === "wide" ? "left" : "center",
   }),
   drawPage,
   drawEmblem: () => [
     strokePath(
-      listMarkPaths(createRect(0, 2, 60, 56), 1, 1, MARKS_PER_GATE).join(""),
+      listMarkPaths(createRect(0, 2, 60, 56), MARKS_PER_GATE).join(""),
       WHITE,
       3.8,
       ROUND_STROKE,

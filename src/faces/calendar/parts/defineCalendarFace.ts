@@ -102,13 +102,13 @@ export function drawLockEvent(
   const event = events?.[0];
   const titleStyle: TextStyle = {
     font: titleFont,
-    size: titleSize,
+    size: titleSize * 0.94,
     fill: WHITE,
     align: "left",
     verticalAlign: "top",
     maxLines: frame.height > 34 ? 2 : 1,
     minScale: 0.8,
-    lineHeight: 1.08,
+    lineHeight: 1.02,
   };
   if (!event) {
     return [
@@ -177,7 +177,7 @@ function composeLock(
     drawEmblemInFrame(insetRect(frame, 9), definition.drawEmblem(text)),
   ];
   const drawRectangular = () => [
-    drawEmblemInFrame(createRect(1, 8, 60, 60), definition.drawEmblem(text)),
+    drawEmblemInFrame(createRect(5, 10, 56, 56), definition.drawEmblem(text)),
     drawText(
       formatDate(text.date, text.locale, "short").toUpperCase(),
       createRect(68, 9, 102, 9),
@@ -190,7 +190,7 @@ function composeLock(
       },
     ),
     fillRect(createRect(68, 23, 100, 0.7), LOCK_FAINT_COLOUR),
-    ...drawLockEvent(input.events, createRect(68, 29, 103, 42), style),
+    ...drawLockEvent(input.events, createRect(68, 29, 99, 39), style),
   ];
   return {
     layers: [

@@ -16,6 +16,7 @@ import {
   drawFitted,
   getBottomStrip,
   getLeftStrip,
+  getRightStrip,
   getTopStrip,
   trimRect,
 } from "../../primitives/pageRegions";
@@ -48,7 +49,7 @@ export interface EventListStyle {
 const MAX_ROW_COUNT = 3;
 const MIN_ROW_HEIGHT = 30;
 const MIN_COLUMN_WIDTH = 100;
-const MIN_TEXT_SIZE = 10.5;
+const MIN_TABLE_WIDTH = 228;
 
 export function getEventNote(events: FaceEvent[] | null): string {
   return events ? FACE_TEXT.noEvents : FACE_TEXT.calendarOff;
@@ -77,7 +78,7 @@ function layOutRows(frame: Rect): Rect[] {
       );
 }
 
-/** Draws the event's time above its title, or before it in a low row. */
+/** Draws the event's time above its title, before it in a low row, or after it in a long one. */
 export function drawEventText(
   { whenText, title }: FaceEvent,
   row: Rect,
@@ -97,7 +98,7 @@ export function drawEventText(
     size: titleSize,
     fill: ink,
     align,
-    minScale: MIN_TEXT_SIZE / 14,
+    minScale: 0.8,
   };
   if (row.height < 23) {
     const captionWidth = Math.min(
@@ -112,14 +113,34 @@ export function drawEventText(
       drawText(title, trimRect(row, 0, 0, 0, captionWidth), {
         ...titleStyle,
         size: titleSize * 0.8,
-        minScale: 0.95,
+        minScale: 10 / (titleSize * 0.8),
         align: "left",
       }),
     ];
   }
+  const captionWidth =
+    measureText(whenText.toUpperCase(), captionFont, 10) +
+    whenText.length * 0.6 +
+    10;
+  const titleWidth = measureText(title, titleFont, titleSize);
+  if (row.width >= MIN_TABLE_WIDTH && align === "left") {
+    return [
+      drawText(title, trimRect(row, 4, captionWidth, 4), {
+        ...titleStyle,
+        size: titleSize * 1.08,
+        maxLines: 2,
+        minScale: 0.7,
+        lineHeight: 1.05,
+      }),
+      drawText(whenText.toUpperCase(), getRightStrip(row, captionWidth), {
+        ...captionStyle,
+        letterSpacing: 0.6,
+        align: "right",
+      }),
+    ];
+  }
   const canWrap = row.height >= 44;
-  const isLong =
-    canWrap && measureText(title, titleFont, titleSize) > row.width;
+  const isLong = canWrap && titleWidth > row.width;
   const block = createCenteredRect(getCenter(row), row.width, isLong ? 36 : 22);
   return [
     drawText(whenText.toUpperCase(), getTopStrip(block, 7), {

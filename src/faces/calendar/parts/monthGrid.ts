@@ -2,6 +2,7 @@
 import type { CalendarDate } from "../../../core/time/calendarDate";
 import {
   addDays,
+  countDaysBetween,
   getDaysInMonth,
   getWeekday,
 } from "../../../core/time/calendarDate";
@@ -150,4 +151,9 @@ export function drawWeekGrid(
     })),
     style,
   );
+}
+
+/** 1 January is day 1. */
+export function getDayOfYear(date: CalendarDate): number {
+  return countDaysBetween({ ...date, month: 1, day: 1 }, date) + 1;
 }

@@ -129,16 +129,16 @@ function composeLock(
     }),
   ];
   const drawRectangular = () => [
-    drawBins(createRect(0, 10, 56, 56)),
+    drawBins(createRect(4, 12, 52, 52)),
     ...(next
       ? [
-          drawText(next.dayText, createRect(62, 10, 108, 15), {
+          drawText(next.dayText, createRect(62, 13, 106, 15), {
             font: headingFont,
             size: 20,
             fill: WHITE,
             align: "left",
           }),
-          drawText(formatBinLabels(next), createRect(62, 35, 108, 35), {
+          drawText(formatBinLabels(next), createRect(62, 37, 104, 32), {
             ...labelStyle,
             verticalAlign: "top",
           }),

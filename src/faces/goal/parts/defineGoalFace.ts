@@ -16,13 +16,8 @@ import {
   getFallbackColours,
   LOCK_SECONDARY_COLOUR,
   reserveClockFrame,
-  splitPage,
 } from "../../primitives/page";
-import {
-  drawFittedText,
-  getLeftStrip,
-  trimRect,
-} from "../../primitives/pageRegions";
+import { drawFittedText } from "../../primitives/pageRegions";
 import type { Stage } from "../../primitives/stage";
 import type {
   Colour,
@@ -34,8 +29,10 @@ import type {
 } from "../../scene";
 import type { GoalStatus } from "./goalStatus";
 import { getGoalStatus, getGoalText, getStatusKey } from "./goalStatus";
-import type { ReadoutFrames, ReadoutStyle } from "./readout";
-import { createReadoutLayers, layOutReadout } from "./readout";
+import type { ReadoutStyle } from "./readout";
+import { createReadoutLayers } from "./readout";
+import type { ReadoutFrames } from "./readoutLayout";
+import { layOutReadout } from "./readoutLayout";
 
 export interface GoalPage extends Page, PageRegions, GoalStatus {
   targetText: string;
@@ -46,26 +43,13 @@ export interface GoalDefinition {
   getRegions: (page: Page) => PageRegions;
   /** Default `layOutReadout(page.panel)`. `page.panel` excludes the desk clock's time. */
   getReadoutFrames?: (page: GoalPage) => ReadoutFrames;
-  getReadoutStyle: (page: Page) => ReadoutStyle;
+  getReadoutStyle: () => ReadoutStyle;
   drawPage: (page: GoalPage) => SceneNode[];
   /** Layers that follow the hours and minutes. */
   createLiveLayers?: (page: GoalPage, input: FaceInput) => Layer[];
   /** Draws the motif for the lock screen in a box of 60 by 60. */
   drawEmblem: (status: GoalStatus) => SceneNode[];
   drawWallpaper: (bounds: Rect) => SceneNode[];
-}
-
-/** Like `splitPage`, but a small page also has its art at the left, which suits an upright object. */
-export function splitBesideUprightArt(page: Page): PageRegions {
-  const { layout, frame } = page;
-  if (layout === "wide" || layout === "tall") {
-    return splitPage(page, { small: 0, large: 0, wide: 0.42, tall: 0.6 });
-  }
-  const artWidth = frame.width * (layout === "small" ? 0.45 : 0.52);
-  return {
-    art: getLeftStrip(frame, artWidth),
-    panel: trimRect(frame, 16, 10, 16, artWidth + 2),
-  };
 }
 
 /** Returns "24d 8h", "8h 21m" or the state's word. */
@@ -115,9 +99,10 @@ function composeColour(
     targetText: text.targetText,
   };
   const { stage } = page;
-  const style = definition.getReadoutStyle(page);
+  const style = definition.getReadoutStyle();
   const frames =
-    definition.getReadoutFrames?.({ ...page, panel }) ?? layOutReadout(panel);
+    definition.getReadoutFrames?.({ ...page, panel }) ??
+    layOutReadout(panel, page.layout === "wide" ? "left" : "center");
   return {
     layers: [
       stage.createBackground(
@@ -142,15 +127,15 @@ function composeLock(
   const page = createLockPage(size);
   const { stage } = page;
   const status = getGoalStatus(input);
-  const { valueFont, textFont, textScale } = definition.getReadoutStyle(page);
+  const { valueFont, textFont, textScale } = definition.getReadoutStyle();
   const isWide = page.layout === "wide";
   const emblemFrame = isWide
-    ? createRect(0, 10, 56, 56)
+    ? createRect(4, 12, 52, 52)
     : createRect(19, 6, 38, 38);
   const frames = {
-    title: createRect(62, 2, 108, 22),
-    count: createRect(62, 30, 108, 23),
-    detail: createRect(62, 60, 108, 9),
+    title: createRect(62, 5, 106, 21),
+    count: createRect(62, 31, 106, 22),
+    detail: createRect(62, 59, 106, 9),
   };
   return {
     layers: [

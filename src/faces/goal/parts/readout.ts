@@ -5,25 +5,23 @@ import { getCapHeight, getSizeForCapHeight, measureText } from "../../fonts";
 import {
   clamp,
   createCenteredRect,
+  createRect,
+  getBottom,
   getCenter,
+  getRight,
   insetRect,
 } from "../../primitives/geometry";
 import {
-  getBottomStrip,
+  drawFittedText,
   getLeftStrip,
-  getTopStrip,
   trimRect,
 } from "../../primitives/pageRegions";
 import type { Stage } from "../../primitives/stage";
+import type { TextStyle } from "../../primitives/text";
 import { drawText } from "../../primitives/text";
 import type { Colour, Layer, Rect, SceneNode, Shadow } from "../../scene";
 import type { GoalText } from "./goalStatus";
-
-export interface ReadoutFrames {
-  title: Rect;
-  count: Rect;
-  detail: Rect;
-}
+import type { ReadoutFrames, TextAlign } from "./readoutLayout";
 
 export interface ReadoutStyle {
   valueFont: FontName;
@@ -33,111 +31,94 @@ export interface ReadoutStyle {
   /** Default `ink`. */
   valueColour?: Colour;
   valueShadows?: Shadow[];
-  /** Multiplies the size of the title and the detail. Default 1. */
+  /** Multiplies the size of the text in `textFont`. Default 1. */
   textScale?: number;
   /** Default 19. */
   maxTitleSize?: number;
-  /** Default "left". */
-  align?: "left" | "center";
 }
 
-/** Stacks the title, the count and the detail in the middle of `panel`. */
-export function layOutReadout(panel: Rect): ReadoutFrames {
-  const gap = clamp(panel.height * 0.075, 5, 11);
-  const detailHeight = clamp(panel.height * 0.1, 8, 12);
-  const titleHeight =
-    panel.height < 80
-      ? 10
-      : clamp(panel.height * 0.25, 24, panel.width < 110 ? 38 : 32);
-  const countHeight = Math.min(
-    panel.height - titleHeight - detailHeight - 2 * gap,
-    panel.width * 0.4,
-  );
-  const block = createCenteredRect(
-    getCenter(panel),
-    panel.width,
-    titleHeight + countHeight + detailHeight + 2 * gap,
-  );
-  return {
-    title: getTopStrip(block, titleHeight),
-    count: trimRect(block, titleHeight + gap, 0, detailHeight + gap),
-    detail: getBottomStrip(block, detailHeight),
-  };
-}
+const MIN_TEXT_SIZE = 10;
 
 function drawTitle(
   title: string,
-  frame: Rect,
-  {
-    textFont,
-    ink,
-    textScale = 1,
-    maxTitleSize = 19,
-    align = "left",
-  }: ReadoutStyle,
+  frames: ReadoutFrames,
+  { textFont, ink, textScale = 1, maxTitleSize = 19 }: ReadoutStyle,
 ): SceneNode {
-  const size = clamp(
-    Math.min(frame.height * 1.25, frame.width / 7),
-    12,
-    maxTitleSize,
-  );
+  const { title: frame, align = "left", titleAlign = align } = frames;
+  const size =
+    clamp(Math.min(frame.height * 0.72, frame.width / 7), 12, maxTitleSize) *
+    textScale;
   return drawText(title, frame, {
     font: textFont,
-    size: size * textScale,
+    size,
     fill: ink,
-    align,
-    verticalAlign: "bottom",
-    maxLines: clamp(Math.floor(frame.height / 10), 1, 3),
-    minScale: 10 / size,
-    lineHeight: 1.12 / textScale,
+    align: titleAlign,
+    maxLines: clamp(Math.floor(frame.height / 10), 1, 4),
+    minScale: MIN_TEXT_SIZE / size,
+    lineHeight: 1.14 / textScale,
   });
 }
 
-/** Sets the value as large as `frame` allows, with its unit on the same baseline. */
-function drawCount(
-  { value, unit }: GoalText,
+function getCaptionStyle(
   frame: Rect,
+  align: TextAlign,
+  { textFont, accent, textScale = 1 }: ReadoutStyle,
+): TextStyle {
+  return {
+    font: textFont,
+    size: Math.max(11, frame.height * 1.35) * textScale,
+    fill: accent,
+    align,
+  };
+}
+
+/** Leaves room below a word, such as "Today", for its descender. */
+function getValueFrame({ unit }: GoalText, frame: Rect): Rect {
+  return unit ? frame : trimRect(frame, 0, 0, frame.height * 0.18);
+}
+
+function getValueStyle({
+  valueFont,
+  ink,
+  valueColour = ink,
+  valueShadows,
+}: ReadoutStyle): Omit<TextStyle, "size"> {
+  return { font: valueFont, fill: valueColour, shadows: valueShadows };
+}
+
+/** Sets the value as large as `frame` allows, with its unit on the same baseline. */
+function drawInlineCount(
+  text: GoalText,
+  frame: Rect,
+  align: TextAlign,
   style: ReadoutStyle,
 ): SceneNode[] {
-  const {
-    valueFont,
-    textFont,
-    ink,
-    accent,
-    valueColour = ink,
-    valueShadows,
-    textScale = 1,
-    align = "left",
-  } = style;
+  const { valueFont, textFont, accent, textScale = 1 } = style;
   const unitSize =
     clamp(Math.min(frame.height * 0.36, frame.width * 0.12), 11, 22) *
     textScale;
-  const unitWidth = unit ? measureText(unit, textFont, unitSize) + 5 : 0;
-  const valueWidthPerPoint = measureText(value, valueFont, 1) * 1.02;
-  const capHeight = frame.height * (unit ? 1 : 0.78);
+  const unitWidth = measureText(text.unit, textFont, unitSize) + 5;
+  const valueWidthPerPoint = measureText(text.value, valueFont, 1) * 1.02;
   const size = Math.min(
-    getSizeForCapHeight(valueFont, capHeight),
+    getSizeForCapHeight(valueFont, frame.height),
     (frame.width - unitWidth) / valueWidthPerPoint,
   );
   const valueWidth = size * valueWidthPerPoint;
-  const spareHeight = frame.height - getCapHeight(valueFont, size);
   const line = trimRect(
     frame,
     0,
     0,
-    spareHeight * (unit ? 0.5 : 0.75),
+    (frame.height - getCapHeight(valueFont, size)) / 2,
     align === "center" ? (frame.width - valueWidth - unitWidth) / 2 : 0,
   );
   const lineStyle = { align: "left", verticalAlign: "bottom" } as const;
   return [
-    drawText(value, getLeftStrip(line, valueWidth + 2), {
+    drawText(text.value, getLeftStrip(line, valueWidth + 2), {
+      ...getValueStyle(style),
       ...lineStyle,
-      font: valueFont,
       size,
-      fill: valueColour,
-      shadows: valueShadows,
     }),
-    drawText(unit, trimRect(line, 0, -4, 0, valueWidth + 4), {
+    drawText(text.unit, trimRect(line, 0, -4, 0, valueWidth + 4), {
       ...lineStyle,
       font: textFont,
       size: unitSize,
@@ -146,23 +127,90 @@ function drawCount(
   ];
 }
 
-function drawPrompt(
-  frame: Rect,
-  { valueFont, ink, align = "left" }: ReadoutStyle,
-): SceneNode {
+function createCountLayers(
+  stage: Stage,
+  text: GoalText,
+  frames: ReadoutFrames,
+  style: ReadoutStyle,
+): Layer[] {
+  const { count, unit, align = "left", countAlign = align } = frames;
+  const drawCount = () =>
+    text.unit && !unit
+      ? drawInlineCount(text, count, countAlign, style)
+      : [
+          drawFittedText(text.value, getValueFrame(text, count), {
+            ...getValueStyle(style),
+            align: countAlign,
+          }),
+        ];
+  return [
+    stage.createLayer(
+      `count-${text.value}-${text.unit}`,
+      insetRect(count, -14),
+      drawCount,
+      { motion: { type: "fade", id: "count" } },
+    ),
+    ...(unit && text.unit
+      ? [
+          stage.createLayer(
+            `unit-${text.unit}`,
+            insetRect(unit, -2, -8),
+            () => [
+              drawText(text.unit, unit, getCaptionStyle(unit, align, style)),
+            ],
+          ),
+        ]
+      : []),
+  ];
+}
+
+/** Crops the layer to the text, as it is the one image that each minute adds. */
+function createDetailLayer(
+  stage: Stage,
+  detailText: string,
+  { detail, align = "left" }: ReadoutFrames,
+  style: ReadoutStyle,
+): Layer {
+  const textStyle = getCaptionStyle(detail, align, style);
+  const width = Math.min(detail.width, textStyle.size * 7.5);
+  const frame =
+    align === "left"
+      ? getLeftStrip(detail, width)
+      : createCenteredRect(getCenter(detail), width, detail.height);
+  return stage.createLayer(
+    `detail-${detailText}`,
+    insetRect(frame, -2, -6),
+    () => [drawText(detailText, frame, textStyle)],
+    { motion: { type: "fade", id: "detail" } },
+  );
+}
+
+/** The prompt takes the room of the count and the detail together. */
+function createPromptLayer(
+  stage: Stage,
+  { count, detail, align = "left", titleAlign = align }: ReadoutFrames,
+  { valueFont, ink }: ReadoutStyle,
+): Layer {
+  const frame = createRect(
+    count.x,
+    count.y - 4,
+    Math.max(getRight(count), getRight(detail)) - count.x,
+    Math.max(getBottom(count), getBottom(detail)) - count.y + 4,
+  );
   const size = Math.min(
-    Math.max(22, frame.height * 0.4),
+    Math.max(20, frame.height * 0.36),
     (0.94 * frame.width) / measureText("countdown", valueFont, 1),
   );
-  return drawText(FACE_TEXT.noGoal, frame, {
-    font: valueFont,
-    size,
-    fill: ink,
-    align,
-    maxLines: 2,
-    minScale: 0.4,
-    lineHeight: 1.15,
-  });
+  return stage.createLayer("prompt", insetRect(frame, -8), () => [
+    drawText(FACE_TEXT.noGoal, frame, {
+      font: valueFont,
+      size,
+      fill: ink,
+      align: titleAlign,
+      maxLines: 2,
+      lineHeight: 1.15,
+    }),
+  ]);
 }
 
 export function createReadoutLayers(
@@ -171,44 +219,16 @@ export function createReadoutLayers(
   frames: ReadoutFrames,
   style: ReadoutStyle,
 ): Layer[] {
-  const { title, count, detail } = frames;
   if (!text.value) {
-    const promptFrame = insetRect(count, 0, -6);
-    return [
-      stage.createLayer("prompt", insetRect(promptFrame, -8), () => [
-        drawPrompt(promptFrame, style),
-      ]),
-    ];
+    return [createPromptLayer(stage, frames, style)];
   }
-  const { textFont, accent, textScale = 1, align = "left" } = style;
-  const detailSize = Math.max(11, detail.height * 1.35) * textScale;
-  const detailWidth = Math.min(detail.width, detailSize * 8);
-  const detailFrame =
-    align === "left"
-      ? getLeftStrip(detail, detailWidth)
-      : createCenteredRect(getCenter(detail), detailWidth, detail.height);
   return [
-    stage.createLayer(`title-${text.title}`, insetRect(title, -7), () => [
-      drawTitle(text.title, title, style),
-    ]),
     stage.createLayer(
-      `count-${text.value}-${text.unit}`,
-      insetRect(count, -14, -Math.max(14, count.height * 0.2)),
-      () => drawCount(text, count, style),
-      { motion: { type: "fade", id: "count" } },
+      `title-${text.title}`,
+      insetRect(frames.title, -8),
+      () => [drawTitle(text.title, frames, style)],
     ),
-    stage.createLayer(
-      `detail-${text.detail}`,
-      insetRect(detailFrame, -2, -5),
-      () => [
-        drawText(text.detail, detailFrame, {
-          font: textFont,
-          size: detailSize,
-          fill: accent,
-          align,
-        }),
-      ],
-      { motion: { type: "fade", id: "detail" } },
-    ),
+    ...createCountLayers(stage, text, frames, style),
+    createDetailLayer(stage, text.detail, frames, style),
   ];
 }

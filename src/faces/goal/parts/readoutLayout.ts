@@ -1,0 +1,146 @@
+/** Where a countdown's title, count and remaining hours and minutes go. */
+import {
+  clamp,
+  createCenteredRect,
+  createRect,
+  getCenter,
+  offsetRect,
+  splitIntoColumns,
+  splitIntoRows,
+} from "../../primitives/geometry";
+import type { Page, PageRegions } from "../../primitives/page";
+import { splitPage } from "../../primitives/page";
+import {
+  getBottomStrip,
+  getLeftStrip,
+  getTopStrip,
+  trimRect,
+} from "../../primitives/pageRegions";
+import type { Rect, TextNode } from "../../scene";
+
+export type TextAlign = NonNullable<TextNode["align"]>;
+
+export interface ReadoutFrames {
+  title: Rect;
+  count: Rect;
+  /** Without it, the unit follows the count on its baseline. */
+  unit?: Rect;
+  detail: Rect;
+  /** Each defaults to `align`. */
+  titleAlign?: TextAlign;
+  countAlign?: TextAlign;
+  /** Default "left". */
+  align?: TextAlign;
+}
+
+/** The count on the left of the panel's centre line, and its unit over the detail on the right. */
+function layOutLowReadout(panel: Rect): ReadoutFrames {
+  const title = getTopStrip(panel, Math.max(20, panel.height * 0.3));
+  const row = trimRect(
+    panel,
+    title.height + panel.height * 0.11,
+    0,
+    panel.height * 0.04,
+  );
+  const [count, captions] = splitIntoColumns(row, 2, 7);
+  const [unit, detail] = splitIntoRows(captions, 2, row.height * 0.36);
+  return {
+    title,
+    count,
+    unit,
+    detail,
+    titleAlign: "center",
+    countAlign: "right",
+  };
+}
+
+/** The count, its unit and the detail one above the other, for a narrow panel. */
+export function layOutCountColumn(frame: Rect): Omit<ReadoutFrames, "title"> {
+  const lineHeight = clamp(frame.width * 0.115, 8, 14);
+  const countHeight = Math.min(
+    frame.height - lineHeight * 3.7,
+    frame.width * 0.62,
+  );
+  const block = createCenteredRect(
+    getCenter(frame),
+    frame.width,
+    countHeight + lineHeight * 3.7,
+  );
+  const detail = getBottomStrip(block, lineHeight);
+  return {
+    count: getTopStrip(block, countHeight),
+    unit: offsetRect(detail, 0, -lineHeight * 1.85),
+    detail,
+  };
+}
+
+/** Stacks the title, the count and the detail in the middle of `panel`. */
+export function layOutReadout(
+  panel: Rect,
+  align: TextAlign = "left",
+): ReadoutFrames {
+  if (panel.width > panel.height * 2.2) {
+    return layOutLowReadout(panel);
+  }
+  const gap = clamp(panel.height * 0.085, 6, 13);
+  const detailHeight = clamp(panel.height * 0.1, 8, 12);
+  const titleHeight = clamp(panel.height * 0.25, 21, 34);
+  const countHeight = Math.min(
+    panel.height - titleHeight - detailHeight - 2 * gap,
+    panel.width * 0.4,
+  );
+  const block = createCenteredRect(
+    getCenter(panel),
+    panel.width,
+    titleHeight + countHeight + detailHeight + 2 * gap,
+  );
+  return {
+    title: getTopStrip(block, titleHeight),
+    count: trimRect(block, titleHeight + gap, 0, detailHeight + gap),
+    detail: getBottomStrip(block, detailHeight),
+    align,
+  };
+}
+
+/** Like `splitPage`, but a square page has its art at the lower left, which suits an upright object on a table. */
+export function splitBesideUprightArt(page: Page): PageRegions {
+  const { layout, frame } = page;
+  if (layout === "wide" || layout === "tall") {
+    const { art, panel } = splitPage(page, {
+      small: 0,
+      large: 0,
+      wide: 0.42,
+      tall: 0.6,
+    });
+    return {
+      art,
+      panel: layout === "wide" ? trimRect(panel, -4, 0, 12) : panel,
+    };
+  }
+  const body = trimRect(
+    frame,
+    frame.height * (layout === "small" ? 0.19 : 0.15),
+  );
+  const art = getLeftStrip(body, frame.width * 0.52);
+  return {
+    art,
+    panel: trimRect(body, 8, 10, frame.height * 0.13, art.width + 2),
+  };
+}
+
+/** Goes with `splitBesideUprightArt`: a square page has its title across the top. */
+export function layOutBesideUprightArt({
+  layout,
+  frame,
+  art,
+  panel,
+}: Page & PageRegions): ReadoutFrames {
+  if (layout === "wide" || layout === "tall") {
+    return layOutReadout(panel, layout === "tall" ? "center" : "left");
+  }
+  return {
+    ...layOutCountColumn(panel),
+    title: createRect(14, art.y * 0.36, frame.width - 28, art.y * 0.66),
+    align: "center",
+  };
+}
