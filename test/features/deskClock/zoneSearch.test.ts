@@ -18,6 +18,8 @@ test.each([
   ["calcutta", "Asia/Kolkata"],
   ["uk", "Europe/London"],
   ["Europe/Oslo", "Europe/Oslo"],
+  ["sydney", "Australia/Sydney"],
+  ["lond", "Europe/London"],
   ["utc", "UTC"],
 ])("%j finds %s first", (query, expected) => {
   expect(searchZones(query)[0].tz).toBe(expected);

@@ -16,9 +16,9 @@ const pendingAlertsSchema = z.record(z.string(), z.number());
 /** Absorbs the jitter between the monotonic clock and the system time. */
 const FIRE_AT_TOLERANCE_MS = 500;
 
-function parsePendingAlerts(json: string | null): Record<string, number> {
+function parsePendingAlerts(json: string): Record<string, number> {
   try {
-    return pendingAlertsSchema.parse(JSON.parse(json ?? "{}"));
+    return pendingAlertsSchema.parse(JSON.parse(json));
   } catch (error) {
     console.warn(`Discarding the invalid ${PENDING_ALERTS_KEY} value`, error);
     return {};
@@ -44,9 +44,8 @@ export function createAlertScheduler({
   const enqueue = createSerialQueue();
 
   async function applyPlan(createPlan: () => Alert[]): Promise<void> {
-    const pendingAlerts = parsePendingAlerts(
-      await preferences.getItem(PENDING_ALERTS_KEY),
-    );
+    const pendingJson = (await preferences.getItem(PENDING_ALERTS_KEY)) ?? "{}";
+    const pendingAlerts = parsePendingAlerts(pendingJson);
     const plan = createPlan();
     const plannedAlerts = Object.fromEntries(
       plan.map(({ id, fireAt }) => [id, fireAt]),
@@ -63,10 +62,10 @@ export function createAlertScheduler({
       }
     }
     // Stored before scheduling, so a kill in between leaves no alert untracked.
-    await preferences.setItem(
-      PENDING_ALERTS_KEY,
-      JSON.stringify(plannedAlerts),
-    );
+    const plannedJson = JSON.stringify(plannedAlerts);
+    if (plannedJson !== pendingJson) {
+      await preferences.setItem(PENDING_ALERTS_KEY, plannedJson);
+    }
     for (const alert of plan) {
       if (!isSameAlert(alert, scheduledAlerts.get(alert.id))) {
         await notifier.schedule(alert.id, alert.fireAt, alert.text);
