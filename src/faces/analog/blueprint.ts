@@ -225,10 +225,12 @@ export const blueprintFace = defineAnalogFace({
     center: { x: 0, y: 28 },
     font: "IBMPlexMono-SemiBold",
     digitColour: LINE,
-    windowColour: "#0F3778",
+    groundColour: "#0F3778",
+    hasWindow: true,
     handColour: LINE,
     handLength: 90,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) => {
     const [hour, minute] = placeHands(
       localDateTime,

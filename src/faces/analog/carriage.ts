@@ -295,9 +295,11 @@ export const carriageFace = defineAnalogFace({
     center: { x: 0, y: 20 },
     font: "EBGaramond-Bold",
     digitColour: "#8E2333",
+    groundColour: "#F8F5EE",
     handColour: "#A32B3A",
     handLength: 60,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

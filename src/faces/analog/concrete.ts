@@ -190,9 +190,11 @@ export const concreteFace = defineAnalogFace({
     center: { x: 0, y: 33 },
     font: "Inter-Bold",
     digitColour: "#1D1C1B",
+    groundColour: "#CAC8C2",
     handColour: "#FAFAF6",
     handLength: 90,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) => {
     const [hour, minute] = placeHands(
       localDateTime,

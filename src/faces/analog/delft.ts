@@ -217,9 +217,11 @@ export const delftFace = defineAnalogFace({
     center: { x: 0, y: 32 },
     font: "EBGaramond-Bold",
     digitColour: COBALT,
+    groundColour: "#F3F5F7",
     handColour: "#D9731F",
     handLength: 76,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

@@ -234,6 +234,7 @@ export const diverFace = defineAnalogFace({
     center: { x: 0, y: 31 },
     font: "Inter-Bold",
     digitColour: ORANGE,
+    groundColour: "#0A1727",
     handColour: ORANGE,
     handLength: 74,
   },

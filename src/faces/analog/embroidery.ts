@@ -234,9 +234,11 @@ export const embroideryFace = defineAnalogFace({
     center: { x: 0, y: 40 },
     font: "Nunito-Black",
     digitColour: RED,
+    groundColour: "#EFE7D3",
     handColour: GREEN,
     handLength: 84,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) => {
     const finish: HandFinish = {
       facets: ["#AEB6C0", "#3F464F"],

@@ -202,10 +202,12 @@ export const fieldFace = defineAnalogFace({
     center: { x: 0, y: 24 },
     font: "BarlowCondensed-SemiBold",
     digitColour: PRINT,
-    windowColour: "#1B2012",
+    groundColour: "#1B2012",
+    hasWindow: true,
     handColour: "#E0683A",
     handLength: 84,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

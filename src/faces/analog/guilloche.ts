@@ -168,10 +168,12 @@ export const guillocheFace = defineAnalogFace({
     center: { x: 0, y: 36 },
     font: "EBGaramond-Bold",
     digitColour: INK,
-    windowColour: "#FAFAF8",
+    groundColour: "#FAFAF8",
+    hasWindow: true,
     handColour: "#8E1029",
     handLength: 86,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

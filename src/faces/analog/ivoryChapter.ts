@@ -213,6 +213,7 @@ export const ivoryChapterFace = defineAnalogFace({
     center: SECONDS_CENTER,
     font: "EBGaramond-Bold",
     digitColour: INK,
+    groundColour: "#F6EDD6",
     handColour: "#1B3480",
     handLength: 21,
     isSubdial: true,

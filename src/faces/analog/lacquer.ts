@@ -223,9 +223,11 @@ export const lacquerFace = defineAnalogFace({
     center: { x: 0, y: 42 },
     font: "EBGaramond-Bold",
     digitColour: "#FFF3D6",
+    groundColour: "#96170E",
     handColour: URUSHI,
     handLength: 84,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

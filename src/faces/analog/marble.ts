@@ -210,10 +210,10 @@ function drawStillLife({ bounds, orientation, date }: DialView): SceneNode[] {
     ...drawBlock(-98, { width: 74, height: 44 }, "#DDB35E", "#FFF6DC"),
     drawRoseSphere(-58, -78, 34),
     ...drawBlock(-8, { width: 96, height: 100 }, "#17171A", "#9A958C"),
-    fillPath("M18 -100L44 -166L52 -100Z", GOLD.highlight, [
+    fillPath("M18 -100L44 -166L70 -100Z", "#A97A2C", [
       createShadow("#00000055", 8, 12, 2),
     ]),
-    fillPath("M52 -100L44 -166L70 -100Z", "#A97A2C"),
+
     fillPath(
       "M18 -100L44 -166L52 -100Z",
       createLinearGradient(createPoint(24, -150), createPoint(52, -100), [
@@ -227,7 +227,7 @@ function drawStillLife({ bounds, orientation, date }: DialView): SceneNode[] {
       letterSpacing: 3,
       fill: "#2A1E08",
     }),
-    drawLabel(date.dayText, createPoint(40, -60), {
+    drawLabel(date.dayText, createPoint(39, -60), {
       font: "Jost-Light",
       size: 62,
       fill: "#F6E0A4",
@@ -262,10 +262,12 @@ export const marbleFace = defineAnalogFace({
     center: { x: 0, y: 50 },
     font: "Jost-Medium",
     digitColour: "#F6E0A4",
-    windowColour: "#061A14",
+    groundColour: "#061A14",
+    hasWindow: true,
     handColour: WHITE,
     handLength: 92,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

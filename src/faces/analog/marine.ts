@@ -253,6 +253,7 @@ export const marineFace = defineAnalogFace({
     center: SECONDS_CENTER,
     font: "EBGaramond-Bold",
     digitColour: INK,
+    groundColour: "#EEEEEA",
     handColour: "#1B3480",
     handLength: 20,
     isSubdial: true,

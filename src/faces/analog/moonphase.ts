@@ -244,12 +244,14 @@ export const moonphaseFace = defineAnalogFace({
   font: "Cinzel-Bold",
   seconds: {
     center: { x: 0, y: -59 },
-    windowColour: "#04061A",
+    groundColour: "#04061A",
+    hasWindow: true,
     font: "EBGaramond-Bold",
     digitColour: GILT,
     handColour: "#DDE4FA",
     handLength: 92,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

@@ -169,9 +169,11 @@ export const neonDinerFace = defineAnalogFace({
     center: { x: 0, y: 23 },
     font: "Nunito-Black",
     digitColour: "#C81858",
+    groundColour: "#FBFCF4",
     handColour: "#E0246A",
     handLength: 70,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

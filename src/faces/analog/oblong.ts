@@ -224,9 +224,11 @@ export const oblongFace = defineAnalogFace({
     center: { x: 0, y: 29 },
     font: "Jost-Medium",
     digitColour: "#6A2360",
+    groundColour: "#F5EDDE",
     handColour: "#9A3A8A",
     handLength: 64,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

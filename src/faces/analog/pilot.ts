@@ -201,9 +201,11 @@ export const pilotFace = defineAnalogFace({
     center: { x: 0, y: 23 },
     font: "Jost-Medium",
     digitColour: "#F3B54A",
+    groundColour: "#17181A",
     handColour: WHITE,
     handLength: 90,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

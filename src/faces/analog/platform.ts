@@ -229,10 +229,12 @@ export const platformFace = defineAnalogFace({
     center: { x: 0, y: 36 },
     font: "Jost-Bold",
     digitColour: "#FFF8E8",
-    windowColour: "#8E2323",
+    groundColour: "#8E2323",
+    hasWindow: true,
     handColour: "#A32B2B",
     handLength: 84,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

@@ -248,6 +248,7 @@ export const regulatorFace = defineAnalogFace({
     center: SECONDS_CENTER,
     font: "EBGaramond-Bold",
     digitColour: INK,
+    groundColour: "#EFEFEB",
     handColour: "#1B3480",
     handLength: 22,
     isSubdial: true,
@@ -268,7 +269,7 @@ export const regulatorFace = defineAnalogFace({
     {
       name: "minute",
       shape: createTaperShape(97, 3.6, 4),
-      finish: BLUED_STEEL,
+      finish: { ...BLUED_STEEL, edge: "#F6F6F2", edgeWidth: 1.4 },
       degrees: getMinuteHandDegrees(localDateTime),
       elevation: 3,
     },

@@ -256,9 +256,11 @@ export const schoolhouseFace = defineAnalogFace({
     center: { x: 0, y: 31 },
     font: "EBGaramond-Bold",
     digitColour: "#8E2323",
+    groundColour: "#F4E7C5",
     handColour: "#8E2323",
     handLength: 74,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

@@ -207,10 +207,12 @@ export const sectorFace = defineAnalogFace({
     center: { x: 0, y: 31 },
     font: "Jost-Medium",
     digitColour: BLUE,
-    windowColour: "#FBF6EA",
+    groundColour: "#FBF6EA",
+    hasWindow: true,
     handColour: "#B5382A",
     handLength: 88,
   },
+  hasLargeDate: true,
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

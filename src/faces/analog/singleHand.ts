@@ -169,10 +169,10 @@ function createRuleIndicators(
 
 function createSingleNeedleShape(): HandShape {
   return createHandShape(
-    "M5 24Q0 30 -5 24L-3.4 -4L-.35 -97H.35L3.4 -4Z",
+    "M4.6 13Q0 18 -4.6 13L-3.6 -4L-.4 -97H.4L3.6 -4Z",
     97,
     5,
-    28,
+    16,
   );
 }
 
@@ -183,6 +183,7 @@ export const singleHandFace = defineAnalogFace({
     center: { x: 0, y: 32 },
     font: "Inter-SemiBold",
     digitColour: INK,
+    groundColour: "#FFF3CC",
     handColour: RED,
     handLength: 13,
     isSubdial: true,

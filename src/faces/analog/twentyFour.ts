@@ -286,6 +286,7 @@ export const twentyFourFace = defineAnalogFace({
     center: { x: 0, y: 33 },
     font: "Jost-Medium",
     digitColour: DAY,
+    groundColour: "#1F2F6E",
     handColour: "#D8392B",
     handLength: 92,
   },

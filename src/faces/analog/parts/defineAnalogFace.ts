@@ -3,12 +3,18 @@ import type { Face } from "../../defineFace";
 import { defineFace } from "../../defineFace";
 import type { FaceInput } from "../../FaceInput";
 import type { FontName } from "../../fonts";
+import { withAlpha } from "../../primitives/colours";
 import {
   createCenteredRect,
   createRect,
+  insetRect,
   ORIGIN,
 } from "../../primitives/geometry";
+import { selectLayout } from "../../primitives/layout";
+import { drawSoftShape } from "../../primitives/lighting";
+import { createRectPath } from "../../primitives/paths";
 import type { Stage } from "../../primitives/stage";
+import { drawText } from "../../primitives/text";
 import type {
   Colour,
   Composition,
@@ -23,7 +29,7 @@ import type { DialHand } from "./dialHands";
 import { createDialHandLayers, createPaintedFinish } from "./dialHands";
 import { drawAperture } from "./dialShapes";
 import { createDialStage } from "./dialStage";
-import type { DialView, Framing, Orientation } from "./dialView";
+import type { DialDate, DialView, Framing, Orientation } from "./dialView";
 import { createDialDate, getOrientation, getViewBox } from "./dialView";
 import { createNeedleShape } from "./handShapes";
 import type { LockDefinition } from "./lockLayout";
@@ -34,8 +40,10 @@ export interface SecondsDefinition {
   center: Point;
   font: FontName;
   digitColour: Colour;
-  /** Draws an aperture of this colour behind the digits. */
-  windowColour?: Colour;
+  /** The colour behind the digits. */
+  groundColour: Colour;
+  /** Cuts an aperture of `groundColour` in the dial. */
+  hasWindow?: boolean;
   handColour: Colour;
   handLength: number;
   /** The second hand turns about `center`, not about the dial's centre. */
@@ -46,6 +54,8 @@ export interface AnalogDefinition extends LockDefinition {
   fallbackColours: FallbackColours;
   framing?: Framing;
   seconds: SecondsDefinition;
+  /** The large layout shows the date at `seconds.center` when no digits are there. */
+  hasLargeDate?: boolean;
   /** Everything that changes no more than once a day. */
   drawBackground: (view: DialView) => SceneNode[];
   /** Layers between the background and the hands. */
@@ -77,6 +87,43 @@ function createSecondHand({
   };
 }
 
+/** Returns the hands from the lowest to the highest. */
+function listAllHands(
+  { listHands, seconds }: AnalogDefinition,
+  input: FaceInput,
+): DialHand[] {
+  const hands = listHands(input);
+  if (!input.showSeconds || !input.canAnimate) {
+    return hands;
+  }
+  const secondHand = createSecondHand(seconds);
+  return seconds.isSubdial ? [secondHand, ...hands] : [...hands, secondHand];
+}
+
+/** Veils a hand that passes beneath the system's digits, which may be of the hand's own colour. */
+function createSecondsVeil(stage: Stage, frame: Rect, colour: Colour): Layer {
+  return stage.createLayer("seconds-veil", insetRect(frame, -2), () => [
+    drawSoftShape(
+      createRectPath(insetRect(frame, 2.5, 2), 3),
+      withAlpha(colour, 0.8),
+      1.5,
+    ),
+  ]);
+}
+
+function drawDialDate(date: DialDate, seconds: SecondsDefinition): SceneNode[] {
+  const frame = createCenteredRect(seconds.center, 42, 14);
+  return [
+    ...(seconds.hasWindow ? drawAperture(frame, seconds.groundColour) : []),
+    drawText(`${date.weekdayCode} ${date.dayText}`, insetRect(frame, 2), {
+      font: seconds.font,
+      size: 9.5,
+      letterSpacing: 0.4,
+      fill: seconds.digitColour,
+    }),
+  ];
+}
+
 function composeColour(
   definition: AnalogDefinition,
   input: FaceInput,
@@ -87,6 +134,10 @@ function composeColour(
   const viewBox = getViewBox(orientation, framing);
   const stage = createDialStage(size, viewBox);
   const hasSecondsDigits = input.showSeconds && !input.canAnimate;
+  const hasDialDate =
+    definition.hasLargeDate &&
+    !hasSecondsDigits &&
+    selectLayout(size) === "large";
   const digitSize =
     Math.min(viewBox.width, viewBox.height) * SECONDS_SIZE_FRACTION;
   const secondsFrame = createCenteredRect(
@@ -94,27 +145,23 @@ function composeColour(
     digitSize * 1.7,
     digitSize * 1.2,
   );
-  const { year, month, day } = input.localDateTime;
 
-  const hands = definition.listHands(input);
-  if (input.showSeconds && input.canAnimate) {
-    hands.splice(
-      seconds.isSubdial ? 0 : hands.length,
-      0,
-      createSecondHand(seconds),
-    );
-  }
-  const drawBackground = () => [
-    ...definition.drawBackground({
-      orientation,
-      bounds: stage.bounds,
-      date: createDialDate(input.localDateTime),
-      hasSecondsDigits,
-    }),
-    ...(hasSecondsDigits && seconds.windowColour
-      ? drawAperture(secondsFrame, seconds.windowColour)
-      : []),
-  ];
+  const drawBackground = () => {
+    const date = createDialDate(input.localDateTime);
+    return [
+      ...definition.drawBackground({
+        orientation,
+        bounds: stage.bounds,
+        date,
+        hasSecondsDigits,
+      }),
+      ...(hasSecondsDigits && seconds.hasWindow
+        ? drawAperture(secondsFrame, seconds.groundColour)
+        : []),
+      ...(hasDialDate ? drawDialDate(date, seconds) : []),
+    ];
+  };
+  const { year, month, day } = input.localDateTime;
   return {
     layers: [
       stage.createBackground(
@@ -122,7 +169,12 @@ function composeColour(
         drawBackground,
       ),
       ...(definition.createIndicators?.(stage, input, orientation) ?? []),
-      ...hands.flatMap((hand) => createDialHandLayers(stage, hand)),
+      ...listAllHands(definition, input).flatMap((hand) =>
+        createDialHandLayers(stage, hand),
+      ),
+      ...(hasSecondsDigits
+        ? [createSecondsVeil(stage, secondsFrame, seconds.groundColour)]
+        : []),
     ],
     seconds: hasSecondsDigits
       ? stage.createSeconds(secondsFrame, {
