@@ -228,7 +228,7 @@ function drawDial({ date, hasSecondsDigits }: DialView): SceneNode[] {
 
 export const diverFace = defineAnalogFace({
   fallbackColours: { background: "#0A1A2C", foreground: LUME },
-  font: "Michroma-Regular",
+  font: "Inter-Bold",
   framing: CENTERED_FRAMING,
   seconds: {
     center: { x: 0, y: 31 },

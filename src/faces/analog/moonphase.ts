@@ -114,7 +114,7 @@ function drawMoon(radius: number, ageDays: number): SceneNode[] {
       0,
       [
         clipNodes(createDiscPath(50), surface),
-        fillPathWithHoles(unlitPart, "#18205AD8"),
+        fillPathWithHoles(unlitPart, "#10163FE2"),
       ],
       radius / 50,
     ),
@@ -208,13 +208,33 @@ function drawTonight(ageDays: number): SceneNode[] {
   ];
 }
 
+/** Half-day steps keep the moon to two images in a timeline. */
+function getSteppedAgeDays({ moonAgeDays }: FaceInput): number {
+  return Math.round(moonAgeDays * 2) / 2;
+}
+
+function createLockIndicators(stage: Stage, input: FaceInput): Layer[] {
+  const ageDays = getSteppedAgeDays(input);
+  return [
+    stage.createLayer(
+      `moon-${ageDays}`,
+      createCenteredRect(ORIGIN, 128),
+      () => [
+        fillPath(
+          createMoonPhasePath(ORIGIN, 60, ageDays),
+          withAlpha(WHITE, 0.36),
+        ),
+      ],
+    ),
+  ];
+}
+
 function createIndicators(
   stage: Stage,
   input: FaceInput,
   orientation: Orientation,
 ): Layer[] {
-  // Half-day steps keep the moon to two images in a timeline.
-  const ageDays = Math.round(input.moonAgeDays * 2) / 2;
+  const ageDays = getSteppedAgeDays(input);
   const createMoonLayer = (
     name: string,
     center: Point,
@@ -273,8 +293,9 @@ export const moonphaseFace = defineAnalogFace({
   createIndicators,
   drawLockDial: () => [
     drawStarIndices(WHITE, 85, 11),
-    drawRing(64, LOCK_FAINT, 2.4),
+    drawRing(61, LOCK_FAINT, 2.4),
   ],
+  createLockIndicators,
   drawWallpaper: (bounds) => [
     ...drawAventurine(bounds),
     drawLightPool(ORIGIN, 100, "#9FB0FF", 0.35),

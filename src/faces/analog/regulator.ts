@@ -10,6 +10,7 @@ import {
 import {
   createDiagonalGradient,
   createHorizontalGradient,
+  createVerticalGradient,
 } from "../primitives/gradients";
 import { getHourHandDegrees, getMinuteHandDegrees } from "../primitives/hands";
 import {
@@ -297,5 +298,12 @@ export const regulatorFace = defineAnalogFace({
     drawLitGround(bounds, "#1E443C", "#07120F"),
     ...drawGrain(bounds, 0.12),
     moveNodes(0, -20, drawPendulum(-400), 1.4),
+    fillRect(
+      bounds,
+      createVerticalGradient(bounds, [
+        [0.25, "#0C1F1B"],
+        [0.55, "#0C1F1B00"],
+      ]),
+    ),
   ],
 });
