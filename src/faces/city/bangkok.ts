@@ -9,8 +9,12 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createLinePath, formatPath } from "../primitives/paths";
-import type { Colour, SceneNode } from "../scene";
+import {
+  createLinePath,
+  createPolygonPath,
+  formatPath,
+} from "../primitives/paths";
+import type { Colour, Point, SceneNode } from "../scene";
 import {
   createProfilePath,
   drawLampGlow,
@@ -37,7 +41,7 @@ const GOLD = "#F0B830";
 const TREE_FOLIAGE: Foliage = {
   spring: "#F6CC30",
   summer: "#E8562E",
-  autumn: "#3F9450",
+  autumn: "#9CBC3C",
   winter: "#F0A0C4",
 };
 
@@ -112,7 +116,7 @@ function drawPrang(tierCount: number): SceneNode[] {
       ),
     )
     .join("");
-  const cob = "M-8-84l1-14Q-7.5-124 0-128 7.5-124 7-98l1 14Z";
+  const cob = "M-8-84l.6-14C-7.6-118-6-128 0-128S7.6-118 7.4-98L8-84Z";
   return [
     strokePath(
       "M0-127v-17M-3-137q0 3 3 3t3-3M-2.2-141q0 2.5 2.2 2.500t2.2-2.500M-3.6-133q0 3 3.6 3t3.6-3",
@@ -140,7 +144,21 @@ function drawPrang(tierCount: number): SceneNode[] {
       createCornerShading(PORCELAIN, 0),
     ),
     ...tiers,
-    strokePath(redents, "#5A4C6860", 0.6),
+    strokePath(redents, "#5A4C6870", 0.7),
+    fillPath(
+      createPolygonPath(
+        [0.45, 1].flatMap((ratio, side) =>
+          createRange(7).map((index) => {
+            const fraction = side === 0 ? index / 6 : 1 - index / 6;
+            return createPoint(
+              ratio * getHalfWidth(fraction),
+              -84 + fraction * 83,
+            );
+          }),
+        ),
+      ),
+      "#4A3C6838",
+    ),
     drawNiche(-84, 1),
   ];
 }
@@ -255,41 +273,65 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
 }
 
 function drawLongTailBoat(context: ArtContext): SceneNode {
-  return translateNodes(createPoint(196, 177), [
-    strokePath("M-40 2h84M34 4.500h44M52 1h24", "#FFFFFFB0", 0.9, ROUND_STROKE),
-    strokePath("M30-11 68 1", "#33303C", 0.8),
-    fillRect(createRect(31, -13, 8, 5), "#4A5060", 1),
-    ...drawFigures([-14, -4, 8, 27], -1, 13, context),
-    strokePath("M-22-4v-13M-1-4v-13M20-4v-13", "#F4EFE4", 0.6),
-    fillPath("M-25-16q1-4 5-4h38q4 0 5 4Z", "#2A78C0"),
-    strokePath("M-25-16h48", "#F6CC30", 1.5, { dash: [2, 2] }),
-    markFloodlit([
-      fillPath("M-58-24Q-44-6-24-6H42L39 1H-28Q-48 0-58-24Z", "#7A3C24"),
-      strokePath("M-55-19Q-44-5-24-5H41.5", "#E8402E", 1.6),
-      strokePath("M-51-12Q-42-2.8-24-2.800H40.5", "#F6CC30", 0.9),
-      ...["#F0508C", "#F6CC30", "#38C0A0"].map((colour, index) =>
-        strokePath(
-          formatPath`M${-53 + index * 2} ${-20 + index * 2.4}q-4 4-2.5 12`,
-          colour,
-          1.6,
-          ROUND_STROKE,
-        ),
+  return translateNodes(
+    createPoint(214, 178),
+    [
+      strokePath(
+        "M-40 2h84M34 4.500h44M52 1h24",
+        "#FFFFFFB0",
+        0.9,
+        ROUND_STROKE,
       ),
-    ]),
-    drawLampGlow(createPoint(-22, -14), 0.9),
+      strokePath("M30-11 68 1", "#33303C", 0.8),
+      fillRect(createRect(31, -13, 8, 5), "#4A5060", 1),
+      ...drawFigures([-14, -4, 8, 27], -1, 13, context),
+      strokePath("M-22-4v-13M-1-4v-13M20-4v-13", "#F4EFE4", 0.6),
+      fillPath("M-25-16q1-4 5-4h38q4 0 5 4Z", "#2A78C0"),
+      strokePath("M-25-16h48", "#F6CC30", 1.5, { dash: [2, 2] }),
+      markFloodlit([
+        fillPath("M-58-24Q-44-6-24-6H42L39 1H-28Q-48 0-58-24Z", "#7A3C24"),
+        strokePath("M-55-19Q-44-5-24-5H41.5", "#E8402E", 1.6),
+        strokePath("M-51-12Q-42-2.8-24-2.800H40.5", "#F6CC30", 0.9),
+        ...["#F0508C", "#F6CC30", "#38C0A0"].map((colour, index) =>
+          strokePath(
+            formatPath`M${-53 + index * 2} ${-20 + index * 2.4}q-4 4-2.5 12`,
+            colour,
+            1.6,
+            ROUND_STROKE,
+          ),
+        ),
+      ]),
+      drawLampGlow(createPoint(-22, -14), 0.9),
+    ],
+    1.3,
+  );
+}
+
+function drawFruitBoat(base: Point, fruitColour: Colour): SceneNode {
+  return translateNodes(base, [
+    strokePath("M-24 1.400h50", "#FFFFFF80", 0.7, ROUND_STROKE),
+    fillPath("M9-4l1.4-8h4L17-4Z", "#2C4C8C"),
+    fillPath("M6.5-12.500l3.5-4h5l3.5 4Z", "#F0D898"),
+    strokePath("M10-9 26 3", "#5A3428", 0.7),
+    fillPath("M-17-4q4-9 9 0Z", fruitColour),
+    fillPath("M-9-4q4-10 8 0Z", "#78B840"),
+    fillPath("M-2-4q4-8 9 0Z", "#E8502E"),
+    fillPath("M-26-8Q0-1 26-7 20 1 12 1h-26Q-22 0-26-8Z", "#6A3C28"),
+    strokePath("M-26-8Q0-1 26-7", "#C8945C", 0.8),
+    drawLampGlow(createPoint(-22, -9), 0.9),
   ]);
 }
 
 /** The floating offerings of Loy Krathong. */
 function drawKrathongs(): SceneNode[] {
   return [
-    [290, 172],
-    [314, 181],
+    [290, 164],
+    [318, 183],
     [338, 166],
-    [270, 184],
-    [362, 177],
-    [92, 174],
-    [60, 183],
+    [384, 168],
+    [358, 178],
+    [124, 174],
+    [100, 184],
   ].flatMap(([x, y]) => [
     fillPath(formatPath`M${x - 5} ${y - 3}l2 3h6l2-3-3 1-2-2-2 2Z`, "#F48CB0"),
     strokePath(formatPath`M${x - 3.5} ${y}h7`, "#3F9450", 1.4, ROUND_STROKE),
@@ -312,6 +354,8 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...drawLeafMass(createPoint(240, 146), 13, 5, "#3A8450"),
     ...drawLeafMass(createPoint(304, 146), 13, 5, "#3A8450"),
     ...(context.season === "autumn" ? drawKrathongs() : []),
+    drawFruitBoat(createPoint(84, 168), "#F6CC30"),
+    drawFruitBoat(createPoint(40, 182), "#F0508C"),
     drawLongTailBoat(context),
   ];
 }

@@ -16,14 +16,14 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { formatPath } from "../primitives/paths";
+import { createEllipsePath, formatPath } from "../primitives/paths";
 import type { Point, SceneNode } from "../scene";
 import { drawWindows } from "./parts/architecture";
 import { drawPrunedPine } from "./parts/boughs";
 import { drawStripes } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
-import { drawLanterns, drawLanternString } from "./parts/lanterns";
-import { drawTree, FOLIAGE } from "./parts/plants";
+import { drawLanterns,drawLanternString } from "./parts/lanterns";
+import { drawTree,FOLIAGE } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,
@@ -38,7 +38,7 @@ import { markFloodlit } from "./scene/grading";
 
 const GROUND_Y = 166;
 const HALL_X = 248;
-const GLAZE_BLUE = "#2C54A4";
+const GLAZE_BLUE = "#24449C";
 const PALACE_RED = "#BE3428";
 const GOLD = "#EDBB45";
 const MARBLE = "#F4F0E6";
@@ -69,13 +69,24 @@ function drawConicalRoof(
       formatPath`${eave}L${radius * 0.78} ${eaveY + 4.5}Q0 ${eaveY + 1} ${-radius * 0.78} ${eaveY + 4.5}Z`,
       "#1B3550",
     ),
-    fillPath(
-      outline,
-      createRoundShading(isSnowy ? "#E6EEFA" : GLAZE_BLUE, 0, radius * 0.8),
-    ),
+    fillPath(outline, createRoundShading(GLAZE_BLUE, 0, radius * 0.8)),
     clipNodes(outline, [
-      strokePath(ribs.join(""), isSnowy ? "#2C54A460" : "#14265C90", 0.45),
+      strokePath(ribs.join(""), "#0E1C4CA0", 0.45),
+      strokePath(ribs.slice(3, 10).join(""), "#B4D4FF90", 0.6),
+      ...(isSnowy
+        ? [
+            fillPath(
+              createEllipsePath(
+                createPoint(0, topY),
+                radius * 0.9,
+                height * 0.55,
+              ),
+              createCornerShading(SNOW, radius * 0.2, 0.15),
+            ),
+          ]
+        : []),
     ]),
+    strokePath(outline, "#A8C8F0", 0.5),
     strokePath(eave, "#1C3678", 1.5, ROUND_STROKE),
     translateNodes(createPoint(0, 1.2), [
       strokePath(eave, GOLD, 0.6, { dash: [0.6, 0.9] }),
@@ -308,8 +319,8 @@ function drawPalaceWall({ isSnowy }: ArtContext): SceneNode[] {
 }
 
 function drawSwallowKite(): SceneNode {
-  return translateNodes(createPoint(186, 42), [
-    strokePath("M0 2Q-6 70-40 128", "#FFFFFF70", 0.25),
+  return translateNodes(createPoint(194, 36), [
+    strokePath("M0 2Q-8 80-46 134", "#FFFFFF70", 0.25),
     rotateNodes(ORIGIN, 16, [
       fillPath(
         "M0-7q2.6 0 2.4 3Q9-6 12-2 8 2 2.6 1.500L6 11 0 5-6 11-2.6 1.500Q-8 2-12-2q3-4 9.6-2Q-2.6-7 0-7Z",

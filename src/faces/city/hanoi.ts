@@ -1,6 +1,12 @@
 /** Hanoi's Hoàn Kiếm Lake: Turtle Tower on its islet, the red Húc Bridge, and a flower seller on the shore. */
 import type { Season } from "../../core/astronomy/season";
-import { createPoint, createRange, createRect } from "../primitives/geometry";
+import {
+  createPoint,
+  createRange,
+  createRect,
+  getPolarPoint,
+} from "../primitives/geometry";
+import { createVerticalGradient } from "../primitives/gradients";
 import {
   fillCircle,
   fillPath,
@@ -12,6 +18,7 @@ import {
 import {
   createCirclePath,
   createEllipsePath,
+  createPolygonPath,
   formatPath,
 } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
@@ -84,32 +91,26 @@ function drawStorey(
 }
 
 function drawTurtleTower(): SceneNode[] {
-  const drawArches = (frame: Rect, columns: number) => [
-    strokePath(
-      listOpeningPaths(frame, {
-        columns,
-        shape: "pointed",
-        widthRatio: 0.58,
-        heightRatio: 1,
-      }).join(""),
-      "#F4ECD490",
-      1.8,
-    ),
-    ...drawWindows(frame, {
+  const drawArches = (frame: Rect, columns: number) => {
+    const arches = listOpeningPaths(frame, {
       columns,
       shape: "pointed",
       widthRatio: 0.58,
       heightRatio: 1,
-      colour: "#34383A",
-      litRatio: 1,
-    }),
-  ];
+    }).join("");
+    return [
+      strokePath(arches, "#F4ECD490", 1.8),
+      fillPath(arches, "#34383A"),
+      markEmissive([
+        fillPath(arches, createVerticalGradient(frame, ["#5A2C1C", "#F09430"])),
+      ]),
+    ];
+  };
   const balustrades = "M-30-32h60M-23-57h46";
   return [
     ...drawStorey(13, -76, 24),
     fillCircle(createPoint(-3, -66), 5, "#F4ECD4"),
     fillCircle(createPoint(-3, -66), 3.8, "#34383A"),
-    markEmissive([fillCircle(createPoint(-3, -66), 3.8, LAMPLIGHT)]),
     fillRect(
       createRect(-9, -85, 18, 8),
       createCornerShading(STUCCO, 4.5, 0.34),
@@ -150,9 +151,9 @@ function drawTurtleTower(): SceneNode[] {
 
 function drawHucBridge(): SceneNode[] {
   const deck: Cord = {
-    from: createPoint(92, 137),
-    to: createPoint(262, 137),
-    sag: -19,
+    from: createPoint(104, 136),
+    to: createPoint(244, 136),
+    sag: -17,
   };
   const deckPath = createCordPath(deck);
   const piers = createRange(12)
@@ -202,41 +203,62 @@ function drawTempleGate(): SceneNode[] {
   ];
 }
 
+/** Narrow houses with balconies, shutters and rooftop water tanks. */
 function drawTubeHouses(): SceneNode[] {
-  const colours = ["#F0C860", "#E8D8BC", "#8CC0B4", "#E8A078", "#F2DC94"];
+  const colours = ["#F0C040", "#E8D8BC", "#E8B858", "#8CC0B4", "#F2DC94"];
   const random = createRandom(6);
-  return createRange(15).flatMap((index) => {
-    const frame = createRect(104 + index * 12, random(88, 102), 12, 40);
-    const { x, y } = frame;
+  return createRange(11).flatMap((index) => {
+    const [x, y] = [142 + index * 10.5, random(84, 104)];
+    const hasTerrace = index % 3 === 1;
     return [
       fillRect(
-        frame,
-        createCornerShading(applyHaze(colours[index % 5], 0.25), x + 9.5, 0.16),
+        createRect(x, y, 10.5, 44),
+        createCornerShading(applyHaze(colours[index % 5], 0.2), x + 8.5, 0.2),
       ),
-      fillPath(
-        formatPath`M${x - 1} ${y}l3-4h8l3 4Z`,
-        applyHaze("#B85838", 0.2),
-      ),
-      ...drawWindows(createRect(x + 1, y + 2, 8, 21), {
+      hasTerrace
+        ? fillPath(
+            formatPath`M${x + 2} ${y}v-1.500h-1v-3h6v3h-1v1.500Z`,
+            "#C4CCD6",
+          )
+        : fillPath(
+            formatPath`M${x - 1.5} ${y - 1}q3 0 4-4h6q1 4 4 4l-1 1.600h-12Z`,
+            "#B0644C",
+          ),
+      ...drawWindows(createRect(x + 0.5, y + 1, 8, 28), {
         columns: 2,
-        rows: 3,
-        colour: "#5C8480",
-        widthRatio: 0.6,
+        rows: 4,
+        colour: "#3C7868",
+        widthRatio: 0.7,
+      }),
+      strokePath(formatPath`M${x + 4.3} ${y + 6}v24`, "#FBF4E0", 9.4, {
+        dash: [1.2, 5.8],
       }),
     ];
   });
+}
+
+function drawFlag(): SceneNode {
+  const star = createRange(5).map((index) =>
+    getPolarPoint(createPoint(7, -21.5), 2.8, index * 144),
+  );
+  return translateNodes(createPoint(199, 94), [
+    strokePath("M0 8v-35", "#E8E4DC", 0.6),
+    fillPath("M0-26q4-1.6 7 0t7 0v9q-4 1.6-7 0t-7 0Z", "#DA251D"),
+    fillPath(createPolygonPath(star), "#FFDE30"),
+  ]);
 }
 
 function drawBackdrop({ season }: ArtContext): SceneNode[] {
   const woodColour = FOLIAGE.evergreen[season];
   return [
     ...drawSkyline(createRect(280, 96, 122, 46), "#C4D0DA", 12),
+    drawFlag(),
     ...drawTubeHouses(),
     fillRect(
       createRect(0, 126, 400, 16),
       applyHaze(shadeColour(woodColour), 0.35),
     ),
-    ...drawLeafMass(createPoint(190, 126), 90, 12, applyHaze(woodColour, 0.4)),
+    ...drawLeafMass(createPoint(190, 128), 90, 13, applyHaze(woodColour, 0.55)),
     ...drawLeafMass(createPoint(344, 124), 66, 17, applyHaze(woodColour, 0.3)),
     ...drawLeafMass(createPoint(48, 114), 62, 28, applyHaze(woodColour, 0.08)),
     markEmissive([
@@ -286,8 +308,8 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
     fillPath(`${shore}H0Z`, "#B8A490"),
     strokePath(shore, "#ECE0C8", 1.8),
     drawWillow(createPoint(26, 184), 1.55, willowColour),
-    ...drawStreetLamp(createPoint(84, 180), 32),
-    drawFlowerSeller(BOUGH_GROWTH[season].colour),
+    ...drawStreetLamp(createPoint(74, 180), 32),
+    markFloodlit([drawFlowerSeller(BOUGH_GROWTH[season].colour)]),
     fillPath(
       [
         [330, 178, 9],
@@ -314,12 +336,12 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
           ),
         )
       : []),
-    drawBough(createPoint(404, 28), 1.05, BOUGH_GROWTH[season]),
+    drawBough(createPoint(406, 24), 1, BOUGH_GROWTH[season]),
   ];
 }
 
 export const hanoiFace = defineCity({
-  focusX: 268,
+  focusX: 272,
   horizonY: 112,
   groundY: WATER_Y,
   waterColour: "#3C9478",
@@ -327,11 +349,18 @@ export const hanoiFace = defineCity({
   drawLandmarks: (context) => [
     ...drawHucBridge(),
     markFloodlit([
-      translateNodes(createPoint(84, WATER_Y), drawTempleGate()),
-      translateNodes(createPoint(296, 139), drawTurtleTower(), 1.08),
+      translateNodes(createPoint(96, WATER_Y), drawTempleGate()),
+      translateNodes(createPoint(312, 144), drawTurtleTower(), 1.14),
     ]),
+    ...drawLeafMass(
+      createPoint(248, 133),
+      13,
+      10,
+      FOLIAGE.evergreen[context.season],
+    ),
+    fillPath("M262 150q4 4 50 4t52-4l-8-4h-86Z", "#6C6450"),
     fillPath(
-      "M244 143q8-6 22-5h62q14-1 24 5-54 5-108 0Z",
+      "M262 149q6-6 18-6h64q14 0 20 6-50 6-102 0Z",
       getGrassColour(context),
     ),
   ],

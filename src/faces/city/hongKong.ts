@@ -8,6 +8,7 @@ import {
 } from "../primitives/gradients";
 import { drawLightPool } from "../primitives/lighting";
 import {
+  fillCircle,
   fillPath,
   fillRect,
   ROUND_STROKE,
@@ -17,15 +18,26 @@ import {
 import { formatPath } from "../primitives/paths";
 import type { Colour, Point, SceneNode } from "../scene";
 import {
+  createDomePath,
   createProfilePath,
   drawWindows,
   LAMPLIGHT,
 } from "./parts/architecture";
 import type { BoughGrowth } from "./parts/boughs";
 import { drawBough } from "./parts/boughs";
-import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
+import {
+  drawCurtainWall,
+  drawLaserBeams,
+  drawSkyline,
+} from "./parts/curtainWalls";
+import { drawFigures } from "./parts/figures";
 import { drawLanternString } from "./parts/lanterns";
-import { applyHaze, createCornerShading } from "./parts/shading";
+import { drawPalm } from "./parts/plants";
+import {
+  applyHaze,
+  createCornerShading,
+  createRoundShading,
+} from "./parts/shading";
 import { drawHills, drawMountainRange } from "./parts/terrain";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
@@ -165,8 +177,6 @@ function drawConventionCentre(): SceneNode[] {
 }
 
 function drawBackdrop({ season }: ArtContext): SceneNode[] {
-  const beams =
-    "M240 34 196 8l-2 4ZM240 34 290 6h5ZM342 20 300 6l-4 2ZM186 56l-18-48h4Z";
   return [
     drawHills(
       [
@@ -201,12 +211,13 @@ function drawBackdrop({ season }: ArtContext): SceneNode[] {
     strokePath("M314 47v-7M318 46v-9", "#D8DEE6", 0.5),
     markFloodlit([
       fillPath(
-        "M266 66q6 6 12 0ZM269 68h1.600v6H269ZM273.4 68h1.600v4h-1.600Z",
+        "M257 71q5 6 10 0ZM259.4 73h1.400v6h-1.400ZM263.2 73h1.400v6h-1.400Z",
         "#EEF0F2",
       ),
     ]),
+    drawLaserBeams(createPoint(240, 36), [190, 214, 290], "#7CFFC0"),
+    drawLaserBeams(createPoint(186, 60), [168, 226], "#8CC8FF"),
     markEmissive([
-      fillPath(beams, "#7CFFC050"),
       strokePath("M200 88q24-14 50-2t60-18 66 12", LAMPLIGHT, 0.8, {
         cap: "round",
         dash: [0.01, 3, 0.01, 7],
@@ -274,7 +285,7 @@ function drawSail(base: Point, scale: number): SceneNode {
 
 function drawJunk({ season }: ArtContext): SceneNode {
   const hull = "M-50-15Q-20-6 18-11l3-6 27-4-7 21Q0 3-38 0Z";
-  return translateNodes(createPoint(292, 172), [
+  return translateNodes(createPoint(296, 168), [
     fillPath("M-38 0h80l-8 9h-62Z", "#0C2C4050"),
     strokePath("M-14 7h34M-6 11h22M0 15h10", "#D8443480", 1.3, ROUND_STROKE),
     strokePath("M-50-15-6-80 32-52 48-21", "#3A221E90", 0.25),
@@ -314,7 +325,7 @@ function drawJunk({ season }: ArtContext): SceneNode {
 }
 
 function drawStarFerry(): SceneNode {
-  return translateNodes(createPoint(84, 170), [
+  return translateNodes(createPoint(128, 170), [
     strokePath("M-40 1h74M-30 3.500h30", "#FFFFFFA0", 0.8, ROUND_STROKE),
     fillPath(
       "M-3-16v-8h6v8ZM-27-8v-7q27-2 54 0v7Z",
@@ -334,8 +345,61 @@ function drawStarFerry(): SceneNode {
   ]);
 }
 
+function drawClockTower(): SceneNode[] {
+  const quoins = "M-6.5 0v-58M6.5 0v-58";
+  return [
+    strokePath("M0-84v-8", "#EEE8DA", 0.5),
+    fillPath(
+      createDomePath(createPoint(0, -78), 4, 6),
+      createRoundShading("#EEE8DA", 0, 4),
+    ),
+    fillPath(
+      "M-8-58v-5h2.400v-8H-4v-7h8v7h1.600v8H8v5Z",
+      createCornerShading("#EEE8DA", 2.4),
+    ),
+    fillRect(
+      createRect(-7.5, -58, 15, 58),
+      createCornerShading("#B8583C", 3.6),
+    ),
+    strokePath(quoins, createCornerShading("#EEE8DA", 3.6), 2.4, {
+      dash: [2, 1],
+    }),
+    strokePath(
+      "M-9-58H9M-8.4-43H8.400M-8.4-8H8.4",
+      createCornerShading("#EEE8DA", 3.6),
+      1.6,
+    ),
+    fillCircle(createPoint(-0.6, -50.5), 4.2, "#FFFBEC"),
+    strokePath("M-.6-53.600v3.100l-2 1.4", "#33303C", 0.6),
+    ...drawWindows(createRect(-3.6, -41, 6, 31), {
+      columns: 1,
+      rows: 3,
+      colour: "#40303C",
+      litRatio: 1,
+    }),
+    ...drawWindows(createRect(-4.4, -71, 8, 8), {
+      columns: 2,
+      shape: "round",
+      colour: "#40303C",
+    }),
+  ];
+}
+
+function drawClockTowerPier(context: ArtContext): SceneNode[] {
+  return [
+    fillPath("M0 176h70l22 14H0Z", "#C4B4A0"),
+    strokePath("M0 176h70l22 14", "#F0E8D8", 1.4),
+    markFloodlit([
+      translateNodes(createPoint(30, 180), drawClockTower(), 1.08),
+    ]),
+    ...drawPalm(createPoint(10, 186), 44, -2),
+    ...drawPalm(createPoint(54, 184), 36, 3),
+    ...drawFigures([42, 66, 72], 187, 10, context),
+  ];
+}
+
 function drawDragonBoat(): SceneNode {
-  return translateNodes(createPoint(196, 180), [
+  return translateNodes(createPoint(206, 182), [
     strokePath("M-15-3.600h32", "#F4EFE4", 3, { dash: [1.6, 2] }),
     strokePath("M-14.2-6h31", "#33303C", 1.5, {
       cap: "round",
@@ -352,18 +416,19 @@ export const hongKongFace = defineCity({
   groundY: WATER_Y,
   waterColour: "#1C8494",
   drawBackdrop,
-  drawLandmarks: () => [
+  drawLandmarks: (context) => [
     translateNodes(createPoint(186, WATER_Y), drawCentralPlaza()),
     translateNodes(createPoint(262, WATER_Y), drawHongkongBank()),
     translateNodes(createPoint(230, WATER_Y), drawBankOfChina()),
     translateNodes(createPoint(206, WATER_Y), drawJardineHouse()),
     translateNodes(createPoint(342, WATER_Y), drawFinanceCentre()),
     translateNodes(createPoint(146, WATER_Y), drawConventionCentre()),
+    drawJunk(context),
   ],
   drawForeground: (context) => [
     drawStarFerry(),
-    drawJunk(context),
+    ...drawClockTowerPier(context),
     ...(context.season === "summer" ? [drawDragonBoat()] : []),
-    drawBough(createPoint(404, 22), 0.66, BOUGH_GROWTH[context.season]),
+    drawBough(createPoint(406, 98), 0.85, BOUGH_GROWTH[context.season]),
   ],
 });

@@ -50,7 +50,7 @@ const STUPA_X = 272;
 const GOLD = "#EEB634";
 const WHITEWASH = "#FBF8F0";
 const FLAG_COLOURS = ["#2468D0", "#FBF8F0", "#E03430", "#2C9C54", "#F8CC28"];
-/** Jacaranda, monsoon green, marigold and poinsettia. */
+/** Jacaranda blossom, monsoon green and autumn gold. */
 const TREE_FOLIAGE: Foliage = {
   spring: "#A484E0",
   summer: "#3F9450",
@@ -187,12 +187,14 @@ function drawPrayerFlags(cords: Cord[]): SceneNode[] {
     const [start, end] = [index, index + 0.8].map((position) =>
       getCordPoint(cord, position / flagCount),
     );
-    const drop = 2 + (3.4 * index) / flagCount;
+    const drop = 1.8 + (3.4 * index) / flagCount;
+    // Flags swing towards the stupa, so that those on steep cords keep their width.
+    const swing = Math.sign(start.x - end.x) * drop * 0.6;
     return createPolygonPath([
       start,
       end,
-      offsetPoint(end, 0.8, drop),
-      offsetPoint(start, 0.8, drop),
+      offsetPoint(end, swing, drop * 0.8),
+      offsetPoint(start, swing, drop * 0.8),
     ]);
   };
   return [
@@ -240,6 +242,21 @@ function drawNewarHouse(
         widthRatio: 0.6,
         heightRatio: 0.5,
       },
+    ),
+    drawStripes(
+      createRect(x + 1, top + 3, width * 0.8 - 1, storeyCount * 11),
+      "vertical",
+      colour,
+      0.35,
+      1.3,
+    ),
+    fillPath(
+      formatPath`M${x} ${top + 15}l2-3h${width * 0.8 - 4}l2 3Z`,
+      "#5A3028",
+    ),
+    fillRect(
+      createRect(x + 2, GROUND_Y - 11, width * 0.8 - 4, 3),
+      FLAG_COLOURS[x % 5],
     ),
     fillPath(formatPath`M${x - 3} ${top + 1}l6-7h${width - 6}l6 7Z`, "#8C4A34"),
     strokePath(formatPath`M${x - 3} ${top + 1.4}h${width + 6}`, "#3E2624", 1),
@@ -289,7 +306,7 @@ function drawPagoda(): SceneNode[] {
 }
 
 function drawBackdrop({ season }: ArtContext): SceneNode[] {
-  const snowLineY = { spring: 94, summer: 82, autumn: 92, winter: 108 }[season];
+  const snowLineY = { spring: 84, summer: 72, autumn: 80, winter: 92 }[season];
   const hillColour = {
     spring: "#7CA468",
     summer: "#3C8C58",
@@ -300,22 +317,34 @@ function drawBackdrop({ season }: ArtContext): SceneNode[] {
     ...drawMountainRange(
       [
         [0, 96],
-        [26, 84],
-        [52, 98],
-        [88, 82],
+        [26, 83],
+        [52, 100],
+        [72, 92],
+        [100, 81],
         [124, 96],
-        [158, 82],
-        [196, 48],
-        [216, 66],
-        [232, 60],
-        [270, 84],
-        [316, 56],
-        [330, 62],
-        [354, 34],
-        [380, 62],
-        [400, 54],
+        [146, 82],
+        [190, 104],
       ],
-      { baseY: 140, colour: "#7C90BC", snowLineY, roughness: 1.6 },
+      { baseY: 140, colour: "#8498C4", snowLineY: snowLineY + 18 },
+    ),
+    ...drawMountainRange(
+      [
+        [120, 134],
+        [150, 102],
+        [170, 72],
+        [180, 68],
+        [198, 42],
+        [216, 62],
+        [230, 56],
+        [270, 82],
+        [314, 54],
+        [328, 60],
+        [350, 32],
+        [378, 62],
+        [390, 52],
+        [400, 58],
+      ],
+      { baseY: 140, colour: "#566CA4", snowLineY, roughness: 1.6 },
     ),
     drawHills(
       [
@@ -361,12 +390,12 @@ function drawMonk(x: number, y: number): SceneNode {
 function drawForeground(context: ArtContext): SceneNode[] {
   const square = createRect(0, GROUND_Y, 400, 22);
   const cords = [
-    [160, 122, 16],
-    [176, 156, 14],
-    [222, 150, 8],
-    [326, 150, 8],
-    [378, 154, 14],
-    [402, 112, 16],
+    [130, 126, 18],
+    [164, 140, 12],
+    [194, 142, 4],
+    [350, 142, 4],
+    [384, 140, 12],
+    [404, 104, 14],
   ].map(([x, y, sag]) => ({
     from: createPoint(STUPA_X + Math.sign(x - STUPA_X) * 8, 28),
     to: createPoint(x, y),
@@ -376,7 +405,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     fillRect(square, createVerticalGradient(square, ["#C89878", "#946860"])),
     strokePath("M0 172H400M0 177H400M0 184H400", "#4A282430", 0.5),
     markFloodlit([translateNodes(createPoint(80, 172), drawPagoda(), 1.1)]),
-    ...drawPrayerFlags(cords),
+    markFloodlit(drawPrayerFlags(cords)),
     markEmissive([
       strokePath(
         "M176 157.400H368M188 147.400H356M200 138.400H344",
@@ -385,7 +414,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
         { cap: "round", dash: [0.01, 3.6] },
       ),
     ]),
-    ...drawTree(createPoint(356, 180), 58, TREE_FOLIAGE, context),
+    ...drawTree(createPoint(362, 182), 64, TREE_FOLIAGE, context),
     ...drawTree(createPoint(16, 192), 54, TREE_FOLIAGE, context),
     drawMonk(206, 182),
     drawMonk(215, 183),

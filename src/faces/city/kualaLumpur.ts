@@ -37,7 +37,6 @@ import {
   drawStripes,
 } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
-import type { Foliage } from "./parts/plants";
 import { drawLeafMass, drawPalm, drawTree,FOLIAGE } from "./parts/plants";
 import {
   createCornerShading,
@@ -54,7 +53,7 @@ const STEEL = "#D4DEE6";
 const BRICK = "#C8683E";
 const COPPER = "#A8542C";
 /** Tecoma, flame tree, monsoon green and yellow flame. */
-const TREE_FOLIAGE: Foliage = {
+const TREE_FOLIAGE = {
   spring: "#F4AECB",
   summer: "#E8562E",
   autumn: "#4AA058",
@@ -112,7 +111,7 @@ function drawPetronasTower(): SceneNode[] {
       ),
     ]),
     clipNodes(outline, [
-      drawStripes(frame, "horizontal", "#2C5C7890", 0.75, 1.9),
+      drawStripes(frame, "horizontal", "#1F5470B0", 0.75, 1.9),
       strokePath(flutes, "#2C3F6860", 1),
       translateNodes(createPoint(-0.9, 0), [
         strokePath(flutes, "#FFFFFF90", 0.5),
@@ -370,19 +369,29 @@ function drawHibiscus(center: Point, scale: number): SceneNode {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
+    fillPath("M0 166h170l-2 8H0ZM76 174h12l10 16H64Z", "#DCCCB0"),
+    strokePath("M0 177h72M92 177h70", "#24603C", 4, ROUND_STROKE),
+    strokePath(
+      "M0 176.400h72M92 176.400h70",
+      TREE_FOLIAGE[context.season],
+      1.6,
+      { cap: "round", dash: [0.01, 2.6] },
+    ),
     markFloodlit([
       translateNodes(createPoint(82, 168), drawSultanAbdulSamad()),
     ]),
     ...drawFountains(),
     ...drawMonorail(),
-    ...drawTree(createPoint(200, 166), 44, TREE_FOLIAGE, context),
+    ...drawTree(createPoint(204, 166), 54, TREE_FOLIAGE, context),
     ...drawTree(createPoint(306, 166), 30, TREE_FOLIAGE, context),
     ...drawPalm(createPoint(164, 186), 52, -4),
     ...drawPalm(createPoint(12, 190), 62, 5),
-    ...drawFigures([58, 66, 112, 132], 182, 10, context),
+    ...drawFigures([48, 56, 104, 132], 174, 9, context),
     ...drawLeafMass(createPoint(376, 184), 38, 18, "#2F7D48"),
-    drawHibiscus(createPoint(384, 172), 1.05),
-    drawHibiscus(createPoint(355, 181), 0.8),
+    markFloodlit([
+      drawHibiscus(createPoint(384, 172), 1.05),
+      drawHibiscus(createPoint(355, 181), 0.8),
+    ]),
   ];
 }
 

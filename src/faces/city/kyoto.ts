@@ -23,11 +23,17 @@ import {
   formatPath,
 } from "../primitives/paths";
 import type { Colour, Point, SceneNode } from "../scene";
+import { drawLampGlow, drawWindows } from "./parts/architecture";
 import { drawPrunedPine } from "./parts/boughs";
 import { drawStripes } from "./parts/curtainWalls";
 import { drawLanterns } from "./parts/lanterns";
-import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
-import { applyHaze, shadeColour, SNOW } from "./parts/shading";
+import { drawLeafMass, drawTree,FOLIAGE } from "./parts/plants";
+import {
+  applyHaze,
+  createCornerShading,
+  shadeColour,
+  SNOW,
+} from "./parts/shading";
 import { drawHills } from "./parts/terrain";
 import { drawTiledRoof, drawTimberWall } from "./parts/tiledRoofs";
 import type { ArtContext } from "./scene/CityArt";
@@ -50,8 +56,8 @@ function drawPagodaStorey(index: number, { isSnowy }: ArtContext): SceneNode[] {
     ...drawTimberWall(
       createRect(-halfWidth, eaveY + 3, 2 * halfWidth, index === 0 ? 19 : 10),
       3,
-      TIMBER,
-      "#C79B66",
+      "#8A4A28",
+      "#F0D8A8",
     ),
     strokePath(
       formatPath`M${-halfWidth - 3} ${eaveY + 9}h${2 * halfWidth + 6}`,
@@ -67,7 +73,12 @@ function drawPagodaStorey(index: number, { isSnowy }: ArtContext): SceneNode[] {
         lift: 3.6,
         soffitDepth: 5,
       },
-      { tileColour: TILE, soffitColour: "#A8703F", isSnowy },
+      {
+        tileColour: "#565E70",
+        soffitColour: "#C8803C",
+        ridgeColour: "#D4DAE2",
+        isSnowy,
+      },
     ),
   ];
 }
@@ -75,9 +86,9 @@ function drawPagodaStorey(index: number, { isSnowy }: ArtContext): SceneNode[] {
 function drawPagoda(context: ArtContext): SceneNode[] {
   return [
     ...createRange(5).flatMap((index) => drawPagodaStorey(index, context)),
-    strokePath("M0-107v-34", "#4C6B62", 0.9),
-    strokePath("M0-113v-18", "#4C6B62", 4, { dash: [1, 1] }),
-    fillPath("M-3-106v-3q3-4 6 0v3ZM0-139q3.5 4 0 7-3.5-3 0-7Z", "#4C6B62"),
+    strokePath("M0-107v-34", "#A8B890", 0.9),
+    strokePath("M0-113v-18", "#A8B890", 4, { dash: [1, 1] }),
+    fillPath("M-3-106v-3q3-4 6 0v3ZM0-139q3.5 4 0 7-3.5-3 0-7Z", "#A8B890"),
   ];
 }
 
@@ -128,6 +139,14 @@ function drawTownhouse(
       "#48291F",
       1.8,
     ),
+    ...drawWindows(createRect(92, 6, 36, 16), {
+      columns: 2,
+      widthRatio: 0.72,
+      heightRatio: 0.8,
+      colour: "#6A4A34",
+      litRatio: 1,
+    }),
+    drawStripes(createRect(93, 7, 34, 14), "vertical", plasterColour, 0.8, 2.2),
     drawStripes(createRect(80, 44, 92, 36), "vertical", "#48291F", 0.6, 4),
     fillPath(
       createRecedingPath(createPoint(88, 0), createPoint(88, 30)) +
@@ -169,20 +188,39 @@ function drawTorii(colour: Colour): SceneNode[] {
 function drawToriiTunnel(): SceneNode[] {
   const depthCount = 6;
   return [
-    fillPath("M166 186l-18-30h20l42 30Z", "#9A928E"),
+    fillPath("M-22 0-8-20V-40L-20-64H20L8-40v20L22 0Z", "#3A161C"),
+    fillPath("M-7-19v-19H7v19Z", "#F4DC9C"),
+    fillPath("M-22 0l15-20H7L22 0Z", "#B8AAA0"),
     ...createRange(depthCount)
       .reverse()
       .map((depth) => {
-        const scale = 1.12 * 0.85 ** depth;
+        const scale = 0.8 ** depth;
         return translateNodes(
-          createPoint(136 + 46 * scale, 134 + 46 * scale),
-          drawTorii(mixColours(VERMILION, "#7A2020", depth * 0.1)),
+          createPoint(0, -29 * (1 - scale)),
+          drawTorii(
+            mixColours(
+              VERMILION,
+              "#6A1A1C",
+              depth === 0 ? 0 : 0.22 + (depth % 2) * 0.16,
+            ),
+          ),
           scale,
         );
       }),
-    fillRect(createRect(184, 111, 7, 11), "#26222E"),
-    strokePath("M187.5 113v7.5", "#E7BC55", 2.4, { dash: [1.6, 0.9] }),
+    fillRect(createRect(-3.2, -65, 6.4, 10), "#26222E"),
+    strokePath("M0-63.400v7", "#E7BC55", 2.4, { dash: [1.6, 0.9] }),
   ];
+}
+
+function drawStoneLantern(base: Point): SceneNode {
+  return translateNodes(base, [
+    fillPath(
+      "M-4 0l2.4-3v-7L-4-12v-1h1.400v-5H-6.500Q-2-20-1-22.500L0-25l1 2.500Q2-20 6.5-18H2.600v5H4v1l-2.4 2v7L4 0Z",
+      createCornerShading("#C4C0B4", 0.8),
+    ),
+    fillRect(createRect(-1.4, -17, 2.4, 3), "#3A3440"),
+    drawLampGlow(createPoint(0, -15.5), 1.2),
+  ]);
 }
 
 function drawKimonoFigure(
@@ -246,7 +284,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       createRect(0, 146, 400, 44),
       context.isSnowy ? "#DFE6F2" : "#5F7A52",
     ),
-    ...drawTree(createPoint(228, 150), 50, FOLIAGE.maple, context),
+    ...drawTree(createPoint(222, 132), 64, FOLIAGE.maple, context),
     ...drawTree(createPoint(322, 140), 62, FOLIAGE.cherry, context),
   ];
 }
@@ -261,8 +299,8 @@ function drawLane(context: ArtContext): SceneNode[] {
     createRange(9)
       .map((index) => formatPath`M${VANISHING_POINT}L${192 + index * 20} 198`)
       .join("");
-  const paving = "M243 146h58l52 44H191Z";
-  const houseScales = [-0.37, 0.37, -0.52, 0.52, 0.72, 1];
+  const paving = "M243 146h58l52 44H206Z";
+  const houseScales = [-0.37, 0.37, 0.52, 0.72, 1];
   return [
     fillPath(
       paving,
@@ -308,12 +346,18 @@ function drawTempleHall({ isSnowy }: ArtContext): SceneNode[] {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
-    ...drawTree(createPoint(128, 160), 62, FOLIAGE.cherry, context),
-    ...drawLeafMass(createPoint(166, 140), 26, 22, "#2F5E48"),
+    ...drawTree(createPoint(126, 156), 70, FOLIAGE.cherry, context),
+    ...drawLeafMass(createPoint(184, 126), 48, 30, "#2A5844"),
     ...drawTempleHall(context),
     ...drawLane(context),
-    markFloodlit(drawToriiTunnel()),
-    drawPrunedPine(createPoint(118, 192), 0.95, context),
+    ...drawLeafMass(createPoint(222, 160), 14, 11, "#3C7450"),
+    markFloodlit([
+      translateNodes(createPoint(190, 166), drawToriiTunnel(), 0.98),
+    ]),
+    fillPath("M168 166h44l8 24h-62Z", context.isSnowy ? SNOW : "#B8AAA0"),
+    strokePath("M167 170h46M165 175h50M162 182h55", "#5C566070", 1),
+    drawStoneLantern(createPoint(152, 180)),
+    drawPrunedPine(createPoint(116, 192), 0.9, context),
     ...drawTree(createPoint(12, 196), 66, FOLIAGE.maple, context),
     ...drawLeafMass(
       createPoint(66, 187),
@@ -330,7 +374,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
 }
 
 export const kyotoFace = defineCity({
-  focusX: 252,
+  focusX: 244,
   horizonY: 104,
   groundY: GROUND_Y,
   hasSnow: true,

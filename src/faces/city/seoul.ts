@@ -16,7 +16,8 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { formatPath } from "../primitives/paths";
+import { createEllipsePath, formatPath } from "../primitives/paths";
+import { createRandom } from "../primitives/random";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 import { createOpeningPath, createProfilePath } from "./parts/architecture";
 import { drawPrunedPine } from "./parts/boughs";
@@ -25,11 +26,12 @@ import {
   drawSkyline,
   drawStripes,
 } from "./parts/curtainWalls";
-import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
+import { drawTree,FOLIAGE } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,
   createRoundShading,
+  shadeColour,
   SNOW,
 } from "./parts/shading";
 import { drawHills, drawMountainRange } from "./parts/terrain";
@@ -95,18 +97,27 @@ function drawSeoulTower(): SceneNode[] {
 }
 
 function drawNamsan({ season }: ArtContext): SceneNode[] {
-  const colour = {
-    spring: "#7DB36A",
-    summer: "#3C8757",
-    autumn: "#B98A45",
-    winter: "#A9B8C8",
+  const tones = {
+    spring: ["#5C9C64", "#F3C2D2", "#8CBC68"],
+    summer: ["#2C7450", "#56A060", "#3C8757"],
+    autumn: ["#7C7844", "#D2602F", "#DCA038"],
+    winter: ["#8498AC", "#E8EEF7", "#B4C2D4"],
   }[season];
-  const crownColour = {
-    spring: "#F3C2D2",
-    summer: "#56A060",
-    autumn: "#D2602F",
-    winter: "#E8EEF7",
-  }[season];
+  const random = createRandom(3);
+  const createCrownPath = (row: number) =>
+    createRange(2 + row)
+      .map(() => {
+        const offset = random(-1, 1);
+        return createEllipsePath(
+          createPoint(
+            338 + offset * (9 + row * 7),
+            94 + row * 4.6 + random(-1.5, 1.5),
+          ),
+          random(3.4, 5),
+          3,
+        );
+      })
+      .join("");
   return [
     translateNodes(createPoint(338, 88), drawSeoulTower()),
     drawHills(
@@ -118,14 +129,14 @@ function drawNamsan({ season }: ArtContext): SceneNode[] {
         [400, 112],
       ],
       GROUND_Y,
-      applyHaze(colour, 0.12),
+      tones[0],
       0.2,
     ),
-    ...[createPoint(326, 100), createPoint(366, 112)].flatMap((center) =>
-      drawLeafMass(center, 15, 6, applyHaze(crownColour, 0.15)),
+    ...createRange(10).flatMap((row) =>
+      [tones[1], tones[2], shadeColour(tones[0], 0.14)].map((tone) =>
+        fillPath(createCrownPath(row), applyHaze(tone, 0.15)),
+      ),
     ),
-    ...drawLeafMass(createPoint(345, 94), 13, 6, applyHaze(colour, 0.1)),
-    ...drawLeafMass(createPoint(342, 116), 22, 8, applyHaze(colour, 0.1)),
   ];
 }
 
@@ -276,7 +287,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       colour: "#B4CCE0",
       outline: "M380 142q0-52 4.5-80l2 7 2-7q4.5 28 4.5 80Z",
     }),
-    ...drawSkyline(createRect(0, 110, 170, 30), "#BCC8D6", 11),
+    ...drawSkyline(createRect(0, 110, 184, 32), "#BCC8D6", 11),
     ...drawTree(createPoint(152, 150), 46, FOLIAGE.cherry, context),
   ];
 }
@@ -319,6 +330,9 @@ function drawForeground(context: ArtContext): SceneNode[] {
     )
     .join("");
   return [
+    clipNodes("M0 130H180.300L178 158H0ZM307.7 130H400v28H310Z", [
+      markFloodlit(drawPalaceWall(context)),
+    ]),
     fillRect(
       plaza,
       createVerticalGradient(
@@ -342,8 +356,8 @@ function drawForeground(context: ArtContext): SceneNode[] {
     drawGuard(296, "#2A56A8", "#CF3030"),
     drawHanbokFigure(createPoint(132, 182), "#E8608C"),
     drawHanbokFigure(createPoint(146, 180), "#58B4C8"),
-    ...drawTree(createPoint(340, 176), 52, FOLIAGE.ginkgo, context),
-    ...drawTree(createPoint(384, 190), 62, FOLIAGE.cherry, context),
+    ...drawTree(createPoint(344, 180), 46, FOLIAGE.ginkgo, context),
+    ...drawTree(createPoint(388, 194), 56, FOLIAGE.cherry, context),
     ...drawTree(createPoint(84, 176), 62, FOLIAGE.ginkgo, context),
     drawPrunedPine(createPoint(28, 192), 1.6, context),
   ];
@@ -357,7 +371,6 @@ export const seoulFace = defineCity({
   drawBackdrop,
   drawLandmarks: (context) => [
     ...drawNamsan(context),
-    ...drawPalaceWall(context),
     markFloodlit([
       translateNodes(createPoint(GATE_X, GROUND_Y), drawGate(context)),
     ]),

@@ -1,6 +1,6 @@
 /** Shanghai from the Bund: the Oriental Pearl and Pudong's three towers across the Huangpu, beside the Custom House. */
 import type { Season } from "../../core/astronomy/season";
-import { createPoint, createRect } from "../primitives/geometry";
+import { createPoint, createRect,ORIGIN } from "../primitives/geometry";
 import {
   createRadialGradient,
   createVerticalGradient,
@@ -359,11 +359,20 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ]),
     translateNodes(createPoint(0, -5), [strokePath(edge, "#F0E6D6", 1)]),
     strokePath(edge, "#F0E6D6", 1.4),
+    strokePath("M0 171q120 0 196 21M0 181q80 0 124 10", "#8C7468", 0.5),
+    markEmissive([
+      translateNodes(
+        createPoint(122, 180),
+        [drawLightPool(ORIGIN, 70, LAMPLIGHT, 0.4)],
+        1,
+        0.18,
+      ),
+    ]),
     ...drawStreetLamp(createPoint(122, 176), 34),
     ...drawStreetLamp(createPoint(190, 188), 40),
     ...drawFigures([74, 92, 100, 146, 160], 184, 14, context),
     ...drawTree(createPoint(24, 198), 48, magnolia, context),
-    drawBough(createPoint(404, 126), 0.85, BOUGH_GROWTH[context.season]),
+    drawBough(createPoint(404, 118), 0.95, BOUGH_GROWTH[context.season]),
   ];
 }
 

@@ -17,7 +17,11 @@ import {
 import { createTickPath, formatPath } from "../primitives/paths";
 import { drawSpeckles } from "../primitives/textures";
 import type { Colour, Point, SceneNode } from "../scene";
-import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
+import {
+  drawCurtainWall,
+  drawLaserBeams,
+  drawSkyline,
+} from "./parts/curtainWalls";
 import { drawLanterns,drawLanternString } from "./parts/lanterns";
 import { drawLeafMass,FOLIAGE } from "./parts/plants";
 import {
@@ -71,7 +75,7 @@ function drawSkyPark(): SceneNode[] {
     strokePath(palms, "#2F8450", 0.9, ROUND_STROKE),
     markFloodlit([
       fillPath(
-        "M168 46.500H322q1 5-6 7H208Q180 53 168 46.500Z",
+        "M182 46.500H322q1 5-6 7H214Q192 53 182 46.500Z",
         createVerticalGradient(createRect(0, 46, 0, 8), [
           [0.35, WHITE],
           [0.36, "#D2D6DE"],
@@ -79,10 +83,9 @@ function drawSkyPark(): SceneNode[] {
         ]),
       ),
     ]),
-    markEmissive([
-      strokePath("M174 49.600q14 4 34 4H316", "#B48CFF", 1.1),
-      fillPath("M224 42 186 8h5ZM260 44 254 6h5ZM296 42l34-36h5Z", "#8CFFD048"),
-    ]),
+    drawLaserBeams(createPoint(224, 42), [186, 214], "#8CFFD0"),
+    drawLaserBeams(createPoint(296, 42), [306, 334], "#8CFFD0"),
+    markEmissive([strokePath("M186 49.600q10 4 26 4H316", "#B48CFF", 1.1)]),
   ];
 }
 
@@ -174,17 +177,22 @@ function drawMerlion(): SceneNode[] {
     fillPath(body, createRoundShading(CLADDING, -2, 14)),
     clipNodes(body, [strokePath(scales, "#8C94AC", 0.5)]),
     fillPath(
-      "M-15-27Q-17-42-12-51-6-60 5-57l7 4 1 3 5 2-.5 3.4-7 .600v2.600l5.5.6-1.5 3.4-4 1Q12-30 10-24l-4-4-3 5-4-5-4 4-3-5Z",
-      createCornerShading("#FFFDF6", 30),
-    ),
-    strokePath(
-      "M1-55Q-6-46-1-30M-4-55Q-12-44-6-30M-9-52Q-15-42-11-30M5-42Q2-36 5-30M1-54q3-3 4 1",
-      "#A4AABC",
-      0.7,
-      ROUND_STROKE,
+      "M-15-26Q-18-42-13-51-7-61 4-58l4 3Q2-44 11-25l-5-3-2 5-4-4-3 5-3-5-5 3-2-5Z",
+      createCornerShading("#E8E6E2", 2, 0.16),
     ),
     fillPath(
-      "M7-51.400l3.6.6-2 1.400ZM15.4-48.800l2.6.8-.4 1.800ZM10.5-44l6-.5-1.4 3.6-4.6-.500Z",
+      "M2-56q6-1 8 3l1 1.6 6 1.600q2 1 1 4l-2 1.6-6-.4-1 1 1.4 2.4 6 .400q0 4-4 4.400L5-38Q-1-46 2-56Z",
+      "#FFFDF6",
+    ),
+    strokePath(
+      "M2-56Q-1-46 5-38M-2-56q-6 8-2 15t1 13M-6-55q-7 9-3 16t0 11M-11-51q-4 8-2 13t0 8M1-42q0 7 4 12M6-52.600l4 .400M12-47.400h.01M13.6-47h.01",
+      "#8C94AC",
+      0.6,
+      ROUND_STROKE,
+    ),
+    fillPath("M-1-55q-1-5 3-5 2 1 1 5Z", "#FFFDF6"),
+    fillPath(
+      "M6.6-51.400l3.4.4-1.6 1.400ZM15.4-50.200l3 1.2-1.4 1.800ZM10-44.600l6 .4-1 1.4-1-.8.4 2.6-4-.200L9-43.600Z",
       "#4A5068",
     ),
     fillPath(
@@ -196,12 +204,12 @@ function drawMerlion(): SceneNode[] {
 }
 
 function drawFlyer(): SceneNode[] {
-  const center = createPoint(138, 112);
+  const center = createPoint(124, 112);
   return [
     strokePath(createTickPath(center, 1, 25, { count: 28 }), "#F0F4F8A0", 0.25),
     strokeCircle(center, 25, "#F0F4F8", 0.9),
     strokePath(createTickPath(center, 25.4, 27.4, { count: 28 }), "#6C8CB0", 2),
-    strokePath("M131 144l7-32 7 32", "#F0F4F8", 1.2),
+    strokePath("M117 144l7-32 7 32", "#F0F4F8", 1.2),
     markEmissive([strokeCircle(center, 25, "#6CE8FF", 1)]),
   ];
 }
@@ -252,8 +260,8 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
     drawBumboat(),
     fillPath("M0 190v-16q70-4 112 6l4 10Z", "#C8BCA8"),
     strokePath("M0 174q70-4 112 6", "#F2EADA", 1.4),
-    markFloodlit([translateNodes(createPoint(72, 174), drawMerlion(), 1.35)]),
-    ...drawLeafMass(createPoint(12, 182), 28, 13, flowerColour),
+    markFloodlit([translateNodes(createPoint(54, 174), drawMerlion(), 1.45)]),
+    ...drawLeafMass(createPoint(4, 184), 22, 12, flowerColour),
     ...drawLeafMass(createPoint(376, 184), 44, 14, FOLIAGE.evergreen[season]),
     ...drawLeafMass(createPoint(340, 189), 24, 9, flowerColour),
     ...(season === "winter"
@@ -269,17 +277,17 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
 function drawGardens({ season }: ArtContext): SceneNode[] {
   const flowerColour = FLOWER_COLOURS[season];
   return [
-    drawSupertree(createPoint(384, WATER_Y), 62, flowerColour),
-    drawSupertree(createPoint(324, WATER_Y), 44, flowerColour),
-    strokePath("M324 118q30 2 60-10", "#F0B030", 1.2),
-    drawSupertree(createPoint(350, WATER_Y), 80, flowerColour),
+    drawSupertree(createPoint(380, WATER_Y), 84, flowerColour),
+    drawSupertree(createPoint(362, WATER_Y), 40, flowerColour),
+    strokePath("M340 114q20 3 40-4", "#F0B030", 1.2),
+    drawSupertree(createPoint(341, WATER_Y), 64, flowerColour),
     ...drawLeafMass(createPoint(364, 140), 42, 7, FOLIAGE.evergreen[season]),
     ...drawLeafMass(createPoint(318, 137), 20, 8, flowerColour),
   ];
 }
 
 export const singaporeFace = defineCity({
-  focusX: 272,
+  focusX: 274,
   horizonY: 132,
   groundY: WATER_Y,
   waterColour: "#1E98A8",
@@ -292,7 +300,7 @@ export const singaporeFace = defineCity({
     markFloodlit([
       fillPath("M214 144v-6q14-7 30-1 14-6 30 0 14-6 30 1v6Z", "#E4E8EA"),
       strokePath("M218 141h84", "#4C7898", 2.6, { dash: [2, 0.5] }),
-      translateNodes(createPoint(196, WATER_Y), drawArtScienceMuseum()),
+      translateNodes(createPoint(172, WATER_Y), drawArtScienceMuseum(), 0.85),
     ]),
     ...drawGardens(context),
   ],

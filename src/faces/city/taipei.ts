@@ -26,7 +26,7 @@ import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
 import { drawLanterns,drawLanternString, LANTERN_RED } from "./parts/lanterns";
 import type { Foliage } from "./parts/plants";
 import { drawLeafMass, drawPalm, drawTree,FOLIAGE } from "./parts/plants";
-import { applyHaze, createCornerShading } from "./parts/shading";
+import { applyHaze, createCornerShading, shadeColour } from "./parts/shading";
 import { drawHills, drawMountainRange } from "./parts/terrain";
 import { drawTiledRoof, drawTimberWall } from "./parts/tiledRoofs";
 import type { ArtContext } from "./scene/CityArt";
@@ -34,7 +34,7 @@ import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
 
 const GROUND_Y = 156;
-const JADE_GLASS = "#58B0A8";
+const JADE_GLASS = "#3CA49C";
 const GOLD = "#EDBB45";
 const TREE_FOLIAGE: Foliage = {
   spring: "#F08CB0",
@@ -303,18 +303,21 @@ function drawBackdrop({ season }: ArtContext): SceneNode[] {
         [400, 104],
       ],
       GROUND_Y,
-      applyHaze(hillColour, 0.3),
+      applyHaze(shadeColour(hillColour, 0.2), 0.5),
     ),
     ...drawSkyline(createRect(-2, 122, 404, 34), "#C2CCD6", 9),
-    ...drawCurtainWall(createRect(212, 96, 14, 60), {
+    ...drawCurtainWall(createRect(270, 96, 14, 60), {
       colour: "#8CA8C4",
-      outline: "M212 156l2-54 5-6 5 3 2 57Z",
+      outline: "M270 156l2-54 5-6 5 3 2 57Z",
     }),
     ...drawSkyline(createRect(120, 136, 282, 26), "#E0CFC0", 13),
     fillRect(
       createRect(0, 156, 400, 34),
       createVerticalGradient(createRect(0, 156, 0, 34), ["#CFC8BE", "#9C98A0"]),
     ),
+    fillRect(createRect(0, 173, 400, 17), "#5E6274"),
+    strokePath("M0 173H400", "#EDE6D8", 1),
+    strokePath("M0 186H400", "#EDE6D8", 0.6, { dash: [8, 7] }),
   ];
 }
 
@@ -335,27 +338,23 @@ function drawScooter(x: number, colour: Colour): SceneNode {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
-    ...drawTree(createPoint(196, 170), 46, TREE_FOLIAGE, context),
+    ...drawTree(createPoint(204, 170), 56, TREE_FOLIAGE, context),
     ...drawTree(createPoint(138, 168), 34, FOLIAGE.evergreen, context),
     ...drawLeafMass(
-      createPoint(244, 162),
-      38,
+      createPoint(236, 162),
+      32,
       9,
       FOLIAGE.evergreen[context.season],
     ),
-    fillRect(createRect(0, 173, 400, 17), "#5E6274"),
-    strokePath("M0 173H400", "#EDE6D8", 1),
-    strokePath("M0 186H400", "#EDE6D8", 0.6, { dash: [8, 7] }),
     drawScooter(86, "#E8503A"),
     drawScooter(112, "#58C0C8"),
     drawScooter(160, "#F2C230"),
     drawScooter(232, "#F08CB0"),
-    markFloodlit([translateNodes(createPoint(346, 192), drawTemple(), 1.04)]),
     ...drawPalm(createPoint(22, 174), 66, 3, "#2F7D4F", 18),
     ...drawTree(createPoint(6, 180), 40, TREE_FOLIAGE, context),
     strokePath("M152 174v-42", "#3B2E33", 1),
     ...drawLanternString(
-      { from: createPoint(152, 133), to: createPoint(282, 135), sag: 9 },
+      { from: createPoint(152, 133), to: createPoint(296, 123), sag: 14 },
       10,
       3.2,
       context.season === "autumn" ? [LANTERN_RED, "#F2B030"] : [LANTERN_RED],
@@ -373,7 +372,11 @@ export const taipeiFace = defineCity({
     markFloodlit([
       translateNodes(createPoint(80, 162), drawMemorialHall(), 1.1),
     ]),
-    translateNodes(createPoint(254, GROUND_Y), drawTaipei101()),
+    translateNodes(createPoint(248, GROUND_Y), drawTaipei101()),
+    markFloodlit([
+      translateNodes(createPoint(342, 188), drawTemple(), 1.04),
+      fillRect(createRect(280, 187, 120, 3), "#C8C0B4"),
+    ]),
   ],
   drawForeground,
 });

@@ -21,8 +21,8 @@ import {
 import { drawBough } from "./parts/boughs";
 import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
 import { drawLanterns } from "./parts/lanterns";
-import { drawTree, FOLIAGE } from "./parts/plants";
-import { createCornerShading, createRoundShading, SNOW } from "./parts/shading";
+import { drawTree,FOLIAGE } from "./parts/plants";
+import { createCornerShading, createRoundShading,SNOW } from "./parts/shading";
 import { createSnowCapPath, drawHills } from "./parts/terrain";
 import { drawTiledRoof, drawTimberWall } from "./parts/tiledRoofs";
 import type { ArtContext } from "./scene/CityArt";
@@ -86,7 +86,16 @@ function drawTowerSteel(paint: Paint): SceneNode[] {
       1.3,
       ROUND_STROKE,
     ),
-    fillPath("M-20-21H20L31 0H23Q14-17 0-17T-23 0H-31Z", paint),
+    strokePath(
+      "M-19-20-30 0M19-20 30 0M-19-20h38M-23 0Q-14-16 0-16T23 0",
+      paint,
+      1.7,
+    ),
+    strokePath(
+      "M-30 0l9.5-4-5.5-3.6 10-1.4-6.6-5 12 1-9-7M30 0l-9.5-4 5.5-3.6-10-1.4 6.6-5-12 1 9-7M-10.5-13l-1-7L-5-15.6 0-20l5 4.4 6.5-4.4-1 7",
+      paint,
+      0.8,
+    ),
     fillPath(
       createProfilePath(0, [
         [0.3, -144],
@@ -128,11 +137,7 @@ function drawTokyoTower(): SceneNode[] {
         ]),
       ),
     ]),
-    strokePath(
-      "M-27-1l5-5-1-2 6-3v-3l7-3M27-1l-5-5 1-2-6-3v-3l-7-3",
-      "#9B2A1C",
-      0.6,
-    ),
+    fillPath("M-19-20h38L30 0h-7Q14-16 0-16T-23 0h-7Z", "#B5351F50"),
     markFloodlit([
       fillPath(
         createProfilePath(0, [
@@ -313,7 +318,7 @@ function drawZojoji({ isSnowy }: ArtContext): SceneNode[] {
 function drawForeground(context: ArtContext): SceneNode[] {
   const colour = FOLIAGE.cherry[context.season];
   return [
-    ...[196, 232, 328].flatMap((x) =>
+    ...[190, 232, 334].flatMap((x) =>
       drawTree(
         createPoint(x, 156),
         27,
@@ -327,8 +332,8 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...drawTree(createPoint(148, 198), 46, FOLIAGE.ginkgo, context),
     ...drawTree(createPoint(384, 204), 44, FOLIAGE.cherry, context),
     drawBough(
-      createPoint(402, 22),
-      0.8,
+      createPoint(402, 24),
+      0.9,
       colour
         ? { shape: context.season === "spring" ? "blossom" : "leaf", colour }
         : null,
@@ -344,11 +349,11 @@ export const tokyoFace = defineCity({
   hasSnow: true,
   drawBackdrop,
   drawLandmarks: (context) => [
-    ...drawFuji(context),
-    ...drawSkyline(createRect(84, 119, 282, 33), "#A5B8D2", 8),
-    translateNodes(createPoint(338, GROUND_Y), drawSkytree(), 0.9),
+    translateNodes(createPoint(14, 0), drawFuji(context), 0.92, 1),
+    ...drawSkyline(createRect(84, 122, 282, 30), "#A5B8D2", 8),
+    translateNodes(createPoint(342, GROUND_Y), drawSkytree(), 0.9),
     ...drawSkyline(createRect(-4, 131, 408, 26), "#D9D4D0", 14),
-    translateNodes(createPoint(282, GROUND_Y), drawTokyoTower()),
+    translateNodes(createPoint(292, GROUND_Y), drawTokyoTower()),
   ],
   drawForeground,
 });

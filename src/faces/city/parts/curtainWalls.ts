@@ -15,7 +15,7 @@ import {
 } from "../../primitives/nodes";
 import { createRectPath, formatPath } from "../../primitives/paths";
 import { createRandom } from "../../primitives/random";
-import type { Colour, Rect, SceneNode } from "../../scene";
+import type { Colour, Point, Rect, SceneNode } from "../../scene";
 import { markEmissive } from "../scene/grading";
 import { LAMPLIGHT } from "./architecture";
 import { applyHaze, shadeColour } from "./shading";
@@ -157,4 +157,25 @@ export function drawSkyline(
       drawLitFloors(frame, 2.4),
     ]),
   ];
+}
+
+/** Laser beams that fade out from `source` towards each of `endXPositions` at the top of the panorama. */
+export function drawLaserBeams(
+  source: Point,
+  endXPositions: number[],
+  colour: Colour,
+): SceneNode {
+  const extent = createRect(0, 6, 0, source.y - 6);
+  const beams = endXPositions.map(
+    (x) => formatPath`M${source}L${x - 2} ${extent.y}h4Z`,
+  );
+  return markEmissive([
+    fillPath(
+      beams.join(""),
+      createVerticalGradient(extent, [
+        withAlpha(colour, 0),
+        withAlpha(colour, 0.75),
+      ]),
+    ),
+  ]);
 }

@@ -49,7 +49,7 @@ function listCragPoints(
   });
 }
 
-/** Returns the shaded face between a descending ridge segment and the spur below its summit. */
+/** Returns the shaded face under a descending ridge segment, and a gully on the lit face. */
 function createFacetPath(
   summit: Point,
   saddle: Point,
@@ -59,21 +59,36 @@ function createFacetPath(
   const height = baseY - summit.y;
   const width = saddle.x - summit.x;
   const knee = createPoint(
-    summit.x - height * random(0.02, 0.14),
-    summit.y + height * random(0.25, 0.4),
+    summit.x + height * random(-0.06, 0.1),
+    summit.y + height * random(0.2, 0.32),
   );
-  const foot = createPoint(saddle.x + width * random(-0.2, 0.3), baseY);
-  return createPolygonPath([
-    createPoint(summit.x, summit.y - 4),
-    ...listCragPoints(summit, knee, 1.8, random),
-    ...listCragPoints(knee, foot, 2.6, random),
-    ...listCragPoints(foot, saddle, 2, random),
-    saddle,
-    createPoint(saddle.x, summit.y - 4),
-  ]);
+  const foot = createPoint(saddle.x + width * random(0.1, 0.4), baseY);
+  const gullyTop = createPoint(
+    summit.x - height * 0.08,
+    summit.y + height * 0.14,
+  );
+  const gullyFoot = createPoint(
+    summit.x - height * random(0.2, 0.36),
+    summit.y + height * random(0.5, 0.7),
+  );
+  return (
+    createPolygonPath([
+      createPoint(summit.x, summit.y - 4),
+      ...listCragPoints(summit, knee, 1.8, random),
+      ...listCragPoints(knee, foot, 2.6, random),
+      foot,
+      saddle,
+      createPoint(saddle.x, summit.y - 4),
+    ]) +
+    createPolygonPath([
+      ...listCragPoints(gullyTop, gullyFoot, 1.4, random),
+      gullyFoot,
+      createPoint(gullyTop.x - height * 0.02, gullyTop.y + height * 0.2),
+    ])
+  );
 }
 
-/** Returns the area above a jagged line whose tongues of snow reach below `snowLineY`. */
+/** Returns the area above an uneven line whose tongues of snow reach about `tongueLength` below `snowLineY`. */
 export function createSnowCapPath(
   left: number,
   right: number,
@@ -81,14 +96,15 @@ export function createSnowCapPath(
   tongueLength = 7,
 ): string {
   const random = createRandom(left + snowLineY);
-  const count = Math.ceil((right - left) / 3.2);
-  const edge = createRange(count + 1).map((index) =>
-    createPoint(
-      interpolate(left, right, index / count) + random(-1, 1),
-      snowLineY +
-        tongueLength * (index % 2 === 0 ? random(0, 1) : random(-0.6, 0)),
-    ),
-  );
+  const count = Math.ceil((right - left) / 4);
+  const edge = createRange(count + 1).map((index) => {
+    const drift = 0.45 * Math.sin(index * 0.55) + 0.3 * Math.sin(index * 0.23);
+    const tongue = index % 2 === 0 ? random() ** 2 * 1.2 : random(-0.4, 0.1);
+    return createPoint(
+      interpolate(left, right, index / count) + random(-2, 2),
+      snowLineY + tongueLength * (drift + tongue),
+    );
+  });
   return createPolygonPath([
     createPoint(left, 0),
     ...edge,
