@@ -1,35 +1,34 @@
 /** Amsterdam on the Prinsengracht: gabled houses and the Westertoren behind an arched bridge with bicycles. */
+import type { Season } from "../../core/astronomy/season";
 import { WHITE } from "../primitives/colours";
 import {
   createPoint,
   createRect,
   getCenter,
+  offsetPoint,
   splitIntoRows,
 } from "../primitives/geometry";
 import {
   fillPath,
   fillRect,
-  ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  createCirclePath,
-  createTickPath,
-  formatPath,
-} from "../primitives/paths";
-import type { Colour, Point, SceneNode } from "../scene";
+import { createCirclePath, formatPath } from "../primitives/paths";
+import type { Colour, SceneNode } from "../scene";
 import type { ArchBridge } from "./parts/archBridge";
-import { drawArchBridge } from "./parts/archBridge";
+import { drawArchBridge, getBridgeSection } from "./parts/archBridge";
 import {
   createDomePath,
   createOpeningPath,
   drawStreetLamp,
   drawWindows,
 } from "./parts/architecture";
+import { drawBicycle } from "./parts/bicycle";
 import { drawBirds } from "./parts/figures";
 import {
   CAST_SHADOW,
+  createSteps,
   drawCornices,
   drawOpenings,
   drawPinnacles,
@@ -37,12 +36,7 @@ import {
   drawTowerClock,
 } from "./parts/monuments";
 import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
-import {
-  createCornerShading,
-  createRoundShading,
-  shadeColour,
-  SNOW,
-} from "./parts/shading";
+import { createCornerShading, createRoundShading, SNOW } from "./parts/shading";
 import { drawStringLights } from "./parts/streetLife";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
@@ -61,11 +55,17 @@ const GABLE_PATHS: Record<Gable, string> = {
   bell: "M-13 0v-2q6-2 6.5-11q0-5 2-6q4.5-5 9 0q2 1 2 6Q7-4 13-2V0",
   spout: "M-13 0-3-18v-4h6v4L13 0",
 };
+const FLOWER_COLOURS: Record<Season, Colour[]> = {
+  spring: ["#E8302E", "#F8D030"],
+  summer: ["#F060A8", "#FDF2F6"],
+  autumn: ["#E8862A", "#A8382E"],
+  winter: [SNOW],
+};
 const BRIDGE: ArchBridge = {
-  left: { x: 150, deckY: 149, waterY: 180 },
-  right: { x: 402, deckY: 147, waterY: 184 },
-  pierPositions: [150, 226, 316, 402],
-  colour: "#A9553C",
+  left: { x: -8, deckY: 149, waterY: 163 },
+  right: { x: 410, deckY: 146, waterY: 182 },
+  pierPositions: [-8, 36, 90, 154, 228, 314, 410],
+  colour: "#8E4A3A",
   pierColour: "#C9B8A2",
 };
 
@@ -193,57 +193,11 @@ function drawCanalFront(context: ArtContext): SceneNode[] {
   ];
 }
 
-function drawBicycle(
-  position: Point,
-  colour: Colour,
-  direction: number,
-): SceneNode {
-  const wheels = [-7, 7].map((x) => createPoint(x, -4.6));
-  return translateNodes(
-    position,
-    [
-      strokePath(
-        wheels
-          .map((hub) => createTickPath(hub, 0, 4.4, { count: 10 }))
-          .join(""),
-        "#D8DCE0",
-        0.2,
-      ),
-      strokePath(
-        wheels.map((hub) => createCirclePath(hub, 4.5)).join(""),
-        "#14161E",
-        0.9,
-      ),
-      strokePath(
-        "M-7-4.6h5.4L-4-12.4M-7-4.6l3.6-6M-1.6-4.6Q3-6 4.8-11.4M7-4.6 4.2-14",
-        colour,
-        1,
-        ROUND_STROKE,
-      ),
-      strokePath(
-        "M-5.6-12.8h3M4.2-14q-1-1.4-3-.6",
-        "#14161E",
-        1.1,
-        ROUND_STROKE,
-      ),
-      fillPath("M5.4-13.6h4.6l-.6 3.4H6Z", "#D2A462"),
-    ],
-    direction * 1.25,
-    1.25,
-  );
-}
-
 function drawFlowerBox(x: number, { season }: ArtContext): SceneNode[] {
-  const flowers = {
-    spring: ["#E8302E", "#F8D030"],
-    summer: ["#F060A8", "#FDF2F6"],
-    autumn: ["#E8862A", "#A8382E"],
-    winter: [SNOW],
-  }[season];
   return [
     fillRect(createRect(x - 8, 141, 16, 4), IRON),
     ...drawLeafMass(createPoint(x, 139), 10, 3.6, "#3F8A48"),
-    ...flowers.map((colour, index) =>
+    ...FLOWER_COLOURS[season].map((colour, index) =>
       strokePath(
         formatPath`M${x - 8 + index * 2} ${138 + index}q8-5 16 0`,
         colour,
@@ -255,7 +209,7 @@ function drawFlowerBox(x: number, { season }: ArtContext): SceneNode[] {
 }
 
 function drawHouseboat(): SceneNode {
-  return translateNodes(createPoint(70, 172), [
+  return translateNodes(createPoint(96, 186), [
     fillPath("M-28-6v-10h48v10Z", createCornerShading("#2F7A68", 14)),
     strokePath("M-30-16.4h52", TRIM, 1.6),
     ...drawWindows(createRect(-27, -15, 40, 8), {
@@ -269,9 +223,50 @@ function drawHouseboat(): SceneNode {
   ]);
 }
 
+function createArchLightPath(): string {
+  const piers = BRIDGE.pierPositions.map((x) => getBridgeSection(BRIDGE, x));
+  return piers
+    .slice(1)
+    .map(({ top, height }, index) => {
+      const previous = piers[index];
+      const start = offsetPoint(
+        previous.top,
+        previous.height * 0.14,
+        previous.height,
+      );
+      const end = offsetPoint(top, -height * 0.14, height);
+      return formatPath`M${start}C${offsetPoint(start, 0, -previous.height * 0.9)} ${offsetPoint(end, 0, -height * 0.9)} ${end}`;
+    })
+    .join("");
+}
+
+function drawNearQuay(context: ArtContext): SceneNode[] {
+  const quay = "M236 192q24-9 56-9H402v9Z";
+  const tulips = FLOWER_COLOURS[context.season].flatMap((colour, row) => [
+    strokePath(
+      formatPath`M${352 + row * 3} ${183 + row * 3}H402`,
+      "#3F8A48",
+      14,
+      { dash: [0.9, 5.1] },
+    ),
+    fillPath(
+      createSteps(352.4 + row * 3, 400.4 + row * 3, 9)
+        .map(
+          (x, index) =>
+            formatPath`M${x} ${178 + row * 4 - (index % 2)}q-3 0-2.2-5l1.3 1.2.9-1.6.9 1.6 1.3-1.2q.8 5-2.2 5Z`,
+        )
+        .join(""),
+      colour,
+    ),
+  ]);
+  return [
+    fillPath(quay, context.isSnowy ? SNOW : "#B9A898"),
+    markFloodlit([drawBicycle(createPoint(322, 187), "#FFF6E2", -2.3)]),
+    ...(context.isSnowy ? [] : tulips),
+  ];
+}
+
 function drawForeground(context: ArtContext): SceneNode[] {
-  const archLights =
-    "M155 180C155 153 221 152 221 181M231 181C231 152 311 151 311 183M321 183C321 151 397 151 397 184";
   return [
     fillPath("M0 151H400v5H0Z", "#6A4A42"),
     ...[
@@ -280,23 +275,23 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ].flatMap(([x, height]) =>
       drawTree(createPoint(x, 152), height, FOLIAGE.broadleaf, context),
     ),
-    drawHouseboat(),
     ...drawTree(
-      createPoint(178, 152),
-      54,
+      createPoint(190, 152),
+      50,
       { ...FOLIAGE.ginkgo, spring: "#F5C0D0" },
       context,
     ),
     ...drawArchBridge(BRIDGE),
-    fillPath("M128 152h20v29h-20Z", shadeColour(BRIDGE.colour, 0.15)),
-    drawStringLights(archLights, 4.4, 1.3),
-    strokePath("M150 138.5 402 136.5M150 143.5 402 142", IRON, 0.7),
-    strokePath("M150 143.6 402 141.8", IRON, 11, { dash: [1, 11] }),
-    ...[196, 290, 372].flatMap((x) => drawFlowerBox(x, context)),
-    drawBicycle(createPoint(256, 148.4), "#F6F0E0", 1),
-    drawBicycle(createPoint(340, 147.6), "#F58A1F", -1),
-    ...drawStreetLamp(createPoint(226, 148), 36, IRON),
-    ...drawStreetLamp(createPoint(316, 147), 36, IRON),
+    drawStringLights(createArchLightPath(), 4.4, 1.3),
+    strokePath("M0 143 402 137M0 146 402 142", IRON, 0.7),
+    strokePath("M0 146 402 141.6", IRON, 8, { dash: [0.9, 11] }),
+    ...[254, 290, 372].flatMap((x) => drawFlowerBox(x, context)),
+    drawBicycle(createPoint(196, 147.6), "#F58A1F", 1.1),
+    ...[90, 228, 314].flatMap((x) =>
+      drawStreetLamp(createPoint(x, 148), 18 + x * 0.06, IRON),
+    ),
+    drawHouseboat(),
+    ...drawNearQuay(context),
     drawBirds(createRect(204, 30, 44, 14), 4, WHITE),
   ];
 }

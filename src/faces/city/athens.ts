@@ -12,7 +12,6 @@ import {
 import { createEllipsePath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import type { Colour, SceneNode } from "../scene";
-import { drawWindows } from "./parts/architecture";
 import { drawBirds, drawFigures } from "./parts/figures";
 import { drawCypress, drawOliveTree } from "./parts/mediterraneanTrees";
 import {
@@ -20,6 +19,7 @@ import {
   createSteps,
   drawColumns,
   drawCornices,
+  drawLitArcade,
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
@@ -33,6 +33,7 @@ import { defineCity } from "./scene/defineCity";
 import { markFloodlit } from "./scene/grading";
 
 const GROUND_Y = 150;
+const PARTHENON_BASE = { x: 262, y: 80 };
 const MARBLE = "#F8E8C6";
 const ROCK = "#C9A47E";
 const WALL = "#E0C294";
@@ -60,7 +61,6 @@ function drawParthenonFlank(): SceneNode[] {
     };
   });
   return [
-    fillPath("M36-32 60-28v6l6 6h8v-9l14 1V0H36Z", "#76605A"),
     fillPath(
       columns
         .map(
@@ -77,15 +77,23 @@ function drawParthenonFlank(): SceneNode[] {
     strokePath("M38-39.4 58-36M75-33l18 3.2", "#A08C80", 3.2, {
       dash: [1.2, 1.8],
     }),
-    fillPath("M37 0H94l2 5H41Z", shadeColour(MARBLE, 0.3)),
+    fillPath("M37 0H94l2 6.5H41Z", shadeColour(MARBLE, 0.3)),
   ];
 }
 
+/** The inner walls belong to the backdrop, so that the silhouette keeps the gaps between the columns. */
+function drawCella(): SceneNode {
+  return translateNodes(PARTHENON_BASE, [
+    fillPath("M35-32 60-28v6l6 6h8v-9l14 1V0H35Z", "#6A5452"),
+    fillPath("M-33-32H35V0h-68Z", "#7E5E50"),
+    fillPath("M-5-24H6V0H-5ZM-33-32H35v4h-68Z", "#523E42"),
+  ]);
+}
+
 function drawParthenon(): SceneNode {
-  return translateNodes(createPoint(262, 80), [
+  return translateNodes(PARTHENON_BASE, [
     ...drawParthenonFlank(),
-    fillPath("M-33-32H35V0h-68Z", "#8A6A58"),
-    fillPath("M-5-24H6V0H-5ZM-33-32H35v4h-68Z", "#5A4648"),
+
     ...drawColumns(createRect(-36, -32, 72, 32), 8, 5, MARBLE),
     fillPath("M-37.5-42h75v10h-75Z", MARBLE),
     strokePath("M-37-39H37.4", "#B89C78", 4, { dash: [2, 2.8] }),
@@ -171,15 +179,14 @@ function drawOdeon(): SceneNode[] {
     widthRatio: 0.5,
     heightRatio: 0.72,
     colour: "#54403E",
-    litRatio: 1,
   } as const;
   return [
     fillPath(
       "M196 162v-26h10v-9l4-2h22l2 6 4 5h26v-7l14-1 2 8 6 2v24Z",
       createCornerShading("#DDB27C", 279),
     ),
-    ...drawWindows(createRect(208, 126, 24, 10), { ...arches, columns: 3 }),
-    ...drawWindows(createRect(199, 137, 80, 24), {
+    ...drawLitArcade(createRect(208, 126, 24, 10), { ...arches, columns: 3 }),
+    ...drawLitArcade(createRect(199, 137, 80, 24), {
       ...arches,
       columns: 10,
       rows: 2,
@@ -194,8 +201,9 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       "M0 106l36-9 44 8 50-5 90 10 110-16 70-8v64H0Z",
       applyHaze("#8A86B0", 0.56),
     ),
+    markFloodlit([drawCella()]),
     fillPath(
-      "M14 130q30-12 44-30l8-11h6l9 14q16 16 46 27Z",
+      "M4 130q30-10 44-24l8-3 7-12 4-2h7l5 8 9 3 6 8q14 14 40 22Z",
       createCornerShading(applyHaze("#A8A078", 0.36), 70, 0.12),
     ),
     markFloodlit([fillPath("M65 89.5v-3h2a2 2.4 0 0 1 4 0h2v3Z", WHITE)]),
@@ -276,7 +284,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
 }
 
 export const athensFace = defineCity({
-  focusX: 274,
+  focusX: 286,
   horizonY: 104,
   groundY: GROUND_Y,
   drawBackdrop,

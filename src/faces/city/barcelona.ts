@@ -26,12 +26,12 @@ import {
   createDomePath,
   createOpeningPath,
   drawLampGlow,
-  drawWindows,
 } from "./parts/architecture";
 import { drawBirds } from "./parts/figures";
 import { drawCypress } from "./parts/mediterraneanTrees";
 import {
   createSteps,
+  drawLitArcade,
   drawOpenings,
   drawPinnacles,
   drawSquareTower,
@@ -154,14 +154,13 @@ function drawSagradaFamilia(): SceneNode[] {
       2.8,
       ROUND_STROKE,
     ),
-    ...drawWindows(createRect(218, 109, 108, 32), {
+    ...drawLitArcade(createRect(218, 109, 108, 32), {
       columns: 12,
       rows: 2,
       shape: "pointed",
       widthRatio: 0.42,
       heightRatio: 0.76,
       colour: RECESS,
-      litRatio: 0.8,
     }),
     drawBellTower(248, 102, SANDSTONE, "#D8452F"),
     drawBellTower(296, 102, SANDSTONE, "#D8452F"),
@@ -207,12 +206,11 @@ function drawGatehouse(): SceneNode {
       { columns: 3, shape: "round", widthRatio: 0.6, heightRatio: 0.86 },
       "#FBF6EA",
     ),
-    ...drawWindows(createRect(-22, -17, 44, 13), {
+    ...drawLitArcade(createRect(-22, -17, 44, 13), {
       columns: 3,
       shape: "round",
       widthRatio: 0.36,
       colour: "#2F6E78",
-      litRatio: 1,
     }),
     fillCircle(createPoint(0, -26), 2.4, "#FBF6EA"),
   ]);

@@ -1,4 +1,5 @@
 /** Budapest from the Buda bank: Parliament across the Danube, with the Chain Bridge and one of its lions. */
+import type { Season } from "../../core/astronomy/season";
 import { WHITE } from "../primitives/colours";
 import { createPoint, createRect } from "../primitives/geometry";
 import {
@@ -11,16 +12,15 @@ import {
 } from "../primitives/nodes";
 import { formatPath } from "../primitives/paths";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
-import {
-  createOpeningPath,
-  drawStreetLamp,
-  drawWindows,
-} from "./parts/architecture";
+import { createOpeningPath, drawStreetLamp } from "./parts/architecture";
 import { drawSailboat } from "./parts/boats";
-import { drawBirds } from "./parts/figures";
+import type { BoughGrowth } from "./parts/boughs";
+import { drawBough } from "./parts/boughs";
+import { drawBirds, drawFigures } from "./parts/figures";
 import {
   createSteps,
   drawCornices,
+  drawLitArcade,
   drawOpenings,
   drawPinnacles,
   drawRibbedDome,
@@ -47,6 +47,12 @@ const LIMESTONE = "#F4E8D0";
 const ROOF = "#A2443C";
 const RECESS = "#6A5A66";
 const BRIDGE_STONE = "#CDBB9C";
+const BOUGH_GROWTH: Record<Season, BoughGrowth | null> = {
+  spring: { shape: "blossom", colour: "#F8C8D8" },
+  summer: { shape: "leaf", colour: "#4A9A50" },
+  autumn: { shape: "leaf", colour: "#E8962A" },
+  winter: null,
+};
 const CHAIN = "#3F6660";
 const ROOFSCAPE: RoofscapeStyle = {
   wallColours: ["#F2E2BE", "#E2BFA2", "#EDE6DA"],
@@ -59,14 +65,13 @@ function drawGothicWindows(
   columns: number,
   rows: number,
 ): SceneNode[] {
-  return drawWindows(frame, {
+  return drawLitArcade(frame, {
     columns,
     rows,
     shape: "pointed",
     widthRatio: 0.54,
     heightRatio: 0.76,
     colour: RECESS,
-    litRatio: 0.2,
   });
 }
 
@@ -133,14 +138,13 @@ function drawParliament({ isSnowy }: ArtContext): SceneNode {
     drawSquareTower(0, "18,-41 22,-32", roofColour, 16),
     drawSquareTower(0, "22,-32 22,0", LIMESTONE, 22),
     drawPinnacles(createSteps(-18, 18, 7), -31, 2.6, 7, LIMESTONE),
-    ...drawWindows(createRect(-21, -30, 42, 26), {
+    ...drawLitArcade(createRect(-21, -30, 42, 26), {
       columns: 7,
       rows: 2,
       shape: "pointed",
       widthRatio: 0.66,
       heightRatio: 0.82,
       colour: RECESS,
-      litRatio: 1,
     }),
     ...[-1, 1].flatMap((side) => drawWing(side, roofColour)),
     fillPath("M-110 3v-5h220v5Z", "#C9B89E"),
@@ -152,7 +156,11 @@ function drawBridgePier(position: Point, scale: number): SceneNode {
   return translateNodes(
     position,
     [
-      fillPath(createOpeningPath(createRect(-10, -34, 15, 34)), "#4A4A5E"),
+      fillPathWithHoles(
+        createOpeningPath(createRect(-10, -34, 15, 34)) +
+          createOpeningPath(createRect(-5.4, -30, 9, 30)),
+        "#6E6468",
+      ),
       fillPathWithHoles(
         `M-15 0v-48h30V0Z${createOpeningPath(createRect(-9, -33, 12, 33))}`,
         createCornerShading(BRIDGE_STONE, 9),
@@ -273,13 +281,26 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...(context.isSnowy
       ? [fillPath(iceFloes, SNOW)]
       : [drawSailboat(createPoint(116, 183), 0.9, "#D2452F")]),
-    ...[232, 352].flatMap((x) =>
-      drawTree(createPoint(x, 139), 18, FOLIAGE.cherry, context),
+    ...[236, 252, 334, 350].flatMap((x) =>
+      drawTree(createPoint(x, 139), 22, FOLIAGE.cherry, context),
     ),
     ...drawChainBridge(),
-    ...drawStreetLamp(createPoint(322, 172), 30),
+    fillPath("M286 190l14-13 100-9v22Z", shadeColour(BRIDGE_STONE, 0.2)),
+    strokePath(
+      "M286 190l14-13 100-9",
+      context.isSnowy ? SNOW : BRIDGE_STONE,
+      2,
+    ),
+    ...drawStreetLamp(createPoint(322, 186), 40),
+    ...drawFigures([304, 311], 189, 15, context),
     markFloodlit([drawLion(context)]),
     ...drawTree(createPoint(6, 204), 66, FOLIAGE.maple, context),
+    drawBough(
+      createPoint(402, 26),
+      0.95,
+      BOUGH_GROWTH[context.season],
+      context.isSnowy,
+    ),
     drawBirds(createRect(200, 50, 44, 18), 5, WHITE),
   ];
 }

@@ -1,6 +1,12 @@
 /** Lisbon from an Alfama street: a yellow tram below the tiled hillside, with the 25 de Abril Bridge over the Tagus. */
 import { WHITE } from "../primitives/colours";
-import { createPoint, createRange, createRect } from "../primitives/geometry";
+import {
+  createPoint,
+  createRange,
+  createRect,
+  ORIGIN,
+} from "../primitives/geometry";
+import { drawLightPool } from "../primitives/lighting";
 import {
   clipNodes,
   fillCircle,
@@ -15,6 +21,7 @@ import {
   drawLampGlow,
   drawStreetLamp,
   drawWindows,
+  LAMPLIGHT,
 } from "./parts/architecture";
 import { drawSailboat } from "./parts/boats";
 import { drawBirds, drawFigures } from "./parts/figures";
@@ -98,7 +105,7 @@ function drawSuspensionBridge(): SceneNode[] {
 function drawCastle(): SceneNode[] {
   const stone = "#D8BE92";
   return [
-    fillPath("M300 54h84v24h-84Z", shadeColour(stone, 0.12)),
+    fillPath("M300 54h100v24H300Z", shadeColour(stone, 0.12)),
     strokePath("M300 53h84", shadeColour(stone, 0.12), 2.4, {
       dash: [1.8, 1.4],
     }),
@@ -134,7 +141,7 @@ function drawHillside(context: ArtContext): SceneNode[] {
       drawRoofscape(
         {
           from: createPoint(x, leftY),
-          to: createPoint(380, rightY),
+          to: createPoint(400, rightY),
           houseWidth: 16,
           wallHeight: 22,
           haze: 0.1,
@@ -255,7 +262,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   const street = "M100 190Q210 170 290 148h64l46 22v20Z";
-  const bunting = "M196 118Q270 92 352 84";
+  const bunting = "M232 82Q296 96 352 76";
   return [
     drawSailboat(createPoint(104, 141), 0.7, "#E2573F"),
     ...drawRoofscape(
@@ -288,7 +295,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       ROOFSCAPE,
       context,
     ),
-    ...drawTree(createPoint(186, 174), 60, FOLIAGE.jacaranda, context),
+    ...drawTree(createPoint(204, 172), 54, FOLIAGE.jacaranda, context),
     strokePath("M100 187Q210 167 290 145", "#F4ECDC", 8),
     strokePath("M100 187Q210 167 290 145", AZULEJO_BLUE, 3, { dash: [3, 1.4] }),
     fillPath(street, "#A9A2A4"),
@@ -303,7 +310,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       ),
     ]),
     strokePath(
-      "M190 190Q236 174 300 152M246 190Q276 170 330 152",
+      "M186 190Q236 174 300 152M238 190Q272 170 330 152",
       "#4A4654",
       1.3,
     ),
@@ -324,16 +331,25 @@ function drawForeground(context: ArtContext): SceneNode[] {
           strokePath(bunting, "#2FA56A", 2.4, { dash: [0, 3.5, 2, 1.5] }),
         ]
       : []),
-    strokePath("M262 76 352 61", "#2A2C38", 0.4),
+    strokePath("M232 164V72m0 6Q300 73 352 62", "#2A2C38", 0.5),
+    strokePath("M232 164V76", "#2A2C38", 1.3),
+    markEmissive([
+      translateNodes(
+        createPoint(244, 177),
+        [drawLightPool(ORIGIN, 44, LAMPLIGHT, 0.55)],
+        1,
+        0.26,
+      ),
+    ]),
     drawTram(),
-    ...drawStreetLamp(createPoint(218, 168), 44),
+    ...drawStreetLamp(createPoint(146, 181), 40),
     ...drawFigures([346, 356], 180, 24, context),
     drawBirds(createRect(226, 52, 44, 16), 4, WHITE),
   ];
 }
 
 export const lisbonFace = defineCity({
-  focusX: 282,
+  focusX: 276,
   horizonY: 116,
   groundY: WATER_Y,
   waterColour: "#2A8CC0",

@@ -33,6 +33,7 @@ import { drawBirds, drawFigures } from "./parts/figures";
 import {
   createSteps,
   drawCornices,
+  drawLitArcade,
   drawOpenings,
   drawPinnacles,
   drawRibbedDome,
@@ -53,9 +54,9 @@ const RECESS = "#7C6446";
 const SLATE = "#56657C";
 const GILT = "#E9B840";
 const BRIDGE: ArchBridge = {
-  left: { x: 96, deckY: 141, waterY: 151 },
+  left: { x: -6, deckY: 143, waterY: 150 },
   right: { x: 430, deckY: 138, waterY: 186 },
-  pierPositions: [96, 124, 160, 206, 264, 338, 430],
+  pierPositions: [-6, 16, 43, 75, 112, 155, 206, 266, 338, 430],
   colour: "#5E9B72",
   pierColour: "#CFC8B6",
 };
@@ -128,13 +129,12 @@ function drawPanelling(
   columns: number,
   rows: number,
 ): SceneNode[] {
-  return drawWindows(frame, {
+  return drawLitArcade(frame, {
     columns,
     rows,
     shape: "pointed",
     heightRatio: 0.74,
     colour: RECESS,
-    litRatio: 0.25,
   });
 }
 
@@ -251,6 +251,7 @@ function drawBus(): SceneNode {
 function drawForeground(context: ArtContext): SceneNode[] {
   const embankment = "M0 190V166q70 2 128 24Z";
   return [
+    ...drawTree(createPoint(192, 146), 30, FOLIAGE.cherry, context),
     drawBus(),
     ...drawFigures([218, 222, 243, 354, 359, 384], 142, 10, context),
     ...drawArchBridge(BRIDGE),
@@ -279,7 +280,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
 }
 
 export const londonFace = defineCity({
-  focusX: 274,
+  focusX: 262,
   horizonY: 122,
   groundY: WATER_Y,
   waterColour: "#3F7690",

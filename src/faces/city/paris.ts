@@ -4,17 +4,12 @@ import { createPoint, createRect, ORIGIN } from "../primitives/geometry";
 import { createLinearGradient } from "../primitives/gradients";
 import {
   fillPath,
-  fillRect,
   ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  createLinePath,
-  createPolygonPath,
-  formatPath,
-} from "../primitives/paths";
-import type { Colour, Point, SceneNode } from "../scene";
+import { createLinePath, createPolygonPath } from "../primitives/paths";
+import type { Colour, SceneNode } from "../scene";
 import { drawArchBridge } from "./parts/archBridge";
 import {
   createOpeningPath,
@@ -23,8 +18,8 @@ import {
   drawWindows,
 } from "./parts/architecture";
 import { drawBirds } from "./parts/figures";
+import { drawMansardBlock, PARIS_LIMESTONE, ZINC } from "./parts/mansardBlock";
 import {
-  createSteps,
   drawCornices,
   drawOpenings,
   drawRibbedDome,
@@ -34,13 +29,8 @@ import {
 import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
 import type { RoofscapeStyle } from "./parts/roofscape";
 import { drawRoofscape } from "./parts/roofscape";
-import {
-  applyHaze,
-  createCornerShading,
-  createRoundShading,
-  shadeColour,
-  SNOW,
-} from "./parts/shading";
+import { applyHaze, createRoundShading, shadeColour } from "./parts/shading";
+import { drawStringLights } from "./parts/streetLife";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -48,10 +38,8 @@ import { markEmissive, markFloodlit } from "./scene/grading";
 const WATER_Y = 153;
 const TOWER_BASE = { x: 256, y: 150 };
 const IRON = "#8A5F3E";
-const LIMESTONE = "#F0E2C6";
-const ZINC = "#66788F";
 const ROOFSCAPE: RoofscapeStyle = {
-  wallColours: [LIMESTONE, "#E3D0B2", "#F6EEDD"],
+  wallColours: [PARIS_LIMESTONE, "#E3D0B2", "#F6EEDD"],
   roofColour: ZINC,
   roofPitch: 0.3,
 };
@@ -171,13 +159,36 @@ function drawSacreCoeur(): SceneNode[] {
   ];
 }
 
+function drawMontmartre(context: ArtContext): SceneNode[] {
+  return [
+    fillPath(
+      "M290 150q4-32 24-43h42q24 8 44 10v33Z",
+      applyHaze(getGrassColour(context), 0.3),
+    ),
+    fillPath("M329 107h10l4 14h-18Z", "#EDE8DC"),
+    ...[
+      [122, 11, 0.35],
+      [134, 15, 0.2],
+    ].flatMap(([y, houseWidth, haze]) =>
+      drawRoofscape(
+        {
+          from: createPoint(290, y + 2),
+          to: createPoint(400, y - 2),
+          houseWidth,
+          wallHeight: 17,
+          haze,
+        },
+        ROOFSCAPE,
+        context,
+      ),
+    ),
+  ];
+}
+
 function drawBackdrop(context: ArtContext): SceneNode[] {
   const dome = createPoint(112, 108);
   return [
-    fillPath(
-      "M0 126H270q30-4 44-19h42q20 8 44 10v37H0Z",
-      applyHaze(getGrassColour(context), 0.4),
-    ),
+    fillPath("M0 124H400v29H0Z", applyHaze(getGrassColour(context), 0.4)),
     markFloodlit([
       drawRoundTower(112, "0,82 0.8,92 2,93 2,98", "#E2B84A"),
       ...drawRibbedDome(dome, 8, 12, "#8D9AA6", "#F2CB55"),
@@ -210,100 +221,17 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       ROOFSCAPE,
       context,
     ),
-    ...[172, 194, 214, 298, 318].flatMap((x) =>
-      drawTree(createPoint(x, 153), 30, FOLIAGE.cherry, context),
+    fillPath(
+      "M222 150l10-30h48l10 30Z",
+      applyHaze(getGrassColour(context), 0.55),
     ),
+    fillPath("M248 150l6.5-30h3l6.5 30Z", "#F4ECDA"),
     fillPath("M0 149H400v4H0Z", "#CDBFA6"),
   ];
 }
 
-/** A Haussmann block with one bay of 12 units for each of `bayCount`. The origin is the left end of its cornice. */
-function drawMansardBlock(
-  position: Point,
-  bayCount: number,
-  scale: number,
-  context: ArtContext,
-): SceneNode {
-  const width = bayCount * 12;
-  const bays = createSteps(6, width - 6, bayCount);
-  const chimneys = bays.filter((_, index) => index % 3 === 1);
-  const flowers = {
-    spring: "#F4A3C0",
-    summer: "#DE3B3B",
-    autumn: "#E0932F",
-    winter: "#4F6B5C",
-  }[context.season];
-  const glazing = { columns: bayCount, widthRatio: 0.36, colour: "#3C475E" };
-  return translateNodes(
-    position,
-    [
-      fillPath(
-        chimneys.map((x) => formatPath`M${x} -16v-9h11v9Z`).join(""),
-        "#DDC9A8",
-      ),
-      strokePath(
-        chimneys.map((x) => formatPath`M${x + 0.8} -26.5h10`).join(""),
-        "#C4643E",
-        3,
-        { dash: [1.4, 1.2] },
-      ),
-      fillPath(
-        formatPath`M4-15l8-5H${width - 12}l8 5Z`,
-        context.isSnowy ? SNOW : "#9DADBE",
-      ),
-      fillPath(
-        formatPath`M0 0q1-10 4-15H${width - 4}q3 5 4 15Z`,
-        createCornerShading(ZINC, width - 5),
-      ),
-      strokePath(formatPath`M4-7.5H${width - 4}`, shadeColour(ZINC, 0.25), 15, {
-        dash: [0.3, 2.7],
-      }),
-      drawOpenings(
-        createRect(0, -12, width, 12),
-        { columns: bayCount, shape: "round", heightRatio: 0.9 },
-        LIMESTONE,
-      ),
-      ...drawWindows(createRect(0, -11, width, 11), {
-        ...glazing,
-        widthRatio: 0.3,
-        heightRatio: 0.7,
-        shape: "round",
-      }),
-      fillRect(
-        createRect(0, 0, width, 52),
-        createCornerShading(LIMESTONE, width - 3),
-      ),
-      ...drawWindows(createRect(0, 2, width, 48), {
-        ...glazing,
-        rows: 3,
-        heightRatio: 0.66,
-      }),
-      strokePath(
-        bays.map((x) => formatPath`M${x} -10V50`).join(""),
-        LIMESTONE,
-        0.4,
-      ),
-      ...drawCornices(
-        width / 2,
-        [0, 16, 32].map((y) => `${width / 2 + 1},${y}`).join(" "),
-        LIMESTONE,
-        1.3,
-      ),
-      strokePath(formatPath`M0 13.5H${width}M0 29.5H${width}`, "#2B3040", 3.6, {
-        dash: [0.35, 0.75],
-      }),
-      strokePath(formatPath`M0 11.7H${width}M0 27.7H${width}`, "#2B3040", 0.45),
-      strokePath(formatPath`M4 11.3H${width}`, flowers, 2, {
-        cap: "round",
-        dash: [0.6, 1.4, 0.6, 1.4, 0.1, 7.9],
-      }),
-    ],
-    scale,
-  );
-}
-
 function drawRiverboat(): SceneNode {
-  return translateNodes(createPoint(250, 182), [
+  return translateNodes(createPoint(262, 164), [
     fillPath("M-22-3v-5h34l7 5Z", "#F6F4EE"),
     ...drawWindows(createRect(-21, -7.6, 33, 4), {
       columns: 9,
@@ -318,21 +246,25 @@ function drawRiverboat(): SceneNode {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
-    ...drawArchBridge({
-      left: { x: 130, deckY: 152, waterY: 168 },
-      right: { x: 354, deckY: 152, waterY: 168 },
-      pierPositions: createSteps(130, 354, 6),
-      colour: "#E2D2B2",
-      pierColour: LIMESTONE,
-    }),
-    ...createSteps(175, 309, 4).flatMap((x) =>
-      drawStreetLamp(createPoint(x, 152), 11),
+    ...[168, 190, 211, 302, 322].flatMap((x) =>
+      drawTree(createPoint(x, 150), 31, FOLIAGE.cherry, context),
     ),
+    fillPath("M0 149H400v5H0Z", "#DCCDB2"),
+    drawStringLights("M150 150H330", 9, 1.2),
     drawRiverboat(),
+    ...drawArchBridge({
+      left: { x: 130, deckY: 165, waterY: 183 },
+      right: { x: 354, deckY: 171, waterY: 200 },
+      pierPositions: [130, 176, 228, 288, 354],
+      colour: "#E2D2B2",
+      pierColour: PARIS_LIMESTONE,
+    }),
+    ...drawStreetLamp(createPoint(228, 167.6), 19),
+    ...drawStreetLamp(createPoint(288, 169), 22),
     drawMansardBlock(createPoint(84, 152), 6, 0.95, context),
     drawMansardBlock(createPoint(-10, 140), 6, 1.4, context),
     drawMansardBlock(createPoint(322, 148), 6, 1.25, context),
-    ...drawTree(createPoint(166, 204), 50, FOLIAGE.broadleaf, context),
+    ...drawTree(createPoint(160, 208), 50, FOLIAGE.broadleaf, context),
     drawBirds(createRect(184, 74, 40, 18), 4),
   ];
 }
@@ -344,9 +276,10 @@ export const parisFace = defineCity({
   waterColour: "#4A8A9C",
   hasSnow: true,
   drawBackdrop,
-  drawLandmarks: () => [
+  drawLandmarks: (context) => [
+    ...drawMontmartre(context),
     markFloodlit(drawSacreCoeur()),
-    fillPath("M314 108h40l5 5h-50Z", "#DDD8CC"),
+
     drawEiffelTower(),
   ],
   drawForeground,

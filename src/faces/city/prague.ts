@@ -5,11 +5,12 @@ import {
   fillCircle,
   fillPath,
   ROUND_STROKE,
+  strokeCircle,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
 import { formatPath } from "../primitives/paths";
-import type { SceneNode } from "../scene";
+import type { Point, SceneNode } from "../scene";
 import type { ArchBridge } from "./parts/archBridge";
 import { drawArchBridge, getBridgeSection } from "./parts/archBridge";
 import {
@@ -36,7 +37,12 @@ import {
 } from "./parts/plants";
 import type { RoofscapeStyle } from "./parts/roofscape";
 import { drawRoofscape } from "./parts/roofscape";
-import { applyHaze, shadeColour, SNOW } from "./parts/shading";
+import {
+  applyHaze,
+  createCornerShading,
+  shadeColour,
+  SNOW,
+} from "./parts/shading";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -56,8 +62,8 @@ const BRIDGE: ArchBridge = {
   left: { x: -8, deckY: 142, waterY: 154 },
   right: { x: 420, deckY: 141, waterY: 192 },
   pierPositions: [-8, 18, 49, 86, 131, 186, 252, 330, 420],
-  colour: "#C4A67E",
-  pierColour: "#B0926E",
+  colour: "#A8906E",
+  pierColour: "#967E62",
 };
 
 function drawStVitus(): SceneNode {
@@ -229,6 +235,25 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
   ];
 }
 
+/** A robed saint with a gilded halo, or with a cross when `hasCross` is set. */
+function drawSaint(base: Point, height: number, hasCross: boolean): SceneNode {
+  const bronze = "#2C323C";
+  return translateNodes(
+    base,
+    [
+      drawSquareTower(0, "4.4,-8 4.4,-7 3.4,-6 3.6,-1 4.6,0", "#7C6C5C", 1.4),
+      hasCross
+        ? strokePath("M3.4-8 4.6-26M2-23l5 .4", GILT, 0.7)
+        : strokeCircle(createPoint(0, -21.4), 2.7, GILT, 0.6),
+      fillPath(
+        "M-3.4-8q1.4-4 .4-7q-.4-3.6 2.2-4.4a1.5 1.7 0 1 1 1.6 0q2 .6 2.2 3l1.4.4-.2 1.2-1.8.4Q2-11 3.2-8Z",
+        createCornerShading(lightenColour(bronze, 0.12), 0.4),
+      ),
+    ],
+    height / 24,
+  );
+}
+
 function drawSwan(x: number, y: number): SceneNode {
   return translateNodes(createPoint(x, y), [
     fillPath("M-5 0q-2-2-2-4.4q3 2 6 .6q3 0 4.6 1.4L5 0Z", WHITE),
@@ -245,7 +270,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
   return [
     ...(woodColour
       ? drawLeafMass(createPoint(180, 113), 86, 8, woodColour)
-      : [fillPath("M92 108H266v14H92Z", "#DCE4F0")]),
+      : drawLeafMass(createPoint(180, 113), 86, 8, "#9AA4BA")),
     ...drawRoofscape(
       {
         from: createPoint(-4, 126),
@@ -284,9 +309,11 @@ function drawForeground(context: ArtContext): SceneNode[] {
       10,
       context,
     ),
-    ...drawArchBridge(BRIDGE),
-    ...piers.map(({ top, height }) =>
-      drawStatue(top, height * 0.72, "#2E343E", "#6E6258"),
+    markFloodlit(drawArchBridge(BRIDGE)),
+    markFloodlit(
+      piers.map(({ top, height }, index) =>
+        drawSaint(top, height * 0.72, index % 2 === 1),
+      ),
     ),
     ...[108, 160, 220, 372].flatMap((x) =>
       drawStreetLamp(createPoint(x, 142), 8 + x * 0.05),
@@ -299,7 +326,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
 }
 
 export const pragueFace = defineCity({
-  focusX: 268,
+  focusX: 272,
   horizonY: 112,
   groundY: WATER_Y,
   waterColour: "#3E7C94",

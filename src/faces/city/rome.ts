@@ -9,20 +9,20 @@ import {
 import { createLinearGradient } from "../primitives/gradients";
 import {
   clipNodes,
-  fillCircle,
   fillPath,
-  ROUND_STROKE,
+  groupNodes,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createLinePath, createPolygonPath } from "../primitives/paths";
+import {
+  createLinePath,
+  createPolygonPath,
+  createRectPath,
+  formatPath,
+} from "../primitives/paths";
 import { drawSpeckles } from "../primitives/textures";
 import type { Colour, Point, SceneNode } from "../scene";
-import {
-  createOpeningPath,
-  drawLampGlow,
-  drawStreetLamp,
-} from "./parts/architecture";
+import { createOpeningPath, drawStreetLamp } from "./parts/architecture";
 import { drawBirds, drawFigures } from "./parts/figures";
 import { drawCypress, drawUmbrellaPine } from "./parts/mediterraneanTrees";
 import {
@@ -43,15 +43,18 @@ import {
 } from "./parts/plants";
 import type { RoofscapeStyle } from "./parts/roofscape";
 import { drawRoofscape } from "./parts/roofscape";
+import { drawScooter } from "./parts/scooter";
 import { applyHaze, createCornerShading, shadeColour } from "./parts/shading";
 import { drawBlossoms } from "./parts/streetLife";
 import type { ArtContext } from "./scene/CityArt";
+import { PANORAMA } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
 
 const GROUND_Y = 152;
 const ARENA = { centerX: 296, radius: 88, bayDegrees: 7.5 };
 const TRAVERTINE = "#EBC994";
+const INTERIOR_PATH = "M208.5 152V92l40-8h58l4 22 73.5 8v38Z";
 const BRICK = "#C98A5E";
 const ROOFSCAPE: RoofscapeStyle = {
   wallColours: ["#EDB56E", "#D9835A", "#F2DDB4"],
@@ -117,17 +120,7 @@ function drawArcade(
   );
   return [
     fillPath(arches, "#A06C48"),
-    markEmissive([fillPath(arches, "#FFC45E")]),
-    fillPath(
-      createArcadePath(
-        angles.map((degrees) => degrees - 0.6),
-        floorHeight + 1.5,
-        13.4,
-        1.7,
-      ),
-      "#4E3638",
-    ),
-    markEmissive([fillPath(arches, "#FF9A2EB0")]),
+    markEmissive([fillPath(arches, "#F59A2E")]),
     strokePath(columns.join(""), "#FBE8C2A0", 1),
     strokePath(
       createLinePath(
@@ -241,6 +234,29 @@ function drawColosseum(): SceneNode[] {
   ];
 }
 
+/** The arches are holes, so that they also show in the lock screen's silhouette. */
+function cutOutArches(nodes: SceneNode[]): SceneNode {
+  const tiers = [
+    [-90, 23, 0],
+    [-90, 16, 21],
+    [-90, 8, 42],
+    [22.5, 90, 0],
+    [22.5, 90, 21],
+  ];
+  const holes = tiers.map(([fromDegrees, toDegrees, floorHeight]) =>
+    createArcadePath(
+      listBayAngles(fromDegrees - 0.6, toDegrees),
+      floorHeight + 1.5,
+      13.4,
+      1.7,
+    ),
+  );
+  return groupNodes(nodes, {
+    clip: createRectPath(PANORAMA) + holes.join(""),
+    clipRule: "evenodd",
+  });
+}
+
 function drawStPeters(): SceneNode {
   const stone = "#EDE3D2";
   const lead = "#9DB2C2";
@@ -253,7 +269,7 @@ function drawStPeters(): SceneNode {
       cap: "round",
       dash: [0.2, 8],
     }),
-    drawRoundTower(0, "17.5,-31 17.5,-26 19,-26 19,-12", stone),
+    drawRoundTower(0, "17.5,-31 17.5,-26 19,-26 19,-10", stone),
     drawOpenings(
       createRect(-18, -26, 36, 11),
       { columns: 7, widthRatio: 0.4 },
@@ -289,26 +305,6 @@ function drawTempleRuin(): SceneNode[] {
   ];
 }
 
-function drawScooter(context: ArtContext): SceneNode {
-  return translateNodes(createPoint(262, 182), [
-    strokePath("M-7-2.4h.01M8-2.4h.01", "#24242C", 5, ROUND_STROKE),
-    strokePath("M-7-2.4h.01M8-2.4h.01", "#E4E4E0", 2, ROUND_STROKE),
-    fillPath(
-      "M-12-3q0-6 7-6h5q-1 5 2 5h2q2-4 .5-10H7q1 5 1 7.5q3 0 3.5 3.5Z",
-      "#DC3A30",
-    ),
-    strokePath("M-3-10l5 .5-.5 5", "#2A3552", 2, ROUND_STROKE),
-    strokePath(
-      "M-3.5-11l1-5.5 4 2.5h3",
-      context.season === "summer" ? "#FBF6E8" : "#2E7D6B",
-      2.6,
-      ROUND_STROKE,
-    ),
-    fillCircle(createPoint(-2, -20), 2, "#F4EAD2"),
-    drawLampGlow(createPoint(7.5, -13.5), 0.9),
-  ]);
-}
-
 function drawBackdrop(context: ArtContext): SceneNode[] {
   return [
     fillPath("M0 112q40-10 90-2t130 4 180-4v44H0Z", applyHaze("#5E8A6A", 0.6)),
@@ -326,10 +322,13 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       ROOFSCAPE,
       context,
     ),
+    fillPath(INTERIOR_PATH, "#4E3638"),
+    markEmissive([fillPath(INTERIOR_PATH, "#8E3A1C")]),
   ];
 }
 
 function drawForeground(context: ArtContext): SceneNode[] {
+  const road = "M132 190Q210 165 400 163v10q-70 3-104 17Z";
   const flowers = {
     spring: ["#E23B2E", "#FFF3F0"],
     summer: ["#F26FA0"],
@@ -353,7 +352,32 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ),
     fillPath("M208 152H386l14 5H230Z", CAST_SHADOW),
     fillPath("M110 190Q190 160 400 159v19q-50 2-80 12Z", "#E6D4B2"),
-    fillPath("M132 190Q210 165 400 163v10q-70 3-104 17Z", "#8E8790"),
+    fillPath(road, "#77717E"),
+    clipNodes(road, [
+      strokePath(
+        createSteps(0, 27, 10)
+          .map(
+            (offset) =>
+              formatPath`M${110 + offset * 3} 190Q${200 + offset * 3} ${162 + offset * 0.5} 400 ${160 + offset * 0.6}`,
+          )
+          .join(""),
+        "#9A939C",
+        1.3,
+        { dash: [3, 0.9] },
+      ),
+    ]),
+    fillPath(
+      "M104 176h30v3h4v4h-40v-4h6ZM146 174v-7h13v7ZM163 171v-4h7v4Z",
+      "#E4D2B0",
+    ),
+    strokePath("M104 179h30M98 183h40M146 174h13M163 171h7", CAST_SHADOW, 1.2),
+    ...drawLeafMass(
+      createPoint(356, 190),
+      52,
+      11,
+      FOLIAGE.evergreen[context.season],
+    ),
+    ...drawBlossoms(createRect(316, 183, 84, 7), flowers),
     ...drawTree(
       createPoint(196, 162),
       42,
@@ -367,10 +391,10 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ].map(([x, height]) => drawCypress(createPoint(x, 163), height)),
     markFloodlit(drawTempleRuin()),
     ...drawFigures([232, 236, 300, 318, 322], 161, 8, context),
-    drawScooter(context),
+    drawScooter(createPoint(296, 180), context),
     ...drawStreetLamp(createPoint(346, 186), 30),
     drawUmbrellaPine(createPoint(22, 182), 96),
-    drawUmbrellaPine(createPoint(390, 192), 152, "#376F42", -1),
+    drawUmbrellaPine(createPoint(384, 194), 166, "#376F42", -1),
     ...drawLeafMass(
       createPoint(50, 188),
       66,
@@ -387,6 +411,8 @@ export const romeFace = defineCity({
   horizonY: 112,
   groundY: GROUND_Y,
   drawBackdrop,
-  drawLandmarks: () => [markFloodlit([drawStPeters(), ...drawColosseum()])],
+  drawLandmarks: () => [
+    cutOutArches([markFloodlit([drawStPeters(), ...drawColosseum()])]),
+  ],
   drawForeground,
 });

@@ -12,16 +12,13 @@ import {
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
 import type { Colour, Point, SceneNode } from "../scene";
-import {
-  createDomePath,
-  drawLampGlow,
-  drawWindows,
-} from "./parts/architecture";
+import { createDomePath, drawLampGlow } from "./parts/architecture";
 import { drawBirds, drawFigures, drawStatue } from "./parts/figures";
 import {
   CAST_SHADOW,
   createSteps,
   drawCornices,
+  drawLitArcade,
   drawOpenings,
   drawPinnacles,
   drawRibbedDome,
@@ -60,13 +57,12 @@ function drawCampanile(): SceneNode[] {
       ISTRIAN_STONE,
     ),
     drawSquareTower(x, "10.2,50 10.2,65", ISTRIAN_STONE, 5),
-    ...drawWindows(createRect(222.6, 52, 14, 12), {
+    ...drawLitArcade(createRect(222.6, 52, 14, 12), {
       columns: 4,
       shape: "round",
       widthRatio: 0.6,
       heightRatio: 0.75,
       colour: ARCADE_SHADE,
-      litRatio: 1,
     }),
     drawOpenings(
       createRect(237.4, 52, 4.4, 12),
@@ -111,7 +107,6 @@ function drawDogesPalace(): SceneNode[] {
     shape: "pointed",
     colour: ARCADE_SHADE,
     heightRatio: 1,
-    litRatio: 1,
   } as const;
   return [
     fillPath("M250 97l12-5v50h-12Z", "#FBE0CC"),
@@ -131,11 +126,10 @@ function drawDogesPalace(): SceneNode[] {
       ISTRIAN_STONE,
     ),
     drawSquareTower(324, "0,80 1,86 4,91 5.4,92 5.4,116", ISTRIAN_STONE, 4),
-    ...drawWindows(createRect(262, 100.4, 124, 10.6), {
+    ...drawLitArcade(createRect(262, 100.4, 124, 10.6), {
       ...arcade,
       columns: 7,
       widthRatio: 0.29,
-      litRatio: 0.4,
     }),
     drawPinnacles([262, 386], 116, 1.8, 34, ISTRIAN_STONE),
     fillPath("M261.5 115h125v27h-125Z", ISTRIAN_STONE),
@@ -143,13 +137,13 @@ function drawDogesPalace(): SceneNode[] {
       cap: "round",
       dash: [0.01, 4.42],
     }),
-    ...drawWindows(createRect(262, 119.4, 124, 8), {
+    ...drawLitArcade(createRect(262, 119.4, 124, 8), {
       ...arcade,
       columns: 28,
       widthRatio: 0.7,
     }),
     strokePath("M262 126.4H386", ISTRIAN_STONE, 2, { dash: [0.4, 0.5] }),
-    ...drawWindows(createRect(262, 130, 124, 11), {
+    ...drawLitArcade(createRect(262, 130, 124, 11), {
       ...arcade,
       columns: 14,
       widthRatio: 0.76,
@@ -161,7 +155,7 @@ function drawDogesPalace(): SceneNode[] {
 function drawLibrary(): SceneNode[] {
   return [
     drawSquareTower(190, "34,112 34,142", "#EFE4D0", 28),
-    ...drawWindows(createRect(157, 116, 60, 26), {
+    ...drawLitArcade(createRect(157, 116, 60, 26), {
       columns: 9,
       rows: 2,
       shape: "round",
@@ -280,9 +274,9 @@ function drawForeground(context: ArtContext): SceneNode[] {
   const mist = createRect(0, 118, 400, 44);
   return [
     ...[
-      [132, 26],
-      [152, 32],
-      [174, 24],
+      [130, 24],
+      [148, 32],
+      [194, 27],
     ].flatMap(([x, height]) =>
       drawTree(createPoint(x, 142), height, wisteria, context),
     ),
@@ -294,7 +288,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
             mist,
             createVerticalGradient(mist, [
               "#F2F6FA00",
-              "#F2F6FA80",
+              "#F2F6FA58",
               "#F2F6FA00",
             ]),
           ),

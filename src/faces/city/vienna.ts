@@ -13,29 +13,24 @@ import {
   fillPath,
   ROUND_STROKE,
   strokePath,
-  translateNodes,
 } from "../primitives/nodes";
 import {
   createCirclePath,
-  createEllipsePath,
   createPolygonPath,
   createRectPath,
   createTickPath,
   formatPath,
 } from "../primitives/paths";
-import type { Colour, SceneNode } from "../scene";
-import {
-  createDomePath,
-  drawLampGlow,
-  drawStreetLamp,
-  drawWindows,
-} from "./parts/architecture";
+import type { SceneNode } from "../scene";
+import { createDomePath, drawStreetLamp } from "./parts/architecture";
+import { drawCarriage } from "./parts/carriage";
 import { drawBirds, drawFigures } from "./parts/figures";
 import {
   CAST_SHADOW,
   createSteps,
   drawColumns,
   drawCornices,
+  drawLitArcade,
   drawOpenings,
   drawPinnacles,
   drawRibbedDome,
@@ -64,7 +59,7 @@ import {
 } from "./parts/streetLife";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 const GROUND_Y = 154;
 const LIMESTONE = "#DCCDB2";
@@ -95,6 +90,9 @@ function drawGiantWheel(): SceneNode[] {
     strokePath(createTickPath(hub, 2, 42, { count: 60 }), steel, 0.22),
     strokePath(truss, steel, 0.5),
     strokePath(rims, steel, 1),
+    markEmissive([
+      strokePath(createTickPath(hub, 2, 42, { count: 30 }), "#FFD98A70", 0.3),
+    ]),
     drawStringLights(rims, 3.4, 0.9),
     strokePath("M324 154 344 88l20 66M332 154l12-66 12 66", steel, 1.2),
     strokePath(
@@ -218,14 +216,13 @@ function drawSouthTower(): SceneNode[] {
         "#8E8278",
         0.7,
       ),
-      ...drawWindows(
+      ...drawLitArcade(
         createRect(x - halfWidth * 0.72, y + 1, halfWidth, height * 0.72),
         {
           columns: 2,
           shape: "pointed",
           heightRatio: 0.94,
           colour: RECESS,
-          litRatio: 0,
         },
       ),
     ]),
@@ -258,13 +255,12 @@ function drawCathedral(context: ArtContext): SceneNode[] {
       { columns: 4, shape: "pointed", widthRatio: 0.28, heightRatio: 0.9 },
       "#8E8278",
     ),
-    ...drawWindows(createRect(189, 119, 120, 28), {
+    ...drawLitArcade(createRect(189, 119, 120, 28), {
       columns: 15,
       shape: "pointed",
       widthRatio: 0.46,
       heightRatio: 0.9,
       colour: RECESS,
-      litRatio: 0.8,
     }),
     drawPinnacles([189, 205, 221, 237, 285, 301, 310], 154, 2, 50, "#BFB09A"),
     ...drawCornices(245, "66,116.5", LIMESTONE),
@@ -299,58 +295,6 @@ function drawKarlskirche(): SceneNode[] {
       fillPath(createDomePath(createPoint(x, 101.5), 2.6, 5), "#E2B84A"),
     ]),
   ];
-}
-
-function drawHorse(x: number, colour: Colour): SceneNode {
-  return translateNodes(createPoint(x, 0), [
-    fillPath(
-      "M-7-14q5 1.4 10-.4L7-21l1-2 1 1.6 4 5-1.4 1.2L8.6-17 7-10.4q-1 2.4-4 2.4h-8q-4-1-2-6Z",
-      colour,
-    ),
-    strokePath(
-      "M-6-10l-1.4 5-1.6 4.6M-4-9l1.4 4-1 5M4-9v9M6-10l3.6 3-1.4 3.6",
-      colour,
-      1.3,
-      ROUND_STROKE,
-    ),
-    strokePath(
-      "M-7.4-13q-3 1-2.6 7M7.4-21 3.4-15",
-      "#8A8490",
-      1.3,
-      ROUND_STROKE,
-    ),
-    strokePath("M4-15l2.4 4M0-14v6", "#3A2A2A", 0.8),
-  ]);
-}
-
-function drawCarriage(): SceneNode {
-  const ink = "#1E2230";
-  const wheels = [
-    [-38, 6.6],
-    [-19, 5],
-  ].map(
-    ([x, radius]) =>
-      createCirclePath(createPoint(x, -radius), radius) +
-      createTickPath(createPoint(x, -radius), 0, radius, { count: 12 }),
-  );
-  return translateNodes(
-    createPoint(296, 183),
-    [
-      fillPath(createEllipsePath(createPoint(-14, 0), 34, 1.5), CAST_SHADOW),
-      drawHorse(3.4, "#C9C6CE"),
-      drawHorse(0, "#FBF8F2"),
-      fillPath("M-38-13v-5q2-2 4 0v5Z", "#D2452F"),
-      fillPath(
-        "M-45-22q5 0 6 8h6l1 3h5l1-4h4v-2h7l2 6h-8q-2 5-9 5t-9-4q-7-2-6-12ZM-20.4-17v-6q2-1.6 3.6 0l.8 4 2 2ZM-21.2-26h1q0-2.6 1.7-2.6t1.7 2.6h1v.7h-5.4Z",
-        ink,
-      ),
-      strokePath("M-18.5-24.4h.01M-36-20.4h.01", "#E2B08A", 2.6, ROUND_STROKE),
-      strokePath("M-16-20Q-4-14 9-17M-15-10H2", ink, 0.4),
-      strokePath(wheels.join(""), "#C8302A", 0.7),
-      drawLampGlow(createPoint(-24, -17), 0.9),
-    ],
-    1.2,
-  );
 }
 
 function drawBackdrop(context: ArtContext): SceneNode[] {
@@ -406,7 +350,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       drawMarketStall(createPoint(x, 164), 1.1, context),
     ),
     ...(context.isSnowy ? [drawFestiveTree(172, 168, 1.2)] : []),
-    ...drawFigures([130, 137, 208, 340, 346], 172, 13, context),
+    ...drawFigures([130, 137, 208, 244, 250], 172, 13, context),
     ...[110, 368].flatMap((x) => drawStreetLamp(createPoint(x, 184), 42)),
     ...drawLeafMass(
       createPoint(40, 186),
@@ -415,13 +359,13 @@ function drawForeground(context: ArtContext): SceneNode[] {
       FOLIAGE.evergreen[context.season],
     ),
     ...drawBlossoms(createRect(0, 179, 88, 11), roses, 2),
-    drawCarriage(),
+    drawCarriage(createPoint(318, 185)),
     drawBirds(createRect(200, 36, 44, 16), 4),
   ];
 }
 
 export const viennaFace = defineCity({
-  focusX: 284,
+  focusX: 276,
   horizonY: 118,
   groundY: GROUND_Y,
   hasSnow: true,

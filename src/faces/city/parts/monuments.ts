@@ -6,6 +6,7 @@ import {
   splitIntoColumns,
   toRadians,
 } from "../../primitives/geometry";
+import { createVerticalGradient } from "../../primitives/gradients";
 import {
   fillCircle,
   fillPath,
@@ -203,5 +204,19 @@ export function drawTowerClock(
       radius * 0.12,
       ROUND_STROKE,
     ),
+  ];
+}
+
+/** Arches in a floodlit wall. They glow deep amber from dusk, as pale lamplight would match the wall. */
+export function drawLitArcade(
+  frame: Rect,
+  options: OpeningGrid & { colour: Colour },
+): SceneNode[] {
+  const path = listOpeningPaths(frame, options).join("");
+  return [
+    fillPath(path, options.colour),
+    markEmissive([
+      fillPath(path, createVerticalGradient(frame, ["#5E2A24", "#D9741F"])),
+    ]),
   ];
 }
