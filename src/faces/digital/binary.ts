@@ -5,7 +5,12 @@ import {
 } from "../primitives/captionLayers";
 import type { ClockContext, CompositionPart } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
-import { WHITE, withAlpha } from "../primitives/colours";
+import {
+  darkenColour,
+  lightenColour,
+  WHITE,
+  withAlpha,
+} from "../primitives/colours";
 import { createDigitSprites } from "../primitives/digits";
 import {
   createCenteredRect,
@@ -15,6 +20,7 @@ import {
   getBottom,
   getCenter,
   getRectPoint,
+  insetRect,
   offsetPoint,
   splitIntoColumns,
 } from "../primitives/geometry";
@@ -23,6 +29,7 @@ import {
   createVerticalGradient,
 } from "../primitives/gradients";
 import {
+  createDropShadows,
   createShadow,
   drawLightPool,
   drawLitGround,
@@ -43,6 +50,7 @@ import {
   drawFontGlyph,
 } from "../primitives/timeNumerals";
 import type { Layer, Point, Rect, SceneNode } from "../scene";
+import { drawRecess } from "./parts/patterns";
 
 const FONT = "IBMPlexMono-SemiBold";
 const LAMP_COLOUR = "#FF9A2E";
@@ -58,10 +66,10 @@ const PLANS = {
     caption: { x: 22, y: 156, width: 126 },
   },
   wide: {
-    field: { x: 44, y: 10, width: 296, height: 104 },
-    valueY: 135,
-    valueSize: 32,
-    caption: { x: 24, y: 158, width: 316 },
+    field: { x: 38, y: 9, width: 176, height: 106 },
+    valueY: 143,
+    valueSize: 40,
+    caption: { x: 228, y: 142, width: 120 },
   },
   tall: {
     field: { x: 24, y: 40, width: 138, height: 200 },
@@ -207,6 +215,49 @@ function drawPanel(
   ];
 }
 
+/** A bank of paddle switches, for the side of the wide layout. */
+function drawSwitchBank(bank: Rect): SceneNode[] {
+  const paddles = splitIntoColumns(insetRect(bank, 3), 6, 2.5).flatMap(
+    (slot, index) => {
+      const colour = index < 3 ? "#B8458F" : "#E5525A";
+      const isRaised = [0, 2, 3].includes(index);
+      const paddle = {
+        ...slot,
+        y: slot.y + (isRaised ? -5 : 13),
+        height: slot.height - 8,
+      };
+      const ridge = isRaised ? 0.2 : 0.74;
+      return [
+        fillRect(
+          paddle,
+          createVerticalGradient(paddle, [
+            lightenColour(colour, 0.45),
+            [ridge, lightenColour(colour, 0.15)],
+            [ridge + 0.02, darkenColour(colour, 0.25)],
+            darkenColour(colour, 0.5),
+          ]),
+          2,
+          createDropShadows(2.5, 0.6),
+        ),
+        drawLabel(
+          String(5 - index),
+          offsetPoint(getRectPoint(slot, 0.5, 1), 0, 15),
+          { font: FONT, size: 7, fill: CREAM },
+        ),
+      ];
+    },
+  );
+  return [
+    drawLabel(
+      "SWITCH REGISTER",
+      offsetPoint(getRectPoint(bank, 0.5, 0), 0, -19),
+      { font: FONT, size: 9, letterSpacing: 2, fill: CREAM },
+    ),
+    ...drawRecess(bank, 3, "#0B0716", 2),
+    ...paddles,
+  ];
+}
+
 function composeClock(context: ClockContext): CompositionPart[] {
   const { stage, layout } = context;
   const { field, valueY, valueSize, caption } = PLANS[layout];
@@ -221,10 +272,13 @@ function composeClock(context: ClockContext): CompositionPart[] {
   return [
     stage.createBackground("panel", () => [
       ...drawPanel(stage.bounds, field, radius, valueY - valueSize * 0.6),
+      ...(layout === "wide"
+        ? drawSwitchBank(createRect(228, 42, 120, 48))
+        : []),
       drawLabel(
         ":",
         createPoint(getCenter(field).x, valueY - valueSize * 0.08),
-        { font: FONT, size: valueSize, fill: INK },
+        { font: FONT, size: valueSize * 0.7, fill: INK },
       ),
     ]),
     createLitLamps(context, field, radius * 2.6, (center) =>

@@ -38,7 +38,7 @@ import { drawDotGrid, drawRecess, listMultiples } from "./parts/patterns";
 const FONT = "Fraunces-SemiBold";
 const INK = "#232426";
 const PAPER = "#DADBD3";
-const PIXEL_PITCH = 1.25;
+const PIXEL_PITCH = 1;
 /** Ordered-dither thresholds, row by row. */
 const BAYER_MATRIX = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5];
 const PLANS = {
@@ -46,7 +46,7 @@ const PLANS = {
     time: { frame: { x: 17, y: 36, width: 136, height: 42 } },
     caption: { x: 21, y: 24, width: 128 },
     horizonY: 118,
-    sun: { x: 122, y: 106 },
+    sun: { x: 98, y: 104 },
   },
   wide: {
     time: { frame: { x: 22, y: 40, width: 204, height: 56 }, alignX: 0 },

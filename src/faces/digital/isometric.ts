@@ -1,14 +1,15 @@
-/** Isometric: numerals built from extruded blocks, which cast long shadows across a coral floor. */
+/** Isometric: numerals built from extruded blocks, which cast long shadows across a mint floor. */
 import { createCaptionRow } from "../primitives/captionLayers";
 import type { ClockContext, CompositionPart } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
-import { WHITE } from "../primitives/colours";
+import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
   createRect,
   insetRect,
   ORIGIN,
 } from "../primitives/geometry";
+import { createLinearGradient } from "../primitives/gradients";
 import {
   fillPath,
   fillRect,
@@ -28,17 +29,21 @@ import {
 import { composeNumeralLock } from "./parts/lockLayout";
 import { createGridPath } from "./parts/patterns";
 
-const FLOOR = "#E2553F";
-const SHADOW = "#BC3B33";
-const BLOCK_COLOURS = { front: "#FFF8EA", top: "#FFC94D", side: "#232A5C" };
+const FLOOR = "#A6E6CF";
+const SHADOW = "#1B7F7A";
+const BLOCK_COLOURS = { front: "#26296B", top: "#FFFBF0", side: "#FF6B57" };
 const LOCK_COLOURS = { front: WHITE, top: "#FFFFFF8C", side: "#FFFFFF40" };
 /** Rise of a block's front edge for each unit of its width. */
-const SLOPE = 0.22;
+const SLOPE = 0.18;
+const SHADOW_LENGTH = 6;
 const DEPTH = { x: 0.62, y: -0.5 };
 const PLANS = {
   small: {
-    time: { frame: { x: 10, y: 48, width: 148, height: 60 } },
-    caption: { x: 18, y: 20, width: 134 },
+    time: {
+      frame: { x: 22, y: 18, width: 120, height: 120 },
+      rowGapRatio: 0.34,
+    },
+    caption: { x: 18, y: 156, width: 134 },
   },
   wide: {
     time: { frame: { x: 36, y: 36, width: 284, height: 86 } },
@@ -118,7 +123,7 @@ function drawFloor(bounds: Rect): SceneNode[] {
       [
         strokePath(
           createGridPath(insetRect(bounds, -260), 17),
-          "#FFFFFF17",
+          "#FFFFFF59",
           0.6,
         ),
       ],
@@ -127,29 +132,37 @@ function drawFloor(bounds: Rect): SceneNode[] {
   ];
 }
 
-/** The shadows are opaque, so that those of neighbouring digits merge. */
+/** The shadow fades out over `length` blocks. */
+function drawLongShadow(pixels: Point[], length: number): SceneNode {
+  const fade = createLinearGradient(
+    createPoint(1, 3),
+    createPoint(1 + length, 3 + length * 0.7),
+    [withAlpha(SHADOW, 0.42), withAlpha(SHADOW, 0)],
+  );
+  return fillPath(createShadowPath(pixels, length + 2), fade);
+}
+
 function createShadowLayers(context: ClockContext, area: TimeArea): Layer[] {
   return layOutGlyphs(context, createBlockNumerals(BLOCK_COLOURS), area).map(
     ({ glyph, cell, id }) => {
       const pitch = cell.height / 5;
-      const length = context.layout === "small" ? 7 : 4;
       const frame = createRect(
         cell.x,
         cell.y - pitch,
-        (length + 4) * pitch,
-        (length + 7) * pitch,
+        (SHADOW_LENGTH + 5) * pitch,
+        (SHADOW_LENGTH + 7) * pitch,
       );
       const drawShadow = () => [
         projectBlocks(createPoint(pitch / 2, pitch), pitch, [
-          fillPath(
-            createShadowPath(parseBitmap(SMALL_GLYPHS[glyph]).pixels, length),
-            SHADOW,
+          drawLongShadow(
+            parseBitmap(SMALL_GLYPHS[glyph]).pixels,
+            SHADOW_LENGTH,
           ),
         ]),
       ];
       return context.stage.createSprite(`shadow-${glyph}`, frame, drawShadow, {
         clip: context.stage.bounds,
-        rasterScale: 0.5,
+        rasterScale: 0.45,
         motion: { type: "fade", id: `shadow-${id}` },
       });
     },
@@ -165,8 +178,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
     createTimeLayers(context, createBlockNumerals(BLOCK_COLOURS), time),
     createCaptionRow(context, caption, caption.width, {
       font: "Jost-Bold",
-      size: 11,
-      fill: WHITE,
+      fill: BLOCK_COLOURS.front,
       letterSpacing: 1,
     }),
   ];
@@ -179,14 +191,14 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
   return [
     ...drawFloor(bounds),
     projectBlocks(createPoint(22, 220), 20, [
-      fillPath(createShadowPath(pixels, 16), SHADOW),
+      drawLongShadow(pixels, 12),
       ...drawBlocks(pixels, BLOCK_COLOURS),
     ]),
   ];
 }
 
 export const isometricFace = defineClockFace({
-  fallbackColours: { background: SHADOW, foreground: BLOCK_COLOURS.front },
+  fallbackColours: { background: FLOOR, foreground: BLOCK_COLOURS.front },
   composeClock,
   composeLock: (context) =>
     composeNumeralLock(context, {

@@ -30,6 +30,7 @@ import {
   createDropShadows,
   createShadow,
   drawBevel,
+  drawGlassReflection,
 } from "../primitives/lighting";
 import {
   fillPath,
@@ -55,20 +56,20 @@ const CHARCOAL = "#1D1D20";
 const STRESS_WHITE = "#FFF6F2";
 const PLANS = {
   small: {
-    time: { x: 7, y: 52, width: 156, height: 56 },
-    date: { x: 14, y: 20, width: 112, height: 23 },
+    time: { x: 9, y: 53, width: 152, height: 53 },
+    date: { x: 13, y: 19, width: 136, height: 23 },
     suffix: { x: 96, y: 114, width: 62, height: 22 },
     handle: { x: 22, y: 144, width: 126, height: 11 },
   },
   wide: {
     time: { x: 36, y: 46, width: 292, height: 84 },
-    date: { x: 24, y: 14, width: 132, height: 26 },
+    date: { x: 24, y: 14, width: 152, height: 25 },
     suffix: { x: 270, y: 132, width: 70, height: 25 },
     handle: { x: 112, y: 147, width: 140, height: 11 },
   },
   tall: {
     time: { x: 7, y: 132, width: 156, height: 58 },
-    date: { x: 14, y: 92, width: 120, height: 25 },
+    date: { x: 12, y: 92, width: 140, height: 24 },
     suffix: { x: 90, y: 202, width: 66, height: 24 },
     handle: { x: 22, y: 262, width: 126, height: 13 },
   },
@@ -77,10 +78,10 @@ const PLANS = {
 function drawDrawer(bounds: Rect): SceneNode[] {
   const front = insetRect(bounds, 4);
   return [
-    fillRect(bounds, "#4D5B60"),
+    fillRect(bounds, "#5E4F30"),
     fillRect(
       front,
-      createDiagonalGradient(bounds, ["#D9E3E1", "#9DAFB0"]),
+      createDiagonalGradient(bounds, ["#F6E9C8", "#D6BF8C"]),
       18,
       createDropShadows(1, 0.7),
     ),
@@ -91,7 +92,7 @@ function drawDrawer(bounds: Rect): SceneNode[] {
       seed: 1,
     }),
     drawSpeckles(front, {
-      colour: "#2B40451A",
+      colour: "#5E4F301A",
       count: 900,
       width: 0.9,
       seed: 2,
@@ -127,21 +128,21 @@ function drawHandle(handle: Rect): SceneNode[] {
 
 /** The cutter leaves each end slightly convex, with a score line for peeling near the right one. */
 function createTapePath(tape: Rect): string {
-  const bulge = tape.height * 0.09;
+  const bulge = Math.min(2.2, tape.height * 0.06);
   return formatPath`M${tape.x + bulge} ${tape.y}H${getRight(tape) - bulge}q${2 * bulge} ${tape.height / 2} 0 ${tape.height}H${tape.x + bulge}q${-2 * bulge} ${-tape.height / 2} 0 ${-tape.height}Z`;
 }
 
 function drawTape(tape: Rect, colour: Colour): SceneNode[] {
   const gloss = createVerticalGradient(tape, [
     lightenColour(colour, 0.45),
-    [0.04, colour],
-    [0.13, lightenColour(colour, 0.24)],
-    [0.24, colour],
-    [0.85, darkenColour(colour, 0.16)],
-    darkenColour(colour, 0.4),
+    [0.03, lightenColour(colour, 0.06)],
+    [0.5, colour],
+    [0.97, darkenColour(colour, 0.12)],
+    darkenColour(colour, 0.45),
   ]);
   return [
-    fillPath(createTapePath(tape), gloss, createDropShadows(1.2, 0.55)),
+    fillPath(createTapePath(tape), gloss, createDropShadows(1, 0.55)),
+    drawGlassReflection(createTapePath(tape), tape, 0.26),
     strokePath(
       formatPath`M${getRight(tape) - tape.height * 0.17} ${tape.y}v${tape.height}`,
       "#FFFFFF40",

@@ -45,11 +45,11 @@ const AMBER = "#FFA51F";
 /** Positions are in lamps, from the top left corner of the stage. */
 const PLANS = {
   small: {
-    pitch: 5,
-    time: { x: 1, y: 12, width: 31, height: 9 },
+    pitch: 170 / 36,
+    time: { x: 2, y: 13, width: 31, height: 9 },
     rowGapRatio: undefined,
-    dateRow: 4,
-    footerRow: 25,
+    dateRow: 5,
+    footerRow: 26,
   },
   wide: {
     pitch: 5,
@@ -130,7 +130,7 @@ function createTimeLamps(
   ).map(({ glyph, cell, id }) => {
     const factor = Math.round(cell.height / 9);
     const frame = createRect(
-      Math.round(cell.x + factor / 2 + 0.01) * pitch,
+      Math.floor(cell.x + factor / 2 + 0.51) * pitch,
       Math.round(cell.y) * pitch,
       Math.round(cell.width) * pitch,
       9 * factor * pitch,
@@ -185,6 +185,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
   const { stage, layout, input, period } = context;
   const { pitch, time, rowGapRatio, dateRow, footerRow } = PLANS[layout];
   const { weekday, day, month } = input.localDateTime;
+  const centerColumn = stage.frame.width / pitch / 2;
   const isWide = layout === "wide";
   const dayText = `${getWeekdayName(weekday, "short")} ${day}`.toUpperCase();
   const footerText = period || getMonthName(month, "short").toUpperCase();
@@ -194,7 +195,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
     9 * pitch,
     6 * pitch,
   );
-  const centeredAnchor = createPoint(isWide ? 67 : 17, footerRow);
+  const centeredAnchor = createPoint(isWide ? 67 : centerColumn, footerRow);
   const footerAnchor = input.showSeconds
     ? createPoint(isWide ? 55 : 19, footerRow)
     : centeredAnchor;
@@ -207,7 +208,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
     createTextLamps(
       stage,
       dayText,
-      createPoint(isWide ? 6 : 17, dateRow),
+      createPoint(isWide ? 6 : centerColumn, dateRow),
       isWide ? 0 : 0.5,
       pitch,
     ),

@@ -1,7 +1,11 @@
 /** Neon Script: slanted numerals bent from glass tube, glowing pink on a brick wall above a blue flourish. */
 import { formatDayAndMonth, getWeekdayName } from "../../core/time/formatting";
 import type { CaptionStyle } from "../primitives/captionLayers";
-import { createCaption, createTimeSuffix } from "../primitives/captionLayers";
+import {
+  createCaption,
+  createTimeSuffix,
+  hasTimeSuffix,
+} from "../primitives/captionLayers";
 import type { ClockContext, CompositionPart } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
 import { lightenColour, WHITE, withAlpha } from "../primitives/colours";
@@ -40,7 +44,7 @@ import { createStrokeNumerals } from "./parts/strokeNumerals";
 const PINK = "#FF3D9A";
 const BLUE = "#35C8FF";
 const SCRIPT_FONT = "Pacifico-Regular";
-const TUBE_WIDTH = 7;
+const TUBE_WIDTH = 8;
 const SCRIPT_STROKES: StrokeFont = {
   "0": "M30 0C8 0 0 30 0 58S8 100 23 100S50 76 50 42C50 24 47 14 40 9C30 4 22 16 26 26",
   "1": "M4 28Q22 18 31 0V100M12 100H48",
@@ -120,7 +124,7 @@ function drawTube(path: string, colour: Colour, width: number): SceneNode[] {
       ...ROUND_STROKE,
       shadows: [
         createShadow("#000000C0", width * 0.6, width * 0.6, width),
-        createShadow(colour, width * 4),
+        createShadow(colour, width * 3.2),
         createShadow(colour, width * 1.2),
       ],
     }),
@@ -136,7 +140,7 @@ function createScriptNumerals(
     ...createStrokeNumerals(SCRIPT_STROKES, TUBE_WIDTH, 12, (path) => [
       groupNodes(drawStroke(path), { transform: [1, 0, -0.16, 1, 8, 0] }),
     ]),
-    paddingRatio: 0.36,
+    paddingRatio: 0.3,
   };
 }
 
@@ -161,7 +165,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
     font: "Nunito-SemiBold",
     size: 15,
   };
-  const hasSuffix = context.period !== "" || input.showSeconds;
+
   const dateText = formatDayAndMonth(
     input.localDateTime,
     input.locale,
@@ -191,7 +195,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
       createPoint(isWide ? 62 : 85, dayY),
       style,
     ),
-    hasSuffix
+    hasTimeSuffix(context)
       ? createTimeSuffix(context, footer, suffixStyle)
       : createCaption(context, "date", dateText, footer, style),
   ];

@@ -2,6 +2,7 @@
 import {
   createCaptionRow,
   createTimeSuffix,
+  hasTimeSuffix,
 } from "../primitives/captionLayers";
 import type { ClockContext, CompositionPart } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
@@ -82,16 +83,16 @@ const PLANS = {
 function drawHammeredCase(bounds: Rect): SceneNode[] {
   const dimples = {
     count: Math.round((bounds.width * bounds.height) / 40),
-    width: 4,
+    width: 3,
     seed: 6,
   };
   return [
     drawLitGround(bounds, "#7E8F9C", "#2F3B45"),
     drawSpeckles(offsetRect(bounds, 0.6, 0.8), {
       ...dimples,
-      colour: "#FFFFFF1A",
+      colour: "#FFFFFF12",
     }),
-    drawSpeckles(bounds, { ...dimples, colour: "#1A252E21" }),
+    drawSpeckles(bounds, { ...dimples, colour: "#1A252E17" }),
   ];
 }
 
@@ -111,7 +112,7 @@ function drawDrumDigits(
   colour: Colour,
   neighbourColour: Colour,
 ): SceneNode[] {
-  const height = Math.min(drum.height * 0.48, drum.width * 1.28);
+  const height = Math.min(drum.height * 0.46, drum.width * 1.28);
   const cell = createCenteredRect(ORIGIN, height);
   const neighbours = getNeighbours(digit, drumDigits).map((neighbour, index) =>
     translateNodes(
@@ -277,11 +278,11 @@ function composeClock(context: ClockContext): CompositionPart[] {
 }
 
 function composeLock(context: ClockContext): CompositionPart[] {
-  const { stage, layout, period, input } = context;
+  const { stage, layout } = context;
   const isWide = layout === "wide";
-  const hasSuffix = period !== "" || input.showSeconds;
+
   const row = isWide
-    ? createRect(3, 2, hasSuffix ? 132 : 166, 72)
+    ? createRect(3, 2, hasTimeSuffix(context) ? 128 : 166, 72)
     : createRect(6, 17, 64, 42);
   const drums = splitIntoColumns(row, 2, row.width * 0.05).flatMap((pair) =>
     splitIntoColumns(pair, 2, 1.5),
@@ -297,7 +298,7 @@ function composeLock(context: ClockContext): CompositionPart[] {
     ),
     createDrumLayers(context, drums, WHITE),
     isWide
-      ? createTimeSuffix(context, createPoint(138, 38), {
+      ? createTimeSuffix(context, createPoint(134, 38), {
           font: FONT,
           size: 14,
           fill: WHITE,

@@ -20,7 +20,7 @@ import {
 } from "./parts/strokeNumerals";
 
 const GROUND = "#0E3B33";
-const LANE_COLOURS = ["#FFF3D6", "#FFC24A", "#FF7B54"];
+const LANE_COLOURS = ["#FFF6DF", "#FFC93F", "#FF7046"];
 const STROKE_WIDTH = 25;
 const PLANS = {
   small: {
@@ -44,11 +44,15 @@ function drawLanes(
   width: number,
   colours: Colour[],
 ): SceneNode[] {
-  const step = width / (2 * colours.length - 0.45);
-  return colours.flatMap((colour, index) => [
-    strokePath(path, colour, width - 2 * index * step, ROUND_STROKE),
-    strokePath(path, GROUND, width - (2 * index + 1.2) * step, ROUND_STROKE),
-  ]);
+  const lanePitch = width / (2 * colours.length - 1.3);
+  return colours.flatMap((colour, index) => {
+    const outerWidth = width - 2 * index * lanePitch;
+    const lane = strokePath(path, colour, outerWidth, ROUND_STROKE);
+    const gapWidth = outerWidth - 1.4 * lanePitch;
+    return index < colours.length - 1
+      ? [lane, strokePath(path, GROUND, gapWidth, ROUND_STROKE)]
+      : [lane];
+  });
 }
 
 function drawGround(bounds: Rect): SceneNode {
@@ -81,11 +85,16 @@ function createSideCaptions(
 
 function composeClock(context: ClockContext): CompositionPart[] {
   const { stage, layout } = context;
+  // Three colours would blur together in the small widget.
+  const colours =
+    layout === "small" && !context.isDetailed
+      ? [LANE_COLOURS[0], LANE_COLOURS[2]]
+      : LANE_COLOURS;
   const numerals = createStrokeNumerals(
     GEOMETRIC_STROKES,
     STROKE_WIDTH,
     6,
-    (path) => drawLanes(path, STROKE_WIDTH, LANE_COLOURS),
+    (path) => drawLanes(path, STROKE_WIDTH, colours),
   );
   const style: CaptionStyle = {
     font: "Jost-Medium",
@@ -104,7 +113,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
   return [
     stage.createBackground("track", () => [
       drawGround(stage.bounds),
-      ...drawLanes(trackPath, layout === "wide" ? 13 : 22, LANE_COLOURS),
+      ...drawLanes(trackPath, layout === "wide" ? 13 : 22, colours),
     ]),
     createTimeLayers(context, numerals, PLANS[layout].time),
     ...(layout === "small"

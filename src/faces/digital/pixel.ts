@@ -356,12 +356,12 @@ export const pixelFace = defineClockFace({
       drawOrnament: drawLockOrnament,
     }),
   drawWallpaper: (bounds) => [
-    fillRect(bounds, SHADES[3]),
+    fillRect(bounds, SHADES[2]),
     translateNodes(
       ORIGIN,
       [
-        ...drawLandscape(createRect(-20, -40, 140, 222), 52, 108),
-        drawSprite(SPRITES.walker, createPoint(34, 172), SHADES[3]),
+        ...drawLandscape(createRect(-20, -40, 140, 240), 60, 112),
+        drawSprite(SPRITES.walker, createPoint(34, 190), SHADES[3]),
       ],
       2,
     ),

@@ -2,6 +2,7 @@
 import {
   createCaptionRow,
   createTimeSuffix,
+  hasTimeSuffix,
 } from "../primitives/captionLayers";
 import type { ClockContext, CompositionPart } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
@@ -75,6 +76,16 @@ function drawFolds(
   ]);
 }
 
+/** Square points, which would be distorted if they were scaled with the digits. */
+function drawColon(cell: Rect, colour: Colour): SceneNode[] {
+  return [0.32, 0.68].map((fraction) =>
+    fillRect(
+      createCenteredRect(getRectPoint(cell, 0.5, fraction), cell.width * 0.62),
+      colour,
+    ),
+  );
+}
+
 /** Numerals scaled on each axis so that four digits and a colon, or two rows of two, fill `area` exactly. */
 function createFillingNumerals(
   { frame, rowGapRatio }: TimeArea,
@@ -91,14 +102,17 @@ function createFillingNumerals(
     digitAspect: natural.digitAspect * stretch,
     colonAspect: natural.colonAspect * stretch,
     paddingRatio: 0.04,
-    drawGlyph: (glyph, cell) => [
-      translateNodes(
-        getCenter(cell),
-        natural.drawGlyph(glyph, createCenteredRect(ORIGIN, cell.height)),
-        stretch,
-        1,
-      ),
-    ],
+    drawGlyph: (glyph, cell) =>
+      glyph === ":"
+        ? drawColon(cell, colour)
+        : [
+            translateNodes(
+              getCenter(cell),
+              natural.drawGlyph(glyph, createCenteredRect(ORIGIN, cell.height)),
+              stretch,
+              1,
+            ),
+          ],
   };
 }
 
@@ -142,17 +156,16 @@ function composeClock(context: ClockContext): CompositionPart[] {
 
 function composeLock(context: ClockContext): CompositionPart[] {
   const isWide = context.layout === "wide";
-  const hasSuffix =
-    isWide && (context.period !== "" || context.input.showSeconds);
+
   const area = {
     frame: isWide
-      ? createRect(3, 5, hasSuffix ? 134 : 166, 66)
+      ? createRect(3, 5, hasTimeSuffix(context) ? 130 : 166, 66)
       : createRect(9, 17, 58, 42),
   };
   return [
     createTimeLayers(context, createFillingNumerals(area, WHITE), area),
     isWide
-      ? createTimeSuffix(context, createPoint(139, 65), {
+      ? createTimeSuffix(context, createPoint(135, 65), {
           font: "Oswald-Medium",
           size: 12,
           fill: WHITE,

@@ -17,17 +17,21 @@ import {
   getBottom,
   getCenter,
   getRectPoint,
+  getRight,
   insetRect,
   offsetPoint,
+  splitIntoColumns,
 } from "../primitives/geometry";
 import {
   createDiagonalGradient,
   createHorizontalGradient,
+  createVerticalGradient,
 } from "../primitives/gradients";
 import {
   createDropShadows,
   drawBevel,
   drawGlassReflection,
+  drawInnerShadow,
   drawLitGround,
 } from "../primitives/lighting";
 import {
@@ -39,6 +43,7 @@ import {
   clipNodes,
   fillPath,
   fillRect,
+  groupNodes,
   rotateNodes,
   strokePath,
 } from "../primitives/nodes";
@@ -50,7 +55,7 @@ import {
   createTimeLayers,
 } from "../primitives/timeNumerals";
 import type { Colour, Layer, Rect, SceneNode } from "../scene";
-import { createGridPath } from "./parts/patterns";
+import { createGridPath, drawRecess } from "./parts/patterns";
 
 const FONT = "BarlowCondensed-SemiBold";
 const ETCH = "#17191C";
@@ -58,21 +63,21 @@ const CURSOR_RED = "#E0261C";
 const MAT_LINE = "#DDF3FF";
 const PLANS = {
   small: {
-    steelY: 92,
+    steelY: 87,
     pitch: 4.6,
-    head: { x: 17, y: 16, width: 136, height: 66 },
-    captionY: 156,
+    head: { x: 15, y: 16, width: 140, height: 66 },
+    captionY: 154,
   },
   wide: {
-    steelY: 98,
+    steelY: 102,
     pitch: 6,
-    head: { x: 102, y: 11, width: 160, height: 78 },
+    head: { x: 100, y: 17, width: 164, height: 79 },
     captionY: 50,
   },
   tall: {
     steelY: 190,
     pitch: 4.6,
-    head: { x: 12, y: 102, width: 146, height: 76 },
+    head: { x: 12, y: 110, width: 146, height: 74 },
     captionY: 268,
   },
 };
@@ -187,33 +192,76 @@ function createScaleLayer(
   );
 }
 
-function drawHead(head: Rect): SceneNode[] {
+/** The slider of a caliper: an anodised body that wraps the scale, with a readout above and a glazed cursor below. */
+function drawSlider(head: Rect, glass: Rect): SceneNode[] {
+  const foot = insetRect(glass, -9);
+  const body = formatPath`M${head.x + 9} ${head.y}H${getRight(head) - 9}q9 0 9 9V${getBottom(head) - 9}q0 9 -9 9H${getRight(foot) + 7}q-7 0 -7 7V${getBottom(foot) - 6}q0 6 -6 6H${foot.x + 6}q-6 0 -6 -6V${getBottom(head) + 7}q0 -7 -7 -7H${head.x + 9}q-9 0 -9 -9V${head.y + 9}q0 -9 9 -9Z`;
+  const bounds = { ...head, height: getBottom(foot) - head.y };
+  const glassOutline = createRectPath(glass, 4);
+  const top = getRectPoint(glass, 0.5, 0);
   return [
-    fillRect(
-      head,
-      createDiagonalGradient(head, ["#FFFDF4", "#E3DCC6"]),
-      7,
-      createDropShadows(3.5, 0.55),
+    groupNodes(
+      [
+        fillPath(
+          body,
+          createDiagonalGradient(bounds, [
+            "#4B5058",
+            [0.4, "#24272C"],
+            "#111316",
+          ]),
+          createDropShadows(3, 0.55),
+        ),
+      ],
+      {
+        clip: createRectPath(insetRect(bounds, -12)) + glassOutline,
+        clipRule: "evenodd",
+      },
     ),
-    drawBevel(createRectPath(insetRect(head, 0.6), 6.4), head, 1.2, 0.45),
-    ...[7, head.width - 7].flatMap((dx) =>
-      drawScrew(offsetPoint(head, dx, 7), 2.3, METALS.brass, dx),
+    drawBevel(body, bounds, 1, 0.5),
+    drawInnerShadow(glassOutline, glass, 2),
+    drawGlassReflection(glassOutline, glass, 0.35),
+    strokePath(glassOutline, createPolishedGradient(glass, METALS.brass), 1.6),
+    strokePath(formatPath`M${top}v${glass.height}`, CURSOR_RED, 1.1),
+    fillPath(formatPath`M${top}m-5 -5h10l-5 9Z`, CURSOR_RED),
+    ...drawRecess(
+      insetRect(head, 8),
+      4,
+      createVerticalGradient(head, ["#FFFBEA", "#EBE0BE"]),
+      2,
+    ),
+    ...[0, 1].flatMap((side) =>
+      drawScrew(
+        offsetPoint(getRectPoint(foot, side, 1), 5 - 10 * side, -5),
+        2,
+        METALS.steel,
+        side * 70,
+      ),
     ),
   ];
 }
 
-/** A glass slide in a brass frame, hung from the head. */
-function drawCursor(glass: Rect): SceneNode[] {
-  const outline = createRectPath(glass, 3);
-  const top = getRectPoint(glass, 0.5, 0);
+function drawLockScrew(head: Rect): SceneNode[] {
+  const knob = createRect(getRight(head) - 44, head.y - 9, 24, 7);
+  const stem = createRect(knob.x + 8, knob.y, 8, 12);
+  const { highlight, base, shade } = METALS.brass;
+  const knurls = splitIntoColumns(knob, 12, 1.3).map((knurl) =>
+    createRectPath(knurl),
+  );
   return [
-    fillPath(outline, "#BFE6FF26"),
-    drawGlassReflection(outline, glass, 0.45),
-    strokePath(outline, createPolishedGradient(glass, METALS.brass), 2.6, {
-      shadows: createDropShadows(1.5, 0.5),
-    }),
-    strokePath(formatPath`M${top}v${glass.height - 1}`, CURSOR_RED, 1.1),
-    fillPath(formatPath`M${top}m-5.5 1.3h11l-5.5 9Z`, CURSOR_RED),
+    ...[stem, knob].map((part) =>
+      fillRect(
+        part,
+        createHorizontalGradient(part, [
+          shade,
+          [0.3, highlight],
+          [0.6, base],
+          shade,
+        ]),
+        1.5,
+        createDropShadows(1.5, 0.5),
+      ),
+    ),
+    fillPath(knurls.join(""), withAlpha(shade, 0.5)),
   ];
 }
 
@@ -221,11 +269,10 @@ function composeClock(context: ClockContext): CompositionPart[] {
   const { stage, layout } = context;
   const { steelY, pitch, head, captionY } = PLANS[layout];
   const steel = { ...stage.bounds, y: steelY, height: STEEL_HEIGHT };
-  const glass = createRect(
-    getCenter(head).x - 21,
-    getBottom(head) - 1,
-    42,
-    getBottom(steel) - getBottom(head) + 5,
+  const glass = createCenteredRect(
+    createPoint(getCenter(head).x, getCenter(steel).y - 1),
+    50,
+    STEEL_HEIGHT - 4,
   );
   const style: CaptionStyle = {
     font: FONT,
@@ -247,12 +294,16 @@ function composeClock(context: ClockContext): CompositionPart[] {
     stage.createBackground("mat", () => [
       ...drawMat(stage.bounds),
       ...drawSteel(steel),
-      ...drawHead(head),
+      ...drawLockScrew(head),
     ]),
     createScaleLayer(context, steel, pitch, ETCH),
-    stage.createLayer("cursor", insetRect(glass, -6), () => drawCursor(glass)),
+    stage.createLayer(
+      "slider",
+      insetRect({ ...head, height: getBottom(steel) - head.y + 8 }, -8),
+      () => drawSlider(head, glass),
+    ),
     createTimeLayers(context, createFontNumerals(FONT, { fill: ETCH }), {
-      frame: insetRect(head, 12, 13),
+      frame: insetRect(head, 14, 15),
     }),
     ...captions,
   ];
@@ -273,7 +324,7 @@ function composeLock(context: ClockContext): CompositionPart[] {
       frame: isWide ? createRect(40, 3, 92, 29) : createRect(12, 15, 52, 18),
     }),
     isWide
-      ? createTimeSuffix(context, createPoint(134, 27), {
+      ? createTimeSuffix(context, createPoint(131, 27), {
           font: FONT,
           size: 13,
           fill: WHITE,

@@ -49,7 +49,7 @@ const PLANS = {
   },
   wide: {
     display: { x: 26, y: 27, width: 312, height: 118 },
-    time: { frame: { x: 40, y: 54, width: 284, height: 64 } },
+    time: { frame: { x: 40, y: 55, width: 284, height: 66 } },
   },
   tall: {
     display: { x: 17, y: 44, width: 136, height: 272 },
@@ -104,7 +104,7 @@ function drawWeekdayFlag(
     .toUpperCase();
   const label = drawLabel(text, getCenter(cell), {
     font: LEGEND_FONT,
-    size: 9.5,
+    size: cell.width > 30 || isLit ? 10 : 8,
     fill: isLit ? "#C9D2B4" : withAlpha(CRYSTAL, 0.22),
   });
   return isLit ? [fillRect(cell, CRYSTAL, 2), label] : [label];
@@ -176,19 +176,28 @@ function composeClock(context: ClockContext): CompositionPart[] {
   ];
 }
 
+/** A field of unlit digits, whose lit segments form a range of hills. */
 function drawWallpaper(bounds: Rect): SceneNode[] {
-  const cells = splitIntoRows(createRect(-8, 186, 216, 220), 3, 14).flatMap(
-    (row) => splitIntoColumns(row, 4),
-  );
+  const rows = splitIntoRows(createRect(4, 178, 192, 230), 7, 6);
+  const glyphRows = [
+    "        ",
+    "      _ ",
+    "     _o ",
+    "_   _o8_",
+    "o_ _o88o",
+    "8o_o8888",
+    "88o88888",
+  ];
   return [
     drawLitGround(bounds, "#CDD6B9", "#94A283"),
-    ...cells.flatMap((cell, index) => [
-      drawFontGlyph("8", cell, DIGIT_FONT, { fill: GHOST }),
-      drawFontGlyph("   o  oo ooo"[index], cell, DIGIT_FONT, {
-        fill: withAlpha(CRYSTAL, 0.85),
-        shadows: [createShadow("#1A211859", 2, 1, 2)],
-      }),
-    ]),
+    ...rows.flatMap((row, rowIndex) =>
+      splitIntoColumns(row, 8).flatMap((cell, column) => [
+        drawFontGlyph("8", cell, DIGIT_FONT, { fill: GHOST }),
+        drawFontGlyph(glyphRows[rowIndex][column], cell, DIGIT_FONT, {
+          fill: withAlpha(CRYSTAL, 0.85),
+        }),
+      ]),
+    ),
   ];
 }
 

@@ -40,7 +40,7 @@ const GOLD = "#F0CF86";
 const CREAM = "#FFF4DC";
 const PLANS = {
   small: {
-    size: 27,
+    size: 24,
     frame: { x: 16, y: 22, width: 138, height: 110 },
     caption: { x: 24, y: 147, width: 122 },
   },

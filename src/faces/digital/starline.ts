@@ -6,12 +6,11 @@ import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
   createRange,
-  getBottom,
+  getCenter,
   getRectPoint,
-  offsetPoint,
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
-import { drawLightPool } from "../primitives/lighting";
+import { createShadow, drawLightPool } from "../primitives/lighting";
 import {
   fillPath,
   fillRect,
@@ -48,12 +47,12 @@ const CONSTELLATIONS: StrokeFont = {
 };
 const PLANS = {
   small: {
-    time: { frame: { x: 12, y: 46, width: 146, height: 60 } },
-    caption: { x: 22, y: 146, width: 126 },
+    time: { frame: { x: 13, y: 36, width: 144, height: 74 } },
+    caption: { x: 20, y: 149, width: 130 },
   },
   wide: {
-    time: { frame: { x: 34, y: 22, width: 296, height: 100 } },
-    caption: { x: 36, y: 150, width: 292 },
+    time: { frame: { x: 34, y: 18, width: 296, height: 94 } },
+    caption: { x: 36, y: 153, width: 292 },
   },
   tall: {
     time: {
@@ -76,38 +75,49 @@ function createSparklePath({ x, y }: Point, radius: number): string {
   return formatPath`M${x} ${y - radius}Q${x + waist} ${y - waist} ${x + radius} ${y}Q${x + waist} ${y + waist} ${x} ${y + radius}Q${x - waist} ${y + waist} ${x - radius} ${y}Q${x - waist} ${y - waist} ${x} ${y - radius}Z`;
 }
 
-/** Every third star is of the first magnitude. `haloColour` may be transparent. */
+/** The first star is of the first magnitude. Without `haloColour` the stars have no halo. */
 function drawConstellation(
   path: string,
   lineColour: Colour,
   lineWidth: number,
   haloColour?: Colour,
 ): SceneNode[] {
+  const stars = listStars(path);
+  const radius = lineWidth * 0.85 + 1;
+  const points = stars.map((star, index) =>
+    createCirclePath(star, radius * (index % 2 === 0 ? 1.1 : 0.85)),
+  );
+  const hasLines = path.includes("L");
   return [
-    strokePath(path, lineColour, lineWidth, { join: "round" }),
-    ...listStars(path).flatMap((star, index) => {
-      const isBright = index % 3 === 0;
-      const radius = lineWidth * (isBright ? 1.5 : 1.25) + 0.8;
-      return [
-        ...(haloColour
-          ? [drawLightPool(star, isBright ? 19 : 11, haloColour, 0.75)]
-          : []),
-        fillPath(
-          createCirclePath(star, radius) +
-            (isBright ? createSparklePath(star, radius * 3) : ""),
-          WHITE,
-        ),
-      ];
+    ...(haloColour
+      ? stars.map((star) => drawLightPool(star, 13, haloColour, 0.6))
+      : []),
+    strokePath(path, lineColour, lineWidth, {
+      join: "round",
+      shadows: haloColour
+        ? [createShadow(withAlpha(haloColour, 0.9), 7)]
+        : undefined,
     }),
+    fillPath(
+      points.join("") +
+        (hasLines ? createSparklePath(stars[0], radius * 3.2) : ""),
+      WHITE,
+    ),
   ];
 }
 
-function drawChart(bounds: Rect): SceneNode[] {
-  const pole = offsetPoint(getRectPoint(bounds, 0.5, 0), 0, -110);
-  const limbRadius = getBottom(bounds) - pole.y - 44;
-  const parallels = createRange(Math.floor(limbRadius / 42)).map((index) =>
-    createCirclePath(pole, limbRadius - (index + 1) * 42),
+/** The graduated limb of the chart is an arc whose lowest point is at `limbY`. */
+function drawChart(bounds: Rect, limbY: number): SceneNode[] {
+  const limbRadius = Math.max(
+    260,
+    (bounds.width * bounds.width) / 110,
+    bounds.height,
   );
+  const pole = createPoint(getCenter(bounds).x, limbY - limbRadius);
+  const unitDegrees = 180 / (Math.PI * limbRadius);
+  const parallels = createRange(
+    Math.floor(Math.min(limbRadius, bounds.height) / 42),
+  ).map((index) => createCirclePath(pole, limbRadius - (index + 1) * 42));
   const starCount = Math.round((bounds.width * bounds.height) / 110);
   return [
     fillRect(bounds, createVerticalGradient(bounds, ["#070B26", "#141C4D"])),
@@ -136,7 +146,12 @@ function drawChart(bounds: Rect): SceneNode[] {
       seed: 2,
     }),
     strokePath(
-      parallels.join("") + createTickPath(pole, 60, limbRadius, { count: 36 }),
+      parallels.join("") +
+        createTickPath(pole, 60, limbRadius, {
+          count: 21,
+          startDegrees: 180 - 400 * unitDegrees,
+          stepDegrees: 40 * unitDegrees,
+        }),
       "#9DB2FF2B",
       0.4,
     ),
@@ -144,9 +159,9 @@ function drawChart(bounds: Rect): SceneNode[] {
       createCirclePath(pole, limbRadius) +
         createCirclePath(pole, limbRadius + 4) +
         createTickPath(pole, limbRadius, limbRadius + 4, {
-          count: 141,
-          startDegrees: 110,
-          stepDegrees: 1,
+          count: 201,
+          startDegrees: 180 - 400 * unitDegrees,
+          stepDegrees: 4 * unitDegrees,
         }),
       withAlpha(GOLD, 0.45),
       0.45,
@@ -157,11 +172,18 @@ function drawChart(bounds: Rect): SceneNode[] {
 function composeClock(context: ClockContext): CompositionPart[] {
   const { stage, layout } = context;
   const { time, caption } = PLANS[layout];
-  const numerals = createStrokeNumerals(CONSTELLATIONS, 4, 17, (path) =>
-    drawConstellation(path, GOLD, layout === "small" ? 2.6 : 1.7, "#8FB4FF"),
+  const numerals = createStrokeNumerals(CONSTELLATIONS, 6, 16, (path) =>
+    drawConstellation(
+      path,
+      "#FFE9B5",
+      layout === "small" && !context.isDetailed ? 3.6 : 2.2,
+      "#7FA6FF",
+    ),
   );
   return [
-    stage.createBackground("chart", () => drawChart(stage.bounds)),
+    stage.createBackground("chart", () =>
+      drawChart(stage.bounds, caption.y - 18),
+    ),
     createTimeLayers(context, { ...numerals, paddingRatio: 0.18 }, time),
     createCaptionRow(context, caption, caption.width, {
       font: FONT,
@@ -178,7 +200,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
     "M120 -96L146 -56L182 -74L206 -40L244 -78",
   ];
   return [
-    ...drawChart(bounds),
+    ...drawChart(bounds, 384),
     translateNodes(
       createPoint(12, 272),
       figures.flatMap((path) => drawConstellation(path, GOLD, 0.9, "#8FB4FF")),
@@ -197,7 +219,7 @@ export const starlineFace = defineClockFace({
           drawConstellation(
             path,
             withAlpha(WHITE, 0.85),
-            context.layout === "wide" ? 3.2 : 4.6,
+            context.layout === "wide" ? 4.6 : 7,
           ),
         ),
         paddingRatio: 0.2,

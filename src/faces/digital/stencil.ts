@@ -58,12 +58,14 @@ import {
 const FONT = "Oswald-Medium";
 const PAINT = "#17130F";
 const RED_PAINT = "#9E1B12";
-const BOARD_HEIGHT = 42.5;
+const BOARD_HEIGHT = 85;
+/** The first seam lies above the numerals and the second below them. */
+const BOARD_OFFSET = 42;
 const STROKE_WIDTH = 23;
 /** Cuts across each glyph's stroke that hold the stencil together, as rectangles in the glyph's units. */
 const BRIDGES: Record<string, string> = {
   "0": "M22 -20h6v140h-6Z",
-  "1": "M13 -20h5.5v40h-5.5Z",
+  "1": "M13 -20h5.5v70h-5.5Z",
   "2": "M22 -20h6v40h-6ZM-20 83h90v5.5h-90Z",
   "3": "M22 80h6v40h-6ZM-20 11.5h90v5.5h-90Z",
   "4": "M25 56h5.5v32h-5.5Z",
@@ -81,7 +83,7 @@ const PLANS = {
     marks: { x: 85, y: 23, scale: 0.8 },
   },
   wide: {
-    time: { frame: { x: 32, y: 22, width: 250, height: 98 } },
+    time: { frame: { x: 32, y: 20, width: 250, height: 98 } },
     caption: { x: 38, y: 147, width: 288 },
     marks: undefined,
   },
@@ -150,13 +152,23 @@ function drawBoard(board: Rect, seed: number): SceneNode {
       board,
       createVerticalGradient(board, [
         lightenColour(colour, 0.4),
-        [0.04, colour],
-        [0.94, darkenColour(colour, 0.06)],
+        [0.02, colour],
+        [0.97, darkenColour(colour, 0.06)],
         darkenColour(colour, 0.4),
       ]),
     ),
-    drawWoodGrain(board, { colour: "#A568261F", count: 7, width: 2.6, seed }),
-    drawWoodGrain(board, { colour: "#80491547", count: 20, width: 0.4, seed }),
+    drawWoodGrain(board, {
+      colour: "#A568261F",
+      count: Math.ceil(board.height / 6),
+      width: 2.6,
+      seed,
+    }),
+    drawWoodGrain(board, {
+      colour: "#80491547",
+      count: Math.ceil(board.height / 2),
+      width: 0.4,
+      seed,
+    }),
     strokePath(
       [1, 2, 3.2, 4.6]
         .map((radius) => createEllipsePath(knot, radius * 2.4, radius))
@@ -169,8 +181,8 @@ function drawBoard(board: Rect, seed: number): SceneNode {
 
 function drawBatten(bounds: Rect, x: number): SceneNode[] {
   const batten = { ...bounds, x, width: 15 };
-  const nails = listMultiples(bounds.y, bounds.height, BOARD_HEIGHT).map((y) =>
-    createPoint(x + 7.5, y + BOARD_HEIGHT / 2),
+  const nails = listMultiples(bounds.y, bounds.height, BOARD_HEIGHT / 2).map(
+    (y) => createPoint(x + 7.5, y + BOARD_HEIGHT / 4),
   );
   return [
     fillRect(batten, "#B98848", 0, [createShadow("#2A1500B0", 4, 1, 0)]),
@@ -195,11 +207,12 @@ function drawBatten(bounds: Rect, x: number): SceneNode[] {
 function drawCrate(bounds: Rect): SceneNode[] {
   return [
     fillRect(bounds, "#2B190A"),
-    ...listMultiples(bounds.y, bounds.height, BOARD_HEIGHT).map((y, index) =>
-      drawBoard(
-        { ...bounds, y: y + 0.6, height: BOARD_HEIGHT - 1.2 },
-        index * 7 + 3,
-      ),
+    ...listMultiples(bounds.y - BOARD_OFFSET, bounds.height, BOARD_HEIGHT).map(
+      (y, index) =>
+        drawBoard(
+          { ...bounds, y: y + BOARD_OFFSET + 0.6, height: BOARD_HEIGHT - 1.2 },
+          index * 7 + 3,
+        ),
     ),
     ...[bounds.x - 1, getRight(bounds) - 14].flatMap((x) =>
       drawBatten(bounds, x),

@@ -63,16 +63,16 @@ const LEGEND_COLOUR = "#DCE6EE";
 const CAP_COLOURS = { hours: "#E8452F", minutes: "#F2F0E8" };
 const PLANS = {
   small: {
-    length: 76,
+    length: 70,
     isVertical: true,
     tape: { x: 14, y: 145, width: 142, height: 18 },
     tracks: [
-      { x: 41, y: 128 },
-      { x: 121, y: 128 },
+      { x: 42, y: 131 },
+      { x: 120, y: 131 },
     ],
     windows: [
-      { x: 17, y: 9, width: 60, height: 30 },
-      { x: 93, y: 9, width: 60, height: 30 },
+      { x: 14, y: 10, width: 65, height: 38 },
+      { x: 91, y: 10, width: 65, height: 38 },
     ],
   },
   wide: {
@@ -121,6 +121,16 @@ function getTrackRect(
   return isVertical
     ? createRect(start.x + across[0], start.y - along[1], breadth, length)
     : createRect(start.x + along[0], start.y + across[0], length, breadth);
+}
+
+function getCapRect(track: Track, fraction: number): Rect {
+  const along = track.length * fraction;
+  const [width, height] = track.isVertical ? [24, 16] : [16, 24];
+  return createCenteredRect(
+    getTrackRect(track, [along, along], [0, 0]),
+    width,
+    height,
+  );
 }
 
 function drawLadder(track: Track, isLit: boolean): SceneNode[] {
@@ -215,7 +225,7 @@ function createFaderLayers(
   { name, fraction }: Channel,
 ): Layer[] {
   const along = track.length * fraction;
-  const cap = getTrackRect(track, [along - 8, along + 8], [-12, 12]);
+  const cap = getCapRect(track, fraction);
   return [
     stage.createLayer(
       `${name}-ladder`,
@@ -406,7 +416,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
           drawLadder(track, true),
         ),
         ...drawFaderCap(
-          getTrackRect(track, [along - 8, along + 8], [-12, 12]),
+          getCapRect(track, fraction),
           index === 0 ? CAP_COLOURS.hours : CAP_COLOURS.minutes,
           true,
         ),

@@ -13,10 +13,14 @@ import {
 } from "../primitives/colours";
 import {
   createPoint,
+  createRange,
   createRect,
+  getBottom,
   getCenter,
+  getRectPoint,
   getRight,
   insetRect,
+  offsetPoint,
   offsetRect,
   splitIntoRows,
 } from "../primitives/geometry";
@@ -24,10 +28,26 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
-import { createDropShadows } from "../primitives/lighting";
-import { drawBezel, METALS } from "../primitives/metals";
-import { fillPath, fillRect, strokePath } from "../primitives/nodes";
-import { formatPath } from "../primitives/paths";
+import {
+  createDropShadows,
+  drawGlassReflection,
+  drawInnerShadow,
+  drawLightPool,
+} from "../primitives/lighting";
+import {
+  createPolishedGradient,
+  drawBezel,
+  METALS,
+} from "../primitives/metals";
+import {
+  clipNodes,
+  fillPath,
+  fillRect,
+  rotateNodes,
+  strokePath,
+} from "../primitives/nodes";
+import { createLinePath, formatPath } from "../primitives/paths";
+import { drawLabel } from "../primitives/text";
 import {
   createFontNumerals,
   createTimeLayers,
@@ -37,7 +57,6 @@ import { composeStripLock } from "./parts/lockLayouts";
 import {
   createLinearTickPath,
   drawKnob,
-  drawLinearLabels,
   drawSurround,
   drawWindow,
 } from "./parts/panel";
@@ -50,12 +69,12 @@ const INK = "#12302F";
 const RIBBON_COLOURS = ["#5A7BFF", "#2FD37A", "#FFD230", "#FF7A1F", "#F0263C"];
 const PLANS = {
   small: {
-    opening: { x: 13, y: 22, width: 144, height: 56 },
-    counter: { x: 29, y: 98, width: 112, height: 38 },
-    caption: { x: 24, y: 154, width: 122 },
+    opening: { x: 12, y: 23, width: 146, height: 60 },
+    counter: { x: 29, y: 101, width: 112, height: 38 },
+    caption: { x: 24, y: 155, width: 122 },
   },
   wide: {
-    opening: { x: 20, y: 19, width: 324, height: 64 },
+    opening: { x: 20, y: 21, width: 324, height: 66 },
     counter: { x: 116, y: 102, width: 132, height: 42 },
     caption: { x: 116, y: 159, width: 132 },
   },
@@ -77,10 +96,10 @@ function getRibbonColour(hour: number): Colour {
 
 function getSlot(opening: Rect): Rect {
   return createRect(
-    opening.x + 13,
-    opening.y + opening.height * 0.53,
-    opening.width - 26,
-    opening.height * 0.32,
+    opening.x + 17,
+    opening.y + opening.height * 0.5,
+    opening.width - 34,
+    opening.height * 0.5 - 9,
   );
 }
 
@@ -116,52 +135,85 @@ function drawDashboard(bounds: Rect, ribbedBand: Rect): SceneNode[] {
   ];
 }
 
+/** A hood that arches over the scale and flares towards its top corners. */
+function createHoodPath(opening: Rect): string {
+  const { x, y, height } = opening;
+  const [right, bottom] = [getRight(opening), getBottom(opening)];
+  return formatPath`M${x + 6} ${y}Q${getCenter(opening).x} ${y - height * 0.26} ${right - 6} ${y}q8 1.5 6.5 9L${right - 5} ${bottom - 8}q-1.5 8 -10 8H${x + 15}q-8.5 0 -10 -8L${x - 0.5} ${y + 9}q-1.5 -7.5 6.5 -9Z`;
+}
+
+/** Ticks and numerals lean outwards, as if they radiated from a pivot far below. */
+function drawFanScale(opening: Rect, labels: string[]): SceneNode[] {
+  const slot = getSlot(opening);
+  const getFanPoint = (fraction: number, rise: number) =>
+    offsetPoint(
+      getRectPoint(slot, fraction, 0),
+      (fraction - 0.5) * rise * 0.5,
+      -rise,
+    );
+  const createTicks = (count: number, length: number) =>
+    createRange(count + 1)
+      .map((index) =>
+        createLinePath(
+          getFanPoint(index / count, 2),
+          getFanPoint(index / count, length),
+        ),
+      )
+      .join("");
+  const size = opening.width > 200 ? 16 : 13;
+  return [
+    strokePath(createTicks(24, 5.5), IVORY, 0.6),
+    strokePath(createTicks(labels.length - 1, 8.5), IVORY, 1.4),
+    ...labels.map((label, index) => {
+      const fraction = index / (labels.length - 1);
+      const anchor = getFanPoint(
+        fraction,
+        10 + size * 0.55 + 4 * Math.sin(Math.PI * fraction),
+      );
+      return rotateNodes(anchor, (fraction - 0.5) * 20, [
+        drawLabel(label, anchor, { font: "Jost-Medium", size, fill: IVORY }),
+      ]);
+    }),
+  ];
+}
+
 function drawSpeedometer(opening: Rect, labels: string[]): SceneNode[] {
   const slot = getSlot(opening);
-  const radius = opening.height * 0.24;
-  const tickRow = { ...slot, y: slot.y - 7, height: 5.5 };
-  const labelY = opening.y + opening.height * 0.23;
+  const hood = createHoodPath(opening);
+  const hoodBounds = insetRect(opening, -4, -12);
+  const colourKey = { ...slot, y: getBottom(slot) + 3, height: 1.6 };
   return [
-    ...drawSurround(opening, radius, 5, METALS.chrome),
-    ...drawWindow(
-      opening,
-      radius,
-      createVerticalGradient(opening, ["#0C1112", "#232B2C"]),
-      [
-        strokePath(
-          createLinearTickPath(
-            { ...tickRow, y: tickRow.y + 2.5, height: 3 },
-            24,
-          ),
-          IVORY,
-          0.6,
-        ),
-        strokePath(
-          createLinearTickPath(tickRow, labels.length - 1),
-          IVORY,
-          1.4,
-        ),
-        ...drawLinearLabels(
-          labels,
-          createPoint(slot.x, labelY),
-          createPoint(getRight(slot), labelY),
-          {
-            font: "Jost-Medium",
-            size: opening.width > 200 ? 15 : 12.5,
-            fill: IVORY,
-          },
-        ),
-        fillRect(insetRect(slot, -1), BLACK, 1.5),
-        fillRect(
-          slot,
-          createVerticalGradient(slot, [
-            "#15191A",
-            [0.35, "#4A5254"],
-            "#101314",
-          ]),
-        ),
-      ],
+    strokePath(hood, createPolishedGradient(hoodBounds, METALS.chrome), 9, {
+      join: "round",
+      shadows: createDropShadows(3.5, 0.5),
+    }),
+    strokePath(
+      hood,
+      createVerticalGradient(hoodBounds, ["#30363C", "#8B939A", WHITE]),
+      3.4,
+      { join: "round" },
     ),
+    fillPath(hood, createVerticalGradient(opening, ["#090E0F", "#1E2A2B"])),
+    clipNodes(
+      hood,
+      [0.2, 0.5, 0.8].map((fraction) =>
+        drawLightPool(
+          getRectPoint(opening, fraction, 0),
+          opening.height * 0.8,
+          "#6BFFD9",
+          0.14,
+        ),
+      ),
+    ),
+    ...drawFanScale(opening, labels),
+    fillRect(insetRect(slot, -1), BLACK, 1.5),
+    fillRect(
+      slot,
+      createVerticalGradient(slot, ["#15191A", [0.35, "#4A5254"], "#101314"]),
+    ),
+    fillRect(colourKey, createHorizontalGradient(colourKey, RIBBON_COLOURS)),
+    drawInnerShadow(hood, hoodBounds, 2.5),
+    drawGlassReflection(hood, hoodBounds, 0.16),
   ];
 }
 
@@ -295,7 +347,7 @@ function composeLock(context: ClockContext): CompositionPart[] {
 }
 
 function drawWallpaper(bounds: Rect): SceneNode[] {
-  const opening = createRect(14, 246, 172, 58);
+  const opening = createRect(14, 246, 172, 66);
   const slot = getSlot(opening);
   return [
     ...drawDashboard(bounds, createRect(0, 330, 200, 54)),

@@ -62,22 +62,22 @@ const SYMBOL_YELLOW = "#FFD83D";
 const BAND_HEIGHT = 20;
 const PLANS = {
   small: {
-    screen: { x: 11, y: 11, width: 148, height: 148 },
-    tapeWidth: 46,
-    marginX: 2,
-    digitSize: 31,
+    screen: { x: 8, y: 8, width: 154, height: 154 },
+    tapeWidth: 42,
+    marginX: 0,
+    digitSize: 29,
   },
   wide: {
     screen: { x: 36, y: 10, width: 292, height: 150 },
     tapeWidth: 72,
-    marginX: 9,
+    marginX: 0,
     digitSize: 50,
   },
   tall: {
     screen: { x: 9, y: 40, width: 152, height: 280 },
-    tapeWidth: 50,
-    marginX: 2,
-    digitSize: 35,
+    tapeWidth: 46,
+    marginX: 0,
+    digitSize: 32,
   },
 };
 
@@ -101,14 +101,14 @@ function listTapes(
     {
       valueCount: 24,
       value: hour,
-      pitch: 21 * scale,
+      pitch: 27 * scale,
       labelInterval: 1,
       formatValue: formatHour,
     },
     {
       valueCount: 60,
       value: minute,
-      pitch: 5 * scale,
+      pitch: 5.4 * scale,
       labelInterval: 5,
       formatValue: padTwoDigits,
     },
@@ -264,13 +264,13 @@ function createTapeLayers(
   digitSize: number,
   isLock: boolean,
 ): Layer[] {
-  const tapes = listTapes(input, Math.min(digitSize, 40) / 36);
+  const tapes = listTapes(input, digitSize / 36);
   return listChannels(input).flatMap(({ name, text }, index) => {
     const viewport = viewports[index];
     const tickSide = 1 - index;
     const box = createCenteredRect(
       getCenter(viewport),
-      viewport.width - 3,
+      viewport.width - 4,
       digitSize * 0.94,
     );
     const tape = createTapeLayer(

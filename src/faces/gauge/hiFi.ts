@@ -263,7 +263,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
           {
             length: 97,
             tailLength: 0,
-            width: 3,
+            width: 4.5,
             colour: "#1A0F05",
             elevation: 1.6,
           },

@@ -5,6 +5,7 @@ import {
   createCaption,
   createCaptionRow,
   createTimeSuffix,
+  hasTimeSuffix,
 } from "../primitives/captionLayers";
 import type { ClockContext, CompositionPart } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
@@ -15,7 +16,6 @@ import {
   createRange,
   createRect,
   getCenter,
-  insetRect,
   ORIGIN,
 } from "../primitives/geometry";
 import {
@@ -278,17 +278,30 @@ function createReadout(
   };
   const style: CaptionStyle = { font: FONT, fill: PHOSPHOR };
   if (isOnScope) {
-    const hasSuffix = context.period !== "" || context.input.showSeconds;
-    const plate = createRect(-39, 16, 78, hasSuffix ? 37 : 27);
+    const height = hasTimeSuffix(context) ? 37 : 27;
+    // The plate keeps to the half of the scope that the heading line is not in.
+    const isHeadingSouth =
+      Math.abs(getHeadingDegrees(context.input.localDateTime) - 180) < 90;
+    const plate = createRect(
+      -39,
+      isHeadingSouth ? -12 - height : 12,
+      78,
+      height,
+    );
     return [
-      context.stage.createLayer("plate", insetRect(plate, -1), () => [
-        fillRect(plate, "#02150BE0", 3),
-        strokePath(createRectPath(plate, 3), withAlpha(PHOSPHOR, 0.6), 0.6),
-      ]),
+      context.stage.createSprite(
+        "plate",
+        plate,
+        (rect) => [
+          fillRect(rect, "#02150BEB", 3),
+          strokePath(createRectPath(rect, 3), withAlpha(PHOSPHOR, 0.6), 0.6),
+        ],
+        { padding: 1 },
+      ),
       createTimeLayers(context, numerals, {
-        frame: createRect(-35, 20, 70, 19),
+        frame: createRect(-35, plate.y + 4, 70, 19),
       }),
-      createTimeSuffix(context, createPoint(0, 46), style),
+      createTimeSuffix(context, createPoint(0, plate.y + 30), style),
     ];
   }
   const headingText = `HDG ${String(getHeadingDegrees(context.input.localDateTime)).padStart(3, "0")}°`;

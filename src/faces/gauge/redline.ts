@@ -1,4 +1,5 @@
 /** Redline: a yellow rev counter on carbon fibre. The needle reads minutes and the gear window the hour. */
+import type { CaptionStyle } from "../primitives/captionLayers";
 import {
   createCaption,
   createCaptionRow,
@@ -216,22 +217,18 @@ function createDisplayParts(context: ClockContext): CompositionPart[] {
   ];
 }
 
+/** The time along the foot of the gear window, for layouts without the display. */
 function createCompactReadout(context: ClockContext): CompositionPart[] {
-  const { period, input } = context;
-  const hasSuffix = period !== "" || input.showSeconds;
-  const isCrowded = period !== "" && input.showSeconds;
-  const frame = hasSuffix
-    ? createRect(20, 59, isCrowded ? 24 : 30, 9.5)
-    : createRect(24, 59, 41, 9.5);
+  const style: CaptionStyle = { font: FONT, size: 11, fill: WHITE };
+  const frame = createRect(19, 59, context.input.showSeconds ? 34 : 51, 10.5);
   return [
     createTimeLayers(context, createFontNumerals(FONT, { fill: YELLOW }), {
       frame,
     }),
-    createTimeSuffix(context, createPoint(isCrowded ? 70 : 67, 64), {
-      font: FONT,
+    createTimeSuffix({ ...context, period: "" }, createPoint(61, 65), style),
+    createCaption(context, "period", context.period, createPoint(64, 50), {
+      ...style,
       size: 10,
-      fill: WHITE,
-      align: "right",
     }),
   ];
 }
@@ -286,7 +283,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
     ]),
     createGearCaption(
       main,
-      createPoint(44.5, 41),
+      createPoint(context.period && !display ? 38 : 44.5, 41),
       39,
       createGlow("#FF3B2E", 7),
     ),

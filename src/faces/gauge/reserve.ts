@@ -5,6 +5,7 @@ import {
   createCaptionRow,
   createDateCaption,
   createTimeSuffix,
+  hasTimeSuffix,
 } from "../primitives/captionLayers";
 import type { ClockContext, CompositionPart } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
@@ -40,6 +41,7 @@ import {
   formatPath,
 } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
+import type { TextStyle } from "../primitives/text";
 import {
   createFontNumerals,
   createTimeLayers,
@@ -172,12 +174,12 @@ function drawTankGlass(tank: Rect): SceneNode[] {
   const tickLength = Math.min(18, tank.width * 0.28);
   const size = Math.min(15, tank.width * 0.27);
   const labelArea = insetRect(tank, tickLength + size * 0.7, size * 0.75);
-  const style = {
+  const style: TextStyle = {
     font: FONT,
     size,
     fill: CREAM,
     shadows: [createShadow("#2A0E00", 1.5)],
-  } as const;
+  };
   return [
     fillRect(
       tank,
@@ -257,9 +259,9 @@ function composeClock(context: ClockContext): CompositionPart[] {
     size: 11.5,
     letterSpacing: 0.5,
   };
-  const hasSuffix = context.period !== "" || context.input.showSeconds;
+
   const compactAnchor = createPoint(getCenter(plate).x, captionY);
-  const compactCaption = hasSuffix
+  const compactCaption = hasTimeSuffix(context)
     ? createTimeSuffix(context, compactAnchor, style)
     : createDateCaption(context, compactAnchor, style);
   return [

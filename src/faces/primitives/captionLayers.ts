@@ -1,10 +1,11 @@
 /** A clock's secondary text: the date, AM or PM, and the seconds. */
-import { formatDate } from "../../core/time/formatting";
+import { formatDate, getWeekdayName } from "../../core/time/formatting";
 import { getDigitWidth, measureText } from "../fonts";
 import type { Colour, Composition, Layer, Point } from "../scene";
 import type { ClockContext } from "./clockFace";
 import {
   createCenteredRect,
+  createPoint,
   createRect,
   insetRect,
   offsetPoint,
@@ -25,6 +26,14 @@ export interface CaptionStyle extends Pick<
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 const MIN_SECONDS_POINTS = 11;
 
+function measureCaption(
+  { captionSize }: ClockContext,
+  text: string,
+  { font, size = captionSize, letterSpacing = 0 }: CaptionStyle,
+): number {
+  return measureText(text, font, size) + text.length * letterSpacing;
+}
+
 /** Returns a layer cropped to one line of ASCII `text`, or none if `text` is empty. `name` must identify `style`. */
 export function createCaption(
   context: ClockContext,
@@ -36,24 +45,23 @@ export function createCaption(
   if (!text) {
     return [];
   }
-  const {
-    font,
-    size = context.captionSize,
-    letterSpacing = 0,
-    align = "center",
-  } = style;
-  const width = measureText(text, font, size) + text.length * letterSpacing;
+  const { size = context.captionSize, align = "center" } = style;
+  const width = measureCaption(context, text, style);
+  const position = createPoint(
+    roundCoordinate(anchor.x),
+    roundCoordinate(anchor.y),
+  );
   const line = createRect(
-    anchor.x - width * ALIGNMENT_FRACTIONS[align],
-    anchor.y,
+    position.x - width * ALIGNMENT_FRACTIONS[align],
+    position.y,
     width,
     0,
   );
   return [
     context.stage.createLayer(
-      `${name}-${text}-${align}-${roundCoordinate(anchor.x)},${roundCoordinate(anchor.y)}`,
+      `${name}-${text}-${align}-${position.x},${position.y}`,
       insetRect(line, -0.5 * size, -0.9 * size),
-      () => [drawLabel(text, anchor, { ...style, size })],
+      () => [drawLabel(text, position, { ...style, size })],
       { motion: { type: "fade", id: name } },
     ),
   ];
@@ -111,44 +119,85 @@ export function createSecondsCaption(
   };
 }
 
-/** Returns the seconds followed by AM or PM, as far as the options show them, aligned together at `anchor`. */
+export function hasTimeSuffix({ period, input }: ClockContext): boolean {
+  return period !== "" || input.showSeconds;
+}
+
+/** Returns the width of each part of the time suffix, which is 0 for a part that is not shown. */
+function measureSuffix(context: ClockContext, style: CaptionStyle) {
+  const { period, input } = context;
+  const size = getSecondsSize(context, style);
+  const colonWidth = input.showSeconds ? 0.32 * size : 0;
+  const secondsWidth = input.showSeconds
+    ? 2 * getDigitWidth(style.font, size)
+    : 0;
+  const periodWidth = period ? measureCaption(context, "AM", style) : 0;
+  const gap = period && input.showSeconds ? 0.35 * size : 0;
+  return {
+    colonWidth,
+    secondsWidth,
+    periodWidth,
+    width: colonWidth + secondsWidth + gap + periodWidth,
+  };
+}
+
+/** Returns ":37 PM", as far as the options show it, aligned at `anchor`. */
 export function createTimeSuffix(
   context: ClockContext,
   anchor: Point,
   style: CaptionStyle,
 ): Composition {
-  const { period, input, captionSize } = context;
-  const {
-    font,
-    size = captionSize,
-    letterSpacing = 0,
-    align = "center",
-  } = style;
-  const secondsWidth = input.showSeconds
-    ? 2 * getDigitWidth(font, getSecondsSize(context, style))
-    : 0;
-  const periodWidth = period
-    ? measureText("AM", font, size) + 2 * letterSpacing
-    : 0;
-  const width =
-    secondsWidth +
-    periodWidth +
-    (period && input.showSeconds ? 0.45 * size : 0);
-  const left = offsetPoint(anchor, -width * ALIGNMENT_FRACTIONS[align], 0);
+  const { colonWidth, secondsWidth, periodWidth, width } = measureSuffix(
+    context,
+    style,
+  );
+  const left = offsetPoint(
+    anchor,
+    -width * ALIGNMENT_FRACTIONS[style.align ?? "center"],
+    0,
+  );
+  const centredStyle: CaptionStyle = { ...style, align: "center" };
   return {
     ...createSecondsCaption(
       context,
-      offsetPoint(left, secondsWidth / 2, 0),
+      offsetPoint(left, colonWidth + secondsWidth / 2, 0),
       style,
     ),
-    layers: createCaption(
-      context,
-      "period",
-      period,
-      offsetPoint(left, width - periodWidth / 2, 0),
-      { ...style, align: "center" },
-    ),
+    layers: [
+      ...createCaption(
+        context,
+        "colon",
+        context.input.showSeconds ? ":" : "",
+        offsetPoint(left, colonWidth / 2, 0),
+        { ...centredStyle, letterSpacing: 0 },
+      ),
+      ...createCaption(
+        context,
+        "period",
+        context.period,
+        offsetPoint(left, width - periodWidth / 2, 0),
+        centredStyle,
+      ),
+    ],
   };
+}
+
+/** Returns the longest form of the date that is well within `width`, down to "THU 15". */
+function formatFittingDate(
+  context: ClockContext,
+  width: number,
+  style: CaptionStyle,
+): string {
+  const { weekday, day } = context.input.localDateTime;
+  // The widest date decides, so that the form stays the same from day to day.
+  const fits = (text: string) =>
+    measureCaption(context, `${text}  `, style) <= width;
+  if (fits("WEDNESDAY, SEPTEMBER 30")) {
+    return formatCaptionDate(context, "long");
+  }
+  return fits("WED, MAY 30")
+    ? formatCaptionDate(context)
+    : `${getWeekdayName(weekday, "short")} ${day}`.toUpperCase();
 }
 
 /** Sets the date at `left` and the time suffix `width` to its right. A date on its own follows `style.align`. */
@@ -158,10 +207,12 @@ export function createCaptionRow(
   width: number,
   style: CaptionStyle,
 ): Composition {
-  const hasSuffix = context.period !== "" || context.input.showSeconds;
-  const align = hasSuffix ? "left" : (style.align ?? "center");
-  const hasRoom = width > 26 * (style.size ?? context.captionSize);
-  const dateText = formatCaptionDate(context, hasRoom ? "long" : "short");
+  const align = hasTimeSuffix(context) ? "left" : (style.align ?? "center");
+  const dateText = formatFittingDate(
+    context,
+    width - measureSuffix(context, style).width,
+    style,
+  );
   const dateAnchor = offsetPoint(left, width * ALIGNMENT_FRACTIONS[align], 0);
   const suffix = createTimeSuffix(context, offsetPoint(left, width, 0), {
     ...style,

@@ -12,7 +12,10 @@ import type {
   SceneNode,
   Size,
 } from "../scene";
+import { insetRect } from "./geometry";
 import { isSpacious, selectLayout } from "./layout";
+import { clipNodes } from "./nodes";
+import { createRectPath } from "./paths";
 import type { Stage } from "./stage";
 import { createStage } from "./stage";
 
@@ -98,9 +101,12 @@ export function defineClockFace({
       const stage = createStage(size, 200, 420);
       return {
         layers: [
-          stage.createBackground("wallpaper", () =>
-            drawWallpaper(stage.bounds),
-          ),
+          stage.createBackground("wallpaper", () => [
+            clipNodes(
+              createRectPath(insetRect(stage.bounds, -2)),
+              drawWallpaper(stage.bounds),
+            ),
+          ]),
         ],
       };
     },

@@ -8,7 +8,7 @@ export type StrokeFont = Record<string, string>;
 
 export const GEOMETRIC_STROKES: StrokeFont = {
   "0": "M0 25A25 25 0 0 1 50 25V75A25 25 0 0 1 0 75Z",
-  "1": "M8 0H30V100",
+  "1": "M6 20L30 0V100",
   "2": "M0 25A25 25 0 1 1 45 40L0 100H50",
   "3": "M2 0H48L25 42A25 25 0 0 1 50 67V75A25 25 0 0 1 0 75",
   "4": "M24 0L0 72H50M42 38V100",
