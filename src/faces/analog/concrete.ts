@@ -72,7 +72,7 @@ function drawWall(bounds: Rect): SceneNode[] {
   const boards = listSteps(bounds.y, getBottom(bounds), 38).map((y, index) => {
     const board = getBand(bounds, y, y + 38);
     return clipNodes(createRectPath(board), [
-      fillRect(board, mixColours("#777673", "#8F8E89", random())),
+      fillRect(board, mixColours("#94938E", "#A9A8A2", random())),
       drawWoodGrain(board, {
         colour: "#00000014",
         count: 16,
@@ -135,7 +135,7 @@ function drawCastDisc(): SceneNode[] {
     moveNodes(2, 3, [drawDisc(101, "#5B5A56", createDropShadows(7, 0.6))]),
     drawDisc(102, createLitGradient(102, ["#F6F5F0", "#84827C"])),
     clipNodes(createDiscPath(100), [
-      drawDisc(100, createLitGradient(100, ["#E0DED8", "#BEBCB5"])),
+      drawDisc(100, createLitGradient(100, ["#EAE8E2", "#C9C7C0"])),
       ...drawMottling(frame, "#77756E", 0.16, 30, 1),
       ...drawMottling(frame, WHITE, 0.2, 24, 9),
       ...drawPores(frame, 420),
@@ -160,8 +160,8 @@ function drawCastDate(date: DialDate): SceneNode[] {
     drawCaption(text, -19, {
       ...style,
       fill: createDiagonalGradient(createCenteredRect(ORIGIN, 170, 130), [
-        "#292826",
-        "#41403C",
+        "#1B1A19",
+        "#302F2C",
       ]),
     }),
     fillRect(createRect(-84, 46, 168, 26), ORANGE, 1, createDropShadows(1.5)),
@@ -190,8 +190,8 @@ export const concreteFace = defineAnalogFace({
     center: { x: 0, y: 33 },
     font: "Inter-Bold",
     digitColour: "#1D1C1B",
-    groundColour: "#CAC8C2",
-    handColour: "#FAFAF6",
+    groundColour: "#D3D1CB",
+    handColour: "#3A3936",
     handLength: 90,
   },
   hasLargeDate: true,

@@ -191,6 +191,9 @@ function drawBackground({ bounds, orientation, date }: DialView): SceneNode[] {
     drawDateTile(date.monthCode, 18),
   ];
   const getMotif = (column: number, row: number) => {
+    if (Math.abs(column) < 2 && Math.abs(row) < 2) {
+      return [];
+    }
     if (orientation === "wide") {
       return row === 0 ? dateTiles[column - 2] : undefined;
     }

@@ -152,10 +152,15 @@ function drawTimingBezel(): SceneNode[] {
     ),
     strokePath(
       createTickPath(ORIGIN, 84, 89, {
-        count: 14,
+        count: 8,
         startDegrees: 6,
         stepDegrees: 6,
-      }),
+      }) +
+        createTickPath(ORIGIN, 84, 89, {
+          count: 3,
+          startDegrees: 72,
+          stepDegrees: 6,
+        }),
       ORANGE,
       1.5,
     ),

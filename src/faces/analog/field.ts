@@ -217,7 +217,7 @@ export const fieldFace = defineAnalogFace({
         facets: [WHITE, "#D9D5C3"],
         edge: "#1B2012",
         edgeWidth: 1.8,
-        inlay: "#F3D999",
+        inlay: "#E5B95E",
         pin: "#484A45",
       },
     ),

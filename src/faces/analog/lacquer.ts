@@ -40,7 +40,7 @@ import {
 import type { DialDate, DialView } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
 import { createLeafPath } from "./parts/furniture";
-import { drawStars, getBand, listSteps } from "./parts/grounds";
+import { getBand, listSteps } from "./parts/grounds";
 import { createDauphineShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
 
@@ -50,7 +50,12 @@ const URUSHI = "#0D0908";
 function drawGround(bounds: Rect): SceneNode[] {
   return [
     drawLitGround(bounds, "#2A1D1A", "#050303"),
-    ...drawStars(bounds, "#C79B45", 500).slice(0, 2),
+    drawSpeckles(bounds, {
+      colour: "#C79B4588",
+      count: 600,
+      width: 0.6,
+      seed: 21,
+    }),
   ];
 }
 

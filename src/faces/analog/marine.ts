@@ -10,6 +10,7 @@ import {
 import {
   createDiagonalGradient,
   createLinearGradient,
+  createRadialGradient,
 } from "../primitives/gradients";
 import {
   createDropShadows,
@@ -55,7 +56,7 @@ import {
 } from "./parts/dialShapes";
 import type { DialDate, DialView } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
-import { drawGrain, drawTimber } from "./parts/grounds";
+import { drawGrain, drawTimber, listGridCells } from "./parts/grounds";
 import { createSpadeShape } from "./parts/handShapes";
 import { LOCK_FAINT, LOCK_MEDIUM } from "./parts/lockLayout";
 
@@ -180,11 +181,38 @@ function drawDial(hasSecondsDigits: boolean): SceneNode[] {
   ];
 }
 
+function drawButtonedLining(): SceneNode {
+  const pitch = 33;
+  const cushion = createCenteredRect(ORIGIN, pitch);
+  const tuft = [
+    fillRect(
+      cushion,
+      createRadialGradient(createPoint(-6, 0), pitch * 0.75, [
+        "#2F7354",
+        "#1A4532",
+        "#091E15",
+      ]),
+    ),
+    drawSphere(createPoint(-pitch / 2, -pitch / 2), 2.6, METALS.brass),
+  ];
+  const well = insetRect(BOX, 11);
+  return clipNodes(createRectPath(well, 10), [
+    turnNodes(
+      45,
+      listGridCells(createCenteredRect(ORIGIN, 8.5 * pitch), pitch).map(
+        ({ x, y }) => moveNodes(x, y, tuft),
+      ),
+    ),
+    drawInnerShadow(createRectPath(well, 10), well, 7, withAlpha(BLACK, 0.8)),
+  ]);
+}
+
 function drawLid(date: DialDate): SceneNode[] {
   const plaque = createCenteredRect(ORIGIN, 150, 124);
   const style = { font: "EBGaramond-Bold", fill: INK } as const;
   return [
-    ...drawBox("#1C3050"),
+    ...drawBox("#173B2C"),
+    drawButtonedLining(),
     fillRect(
       plaque,
       createDiagonalGradient(plaque, ["#FBF4DF", "#E4D6B2"]),
@@ -209,9 +237,9 @@ function drawLid(date: DialDate): SceneNode[] {
       font: "EBGaramond-MediumItalic",
       size: 21,
     }),
-    drawCaption(`${date.dayText} ${date.monthCode}`, 12, {
+    drawCaption(`${date.dayText} ${date.monthCode}`, 11, {
       ...style,
-      size: 35,
+      size: 32,
     }),
     drawCaption(String(date.year), 44, {
       ...style,
@@ -261,9 +289,9 @@ export const marineFace = defineAnalogFace({
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,
-      createSpadeShape(50, 5.8),
-      createSpadeShape(72, 3),
-      { facets: ["#8A5A14", "#3D2606"], pin: "#FBEBB5" },
+      createSpadeShape(50, 6.4),
+      createSpadeShape(73, 3.2),
+      { facets: ["#6B420C", "#2A1903"], pin: "#FBEBB5" },
     ),
   drawBackground,
   drawLockDial: () => [

@@ -7,7 +7,7 @@ import {
   ORIGIN,
   toRadians,
 } from "../primitives/geometry";
-import { createDropShadows } from "../primitives/lighting";
+import { createDropShadows, createShadow } from "../primitives/lighting";
 import type { Metal } from "../primitives/metals";
 import { createTurnedGradient, METALS } from "../primitives/metals";
 import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
@@ -16,7 +16,7 @@ import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { placeHands } from "./parts/dialHands";
 import {
-  drawEngraving,
+  drawCaption,
   drawNumerals,
   drawRadialNumerals,
   drawTicks,
@@ -132,7 +132,7 @@ function drawChart(bounds: Rect, rosePositions: number[][]): SceneNode[] {
 function drawStrap(length: number): SceneNode[] {
   return [
     ...drawLeatherStrap(length, "#6F3D1E", "#EBDDBB"),
-    ...[-142, 142].flatMap((y) =>
+    ...[-134, 134].flatMap((y) =>
       [-21, 21].map((x) => drawSphere(createPoint(x, y), 7, METALS.steel, 1.4)),
     ),
     ...drawLugs(CASE_METAL),
@@ -140,24 +140,23 @@ function drawStrap(length: number): SceneNode[] {
 }
 
 function drawStamp(text: string, x: number, y: number): SceneNode {
-  return moveNodes(
-    x,
-    y,
-    drawEngraving(
-      text,
-      0,
-      { font: "Jost-Bold", size: 19, letterSpacing: 1.5, fill: "#F0D9A4" },
-      0,
-    ),
-  );
+  return moveNodes(x, y, [
+    drawCaption(text, 0, {
+      font: "Jost-Bold",
+      size: 18,
+      letterSpacing: 1,
+      fill: "#F0D9A4",
+      shadows: [createShadow("#1E0E04", 0.8, -0.5, -0.7)],
+    }),
+  ]);
 }
 
 function drawDateStamps({ orientation, date }: DialView): SceneNode[] {
   const dayAndMonth = `${date.dayText} ${date.monthCode}`;
   if (orientation === "wide") {
     return [
-      drawStamp(date.weekdayCode, -192, 0),
-      drawStamp(dayAndMonth, 193, 0),
+      drawStamp(date.weekdayCode, -186, 0),
+      drawStamp(dayAndMonth, 186, 0),
     ];
   }
   return orientation === "tall"

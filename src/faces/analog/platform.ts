@@ -132,15 +132,12 @@ function drawEnamelSign(heading: string, text: string): SceneNode[] {
       createDropShadows(2, 0.3),
     ),
     strokePath(createRectPath(insetRect(frame, 5), 8), "#FFF8E8", 1.6),
-    drawCaption(heading, 29, {
+    drawCaption(heading, 28, {
       ...style,
       size: 17,
       letterSpacing: 3,
     }),
-    drawCaption(text, 59, {
-      ...style,
-      size: 37,
-    }),
+    drawCaption(text, 57, { ...style, size: 33 }),
     drawGlassReflection(createRectPath(frame, 12), frame, 0.2),
   ];
 }

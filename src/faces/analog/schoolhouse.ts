@@ -157,14 +157,14 @@ function drawDial(): SceneNode[] {
 
 function drawDrop(): SceneNode[] {
   const outline = "M-56 80H56V176L0 208L-56 176Z";
-  const glass = "M-38 112H38V166L0 188L-38 166Z";
+  const glass = "M-38 122H38V166L0 188L-38 166Z";
   return [
     fillPath(outline, "#4A2B10", createDropShadows(5, 0.5)),
     clipNodes(outline, [
       drawTimber(createRect(-56, 80, 112, 130), "#A96C2E", "#7A4818"),
     ]),
     fillPath(glass, "#17100A"),
-    strokePath("M0 112V150", METALS.brass.base, 3),
+    strokePath("M0 122V150", METALS.brass.base, 3),
     moveNodes(0, 156, [
       drawDisc(19, createTurnedGradient(ORIGIN, METALS.brass)),
     ]),

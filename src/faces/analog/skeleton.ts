@@ -1,8 +1,10 @@
 /** Skeleton: an open movement of bridges, jewels and wheels, whose train runs on past the dial. */
 import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
+  createCenteredRect,
   createPoint,
   createRange,
+  createRect,
   insetRect,
   interpolate,
   ORIGIN,
@@ -60,6 +62,17 @@ const DARK_BRASS: Metal = {
   base: "#94702C",
   shade: "#4A3310",
 };
+
+const DIAL_BRIDGES =
+  "M-50 -70Q-10 -56 4 -38A10 10 0 0 0 21 -39Q34 -52 66 -54L44 -76Q30 -54 12 -53Q-8 -56 -16 -84Z" +
+  "M-86 -4Q-64 -16 -46 -12A8 8 0 0 0 -44 -28Q-64 -26 -78 -42Z" +
+  "M86 4Q66 8 52 0A8 8 0 0 0 44 14Q56 34 26 44A8 8 0 0 0 22 58Q30 68 22 84L56 66Q40 58 46 46Q56 32 78 38Z" +
+  "M-80 32Q-56 40 -33 34A8 8 0 0 1 -31 50Q-54 46 -62 60Z";
+const TRAIN_BRIDGES =
+  "M-170 -150Q-112 -110 -103 -68A11 11 0 0 0 -84 -62Q-60 -84 -26 -73A11 11 0 0 0 -13 -86Q-16 -120 20 -150ZM-96 -104Q-84 -82 -66 -90T-38 -106Q-66 -120 -96 -104Z" +
+  "M30 -150Q66 -104 66 -58A10 10 0 0 0 84 -52Q110 -90 170 -96V-150ZM80 -78Q80 -104 72 -122L128 -112Q96 -102 80 -78Z" +
+  "M-170 140Q-124 100 -122 52A10 10 0 0 1 -103 48Q-88 92 -44 78A10 10 0 0 1 -30 90Q-34 120 -10 150Z" +
+  "M20 150Q70 110 73 62A11 11 0 0 1 92 54Q120 84 180 80V150ZM88 84Q86 106 74 122L128 106Q102 100 88 84Z";
 
 function drawPerlage(bounds: Rect): SceneNode[] {
   const spot = [
@@ -123,10 +136,7 @@ function drawMovement(): SceneNode[] {
     drawWheel(50, 8, 31, DARK_BRASS),
     drawWheel(28, 52, 22, ROSE_GOLD, 4),
     drawBalance(-32, 42, 28),
-    ...drawBridge(
-      "M-52 -66Q-20 -36 12 -43T66 -54M-84 -8L-46 -20M84 18L50 8Q52 40 28 52L30 82M-74 40L-32 42L-22 82",
-      9,
-    ),
+    ...drawBridge(DIAL_BRIDGES, createCenteredRect(ORIGIN, 180)),
     ...[
       [12, -43],
       [-46, -20],
@@ -135,11 +145,12 @@ function drawMovement(): SceneNode[] {
       [-32, 42],
     ].map(([x, y]) => drawJewel(x, y)),
     ...[
-      [-42, -58],
-      [54, -48],
-      [-62, 40],
-      [-26, 66],
-      [68, 13],
+      [-28, -68],
+      [48, -58],
+      [-70, -22],
+      [-62, 44],
+      [70, 22],
+      [36, 66],
     ].flatMap(([x, y]) => drawScrew(createPoint(x, y), 2.8, BLUED, x * 3)),
     drawDisc(90, withAlpha(BLACK, 0.2)),
   ];
@@ -159,8 +170,8 @@ function drawChapterRing(): SceneNode[] {
   ];
 }
 
-/** Runs along the x axis, with the date wheel at the origin. */
-function drawTrain(): SceneNode[] {
+/** Runs along the x axis, with room for the date wheel at the origin. */
+function drawTrainWheels(): SceneNode[] {
   return [
     drawWheel(-112, 52, 50, DARK_BRASS),
     drawWheel(-92, -70, 44, ROSE_GOLD, 6),
@@ -169,10 +180,13 @@ function drawTrain(): SceneNode[] {
     drawWheel(-24, -84, 28, DARK_BRASS),
     drawWheel(150, -4, 42, ROSE_GOLD),
     drawBalance(76, -58, 40),
-    ...drawBridge(
-      "M-130 -130L-92 -70L-24 -84L0 -140M76 -58L150 -110M76 -58L40 -140M-130 130L-112 52M-60 140L-40 88M30 140L84 62L170 90",
-      11,
-    ),
+  ];
+}
+
+function drawTrain(): SceneNode[] {
+  return [
+    ...drawTrainWheels(),
+    ...drawBridge(TRAIN_BRIDGES, createRect(-170, -150, 350, 300)),
     ...[
       [-92, -70],
       [-24, -84],
@@ -181,6 +195,14 @@ function drawTrain(): SceneNode[] {
       [-40, 88],
       [84, 62],
     ].map(([x, y]) => drawJewel(x, y)),
+    ...[
+      [-104, -100],
+      [-26, -104],
+      [112, -92],
+      [-100, 94],
+      [-62, 102],
+      [112, 88],
+    ].flatMap(([x, y]) => drawScrew(createPoint(x, y), 3.6, BLUED, x * 3)),
   ];
 }
 
@@ -220,6 +242,7 @@ export const skeletonFace = defineAnalogFace({
       {
         facets: ["#4C79E8", "#1F3C94"],
         edge: "#05070F",
+        edgeWidth: 2,
         inlay: WHITE,
         pin: "#C3134A",
         hubRadius: 6,
@@ -255,10 +278,7 @@ export const skeletonFace = defineAnalogFace({
   drawWallpaper: (bounds) => [
     ...drawPerlage(bounds),
     moveNodes(0, 40, [
-      turnNodes(90, [
-        drawWheel(0, 0, 62, DARK_BRASS, 6),
-        ...drawTrain().slice(0, 7),
-      ]),
+      turnNodes(90, [drawWheel(0, 0, 62, DARK_BRASS, 6), ...drawTrainWheels()]),
       drawJewel(0, 0),
     ]),
   ],

@@ -17,8 +17,17 @@ import {
   drawLightPool,
   drawLitGround,
 } from "../primitives/lighting";
-import { createTurnedGradient } from "../primitives/metals";
-import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
+import {
+  createPolishedGradient,
+  createTurnedGradient,
+} from "../primitives/metals";
+import {
+  clipNodes,
+  fillPath,
+  fillRect,
+  ROUND_STROKE,
+  strokePath,
+} from "../primitives/nodes";
 import {
   createPolygonPath,
   createRectPath,
@@ -30,6 +39,7 @@ import { placeHands } from "./parts/dialHands";
 import { createDotRingPath, drawCaption, drawDots } from "./parts/dialMarks";
 import {
   createDomeGradient,
+  drawAperture,
   drawDisc,
   drawSphere,
   getDialPoint,
@@ -136,10 +146,32 @@ function drawPlant(): SceneNode[] {
   ];
 }
 
+/** A brass drum between two uprights, on a plinth that stands on y = 0. */
+function drawTumblerCalendar(date: DialDate): SceneNode[] {
+  const drum = createRect(-23, -60, 46, 36);
+  return [
+    strokePath("M-27 -16V-42H27V-16", GOLD.base, 2.2, ROUND_STROKE),
+    fillRect(drum, createPolishedGradient(drum, GOLD), 7, createDropShadows(2)),
+    ...drawAperture(insetRect(drum, 5, 4), "#1A1714", 4),
+    drawCaption(date.dayText, -42, {
+      font: "Jost-Medium",
+      size: 24,
+      fill: "#F7F0DD",
+    }),
+    fillPath("M-33 0L-30 -18H30L33 0Z", "#1A1714"),
+    drawCaption(date.weekdayCode, -9, {
+      font: "Jost-Medium",
+      size: 13.5,
+      letterSpacing: 2,
+      fill: GOLD.highlight,
+    }),
+  ];
+}
+
 /** Its top is at y = 0. */
 function drawSideboard(date?: DialDate): SceneNode[] {
   const body = createRect(-104, 0, 208, 62);
-  const card = createRect(-18, -48, 46, 48);
+
   return [
     moveNodes(-62, 0, drawLamp()),
     moveNodes(68, 0, drawPlant()),
@@ -162,23 +194,7 @@ function drawSideboard(date?: DialDate): SceneNode[] {
       ),
     ]),
     fillRect({ ...body, height: 3 }, "#D89652", 1.5),
-    ...(date
-      ? [
-          fillRect(card, "#F7F0DD", 6, [createShadow("#00000055", 5, 4, 1)]),
-          moveNodes(5, 0, [
-            drawCaption(date.weekdayCode, -37, {
-              font: "Jost-Bold",
-              size: 13,
-              fill: "#B5441A",
-            }),
-            drawCaption(date.dayText, -16, {
-              font: "Jost-Bold",
-              size: 28,
-              fill: "#26211C",
-            }),
-          ]),
-        ]
-      : []),
+    ...(date ? [moveNodes(6, 0, drawTumblerCalendar(date))] : []),
   ];
 }
 
@@ -210,7 +226,7 @@ export const starburstFace = defineAnalogFace({
     ...drawWall(view.bounds),
     ...placeCompanion(
       view,
-      () => [moveNodes(0, 50, drawSideboard(view.date))],
+      () => [moveNodes(0, 56, drawSideboard(view.date))],
       234,
       218,
     ),

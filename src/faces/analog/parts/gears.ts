@@ -1,17 +1,18 @@
 /** Wheels, jewels and bridges of a movement. */
 import { BLACK, withAlpha } from "../../primitives/colours";
-import { createPoint, createRange, ORIGIN } from "../../primitives/geometry";
-import { createLinearGradient } from "../../primitives/gradients";
+import { createRange, getBottom, ORIGIN } from "../../primitives/geometry";
+import { createVerticalGradient } from "../../primitives/gradients";
 import { createDropShadows } from "../../primitives/lighting";
 import type { Metal } from "../../primitives/metals";
 import { createTurnedGradient, METALS } from "../../primitives/metals";
 import {
   fillPathWithHoles,
-  ROUND_STROKE,
+  fillRect,
+  groupNodes,
   strokePath,
 } from "../../primitives/nodes";
 import { createArcPath, formatPath } from "../../primitives/paths";
-import type { SceneNode } from "../../scene";
+import type { Rect, SceneNode } from "../../scene";
 import {
   createLitGradient,
   createPolarPath,
@@ -21,6 +22,7 @@ import {
   getDialPoint,
   moveNodes,
 } from "./dialShapes";
+import { getBand, listSteps } from "./grounds";
 import { GOLD } from "./watchCase";
 
 const RUBY: Metal = { highlight: "#FF9DB4", base: "#C3134A", shade: "#55041E" };
@@ -66,28 +68,24 @@ export function drawJewel(x: number, y: number): SceneNode {
   ]);
 }
 
-/** A bar along `path` with polished chamfers. */
-export function drawBridge(path: string, width: number): SceneNode[] {
+/** A plate with Geneva stripes and a polished chamfer. `frame` contains `outline`, whose inner subpaths are holes. */
+export function drawBridge(outline: string, frame: Rect): SceneNode[] {
+  const stripes = listSteps(frame.y, getBottom(frame), 11).map((y) => {
+    const stripe = getBand(frame, y, y + 11.2);
+    return fillRect(
+      stripe,
+      createVerticalGradient(stripe, ["#80878F", "#5A6068", "#454A52"]),
+    );
+  });
   return [
-    strokePath(path, "#4B525B", width, {
-      ...ROUND_STROKE,
-      shadows: createDropShadows(2.5, 0.7),
-    }),
-    moveNodes(-0.5, -0.6, [
-      strokePath(path, "#F4F6F8", width - 1.2, ROUND_STROKE),
-    ]),
-    strokePath(
-      path,
-      createLinearGradient(createPoint(-90, -90), createPoint(320, 200), [
-        "#8E959E",
-        "#5D646D",
-        "#9AA1AA",
-        "#646B74",
-        "#A3AAB2",
-        "#5D646D",
-      ]),
-      width - 2.8,
-      ROUND_STROKE,
+    fillPathWithHoles(outline, "#454A52", createDropShadows(3, 0.8)),
+    groupNodes(
+      [
+        ...stripes,
+        strokePath(outline, "#23262B", 3),
+        moveNodes(0.5, 0.6, [strokePath(outline, "#E9EDF2", 1.4)]),
+      ],
+      { clip: outline, clipRule: "evenodd" },
     ),
   ];
 }
