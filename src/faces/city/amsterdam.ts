@@ -5,7 +5,6 @@ import {
   createPoint,
   createRect,
   getCenter,
-  offsetPoint,
   splitIntoRows,
 } from "../primitives/geometry";
 import {
@@ -17,7 +16,7 @@ import {
 import { createCirclePath, formatPath } from "../primitives/paths";
 import type { Colour, SceneNode } from "../scene";
 import type { ArchBridge } from "./parts/archBridge";
-import { drawArchBridge, getBridgeSection } from "./parts/archBridge";
+import { createBridgeArchPath, drawArchBridge } from "./parts/archBridge";
 import {
   createDomePath,
   createOpeningPath,
@@ -223,23 +222,6 @@ function drawHouseboat(): SceneNode {
   ]);
 }
 
-function createArchLightPath(): string {
-  const piers = BRIDGE.pierPositions.map((x) => getBridgeSection(BRIDGE, x));
-  return piers
-    .slice(1)
-    .map(({ top, height }, index) => {
-      const previous = piers[index];
-      const start = offsetPoint(
-        previous.top,
-        previous.height * 0.14,
-        previous.height,
-      );
-      const end = offsetPoint(top, -height * 0.14, height);
-      return formatPath`M${start}C${offsetPoint(start, 0, -previous.height * 0.9)} ${offsetPoint(end, 0, -height * 0.9)} ${end}`;
-    })
-    .join("");
-}
-
 function drawNearQuay(context: ArtContext): SceneNode[] {
   const quay = "M236 192q24-9 56-9H402v9Z";
   const tulips = FLOWER_COLOURS[context.season].flatMap((colour, row) => [
@@ -282,7 +264,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       context,
     ),
     ...drawArchBridge(BRIDGE),
-    drawStringLights(createArchLightPath(), 4.4, 1.3),
+    drawStringLights(createBridgeArchPath(BRIDGE), 4.4, 1.3),
     strokePath("M0 143 402 137M0 146 402 142", IRON, 0.7),
     strokePath("M0 146 402 141.6", IRON, 8, { dash: [0.9, 11] }),
     ...[254, 290, 372].flatMap((x) => drawFlowerBox(x, context)),

@@ -238,19 +238,21 @@ function drawMosaicBench(): SceneNode[] {
     .join("");
   return [
     fillPath(`${createEdge(0)}V190H-4Z`, "#FBF6EA"),
-    ...TILE_COLOURS.map((colour, colourIndex) =>
-      fillPath(
-        shards
-          .filter(
-            (_, index) =>
-              (Math.floor(index / 36) + ((index * index) % 7 < 2 ? 2 : 0)) %
-                5 ===
-              colourIndex,
-          )
-          .join(""),
-        colour,
+    markFloodlit([
+      ...TILE_COLOURS.map((colour, colourIndex) =>
+        fillPath(
+          shards
+            .filter(
+              (_, index) =>
+                (Math.floor(index / 36) + ((index * index) % 7 < 2 ? 2 : 0)) %
+                  5 ===
+                colourIndex,
+            )
+            .join(""),
+          colour,
+        ),
       ),
-    ),
+    ]),
     fillPath(medallions, "#F2B92E"),
     strokePath(medallions, "#FBF6EA", 3.4),
     strokePath(medallions, "#1F5FB0", 2, { dash: [1.8, 0.5] }),

@@ -43,7 +43,8 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
-import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
+import { drawPaintedWall } from "./parts/paintedWall";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import { drawRoofscape } from "./parts/roofscape";
 import {
   applyHaze,
@@ -51,11 +52,7 @@ import {
   shadeColour,
   SNOW,
 } from "./parts/shading";
-import {
-  drawBlossoms,
-  drawFestiveTree,
-  drawMarketStall,
-} from "./parts/streetLife";
+import { drawFestiveTree, drawMarketStall } from "./parts/streetLife";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -197,7 +194,7 @@ function drawBrandenburgGate(context: ArtContext): SceneNode[] {
 }
 
 function drawReichstag(): SceneNode[] {
-  const stone = applyHaze("#D8CBB2", 0.25);
+  const stone = applyHaze("#BFA888", 0.2);
   const dome = createDomePath(createPoint(84, 112), 17, 17);
   return [
     ...drawRibbedDome(createPoint(84, 112), 17, 17, "#8FBAD6", "#F2F8FC"),
@@ -225,9 +222,16 @@ function drawReichstag(): SceneNode[] {
         fillRect(createRect(x, 94 + index * 1.8, 9, 1.8), colour),
       ),
     ]),
-    fillPath("M66 122h36v28H66Z", shadeColour(stone, 0.4)),
-    ...drawColumns(createRect(66, 124, 36, 26), 6, 2.8, stone),
-    drawSquareTower(84, "0,113 20,120 19,124", lightenColour(stone, 0.2), 18),
+    ...drawCornices(84, "40,119.5", stone),
+    fillPath("M66 122h36v28H66Z", shadeColour(stone, 0.6)),
+    ...drawColumns(
+      createRect(66, 124, 36, 26),
+      6,
+      2.8,
+      lightenColour(stone, 0.4),
+    ),
+    drawSquareTower(84, "0,113 20,120 19,124", lightenColour(stone, 0.4), 18),
+    drawSquareTower(84, "0,115 13,119.6", shadeColour(stone, 0.15), 13),
   ];
 }
 
@@ -324,19 +328,15 @@ function drawForeground(context: ArtContext): SceneNode[] {
         0.16,
       ),
     ]),
-    fillPath("M0 166H150l-40 20H0Z", getGrassColour(context)),
-    ...drawBlossoms(
-      createRect(0, 180, 112, 6),
-      context.isSnowy ? [] : ["#D8352B", "#F5C52A"],
-      1.8,
-    ),
-    ...drawTree(createPoint(10, 176), 70, FOLIAGE.ginkgo, context),
+
+    ...drawTree(createPoint(6, 172), 66, FOLIAGE.ginkgo, context),
+    drawPaintedWall(createPoint(-2, 188), context),
     ...drawTree(createPoint(156, 162), 50, FOLIAGE.cherry, context),
     ...drawTree(createPoint(392, 174), 58, FOLIAGE.ginkgo, context),
     ...(context.isSnowy ? [drawFestiveTree(GATE_X, 164, 1.2)] : []),
-    drawMarketStall(createPoint(104, 172), 1.2, context),
+    drawMarketStall(createPoint(142, 170), 1.1, context),
     ...drawFigures([214, 219, 284, 236], 163, 10, context),
-    ...drawFigures([130, 196, 203], 180, 16, context),
+    ...drawFigures([134, 196, 203], 184, 16, context),
     ...[176, 356].flatMap((x) => drawStreetLamp(createPoint(x, 174), 42)),
     drawTrabant(),
     drawBirds(createRect(182, 48, 40, 16), 4),

@@ -23,7 +23,11 @@ import {
 } from "../primitives/paths";
 import type { Rect, SceneNode } from "../scene";
 import type { ArchBridge } from "./parts/archBridge";
-import { drawArchBridge, getBridgeSection } from "./parts/archBridge";
+import {
+  createBridgeArchPath,
+  drawArchBridge,
+  getBridgeSection,
+} from "./parts/archBridge";
 import {
   drawLampGlow,
   drawStreetLamp,
@@ -255,6 +259,10 @@ function drawForeground(context: ArtContext): SceneNode[] {
     drawBus(),
     ...drawFigures([218, 222, 243, 354, 359, 384], 142, 10, context),
     ...drawArchBridge(BRIDGE),
+    markEmissive([
+      strokePath(createBridgeArchPath(BRIDGE), "#5FE0A040", 3.4),
+      strokePath(createBridgeArchPath(BRIDGE), "#9CF0C0", 0.6),
+    ]),
     ...BRIDGE.pierPositions.slice(1, -1).flatMap((x) => {
       const { top, height } = getBridgeSection(BRIDGE, x);
       return x === 338 ? [] : drawStreetLamp(top, height * 0.72, "#25483A");
@@ -280,7 +288,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
 }
 
 export const londonFace = defineCity({
-  focusX: 262,
+  focusX: 272,
   horizonY: 122,
   groundY: WATER_Y,
   waterColour: "#3F7690",

@@ -162,7 +162,7 @@ function drawSacreCoeur(): SceneNode[] {
 function drawMontmartre(context: ArtContext): SceneNode[] {
   return [
     fillPath(
-      "M290 150q4-32 24-43h42q24 8 44 10v33Z",
+      "M290 150v-28q10-12 24-15h42q24 8 44 10v33Z",
       applyHaze(getGrassColour(context), 0.3),
     ),
     fillPath("M329 107h10l4 14h-18Z", "#EDE8DC"),
@@ -221,11 +221,15 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       ROOFSCAPE,
       context,
     ),
-    fillPath(
-      "M222 150l10-30h48l10 30Z",
-      applyHaze(getGrassColour(context), 0.55),
+    fillPath("M222 124h68v18h-68Z", applyHaze(PARIS_LIMESTONE, 0.55)),
+    drawSquareTower(
+      256,
+      "0,129 3.4,133 4,135 24,136 24,142",
+      applyHaze(ZINC, 0.45),
+      24,
     ),
-    fillPath("M248 150l6.5-30h3l6.5 30Z", "#F4ECDA"),
+    fillPath("M196 150l26-10h68l26 10Z", getGrassColour(context)),
+    fillPath("M246 150l8-10h4l8 10Z", "#F4ECDA"),
     fillPath("M0 149H400v4H0Z", "#CDBFA6"),
   ];
 }

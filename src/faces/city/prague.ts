@@ -333,7 +333,10 @@ export const pragueFace = defineCity({
   hasSnow: true,
   drawBackdrop,
   drawLandmarks: (context) => [
-    fillPath("M96 108H259l10 40H60Z", "#6E7C6A"),
+    fillPath(
+      "M96 108H259q8 6 11 14v26H40q30-8 56-40Z",
+      applyHaze(getGrassColour(context), 0.4),
+    ),
     markFloodlit([
       ...drawCastle(context),
       ...drawTynChurch(),

@@ -53,7 +53,7 @@ function drawCampanile(): SceneNode[] {
     drawSquareTower(x, "0,15 7,38", "#5FAA8E", 2.4),
     drawSquareTower(x, "9,39 9,51", BRICK, 4.6),
     fillPath(
-      "M226 43l2 1 1-2.5 2 2.5h3v4h-1.4v-1.6h-4V48h-1.6Z",
+      "M226 44.4a1.3 1.3 0 0 1 2.4-.6q.6-2.6 4-2.8l-1.4 3h2.4q1.4 0 1.2-1.6h.5q.3 1.8-1.1 2.2V48h-.8l-.6-1.8h-3.4l-.4 1.8h-.8l-.4-2.4Z",
       ISTRIAN_STONE,
     ),
     drawSquareTower(x, "10.2,50 10.2,65", ISTRIAN_STONE, 5),
@@ -296,7 +296,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       : []),
     drawStringLights("M120 138H258", 12, 1.4),
     drawGondola(createPoint(112, 157), -0.5, context),
-    drawGondola(createPoint(276, 176), 1.35, context),
+    markFloodlit([drawGondola(createPoint(290, 178), 1.35, context)]),
     ...drawMooringPole(372, 140, "#C8302E"),
     ...drawMooringPole(387, 130, "#C8302E"),
     ...drawMooringPole(16, 134, "#24559A"),

@@ -359,7 +359,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       FOLIAGE.evergreen[context.season],
     ),
     ...drawBlossoms(createRect(0, 179, 88, 11), roses, 2),
-    drawCarriage(createPoint(318, 185)),
+    markFloodlit([drawCarriage(createPoint(318, 185))]),
     drawBirds(createRect(200, 36, 44, 16), 4),
   ];
 }

@@ -39,28 +39,49 @@ export function getBridgeSection(
   };
 }
 
+function listArches(
+  bridge: ArchBridge,
+  shift: number,
+): { start: Point; curve: string }[] {
+  const piers = bridge.pierPositions.map((x) => getBridgeSection(bridge, x));
+  const rise = 0.88 - shift / 3;
+  return piers.slice(1).map(({ top, height }, index) => {
+    const previous = piers[index];
+    const start = offsetPoint(
+      previous.top,
+      previous.height * 0.14,
+      previous.height,
+    );
+    const end = offsetPoint(top, -height * (0.14 + shift), height);
+    return {
+      start,
+      curve: formatPath`C${offsetPoint(start, 0, -previous.height * rise)} ${offsetPoint(end, 0, -height * rise)} ${end}`,
+    };
+  });
+}
+
+/** Returns the edges of the arches as open curves. */
+export function createBridgeArchPath(bridge: ArchBridge): string {
+  return listArches(bridge, 0)
+    .map(({ start, curve }) => formatPath`M${start}${curve}`)
+    .join("");
+}
+
 export function drawArchBridge(bridge: ArchBridge): SceneNode[] {
   const { colour, pierColour } = bridge;
   const piers = bridge.pierPositions.map((x) => getBridgeSection(bridge, x));
   const [first, last] = [piers[0], piers[piers.length - 1]];
   const createBandPath = (from: number, to: number) =>
     formatPath`M${offsetPoint(first.top, 0, first.height * from)}L${offsetPoint(last.top, 0, last.height * from)}v${last.height * (to - from)}L${offsetPoint(first.top, 0, first.height * to)}Z`;
-  /** Arches run from right to left, so that they cut holes in a clockwise outline. */
-  const createArchPath = (shift: number) =>
-    piers
-      .slice(1)
-      .map(({ top, height }, index) => {
-        const previous = piers[index];
-        const start = offsetPoint(top, -height * (0.14 + shift), height);
-        const end = offsetPoint(
-          previous.top,
-          previous.height * 0.14,
-          previous.height,
-        );
-        return formatPath`M${start}C${offsetPoint(start, 0, -height * (0.88 - shift / 3))} ${offsetPoint(end, 0, -previous.height * (0.88 - shift / 3))} ${end}Z`;
-      })
-      .join("");
-  const wall = createBandPath(0, 1) + createArchPath(0);
+  /** `shift` moves each arch's right foot to the left, which reveals the vault. */
+  const createWallPath = (shift: number) =>
+    formatPath`M${last.top}L${first.top}v${first.height}` +
+    listArches(bridge, shift)
+      .map(({ start, curve }) => formatPath`L${start}${curve}`)
+      .join("") +
+    formatPath`H${last.top.x}Z`;
+  const archPath = createBridgeArchPath(bridge);
+  const wall = createWallPath(0);
   const createPierPath = (from: number) =>
     piers
       .map(
@@ -70,11 +91,8 @@ export function drawArchBridge(bridge: ArchBridge): SceneNode[] {
       .join("");
   return [
     fillPath(createBandPath(0.98, 1.3), "#16284030"),
-    fillPath(createArchPath(0), "#16284066"),
-    fillPath(
-      createBandPath(0.1, 1) + createArchPath(0.26),
-      shadeColour(colour, 0.62),
-    ),
+    fillPath(archPath, "#16284066"),
+    fillPath(createWallPath(0.26), shadeColour(colour, 0.62)),
     fillPath(wall, colour),
     clipNodes(wall, [
       strokePath(
@@ -84,7 +102,7 @@ export function drawArchBridge(bridge: ArchBridge): SceneNode[] {
         shadeColour(colour, 0.16),
         0.4,
       ),
-      strokePath(createArchPath(0), lightenColour(colour, 0.3), 2.6),
+      strokePath(archPath, lightenColour(colour, 0.3), 2.6),
     ]),
     fillPath(createBandPath(0.17, 0.24), shadeColour(colour, 0.36)),
     fillPath(
