@@ -239,10 +239,10 @@ export const carbonFace = defineFlipFace({
   backgroundColour: "#17181B",
   plans: PLANS,
   caption: {
-    font: FONT,
+    font: "Inter-SemiBold",
     size: 10,
     colour: "#E9ECEF",
-    letterSpacing: 0.4,
+    letterSpacing: 2,
     secondsColour: "#FF6B66",
   },
   drawBackground,

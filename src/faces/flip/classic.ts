@@ -1,5 +1,5 @@
 /** Classic: two charcoal cards with white grotesque numerals, on steel axle pins. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import { BLACK, mixColours, WHITE, withAlpha } from "../primitives/colours";
 import {
   clamp,
@@ -7,7 +7,9 @@ import {
   createRange,
   createRect,
   getBottom,
+  insetRect,
   offsetPoint,
+  offsetRect,
   toRadians,
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
@@ -44,9 +46,9 @@ const SPLIT_COLOUR = "#050506";
 
 const PLANS: ClockPlans = {
   square: {
-    hours: [9, 30, 73, 88],
-    minutes: [88, 30],
-    caption: [15, 137, 140, 18],
+    hours: [9, 22, 73, 92],
+    minutes: [88, 22],
+    caption: [19, 135, 132, 18],
   },
   wide: {
     hours: [16, 13, 161, 124],
@@ -71,13 +73,38 @@ function createOutline(card: Rect): string {
 
 function drawCase(bounds: Rect): SceneNode[] {
   return [
-    drawLitGround(bounds, "#1F1F21", "#070708"),
+    drawLitGround(bounds, "#28282B", "#0C0C0D"),
     drawSpeckles(bounds, {
       colour: withAlpha(WHITE, 0.03),
       count: 700,
       width: 0.7,
       seed: 1,
     }),
+  ];
+}
+
+/** The cards hang in a well, and the date has a window of its own where there is room. */
+function drawBackground({
+  bounds,
+  panels,
+  caption,
+  shape,
+}: ClockStage): SceneNode[] {
+  const dateWindow = insetRect(caption, -8, -2);
+  const wells = [
+    ...panels.map((card) => insetRect(offsetRect(card, 0, 2.5), -1.5, -4)),
+    ...(shape === "square" ? [dateWindow] : []),
+  ];
+  return [
+    ...drawCase(bounds),
+    ...wells.map((well) =>
+      fillRect(well, "#070708", Math.min(well.width, 100) * 0.1, [
+        createShadow("#FFFFFF2E", 0.5, 0, 0.6),
+      ]),
+    ),
+    ...panels.flatMap((card) =>
+      drawFallenCards(card, createOutline, "#414145", 0.9),
+    ),
   ];
 }
 
@@ -170,12 +197,7 @@ export const classicFace = defineFlipFace({
     letterSpacing: 1.5,
   },
   hasPeriodOnCard: true,
-  drawBackground: ({ bounds, panels }) => [
-    ...drawCase(bounds),
-    ...panels.flatMap((card) =>
-      drawFallenCards(card, createOutline, "#38383B", 0.9),
-    ),
-  ],
+  drawBackground,
   drawCard,
   hardware: {
     getFrame: getHingeFrame,

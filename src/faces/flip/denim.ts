@@ -46,7 +46,7 @@ import type { Colour, Paint, Point, Rect, SceneNode } from "../scene";
 import { defineFlipFace } from "./parts/defineFlipFace";
 import { drawLockNumerals, drawNumerals } from "./parts/numerals";
 
-const FONT = "ZillaSlab-Bold";
+const FONT = "Fraunces-Black";
 const THREAD = "#E9A23B";
 
 const PLANS: ClockPlans = {
@@ -84,14 +84,21 @@ function createOutline(card: Rect): string {
   ]);
 }
 
+function createRibsPath(area: Rect, pitch: number): string {
+  return createRange(Math.ceil((area.width + area.height) / pitch))
+    .map(
+      (index) =>
+        formatPath`M${area.x + index * pitch} ${area.y}l${-area.height} ${area.height}`,
+    )
+    .join("");
+}
+
 function drawTwill(area: Rect, ground: Paint): SceneNode[] {
-  const ribs = createRange(Math.ceil((area.width + area.height) / 2.5)).map(
-    (index) =>
-      formatPath`M${area.x + index * 2.5} ${area.y}l${-area.height} ${area.height}`,
-  );
   return [
     fillRect(area, ground),
-    strokePath(ribs.join(""), "#DCE9FA26", 0.7, { dash: [1.06, 0.707] }),
+    strokePath(createRibsPath(area, 2.5), "#DCE9FA30", 0.7, {
+      dash: [1.06, 0.707],
+    }),
   ];
 }
 
@@ -226,7 +233,8 @@ function drawPocket(card: Rect, embroidery: SceneNode[]): SceneNode[] {
   const outline = createOutline(card);
   return [
     clipNodes(outline, [
-      ...drawTwill(card, "#152848"),
+      fillRect(card, "#1A2F54"),
+      strokePath(createRibsPath(card, 3), "#2B4673", 0.9),
       strokePath(outline, "#8FB0DA44", 2.6),
     ]),
     ...drawStitches(
@@ -248,7 +256,8 @@ function drawEmbroidery(card: Rect, digits: string): SceneNode[] {
   const style = {
     font: FONT,
     heightFraction: 0.5,
-    widthFraction: 0.76,
+    widthFraction: 0.8,
+    minScaleX: 0.78,
   } as const;
   return [
     drawNumerals(card, digits, {
@@ -294,7 +303,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 export const denimFace = defineFlipFace({
   backgroundColour: "#2F5080",
   plans: PLANS,
-  caption: { font: FONT, size: 11.5, colour: "#351805", letterSpacing: 0.5 },
+  caption: { font: FONT, size: 10.5, colour: "#351805", letterSpacing: 0.5 },
   drawBackground,
   drawCard: (card, { digits }) =>
     drawPocket(card, drawEmbroidery(card, digits)),

@@ -1,4 +1,4 @@
-/** Departure: a station board with one flap a character, and the date on a yellow second row. */
+/** Departure: a station board with one flap a character, and the date in yellow. */
 import { formatDate, getTimeParts } from "../../core/time/formatting";
 import { defineFace } from "../defineFace";
 import type { FaceInput } from "../FaceInput";
@@ -65,10 +65,10 @@ const PLANS: ClockPlans = {
     accessory: [14, 12, 142, 22],
   },
   wide: {
-    hours: [22, 35, 150, 86],
-    minutes: [192, 35],
-    caption: [22, 127, 320, 34],
-    accessory: [22, 6, 320, 20],
+    hours: [14, 36, 112, 122],
+    minutes: [140, 36],
+    caption: [262, 36, 90, 122],
+    accessory: [14, 6, 336, 20],
   },
   tall: {
     hours: [12, 52, 146, 112],
@@ -107,6 +107,15 @@ function drawFlap(flap: Rect, character: string, colour: Colour): SceneNode[] {
   ];
 }
 
+/** One flap for each character of "THU 15 JUL". The wide board sets each word on a row of its own. */
+function listDateFlaps({ caption, shape }: ClockStage): Rect[] {
+  return shape === "wide"
+    ? splitIntoRows(caption, 3, 3).flatMap((row) =>
+        splitIntoColumns(row, 3, 1.6),
+      )
+    : splitIntoColumns(caption, DATE_FLAP_COUNT, 1.4);
+}
+
 function drawArrowRoundel(center: Point, radius: number): SceneNode {
   return translateNodes(
     center,
@@ -130,10 +139,8 @@ function drawBoard(bounds: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground(
-  { bounds, panels, display, caption, shape }: ClockStage,
-  sign: Rect,
-): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, panels, display, caption, shape, accessory: sign } = stage;
   const header = createBand(bounds, bounds.y, getBottom(sign) + 3);
   const colon =
     shape === "tall"
@@ -160,19 +167,20 @@ function drawBackground(
       ]),
     ),
     drawDots(colon, "#F4F4F0", shape === "square" ? 3.4 : 7),
-    ...splitIntoColumns(caption, DATE_FLAP_COUNT, 1.4).flatMap((flap) =>
-      drawFlap(flap, "", YELLOW),
-    ),
+    ...listDateFlaps(stage).flatMap((flap) => drawFlap(flap, "", YELLOW)),
   ];
 }
 
 function createDateFlaps(input: FaceInput, stage: ClockStage): Layer[] {
+  const words = formatDate(input.localDateTime, input.locale, "short")
+    .toUpperCase()
+    .split(/,? /);
   const characters = [
-    ...formatDate(input.localDateTime, input.locale, "short")
-      .replace(",", "")
-      .toUpperCase(),
+    ...(stage.shape === "wide"
+      ? words.map((word) => word.padEnd(3)).join("")
+      : words.join(" ")),
   ];
-  const flaps = splitIntoColumns(stage.caption, DATE_FLAP_COUNT, 1.4);
+  const flaps = listDateFlaps(stage);
   return characters.flatMap((character, index) =>
     character === " "
       ? []
@@ -206,7 +214,7 @@ function composeColour(input: FaceInput, size: Size): Composition {
   );
   return {
     layers: [
-      stage.createBackground("board", () => drawBackground(stage, sign)),
+      stage.createBackground("board", () => drawBackground(stage)),
       ...createDigitSprites(
         stage,
         "digit",

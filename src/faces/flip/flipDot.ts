@@ -8,7 +8,7 @@ import {
   composeStillPicture,
   createClockStage,
 } from "../primitives/clockStage";
-import { BLACK, lightenColour, WHITE, withAlpha } from "../primitives/colours";
+import { BLACK, darkenColour, WHITE, withAlpha } from "../primitives/colours";
 import { getTimeDigits } from "../primitives/digits";
 import {
   createRange,
@@ -22,8 +22,7 @@ import {
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
 import { createShadow } from "../primitives/lighting";
-import { fillPath, fillRect } from "../primitives/nodes";
-import { formatPath } from "../primitives/paths";
+import { fillRect } from "../primitives/nodes";
 import {
   createBand,
   drawDots,
@@ -43,45 +42,46 @@ import { composeCardLock } from "./parts/composeCardLock";
 
 const FONT = "IBMPlexMono-SemiBold";
 const LIT_COLOUR = "#E4F72C";
+const DARK_COLOUR = "#222428";
 const BOARD_COLOUR = "#08090A";
-const GLYPH_COLUMN_COUNT = 5;
+const GLYPH_COLUMN_COUNT = 6;
 const GLYPH_ROW_COUNT = 7;
 const PANEL_COLUMN_COUNT = 2 * GLYPH_COLUMN_COUNT + 1;
 
-/** The rows of each digit from the top, as five bits with the highest on the left. */
+/** The rows of each digit from the top, as six bits with the highest on the left. */
 const GLYPHS = [
-  [14, 17, 17, 17, 17, 17, 14],
-  [4, 12, 4, 4, 4, 4, 14],
-  [14, 17, 1, 2, 4, 8, 31],
-  [14, 17, 1, 6, 1, 17, 14],
-  [2, 6, 10, 18, 31, 2, 2],
-  [31, 16, 30, 1, 1, 17, 14],
-  [6, 8, 16, 30, 17, 17, 14],
-  [31, 1, 2, 4, 8, 8, 8],
-  [14, 17, 17, 14, 17, 17, 14],
-  [14, 17, 17, 15, 1, 2, 12],
+  [30, 51, 51, 51, 51, 51, 30],
+  [12, 28, 12, 12, 12, 12, 30],
+  [30, 51, 3, 6, 12, 24, 63],
+  [30, 51, 3, 14, 3, 51, 30],
+  [7, 15, 27, 51, 63, 3, 3],
+  [63, 48, 62, 3, 3, 51, 30],
+  [30, 48, 48, 62, 51, 51, 30],
+  [63, 3, 6, 12, 24, 24, 24],
+  [30, 51, 51, 30, 51, 51, 30],
+  [30, 51, 51, 31, 3, 3, 30],
 ];
 
 /** Both panels lie on one grid of discs. */
 const PLANS: ClockPlans = {
   square: {
-    hours: [35.5, 9, 99, 63],
-    minutes: [35.5, 81],
+    hours: [26.5, 9, 117, 63],
+    minutes: [26.5, 81],
     caption: [20, 152, 130, 13],
   },
   wide: {
-    hours: [13.25, 27, 148.5, 94.5],
-    minutes: [202.25, 27],
+    hours: [15.25, 34, 149.5, 80.5],
+    minutes: [199.25, 34],
     caption: [24, 146, 316, 16],
   },
   tall: {
-    hours: [13.5, 52, 143, 91],
-    minutes: [13.5, 169],
+    hours: [13.5, 62, 143, 77],
+    minutes: [13.5, 172],
     caption: [18, 308, 134, 16],
   },
   banner: {
-    hours: [14, 19.5, 143, 91],
-    minutes: [196, 19.5],
+    hours: [16, 26.5, 143, 77],
+    minutes: [192, 26.5],
     caption: [366, 24, 104, 82],
   },
 };
@@ -97,7 +97,7 @@ function getRowPattern(digits: string[], rowIndex: number): string {
     .join("0");
 }
 
-/** Each disc is folded along the diagonal axle that it turns on. */
+/** Flat discs, each with a pivot on its diagonal and a notch where it meets its magnet. */
 function drawDiscs(
   centers: Point[],
   pitch: number,
@@ -106,27 +106,14 @@ function drawDiscs(
   if (centers.length === 0) {
     return [];
   }
-  const radius = pitch * 0.45;
-  const reach = radius * Math.SQRT1_2;
-  const halves = centers.map(
-    ({ x, y }) =>
-      formatPath`M${x + reach} ${y - reach}a${radius} ${radius} 0 0 1 ${-2 * reach} ${2 * reach}Z`,
-  );
+  const diameter = pitch * 0.9;
+  const offsetCenters = (dx: number, dy: number) =>
+    centers.map((center) => offsetPoint(center, dx * pitch, dy * pitch));
   return [
-    drawDots(
-      centers.map((center) =>
-        offsetPoint(center, -pitch * 0.02, -pitch * 0.025),
-      ),
-      lightenColour(colour, 0.16),
-      2 * radius,
-    ),
-    drawDots(centers, colour, 2 * radius),
-    fillPath(halves.join(""), withAlpha(BLACK, 0.11)),
-    drawDots(
-      centers.map((center) => offsetPoint(center, -reach, -reach)),
-      BOARD_COLOUR,
-      pitch * 0.2,
-    ),
+    drawDots(offsetCenters(0.02, 0.035), darkenColour(colour, 0.55), diameter),
+    drawDots(centers, colour, diameter),
+    drawDots(offsetCenters(-0.3, -0.3), BOARD_COLOUR, pitch * 0.2),
+    drawDots(offsetCenters(0.36, -0.36), "#4A4E54", pitch * 0.12),
   ];
 }
 
@@ -139,7 +126,11 @@ function listDiscCenters(pattern: string, strip: Rect, bit: string): Point[] {
 function drawStrip(pattern: string, strip: Rect): SceneNode[] {
   return [
     fillRect(strip, BOARD_COLOUR),
-    ...drawDiscs(listDiscCenters(pattern, strip, "0"), strip.height, "#1C1E21"),
+    ...drawDiscs(
+      listDiscCenters(pattern, strip, "0"),
+      strip.height,
+      DARK_COLOUR,
+    ),
     ...drawDiscs(
       listDiscCenters(pattern, strip, "1"),
       strip.height,
@@ -179,7 +170,11 @@ function drawBoard({
       : createBand(bounds, caption.y - (shape === "square" ? 4 : 8));
   return [
     fillRect(bounds, BOARD_COLOUR),
-    ...drawDiscs(listBoardCenters(bounds, panels[0], pitch), pitch, "#1C1E21"),
+    ...drawDiscs(
+      listBoardCenters(bounds, panels[0], pitch),
+      pitch,
+      DARK_COLOUR,
+    ),
     ...drawDiscs(colon, pitch, LIT_COLOUR),
     fillRect(plate, createVerticalGradient(plate, ["#D9DCDF", "#A4A9AF"]), 0, [
       createShadow(BLACK, 5),
@@ -251,7 +246,7 @@ function composeColour(input: FaceInput, size: Size): Composition {
 }
 
 function drawLockCard(card: Rect, digits: string): SceneNode[] {
-  return splitIntoRows(insetRect(card, 1, 4), GLYPH_ROW_COUNT).flatMap(
+  return splitIntoRows(insetRect(card, 3, 7), GLYPH_ROW_COUNT).flatMap(
     (strip, rowIndex) => {
       const pattern = getRowPattern([...digits.padStart(2)], rowIndex);
       return ["0", "1"]
@@ -260,7 +255,7 @@ function drawLockCard(card: Rect, digits: string): SceneNode[] {
           drawDots(
             listDiscCenters(pattern, strip, bit),
             bit === "1" ? WHITE : withAlpha(WHITE, 0.14),
-            bit === "1" ? 6.8 : 5,
+            bit === "1" ? 5.6 : 4,
           ),
         );
     },
@@ -268,15 +263,17 @@ function drawLockCard(card: Rect, digits: string): SceneNode[] {
 }
 
 function drawWallpaper(bounds: Rect): SceneNode[] {
-  const pitch = 10;
+  const pitch = 8;
   const centers = listBoardCenters(bounds, ORIGIN, pitch);
-  const isLit = ({ x, y }: Point) => {
-    const depth = y - 250 - 34 * Math.sin(x / 36 + 2);
-    return depth > 0 && depth ** 1.25 % 95 < 14 + depth * 0.36;
-  };
+  // A sun above a sea that ripples in alternate rows.
+  const isLit = ({ x, y }: Point) =>
+    y < 320
+      ? Math.hypot(x - 100, y - 300) < 68
+      : Math.round(y / pitch - 0.5) % 2 === 1 &&
+        Math.abs(x - 100) < 72 - (y - 320) * 0.62;
   return [
     fillRect(bounds, BOARD_COLOUR),
-    ...drawDiscs(centers, pitch, "#17191C"),
+    ...drawDiscs(centers, pitch, DARK_COLOUR),
     ...drawDiscs(centers.filter(isLit), pitch, LIT_COLOUR),
   ];
 }

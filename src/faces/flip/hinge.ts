@@ -104,7 +104,7 @@ function composeLock(input: FaceInput, size: Size): Composition {
   );
   const row = isWide
     ? createRect(4, 5, period ? 141 : 164, 66)
-    : createRect(5, 18, 66, 40);
+    : createRect(5, 20, 66, 36);
   const gap = isWide ? 11 : 5;
   const cards = splitIntoColumns(row, 2, gap);
   const barrel = createCenteredRect(
@@ -117,7 +117,7 @@ function composeLock(input: FaceInput, size: Size): Composition {
     : [
         stage.createSprite(
           `period-${period}`,
-          createRect(24, 60, 28, 12),
+          createRect(24, 59, 28, 12),
           (frame) => [
             drawText(period, frame, {
               font: FONT,

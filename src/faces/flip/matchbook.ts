@@ -19,7 +19,13 @@ import {
   createRadialGradient,
 } from "../primitives/gradients";
 import { createShadow, drawLitGround } from "../primitives/lighting";
-import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
+import {
+  clipNodes,
+  fillPath,
+  fillRect,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
 import {
   createEllipsePath,
   createRectPath,
@@ -30,7 +36,7 @@ import { createRandom } from "../primitives/random";
 import { createBand } from "../primitives/surfaceLayout";
 import { drawLabel } from "../primitives/text";
 import { drawBrushMarks, drawSpeckles } from "../primitives/textures";
-import type { Colour, Rect, SceneNode } from "../scene";
+import type { Colour, Point, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
 import { drawFallenCards, drawFlapShading, splitLockCard } from "./parts/flaps";
@@ -50,10 +56,10 @@ const PLANS: ClockPlans = {
     accessory: [14, 10, 142, 60],
   },
   wide: {
-    hours: [36, 32, 142, 102],
-    minutes: [186, 32],
-    caption: [60, 141, 244, 13],
-    accessory: [20, 5, 324, 60],
+    hours: [52, 29, 126, 102],
+    minutes: [186, 29],
+    caption: [70, 142, 224, 13],
+    accessory: [12, 4, 340, 60],
   },
   tall: {
     hours: [15, 62, 140, 110],
@@ -147,6 +153,18 @@ function drawStriker(strip: Rect): SceneNode[] {
   ];
 }
 
+function drawFlameEmblem(center: Point): SceneNode[] {
+  const flame =
+    "M1-22C2-10 12-5 12 6A12 12 0 0 1-12 6C-12 0-8-3-7-8Q-4-5-3-2C0-8-3-14 1-22Z";
+  return [
+    translateNodes(center, [
+      fillPath(flame, RED),
+      translateNodes(createPoint(0, 8), [fillPath(flame, PAPER)], 0.45),
+      fillRect(createRect(-2.2, 13, 4.4, 20), NAVY, 2),
+    ]),
+  ];
+}
+
 function drawCover(bounds: Rect): SceneNode[] {
   return [
     drawLitGround(bounds, "#27427A", "#101D3A"),
@@ -177,6 +195,9 @@ function drawBackground({
       seed: 3,
     }),
     ...drawStriker(strip),
+    ...(shape === "wide"
+      ? [26, 338].flatMap((x) => drawFlameEmblem(createPoint(x, 100)))
+      : []),
     ...panels.flatMap((card) =>
       drawFallenCards(card, createOutline, "#E2D2AA", 0.45),
     ),
@@ -202,8 +223,8 @@ function drawCard(card: Rect, { digits, index }: CardContent): SceneNode[] {
   const print = insetRect(card, card.width * 0.03 + 1);
   const style = {
     font: FONT,
-    heightFraction: 0.62,
-    widthFraction: 0.74,
+    heightFraction: 0.68,
+    widthFraction: 0.76,
   } as const;
   const offset = card.height * 0.028;
   return [

@@ -22,7 +22,6 @@ import {
   drawGlassReflection,
   drawInnerShadow,
   drawLightPool,
-  drawSoftShape,
 } from "../primitives/lighting";
 import {
   createPolishedGradient,
@@ -240,18 +239,14 @@ function drawBackground(stage: ClockStage): SceneNode[] {
     drawBevel(trim, bounds, 1.6, -0.5),
     drawBevel(createRectPath(bounds, 10), bounds, 6, 0.25),
     fillPath(fasciaOutline, "#0C0A09", createDropShadows(1.5, 0.6)),
-    drawSoftShape(
-      createRectPath(insetRect(display, -1)),
-      withAlpha(AMBER, 0.3),
-      6,
-    ),
+
     strokePath(
       fasciaOutline,
       createPolishedGradient(fascia, METALS.chrome),
       2.4,
     ),
     ...panels.flatMap((card) =>
-      drawFallenCards(card, createOutline, "#33291F"),
+      drawFallenCards(card, createOutline, "#5C4326"),
     ),
     ...drawTuningScale(stage.accessory),
     ...drawControls(stage),
@@ -262,7 +257,7 @@ function drawCard(card: Rect, { digits }: CardContent): SceneNode[] {
   return [
     fillPath(
       createOutline(card),
-      createVerticalGradient(card, ["#1D1916", [0.6, "#221B15"], "#452C12"]),
+      createVerticalGradient(card, ["#34302C", [0.6, "#2B2622"], "#3F2E1B"]),
     ),
     drawNumerals(card, digits, {
       font: FONT,
@@ -295,7 +290,7 @@ function drawLockCard(card: Rect, digits: string, index: number): SceneNode[] {
       WHITE,
       1.3,
     ),
-    ...(index === 1 ? [fillPath("M44 49h7l-3.5 6v7", WHITE)] : []),
+    ...(index === 1 ? [fillPath("M44 50h8l-3 5v8h-2v-8Z", WHITE)] : []),
   ];
 }
 

@@ -36,7 +36,7 @@ import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
 import { drawLockNumerals, drawNumerals } from "./parts/numerals";
 
-const FONT = "ZillaSlab-Bold";
+const FONT = "Fraunces-SemiBold";
 const INKS = ["#17161A", "#C4162A"];
 
 /** Spades, hearts, clubs and diamonds, 20 tall and centred on the origin. */
@@ -50,14 +50,14 @@ const SUIT_PATHS = [
 /** `accessory` is where the chips lie. */
 const PLANS: ClockPlans = {
   square: {
-    hours: [11, 19, 73, 104],
-    minutes: [87, 23],
+    hours: [9, 19, 72, 108],
+    minutes: [89, 22],
     caption: [18, 146, 134, 15],
     accessory: [132, -18, 40, 40],
   },
   wide: {
-    hours: [74, 10, 104, 130],
-    minutes: [186, 11],
+    hours: [72, 9, 104, 130],
+    minutes: [188, 10],
     caption: [70, 152, 224, 14],
     accessory: [300, 70, 50, 50],
   },
@@ -74,7 +74,7 @@ const PLANS: ClockPlans = {
     accessory: [18, 56, 44, 44],
   },
 };
-const TILT_DEGREES = [-4, 3.5];
+const TILT_DEGREES = [-3.5, 3];
 
 function drawSuit(
   suit: number,
@@ -197,7 +197,7 @@ function drawCard(
       fill: ink,
     }),
     drawSuit(suit, createPoint(9 * unit, 21 * unit), 8.5 * unit),
-    drawSuit(suit, getRectPoint(card, 0.5, 0.16), 17 * unit),
+    drawSuit(suit, getRectPoint(card, 0.5, 0.145), 17 * unit),
   ];
   return [
     fillRect(card, "#FCF9F0", 6),
@@ -207,7 +207,8 @@ function drawCard(
       font: FONT,
       fill: ink,
       heightFraction: 0.42,
-      widthFraction: 0.86,
+      widthFraction: 0.88,
+      minScaleX: 0.78,
     }),
     clipNodes(createRectPath(card, 6), [
       drawBevel(createRectPath(card, 6), card, 1.2, 0.2),

@@ -37,13 +37,12 @@ const YELLOW = "#F8C300";
 const INK = "#16140F";
 const PAPER = "#F4EEDF";
 
-/** `accessory` is the yellow bar, which the square layout turns onto its diagonal. */
+/** `accessory` is the yellow bar, which the square layout replaces with a diagonal one. */
 const PLANS: ClockPlans = {
   square: {
     hours: [8, 8, 80, 80],
-    minutes: [82, 80],
-    caption: [8, 108, 66, 52],
-    accessory: [-30, 72, 222, 14],
+    minutes: [80, 80],
+    caption: [9, 106, 62, 56],
   },
   wide: {
     hours: [18, 12, 128, 128],
@@ -140,7 +139,7 @@ function drawBackground(stage: ClockStage): SceneNode[] {
     ...drawRules(stage),
     shape === "square"
       ? fillPath(
-          formatPath`M52 96L${170 + 60} -82l10 10L62 106Z`,
+          "M52 96 230-82l10 10L62 106Z",
           YELLOW,
           createDropShadows(1.2, 0.3),
         )

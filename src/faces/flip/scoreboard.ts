@@ -46,17 +46,17 @@ import { createRodGradient } from "./parts/flaps";
 const FONT = "ZillaSlab-Bold";
 const NUMERAL_FONT = "Oswald-Medium";
 const PAINT = "#F5F0DF";
-const PLATE_GAP = 4;
+const PLATE_GAP = 2.5;
 
 const PLANS: ClockPlans = {
   square: {
-    hours: [9, 46, 72, 74],
-    minutes: [89, 46],
+    hours: [8, 46, 71, 76],
+    minutes: [91, 46],
     caption: [18, 141, 134, 15],
   },
   wide: {
-    hours: [26, 33, 146, 100],
-    minutes: [192, 33],
+    hours: [34, 33, 134, 102],
+    minutes: [196, 33],
     caption: [70, 149, 224, 14],
   },
   tall: {
@@ -251,8 +251,9 @@ export const scoreboardFace = defineFlipFace({
   backgroundColour: "#1C6236",
   plans: PLANS,
   caption: {
-    font: FONT,
-    size: 12,
+    font: NUMERAL_FONT,
+    size: 11.5,
+    letterSpacing: 1.6,
     colour: "#12401F",
     secondsColour: "#A3241B",
   },

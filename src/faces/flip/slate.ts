@@ -22,11 +22,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
-import {
-  createShadow,
-  drawBevel,
-  drawInnerShadow,
-} from "../primitives/lighting";
+import { drawBevel, drawInnerShadow } from "../primitives/lighting";
 import {
   clipNodes,
   fillPath,
@@ -43,17 +39,13 @@ import {
 import { createRandom } from "../primitives/random";
 import { createBand } from "../primitives/surfaceLayout";
 import { drawLabel } from "../primitives/text";
-import {
-  drawBrushMarks,
-  drawSpeckles,
-  drawWoodGrain,
-} from "../primitives/textures";
+import { drawSpeckles, drawWoodGrain } from "../primitives/textures";
 import { drawTimber, TIMBERS } from "../primitives/timber";
-import type { Colour, Rect, SceneNode } from "../scene";
+import type { Rect, SceneNode } from "../scene";
+import { drawChalkDigits } from "./parts/chalkDigits";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
 import { drawFallenCards, drawFlapShading } from "./parts/flaps";
-import { drawNumerals } from "./parts/numerals";
 
 const FONT = "Caveat-SemiBold";
 const CHALK = "#F4F2E9";
@@ -178,43 +170,16 @@ function drawBackground({
   ];
 }
 
-function drawChalkNumerals(
-  card: Rect,
-  digits: string,
-  fill: Colour,
-): SceneNode {
-  return drawNumerals(offsetRect(card, -card.width * 0.035, 0), digits, {
-    font: FONT,
-    fill,
-    heightFraction: 0.6,
-    widthFraction: 0.76,
-    minScaleX: 0.8,
-  });
-}
-
 function drawCard(card: Rect, { digits, index }: CardContent): SceneNode[] {
-  const writing = insetRect(card, card.width * 0.08, card.height * 0.14);
+  const writing = insetRect(card, card.width * 0.08, card.height * 0.18);
   return [
     drawStone(card, index + 1),
-    drawNumerals(card, digits, {
-      font: "Nunito-SemiBold",
-      fill: index === 0 ? CHALK : "#FBE9A6",
-      heightFraction: 0.62,
-      widthFraction: 0.84,
-      minScaleX: 0.8,
-      shadows: [createShadow(withAlpha(CHALK, 0.3), 2.4)],
-    }),
+    ...drawChalkDigits(writing, digits, index === 0 ? CHALK : "#FFE9A0"),
     drawSpeckles(writing, {
-      colour: withAlpha(STONE, 0.75),
-      count: (writing.width * writing.height) / 5,
-      width: 0.62,
+      colour: withAlpha(STONE, 0.7),
+      count: 700,
+      width: writing.height / 110,
       seed: 9,
-    }),
-    drawBrushMarks(writing, {
-      colour: withAlpha(STONE, 0.5),
-      count: 110,
-      width: 0.3,
-      seed: 5,
     }),
     drawFlapShading(createOutline(card), card, "#0C0E10", 0.12),
   ];
@@ -228,7 +193,7 @@ function drawLockCard(card: Rect, digits: string): SceneNode[] {
       1.5,
       ROUND_STROKE,
     ),
-    drawChalkNumerals(card, digits, WHITE),
+    ...drawChalkDigits(insetRect(card, 7, 10), digits, WHITE),
   ];
 }
 

@@ -43,10 +43,10 @@ const FONT = "Jost-Bold";
 /** `accessory` is the barrel. */
 const PLANS: ClockPlans = {
   square: {
-    hours: [26, 40, 57, 56],
-    minutes: [87, 40],
-    caption: [20, 151, 130, 13],
-    accessory: [6, 18, 158, 100],
+    hours: [25, 35, 58, 60],
+    minutes: [87, 35],
+    caption: [20, 152, 130, 13],
+    accessory: [7, 14, 156, 104],
   },
   wide: {
     hours: [74, 26, 105, 76],
@@ -78,7 +78,7 @@ function drawWallStripes(
   bottom: number,
   innerRadius: number,
 ): SceneNode[] {
-  return ["#0F5C5E", "#2F9088", "#8CC5AE", "#F3D894"].map((colour, index) => {
+  return ["#1F7F7C", "#4BA596", "#9CCFB6", "#F3D894"].map((colour, index) => {
     const radius = innerRadius + index * 13;
     return strokePath(
       formatPath`M${center.x - radius} ${bottom}V${center.y}a${radius} ${radius} 0 0 1 ${2 * radius} 0V${bottom}`,
@@ -175,7 +175,7 @@ function drawBackground({
     shape === "tall" ? 80 : 112,
   );
   return [
-    drawLitGround(bounds, "#FBF1DA", "#E9D5AE"),
+    drawLitGround(bounds, "#15686A", "#083A3F"),
     ...drawWallStripes(
       stripeCenter,
       floor,
@@ -183,7 +183,7 @@ function drawBackground({
     ),
     fillRect(
       table,
-      createVerticalGradient(table, ["#CDB88E", [0.25, "#F4E8CD"], "#EADAB8"]),
+      createVerticalGradient(table, ["#A9884F", [0.3, "#E2C78F"], "#F1DDB0"]),
     ),
     ...drawFoot(getRectPoint(barrel, 0.5, 1), floor - getBottom(barrel), 46),
     ...drawBarrel(barrel, Math.min(barrel.width, barrel.height) * 0.44),
@@ -209,7 +209,8 @@ function drawCard(card: Rect, { digits }: CardContent): SceneNode[] {
       font: FONT,
       fill: "#2B140A",
       heightFraction: 0.66,
-      widthFraction: 0.88,
+      widthFraction: 0.84,
+      minScaleX: 0.82,
     }),
     drawFlapShading(createOutline(card), card, "#5A3A22"),
   ];
@@ -238,7 +239,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
   const globe = createCenteredRect(createPoint(100, 306), 92);
   return [
     drawLitGround(bounds, "#FF8F2B", "#DB4A00"),
-    fillRect(createRect(44, 240, 112, 260), "#FBF1DA", 56),
+    fillRect(createRect(44, 240, 112, 260), "#0C4A4E", 56),
     ...drawWallStripes(createPoint(100, 296), getBottom(bounds), 60),
     fillRect(
       createBand(bounds, 392),
@@ -266,9 +267,9 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 }
 
 export const tangerineFace = defineFlipFace({
-  backgroundColour: "#F6E8CB",
+  backgroundColour: "#0F5559",
   plans: PLANS,
-  caption: { font: FONT, size: 10.5, colour: "#0C4A4C" },
+  caption: { font: FONT, size: 10.5, colour: "#08393C" },
   drawBackground,
   drawCard,
   drawLockCard,

@@ -78,7 +78,7 @@ function drawTerrazzo(
   const random = createRandom(chipSize * 10);
   const paths = chips.map(() => "");
   [chipSize * 0.28, chipSize].forEach((size) => {
-    const pitch = size * 1.6 + 5;
+    const pitch = size * 1.6 + 7.5;
     listGridPoints(area, pitch, pitch, pitch / 2).forEach((point) => {
       const center = offsetPoint(
         point,
@@ -87,11 +87,12 @@ function drawTerrazzo(
       );
       const radius = size * random(0.3, 1);
       const start = random(0, 360);
-      const corners = createRange(5).map((index) =>
+      const cornerCount = size === chipSize ? 5 : 3;
+      const corners = createRange(cornerCount).map((index) =>
         getPolarPoint(
           center,
           radius * random(0.5, 1),
-          start + index * 72 + random(-24, 24),
+          start + (index * 360) / cornerCount + random(-24, 24),
         ),
       );
       paths[Math.floor(random(0, chips.length))] += createPolygonPath(corners);
@@ -168,7 +169,7 @@ function drawCard(card: Rect, { digits, index }: CardContent): SceneNode[] {
       font: FONT,
       fill: brass,
       heightFraction: 0.52,
-      widthFraction: 0.86,
+      widthFraction: 0.82,
       minScaleX: 0.8,
       shadows: [createShadow("#000000CC", 0.7, -0.4, -0.5)],
     }),

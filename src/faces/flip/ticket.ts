@@ -29,6 +29,7 @@ import {
 import { createDropShadows, createShadow } from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
 import {
+  clipNodes,
   fillPath,
   fillRect,
   rotateNodes,
@@ -53,20 +54,20 @@ import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
 import { drawLockNumerals, drawNumerals } from "./parts/numerals";
 
-const FONT = "ZillaSlab-Bold";
+const FONT = "Oswald-Medium";
 const INK = "#2A0F0C";
 const STOCKS = ["#F7C948", "#F6E7CC"];
-const TILT_DEGREES = [-2.5, 2];
+const TILT_DEGREES = [-2, 1.6];
 
 const PLANS: ClockPlans = {
   square: {
-    hours: [12, 12, 142, 64],
+    hours: [12, 10, 142, 62],
     minutes: [16, 79],
     caption: [20, 153, 130, 13],
   },
   wide: {
-    hours: [10, 20, 170, 108],
-    minutes: [184, 24],
+    hours: [10, 19, 167, 108],
+    minutes: [187, 23],
     caption: [70, 151, 224, 14],
   },
   tall: {
@@ -224,10 +225,11 @@ function drawCard(
 ): SceneNode[] {
   return drawTicket(card, STOCKS[index], edition, (middle) =>
     drawNumerals(middle, digits, {
-      font: FONT,
+      font: "Inter-Black",
       fill: INK,
-      heightFraction: 0.72,
-      widthFraction: 0.88,
+      heightFraction: 0.7,
+      widthFraction: 0.86,
+      minScaleX: 0.8,
     }),
   );
 }
@@ -269,7 +271,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
       ),
     ),
   );
-  return [...drawCurtain(bounds), ...strips];
+  return [...drawCurtain(bounds), clipNodes(createRectPath(bounds), strips)];
 }
 
 export const ticketFace = defineFlipFace({
@@ -286,7 +288,7 @@ export const ticketFace = defineFlipFace({
       cap: "round",
       dash: [0.01, 3.6],
     }),
-    drawLockNumerals(card, digits, FONT, 0.7),
+    drawLockNumerals(card, digits, "Inter-Black", 0.72),
   ],
   drawWallpaper,
 });

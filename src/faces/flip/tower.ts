@@ -56,14 +56,14 @@ const SIGN_COLOUR = "#C8321E";
 
 const PLANS: ClockPlans = {
   square: {
-    hours: [72, 14, 86, 66],
-    minutes: [72, 89],
-    caption: [7, 56, 48, 56],
+    hours: [74, 15, 83, 65],
+    minutes: [74, 89],
+    caption: [12, 57, 46, 56],
   },
   wide: {
-    hours: [78, 10, 116, 71],
-    minutes: [78, 89],
-    caption: [222, 42, 100, 58],
+    hours: [70, 12, 124, 69],
+    minutes: [70, 88],
+    caption: [222, 36, 100, 60],
   },
   tall: {
     hours: [24, 34, 122, 102],

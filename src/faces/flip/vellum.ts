@@ -95,7 +95,7 @@ function drawBambooShadow(
       return formatPath`M${base}Q${getPolarPoint(base, length * 0.4, degrees - 18)} ${getPolarPoint(base, length, degrees)}Q${getPolarPoint(base, length * 0.4, degrees + 18)} ${base}Z`;
     }),
   );
-  return drawSoftShape([...stem, ...leaves].join(""), "#5B260880", 1.2);
+  return drawSoftShape([...stem, ...leaves].join(""), "#3A1504B0", 0.8);
 }
 
 function drawLantern(bounds: Rect, lamp: Point): SceneNode[] {
@@ -103,9 +103,10 @@ function drawLantern(bounds: Rect, lamp: Point): SceneNode[] {
     fillRect(
       bounds,
       createRadialGradient(lamp, Math.max(bounds.width, bounds.height) * 0.72, [
-        "#FFE2A0",
-        [0.45, "#F2A648"],
-        "#8F4212",
+        "#FFCF78",
+        [0.4, "#DE8429"],
+        [0.8, "#7A3210"],
+        "#4A1C08",
       ]),
     ),
     drawFibres(bounds, 420, "#FFF3D23A"),
@@ -153,8 +154,8 @@ function drawBackground({
       ),
       ...[-2.4, 1.8].map((degrees) =>
         rotateNodes(getCenter(card), degrees, [
-          fillRect(insetRect(card, 0, -1.5), "#FFF2D066", 1, [
-            createShadow("#8F421230", 2),
+          fillRect(insetRect(card, 0, -1.5), "#FFE9B877", 1, [
+            createShadow("#FFD98A55", 7),
           ]),
         ]),
       ),
@@ -189,25 +190,31 @@ function drawCard(
   const outline = createRectPath(card, 1);
   const style = {
     font: FONT,
-    heightFraction: 0.56,
-    widthFraction: 0.82,
-    minScaleX: 0.85,
+    heightFraction: 0.58,
+    widthFraction: 0.88,
+    minScaleX: 0.8,
   } as const;
   return [
     fillPath(
       outline,
-      createVerticalGradient(card, ["#FBDDA2", [0.5, "#FFFAE8"], "#F9D592"]),
+      createVerticalGradient(card, [
+        "#FFE3AA",
+        [0.45, "#FFFDF2"],
+        [0.55, "#FFFDF2"],
+        "#FDD896",
+      ]),
     ),
     drawNumerals(
-      offsetRect(card, 0, card.height * 0.1),
+      offsetRect(card, 0, card.height * 0.13),
       index === 0 ? edition : getNextMinuteDigits(digits),
       {
         ...style,
         fill: TRANSPARENT,
-        shadows: [createShadow("#C9782E4A", 2.2)],
+        shadows: [createShadow("#C9782E55", 1.6)],
       },
     ),
-    drawFibres(card, 70, "#C58A4038"),
+    drawFibres(card, 90, "#B877304A"),
+    strokePath(createRectPath(insetRect(card, 1.2)), "#D9974A66", 2.4),
     drawNumerals(card, digits, { ...style, fill: INK }),
     drawFlapShading(outline, card, "#C98B45", 0.14),
   ];

@@ -56,6 +56,7 @@ import {
 import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
 import { defineNixieFace, drawWholeTube } from "./parts/defineNixieFace";
 import { drawMesh, drawWallGlow } from "./parts/glassTube";
+import { drawSeparatorLamps } from "./parts/separator";
 
 const FONT = "IBMPlexMono-SemiBold";
 const SILKSCREEN = "#EEF5EA";
@@ -64,16 +65,16 @@ const GOLD = "#DDB85E";
 /** `accessory` is a row of components. */
 const PLANS: ClockPlans = {
   square: {
-    hours: [8, 48, 74, 66],
-    minutes: [88, 48],
-    caption: [18, 149, 134, 14],
+    hours: [6, 45, 74, 70],
+    minutes: [90, 45],
+    caption: [22, 148, 126, 13],
     accessory: [20, 12, 130, 20],
   },
   wide: {
     hours: [22, 32, 150, 100],
     minutes: [192, 32],
-    caption: [84, 151, 196, 13],
-    accessory: [34, 5, 296, 18],
+    caption: [82, 149, 200, 13],
+    accessory: [34, 6, 296, 18],
   },
   tall: {
     hours: [14, 58, 142, 98],
@@ -120,11 +121,11 @@ const TUBE_ART: TubeArt = {
   drawLit: (tube, digit) => [
     drawSpill(insetRect(tube, -12), NEON_GLOW.halo, 0.18),
     drawWallGlow(createEnvelope(tube), tube, NEON_GLOW.halo),
-    ...drawLitCathode(digit, getBox(tube), NEON_GLOW, 3.6),
+    ...drawLitCathode(digit, getBox(tube), NEON_GLOW, 4.5),
   ],
   drawFront: (tube) => [
     drawMesh(createGridPath(tube, 2.8), createRectPath(insetRect(tube, 9), 14)),
-    drawGlassReflection(createEnvelope(tube), tube, 0.14),
+    drawGlassReflection(createEnvelope(tube), tube, 0.09),
     strokePath(
       createEnvelope(tube),
       createDiagonalGradient(tube, ["#FFFFFFAA", "#FFFFFF18", "#FFFFFF55"]),
@@ -230,13 +231,8 @@ function drawComponents(row: Rect): SceneNode[] {
   );
 }
 
-function drawBackground({
-  bounds,
-  accessory,
-  caption,
-  tubes,
-  shape,
-}: NixieStage): SceneNode[] {
+function drawBackground(stage: NixieStage): SceneNode[] {
+  const { bounds, accessory, caption, tubes, shape } = stage;
   const legend = insetRect(caption, -5, -2);
   const leads = tubes.map((tube) =>
     createRulingPath(
@@ -254,6 +250,7 @@ function drawBackground({
     ...drawBoard(bounds),
     strokePath(leads.join(""), GOLD, 1.8, ROUND_STROKE),
     ...drawComponents(accessory),
+    ...drawSeparatorLamps(stage, NEON_GLOW),
     ...(shape === "square" ? drawComponents(createRect(42, 125, 86, 18)) : []),
     fillRect(legend, "#084425", 2),
     strokePath(createRectPath(legend, 2), SILKSCREEN, 0.6),

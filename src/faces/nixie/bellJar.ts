@@ -69,8 +69,8 @@ const GLOW: GlowColours = {
 /** `accessory` is the dome. */
 const PLANS: ClockPlans = {
   square: {
-    hours: [20, 62, 61, 60],
-    minutes: [89, 62],
+    hours: [21, 58, 59, 64],
+    minutes: [90, 58],
     caption: [24, 146, 122, 13],
     accessory: [12, 15, 146, 118],
   },
@@ -101,7 +101,7 @@ function getBox(tube: Rect): Rect {
 const TUBE_ART: TubeArt = {
   drawRear: (tube) => {
     const box = getBox(tube);
-    const stem = createRect(28.5, getBottom(box) + 5, 3, 44);
+    const stem = createRect(28.5, getBottom(box) + 5, 3, 34);
     return [
       fillRect(
         stem,
@@ -109,8 +109,8 @@ const TUBE_ART: TubeArt = {
       ),
       strokePath(
         formatPath`M4 ${box.y + box.height * 0.5}V${stem.y - 8}q0 8 8 8H48q8 0 8-8V${box.y + box.height * 0.5}`,
-        createHorizontalGradient(tube, ["#D9B565", "#8A6526", "#B48E42"]),
-        1.4,
+        createHorizontalGradient(tube, ["#8F7238", "#5C4218", "#765A28"]),
+        1.3,
       ),
       drawDots(
         [4, 56].map((x) => createPoint(x, box.y + box.height * 0.5)),
@@ -131,7 +131,7 @@ const TUBE_ART: TubeArt = {
   },
   drawLit: (tube, digit) => [
     drawSpill(insetRect(tube, -12), GLOW.halo, 0.24),
-    ...drawLitCathode(digit, getBox(tube), GLOW, 3.9),
+    ...drawLitCathode(digit, getBox(tube), GLOW, 4.6),
   ],
 };
 

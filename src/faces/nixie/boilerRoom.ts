@@ -70,25 +70,26 @@ import { defineNixieFace, drawWholeTube } from "./parts/defineNixieFace";
 import {
   createEnvelopePath,
   drawCollar,
-  drawFrontGlass,
+  drawGlassWall,
   drawUprightGlow,
   drawUprightRear,
   getCathodeBox,
 } from "./parts/glassTube";
+import { drawSeparatorLamps } from "./parts/separator";
 
 /** `accessory` is the riser pipe, which carries the gauge and the valve. */
 const PLANS: ClockPlans = {
   square: {
-    hours: [9, 46, 73, 78],
-    minutes: [88, 46],
-    caption: [24, 150, 122, 13],
-    accessory: [-30, 17, 230, 11],
+    hours: [7, 44, 72, 80],
+    minutes: [91, 44],
+    caption: [26, 150, 118, 12],
+    accessory: [-30, 16, 230, 11],
   },
   wide: {
-    hours: [14, 16, 130, 112],
-    minutes: [156, 16],
-    caption: [52, 153, 196, 12],
-    accessory: [318, -20, 15, 162],
+    hours: [14, 14, 124, 112],
+    minutes: [162, 14],
+    caption: [52, 152, 196, 12],
+    accessory: [318, -20, 15, 160],
   },
   tall: {
     hours: [22, 52, 126, 106],
@@ -105,7 +106,7 @@ const PLANS: ClockPlans = {
 };
 
 function getBox(tube: Rect): Rect {
-  return offsetRect(insetRect(getCathodeBox(tube), 2, -2), 0, -1);
+  return offsetRect(insetRect(getCathodeBox(tube), 1, 1), 0, -1);
 }
 
 function createCagePath(tube: Rect): string {
@@ -119,10 +120,10 @@ const TUBE_ART: TubeArt = {
     drawUprightRear(createEnvelopePath(tube), tube, getBox(tube)),
   drawLit: (tube, digit) => [
     ...drawUprightGlow(createEnvelopePath(tube), tube, NEON_GLOW.halo),
-    ...drawLitCathode(digit, getBox(tube), NEON_GLOW, 4),
+    ...drawLitCathode(digit, getBox(tube), NEON_GLOW, 4.8),
   ],
   drawFront: (tube) => [
-    ...drawFrontGlass(createEnvelopePath(tube), tube).slice(0, 2),
+    ...drawGlassWall(createEnvelopePath(tube), tube),
     strokePath(createCagePath(tube), "#2A1707", 3, ROUND_STROKE),
     translateNodes(createPoint(-0.3, -0.3), [
       strokePath(
@@ -183,11 +184,15 @@ function drawBrickwork(bounds: Rect): SceneNode[] {
   ];
 }
 
-function drawPipe(pipe: Rect, metal: Metal = METALS.copper): SceneNode {
-  const createGradient =
-    pipe.width > pipe.height === (metal === METALS.copper)
-      ? createVerticalGradient
-      : createHorizontalGradient;
+/** `isHorizontal` is the direction of the pipe's axis. */
+function drawPipe(
+  pipe: Rect,
+  metal: Metal = METALS.copper,
+  isHorizontal = pipe.width > pipe.height,
+): SceneNode {
+  const createGradient = isHorizontal
+    ? createVerticalGradient
+    : createHorizontalGradient;
   return fillRect(
     pipe,
     createGradient(pipe, [
@@ -326,6 +331,7 @@ function drawManifold(bounds: Rect, tubes: Rect[]): SceneNode[] {
           drawPipe(
             createCenteredRect(createPoint(x, getCenter(tee).y), 3.4, 18.5),
             METALS.brass,
+            true,
           ),
         ),
       ];
@@ -333,17 +339,13 @@ function drawManifold(bounds: Rect, tubes: Rect[]): SceneNode[] {
   ];
 }
 
-function drawBackground({
-  bounds,
-  accessory,
-  tubes,
-  rows,
-  caption,
-}: NixieStage): SceneNode[] {
+function drawBackground(stage: NixieStage): SceneNode[] {
+  const { bounds, accessory, tubes, rows, caption } = stage;
   const plate = insetRect(caption, -8, -2);
   return [
     ...drawBrickwork(bounds),
     ...drawRiser(accessory),
+    ...drawSeparatorLamps(stage, NEON_GLOW),
     ...rows.flatMap((row) =>
       drawManifold(
         bounds,
@@ -387,7 +389,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 export const boilerRoomFace = defineNixieFace({
   backgroundColour: "#24130D",
   plans: PLANS,
-  gapFraction: 0.08,
+  gapFraction: 0.05,
   caption: {
     font: "Oswald-Medium",
     size: 10.5,

@@ -45,8 +45,8 @@ import { drawSeparatorLamps } from "./parts/separator";
 
 const GLOW: GlowColours = {
   core: "#F4F2FF",
-  sheath: "#9C9BFF",
-  halo: "#4B3CFF",
+  sheath: "#9CAAFF",
+  halo: "#4448FF",
 };
 const LAMP_COLOUR = "#1F7BFF";
 
@@ -57,8 +57,8 @@ const PLANS: ClockPlans = {
     caption: [18, 151, 134, 13],
   },
   wide: {
-    hours: [62, 6, 106, 127],
-    minutes: [196, 6],
+    hours: [50, 6, 114, 127],
+    minutes: [200, 6],
     caption: [70, 155, 224, 12],
   },
   tall: {
@@ -101,7 +101,7 @@ const TUBE_ART: TubeArt = {
   ],
   drawLit: (tube, digit) => [
     ...drawUprightGlow(createEnvelope(tube), tube, GLOW.halo),
-    ...drawLitCathode(digit, getBox(tube), GLOW, 4.2),
+    ...drawLitCathode(digit, getBox(tube), GLOW, 5),
   ],
   drawFront: (tube) => {
     const cage = insetRect(getBox(tube), -6);
@@ -185,7 +185,7 @@ function drawBackground(stage: NixieStage): SceneNode[] {
   return [
     ...drawNight(bounds, getBottom(display) + 4),
     ...rows.flatMap((row) =>
-      drawSlab(row, shape === "square" ? 10 : shape === "tall" ? 22 : 42),
+      drawSlab(row, shape === "square" ? 10 : shape === "tall" ? 22 : 34),
     ),
     ...drawSeparatorLamps(stage, GLOW),
   ];

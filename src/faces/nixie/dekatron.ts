@@ -68,14 +68,14 @@ const READOUT_WIDTH = 68;
 /** The panels are the readouts, each at the centre of its counter. */
 const PLANS: ClockPlans = {
   square: {
-    hours: [27, 33, 46, 34],
-    minutes: [97, 103],
-    caption: [7, 110, 60, 50],
+    hours: [29.5, 34, 44, 35],
+    minutes: [96.5, 101],
+    caption: [8, 106, 60, 54],
   },
   wide: {
-    hours: [63, 49, 70, 52],
-    minutes: [231, 49],
-    caption: [82, 153, 200, 13],
+    hours: [69, 50, 66, 50],
+    minutes: [229, 50],
+    caption: [82, 151, 200, 13],
   },
   tall: {
     hours: [50, 57, 70, 52],
@@ -95,7 +95,7 @@ function getBox(tube: Rect): Rect {
 
 const TUBE_ART: TubeArt = {
   drawRear: (tube) => [drawUnlitCathodes(getBox(tube))],
-  drawLit: (tube, digit) => drawLitCathode(digit, getBox(tube), GLOW, 5.4),
+  drawLit: (tube, digit) => drawLitCathode(digit, getBox(tube), GLOW, 6.8),
 };
 
 function listPins(pinCount: number): Point[] {

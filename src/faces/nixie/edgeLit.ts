@@ -30,6 +30,7 @@ import {
   drawGlassReflection,
 } from "../primitives/lighting";
 import {
+  fillCircle,
   fillPath,
   fillRect,
   strokeCircle,
@@ -50,9 +51,9 @@ const PLATE_STEP: Point = { x: 1.7, y: -2.2 };
 
 const PLANS: ClockPlans = {
   square: {
-    hours: [9, 36, 73, 84],
-    minutes: [89, 36],
-    caption: [18, 137, 134, 15],
+    hours: [7, 28, 73, 94],
+    minutes: [91, 28],
+    caption: [18, 140, 134, 15],
   },
   wide: {
     hours: [26, 12, 148, 120],
@@ -91,7 +92,7 @@ function drawEngraving(
   shadows?: Shadow[],
 ): SceneNode {
   const size = getSizeForCapHeight("Jost-Light", 50);
-  const stretch = Math.min(1.5, (plate.height * 0.68) / 50);
+  const stretch = Math.min(1.6, (plate.height * 0.68) / 50);
   return translateNodes(
     getCenter(plate),
     [drawLabel(digit, ORIGIN, { font: "Jost-Light", size, fill, shadows })],
@@ -149,7 +150,7 @@ const TUBE_ART: TubeArt = {
     return [
       drawSpill(insetRect(tube, -12), LIGHT, 0.16),
       ...drawLitPlate(plate),
-      drawEngraving(digit, plate, "#FFF0F6", [
+      drawEngraving(digit, getPlate(tube, 1), "#FFF0F6", [
         createShadow(LIGHT, 10),
         createShadow(LIGHT, 3),
         createShadow("#FFB0CE", 1),
@@ -207,9 +208,21 @@ function drawLedge(ledge: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground({ bounds, rows }: NixieStage): SceneNode[] {
+function drawBackground({ bounds, rows, display }: NixieStage): SceneNode[] {
+  const lamps =
+    rows.length === 1
+      ? [0.42, 0.66].map((fractionY) => getRectPoint(display, 0.497, fractionY))
+      : [];
   return [
     drawRoom(bounds),
+    ...lamps.map((lamp) =>
+      fillCircle(
+        lamp,
+        display.width * 0.01,
+        "#FFF0F6",
+        createGlow(LIGHT, 5, 1),
+      ),
+    ),
     ...rows.flatMap((row, index) =>
       drawLedge(
         createBand(

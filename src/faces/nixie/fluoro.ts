@@ -305,10 +305,10 @@ export const fluoroFace = defineNixieFace({
   plans: PLANS,
   gapFraction: 0.02,
   caption: {
-    font: "Michroma-Regular",
-    size: 10,
+    font: "IBMPlexMono-SemiBold",
+    size: 11,
     colour: "#7DF5E3",
-    letterSpacing: 0.3,
+    letterSpacing: 1,
   },
   tubeArt: TUBE_ART,
   drawBackground,

@@ -21,7 +21,6 @@ import {
 } from "../primitives/gradients";
 import {
   createDropShadows,
-  drawBevel,
   drawGlassReflection,
   drawInnerShadow,
   drawLitGround,
@@ -30,6 +29,7 @@ import { createTurnedGradient, drawBezel, METALS } from "../primitives/metals";
 import {
   fillCircle,
   fillPath,
+  fillPathWithHoles,
   fillRect,
   rotateNodes,
   ROUND_STROKE,
@@ -75,10 +75,10 @@ const LEGEND_COLOUR = "#23282C";
 /** `accessory` is the row of controls. */
 const PLANS: ClockPlans = {
   square: {
-    hours: [16, 34, 66, 60],
-    minutes: [88, 34],
-    caption: [20, 97, 130, 13],
-    accessory: [12, 124, 146, 36],
+    hours: [18, 34, 63, 60],
+    minutes: [89, 34],
+    caption: [21, 97, 128, 13],
+    accessory: [14, 123, 142, 36],
   },
   wide: {
     hours: [38, 26, 134, 82],
@@ -121,7 +121,7 @@ const TUBE_ART: TubeArt = {
   ],
   drawLit: (tube, digit) => [
     drawSpill(insetRect(tube, -6, -2), GLOW.halo, 0.4),
-    ...drawLitCathode(digit, getBox(tube), GLOW, 3.8),
+    ...drawLitCathode(digit, getBox(tube), GLOW, 4.8),
   ],
 };
 
@@ -240,6 +240,19 @@ function drawEnamel(bounds: Rect): SceneNode[] {
   ];
 }
 
+/** The blue-grey case around the front panel. It follows a widget's corners, which are 22 points. */
+function drawCaseRim(bounds: Rect, scale: number): SceneNode {
+  const panel = createRectPath(
+    insetRect(bounds, 4),
+    Math.max(5, 22 / scale - 4),
+  );
+  return fillPathWithHoles(
+    createRectPath(insetRect(bounds, -8)) + panel,
+    createDiagonalGradient(bounds, ["#5F7A8C", "#2F404C"]),
+    createDropShadows(1.2, 0.5),
+  );
+}
+
 function drawFilterWindow(filter: Rect): SceneNode[] {
   const surround = insetRect(filter, -2.6);
   return [
@@ -269,8 +282,7 @@ function drawBackground(stage: NixieStage): SceneNode[] {
     : [];
   return [
     ...drawEnamel(bounds),
-    strokePath(createRectPath(bounds, 8), "#465C6B", 8),
-    drawBevel(createRectPath(insetRect(bounds, 4), 8), bounds, 1.2, -0.5),
+    drawCaseRim(bounds, stage.scale),
     drawLegend(
       "ELECTRONIC COUNTER · TYPE 60",
       offsetPoint(getRectPoint(filter, 0.5, 0), 0, -9.5),

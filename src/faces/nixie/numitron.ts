@@ -11,6 +11,7 @@ import {
   getRectPoint,
   insetRect,
   offsetPoint,
+  offsetRect,
   splitIntoColumns,
 } from "../primitives/geometry";
 import {
@@ -20,9 +21,9 @@ import {
 } from "../primitives/gradients";
 import {
   createDropShadows,
-  createShadow,
   drawLightPool,
   drawLitGround,
+  drawSoftShape,
 } from "../primitives/lighting";
 import type { Metal } from "../primitives/metals";
 import {
@@ -32,7 +33,11 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import { createEllipsePath, createLinePath } from "../primitives/paths";
+import {
+  createEllipsePath,
+  createLinePath,
+  createRectPath,
+} from "../primitives/paths";
 import {
   createBand,
   createRulingPath,
@@ -40,17 +45,17 @@ import {
 } from "../primitives/surfaceLayout";
 import type { Colour, Rect, SceneNode } from "../scene";
 import type { GlowColours } from "./parts/cathodes";
-import { drawGlowingPath } from "./parts/cathodes";
+import { drawGlowingPath, drawSpill } from "./parts/cathodes";
 import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
 import { defineNixieFace, drawWholeTube } from "./parts/defineNixieFace";
 import {
   createEnvelopePath,
   drawCollar,
-  drawFrontGlass,
-  drawRearGlass,
+  drawGlassWall,
   drawUprightGlow,
 } from "./parts/glassTube";
 import { createSegmentLines, listSegments } from "./parts/segments";
+import { drawSeparatorLamps } from "./parts/separator";
 
 const GLOW: GlowColours = {
   core: "#FFFFF2",
@@ -65,8 +70,8 @@ const PORCELAIN: Metal = {
 
 const PLANS: ClockPlans = {
   square: {
-    hours: [11, 32, 70, 90],
-    minutes: [89, 32],
+    hours: [8, 24, 71, 100],
+    minutes: [91, 24],
     caption: [20, 143, 130, 15],
   },
   wide: {
@@ -93,8 +98,8 @@ function createEnvelope(tube: Rect): string {
 function getBox(tube: Rect): Rect {
   return createCenteredRect(
     offsetPoint(getCenter(tube), 0, -2),
-    27,
-    Math.min(tube.height - 56, 70),
+    29,
+    Math.min(tube.height - 52, 76),
   );
 }
 
@@ -104,17 +109,28 @@ function drawCoil(path: string, colour: Colour): SceneNode {
 }
 
 function drawFilaments(path: string): SceneNode[] {
-  return [...drawGlowingPath(path, GLOW, 3.2), drawCoil(path, GLOW.core)];
+  return [...drawGlowingPath(path, GLOW, 4), drawCoil(path, GLOW.core)];
 }
 
 const TUBE_ART: TubeArt = {
   drawRear: (tube) => {
     const plate = insetRect(getBox(tube), -10, -9);
     return [
-      fillPath(createEnvelope(tube), "#4A3A2255", [
-        createShadow("#2A1A0866", 9, 9, 2),
-      ]),
-      drawRearGlass(createEnvelope(tube), tube, 0.35),
+      drawSoftShape(
+        createRectPath(offsetRect(plate, 12, 4), 4),
+        "#0A2A3055",
+        7,
+      ),
+      fillPath(
+        createEnvelope(tube),
+        createHorizontalGradient(tube, [
+          "#0F303888",
+          [0.08, "#FFFFFF44"],
+          [0.3, "#FFFFFF11"],
+          [0.9, "#0F303822"],
+          "#0F303899",
+        ]),
+      ),
       strokePath(
         createRulingPath(
           createBand(insetRect(plate, 5.5, 0), getBottom(plate), tube.height),
@@ -140,12 +156,17 @@ const TUBE_ART: TubeArt = {
     ];
   },
   drawLit: (tube, digit) => [
-    ...drawUprightGlow(createEnvelope(tube), tube, GLOW.halo),
+    drawSpill(insetRect(getBox(tube), -14), GLOW.halo, 0.22),
+    strokePath(
+      createEnvelope(tube),
+      createVerticalGradient(tube, ["#FFC46600", "#FFC466AA", "#FFC46633"]),
+      1.2,
+    ),
     ...drawFilaments(createSegmentLines(digit, getBox(tube), 3.4)),
   ],
   drawFront: (tube) => [
     drawDots(listSegments("8", getBox(tube), 1.2).flat(), "#8D8578", 1.5),
-    ...drawFrontGlass(createEnvelope(tube), tube, 5).slice(0, -2),
+    ...drawGlassWall(createEnvelope(tube), tube, 5),
     ...drawCollar(tube, PORCELAIN, 14),
   ],
 };
@@ -153,14 +174,14 @@ const TUBE_ART: TubeArt = {
 function drawWall(bounds: Rect): SceneNode[] {
   const flutes = splitIntoColumns(bounds, Math.round(bounds.width / 11));
   return [
-    drawLitGround(bounds, "#E9C869", "#B9832A"),
+    drawLitGround(bounds, "#BFDDD6", "#6FA3A3"),
     ...flutes.map((flute) =>
       fillRect(
         flute,
         createHorizontalGradient(flute, [
-          "#5A350833",
-          [0.3, "#FFF3C422"],
-          "#5A350811",
+          "#0A30382A",
+          [0.3, "#FFFFFF2A"],
+          "#0A30380C",
         ]),
       ),
     ),
@@ -185,12 +206,8 @@ function drawBakeliteShelf(shelf: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground({
-  bounds,
-  rows,
-  caption,
-  shape,
-}: NixieStage): SceneNode[] {
+function drawBackground(stage: NixieStage): SceneNode[] {
+  const { bounds, rows, caption, shape } = stage;
   const shelves = rows.map((row, index) =>
     createBand(
       bounds,
@@ -201,6 +218,7 @@ function drawBackground({
   return [
     ...drawWall(bounds),
     ...shelves.flatMap(drawBakeliteShelf),
+    ...drawSeparatorLamps(stage, GLOW),
     ...(shape === "banner"
       ? [fillRect(caption, "#24130C", 6, createDropShadows(2))]
       : []),
@@ -238,7 +256,7 @@ function drawLockTube(tube: Rect, digit: string): SceneNode[] {
 export const numitronFace = defineNixieFace({
   backgroundColour: "#24130C",
   plans: PLANS,
-  gapFraction: 0.08,
+  gapFraction: 0.06,
   caption: {
     font: "Oswald-Medium",
     size: 11.5,

@@ -57,7 +57,7 @@ const PLANS: ClockPlans = {
   square: {
     hours: [16, 8, 138, 67],
     minutes: [16, 78],
-    caption: [24, 151, 122, 13],
+    caption: [28, 151, 114, 13],
   },
   wide: {
     hours: [10, 34, 165, 80],
@@ -106,7 +106,7 @@ const TUBE_ART: TubeArt = {
   drawLit: (_tube, digit) => [
     drawLightPool(CENTER, 29, NEON_GLOW.halo, 0.34),
     strokeCircle(CENTER, 25.2, withAlpha(NEON_GLOW.halo, 0.4), 1.6),
-    ...drawLitCathode(digit, BOX, NEON_GLOW, 2.7),
+    ...drawLitCathode(digit, BOX, NEON_GLOW, 3.2),
   ],
   drawFront: (tube) => [
     drawMesh(createHoneycombPath(tube, 2), createCirclePath(CENTER, 23.5)),
@@ -180,7 +180,9 @@ function listVents({ shape, display }: NixieStage): Point[] {
         ...listGridPoints(createRect(37, 306, 96, 16), 8),
       ];
     case "square":
-      return [getCenter(display)];
+      return [8, 162].flatMap((x) =>
+        listGridPoints(createRect(x, 37, 0, 80), 8),
+      );
     case "banner":
       return listGridPoints(createRect(44, 10, 288, 0), 8);
   }

@@ -8,20 +8,23 @@ import {
 } from "../../core/time/formatting";
 import type { FaceInput } from "../FaceInput";
 import type { FontName } from "../fonts";
-import { getDigitWidth, getSizeForCapHeight } from "../fonts";
-import type { Colour, Composition, Rect, Shadow } from "../scene";
+import { getDigitWidth, getSizeForCapHeight, measureText } from "../fonts";
+import type { Colour, Composition, Rect } from "../scene";
 import type { ClockStage } from "./clockStage";
 import { WHITE } from "./colours";
 import {
+  clamp,
   createCenteredRect,
   createRect,
   getCenter,
+  getRectPoint,
   getRight,
   insetRect,
+  offsetPoint,
   splitIntoRows,
 } from "./geometry";
 import type { Stage } from "./stage";
-import { drawText } from "./text";
+import { drawLabel, drawText } from "./text";
 
 export interface CaptionStyle {
   font: FontName;
@@ -33,60 +36,92 @@ export interface CaptionStyle {
   isMixedCase?: boolean;
   /** Default `colour`. */
   secondsColour?: Colour;
-  shadows?: Shadow[];
 }
 
 const MIN_STACKED_HEIGHT = 40;
-const MIN_LONG_DATE_WIDTH = 190;
-const LARGE_TEXT_SCALE = 0.72;
+const SECONDS_SCALE = 1.12;
 
-function listCaptionLines(
-  input: FaceInput,
-  stage: ClockStage,
+function scaleStyle(
+  { isLarge, shape }: ClockStage,
+  style: CaptionStyle,
+): CaptionStyle {
+  const scale = (isLarge ? 0.72 : 1) * (shape === "banner" ? 1.25 : 1);
+  return {
+    ...style,
+    size: style.size * scale,
+    letterSpacing: (style.letterSpacing ?? 1) * scale,
+  };
+}
+
+function listLines(
+  { localDateTime, locale }: FaceInput,
   period: string,
+  isStacked: boolean,
+  length: "long" | "short",
 ): string[] {
-  const { localDateTime, locale } = input;
-  if (stage.caption.height >= MIN_STACKED_HEIGHT) {
-    const length = stage.caption.width >= 80 ? "long" : "short";
-    return [
-      getWeekdayName(getWeekday(localDateTime), length),
-      formatDayAndMonth(localDateTime, locale, "short"),
-      period,
-    ].filter(Boolean);
-  }
-  const isLong =
-    stage.caption.width >= MIN_LONG_DATE_WIDTH ||
-    (stage.isLarge && stage.caption.width >= 130 && !input.showSeconds);
-  const dateText = formatDate(localDateTime, locale, isLong ? "long" : "short");
-  return [period ? `${period} · ${dateText}` : dateText];
+  const lines = isStacked
+    ? [
+        getWeekdayName(getWeekday(localDateTime), length),
+        formatDayAndMonth(localDateTime, locale, length),
+        period,
+      ]
+    : [
+        [period, formatDate(localDateTime, locale, length)]
+          .filter(Boolean)
+          .join(" · "),
+      ];
+  return lines.filter(Boolean);
+}
+
+/** Returns the most letter spacing with which each of `lines` fits `width`. It is negative when one is too long. */
+function getSpareSpacing(
+  lines: string[],
+  { font, size }: CaptionStyle,
+  width: number,
+): number {
+  return Math.min(
+    ...lines.map(
+      (line) => (width - measureText(line, font, size)) / line.length,
+    ),
+  );
 }
 
 /** Fills `stage.caption` with one line, or with a stack of lines where it is tall enough. `period` may be empty. */
 export function composeCaption(
   input: FaceInput,
   stage: ClockStage,
-  style: CaptionStyle,
+  baseStyle: CaptionStyle,
   period: string,
 ): Composition {
   const { caption } = stage;
+  const { showSeconds } = input;
+  const style = scaleStyle(stage, baseStyle);
   const {
     font,
+    size,
     colour,
-    shadows,
-    letterSpacing = 1,
+    letterSpacing = 0,
     secondsColour = colour,
   } = style;
-  const { showSeconds } = input;
   const isStacked = caption.height >= MIN_STACKED_HEIGHT;
-  const textScale =
-    (stage.isLarge ? LARGE_TEXT_SCALE : 1) *
-    (stage.shape === "banner" ? 1.25 : 1);
-  const size = style.size * textScale;
-  const lines = listCaptionLines(input, stage, period).map((line) =>
-    style.isMixedCase ? line : line.toUpperCase(),
+  const isRowShared = showSeconds && !isStacked;
+  const secondsStyle = {
+    font,
+    size: size * SECONDS_SCALE,
+    colour: secondsColour,
+  };
+  const secondsWidth = 2 * getDigitWidth(font, secondsStyle.size) + 1;
+  const textWidth = caption.width - (isRowShared ? secondsWidth + size : 0);
+
+  const [longLines, shortLines] = (["long", "short"] as const).map((length) =>
+    listLines(input, period, isStacked, length).map((line) =>
+      style.isMixedCase ? line : line.toUpperCase(),
+    ),
   );
-  const secondsSize = size * 1.12;
-  const secondsWidth = 2 * getDigitWidth(font, secondsSize) + 2;
+  const lines =
+    getSpareSpacing(longLines, style, textWidth) >= letterSpacing
+      ? longLines
+      : shortLines;
   const rowCount = lines.length + (isStacked && showSeconds ? 1 : 0);
   const rows = splitIntoRows(
     createCenteredRect(
@@ -96,41 +131,52 @@ export function composeCaption(
     ),
     rowCount,
   );
-  const isRowShared = showSeconds && !isStacked;
-  const secondsFrame = isStacked
-    ? rows[rowCount - 1]
-    : { ...rows[0], x: getRight(caption) - secondsWidth, width: secondsWidth };
-  const drawLines = () =>
-    lines.map((line, index) =>
+  const secondsFrame = {
+    ...rows[rowCount - 1],
+    x: isStacked
+      ? getCenter(caption).x - secondsWidth / 2
+      : getRight(caption) - secondsWidth,
+    width: secondsWidth,
+  };
+
+  const drawCaption = () => [
+    ...lines.map((line, index) =>
       drawText(
         line,
-        isRowShared
-          ? { ...rows[0], width: caption.width - secondsWidth - 4 }
-          : rows[index],
+        { ...rows[index], width: textWidth },
         {
           font,
           size,
-          shadows,
           fill: colour,
-          letterSpacing: letterSpacing * textScale,
+          letterSpacing: clamp(
+            getSpareSpacing(lines, style, textWidth - 2),
+            0,
+            letterSpacing,
+          ),
           align: isRowShared ? "left" : "center",
         },
       ),
-    );
+    ),
+    drawLabel(
+      showSeconds ? ":" : "",
+      offsetPoint(
+        getRectPoint(secondsFrame, 0, 0.5),
+        -size * 0.15,
+        -size * 0.08,
+      ),
+      { font, size: secondsStyle.size, fill: secondsColour },
+    ),
+  ];
   return {
     layers: [
       stage.createLayer(
         `caption-${lines.join("/")}-${showSeconds}`,
         insetRect(caption, -3),
-        drawLines,
+        drawCaption,
       ),
     ],
     seconds: showSeconds
-      ? stage.createSeconds(secondsFrame, {
-          font,
-          size: secondsSize,
-          colour: secondsColour,
-        })
+      ? stage.createSeconds(secondsFrame, secondsStyle)
       : undefined,
   };
 }

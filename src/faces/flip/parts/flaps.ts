@@ -30,8 +30,8 @@ import { clipNodes, fillPath, fillRect } from "../../primitives/nodes";
 import { createRectPath } from "../../primitives/paths";
 import type { Colour, Gradient, Rect, SceneNode } from "../../scene";
 
-export function getSplitHeight(card: Rect): number {
-  return Math.max(0.8, card.height * 0.012);
+function getSplitHeight(card: Rect): number {
+  return Math.max(0.45, card.height * 0.012);
 }
 
 /** Shades each flap of `outline` as if it leaned towards the light, and cuts the split between them. */

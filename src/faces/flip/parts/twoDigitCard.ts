@@ -1,5 +1,6 @@
-import { createPoint, createRect } from "../../primitives/geometry";
-import { translateNodes } from "../../primitives/nodes";
+import { createPoint, createRect, insetRect } from "../../primitives/geometry";
+import { clipNodes, translateNodes } from "../../primitives/nodes";
+import { createRectPath } from "../../primitives/paths";
 import type { LayerOptions, Stage } from "../../primitives/stage";
 import type { Layer, Rect, SceneNode } from "../../scene";
 
@@ -33,8 +34,10 @@ export function createTwoDigitCard(
     stage.createSprite(
       `${name}-${side}-${digits}-${edition}`,
       createRect(card.x + offset, card.y, halfWidth, card.height),
-      () => [
-        translateNodes(createPoint(-offset, 0), drawCard(localCard, digits)),
+      (half) => [
+        clipNodes(createRectPath(insetRect(half, -1)), [
+          translateNodes(createPoint(-offset, 0), drawCard(localCard, digits)),
+        ]),
       ],
       {
         rotation,

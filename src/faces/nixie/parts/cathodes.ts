@@ -75,7 +75,7 @@ function createStackPath(digits: string, box: Rect): string {
 
 export function drawUnlitCathodes(
   box: Rect,
-  colour: Colour = "#9A948A38",
+  colour: Colour = "#9A948A2E",
 ): SceneNode {
   return strokePath(
     createStackPath(STACK_ORDER, box),
@@ -105,8 +105,13 @@ export function drawGlowingPath(
       },
     ),
     strokePath(path, sheath, width * 0.9, ROUND_STROKE),
-    strokePath(path, mixColours(sheath, core, 0.55), width * 0.6, ROUND_STROKE),
-    strokePath(path, core, width * 0.3, ROUND_STROKE),
+    strokePath(
+      path,
+      mixColours(sheath, core, 0.55),
+      width * 0.64,
+      ROUND_STROKE,
+    ),
+    strokePath(path, core, width * 0.36, ROUND_STROKE),
   ];
 }
 
@@ -115,7 +120,7 @@ export function drawLitCathode(
   digit: string,
   box: Rect,
   colours: GlowColours,
-  width = box.width * 0.105,
+  width = box.width * 0.125,
 ): SceneNode[] {
   const depth = STACK_ORDER.indexOf(digit);
   const frontDigits = STACK_ORDER.slice(Math.max(0, depth - 3), depth);
@@ -126,7 +131,7 @@ export function drawLitCathode(
       ? [
           strokePath(
             createStackPath(frontDigits, box),
-            withAlpha(darkenColour(colours.halo, 0.85), 0.36),
+            withAlpha(darkenColour(colours.halo, 0.85), 0.3),
             box.width * 0.016,
           ),
         ]

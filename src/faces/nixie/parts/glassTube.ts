@@ -72,7 +72,7 @@ export function createHoneycombPath(area: Rect, radius: number): string {
 /** The anode mesh: dark against the glow behind it, with a glint on each wire. */
 export function drawMesh(meshPath: string, outline: string): SceneNode {
   return clipNodes(outline, [
-    strokePath(meshPath, withAlpha(BLACK, 0.3), 0.36),
+    strokePath(meshPath, withAlpha(BLACK, 0.26), 0.34),
     translateNodes(createPoint(-0.25, -0.25), [
       strokePath(meshPath, withAlpha(WHITE, 0.08), 0.25),
     ]),
@@ -163,8 +163,8 @@ export function drawWallGlow(
   ]);
 }
 
-/** The rim of the glass, and the reflections of a window at the upper left. */
-export function drawFrontGlass(
+/** The rim of the glass, and the streaks of a window reflected down its side. */
+export function drawGlassWall(
   envelope: string,
   tube: Rect,
   crownInset = 0,
@@ -212,6 +212,18 @@ export function drawFrontGlass(
       createStreakGradient(0.24),
       0.6,
     ),
+  ];
+}
+
+/** `drawGlassWall`, and the highlights on a domed top. */
+export function drawFrontGlass(
+  envelope: string,
+  tube: Rect,
+  crownInset = 0,
+): SceneNode[] {
+  const top = tube.y + crownInset;
+  return [
+    ...drawGlassWall(envelope, tube, crownInset),
     fillPath(
       formatPath`M${tube.x + 4.5} ${top + 25}q1-17 21-21.5q-15 6-21 21.5Z`,
       createVerticalGradient(createRect(0, top, 1, 26), [
