@@ -1,4 +1,4 @@
-import { press } from "./support/openPreview";
+import { press, readDevice } from "./support/openPreview";
 import { setUpFlows } from "./support/setUpFlows";
 
 const openApp = setUpFlows();
@@ -92,4 +92,16 @@ test("red mode covers the zone picker, the rename field and dialogs", async () =
   await press(page, "Remove Tokyo");
   await page.getByText("Remove Tokyo?").waitFor();
   await expectRedOnBlack(page, { animations: "disabled" });
+});
+
+test("the clock stays dimmed at night after its controls hide", async () => {
+  const page = await openApp({
+    path: "desk-clock",
+    now: "2027-01-15T23:10:00Z",
+  });
+  await page.getByRole("button", { name: "Show controls" }).waitFor();
+  const { red, greenOrBlue } = await countPixels(page);
+  expect(red).toBe(0);
+  expect(greenOrBlue).toBeGreaterThan(1000);
+  expect((await readDevice(page)).brightness).toBe(0.2);
 });
