@@ -41,15 +41,16 @@ export function DesignDetail({
     onRecordCreated: (createdId) => onChange({ recordId: createdId }),
   });
   const city = design.cityId ? getCity(design.cityId) : undefined;
-  const previewMs = city
-    ? getCityPreviewMs(city, cityPreview, liveContext.nowMs)
-    : liveContext.nowMs;
+  const getPreviewMs = (preview: CityPreview) =>
+    city
+      ? getCityPreviewMs(city, preview, liveContext.nowMs)
+      : liveContext.nowMs;
+  // Deferred, so that the slider stays responsive while a scene is built.
+  const nowMs = getPreviewMs(useDeferredValue(cityPreview));
   const context = useMemo(
-    () => ({ ...liveContext, draft, nowMs: previewMs }),
-    [liveContext, draft, previewMs],
+    () => ({ ...liveContext, draft, nowMs }),
+    [liveContext, draft, nowMs],
   );
-  // Keeps the slider responsive while a scene is built.
-  const stageContext = useDeferredValue(context);
 
   return (
     <DetailLayout
@@ -62,7 +63,7 @@ export function DesignDetail({
         <PreviewStage
           design={design}
           surface={surface}
-          context={stageContext}
+          context={context}
           size={size}
           onChangeSurface={(newSurface) => onChange({ surface: newSurface })}
         />
@@ -75,7 +76,7 @@ export function DesignDetail({
         <CityPreviewControls
           city={city}
           preview={cityPreview}
-          previewMs={previewMs}
+          previewMs={getPreviewMs(cityPreview)}
           hour24={draft.hour24}
           onChange={setCityPreview}
         />

@@ -53,6 +53,7 @@ export function GalleryFilters({ values, onChange }: GalleryFiltersProps) {
 const styles = StyleSheet.create({
   filters: {
     flexDirection: "row",
+    alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.page,
   },

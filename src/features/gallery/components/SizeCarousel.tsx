@@ -52,8 +52,12 @@ export function SizeCarousel({
   const { clockOffsetMs } = useMinuteClock();
   const currentIndex = design.surfaces.indexOf(surface);
 
+  // The page that the carousel is on or is scrolling to.
+  const targetIndexRef = useRef(currentIndex);
+
   useEffect(() => {
-    if (carouselRef.current?.getCurrentIndex() !== currentIndex) {
+    if (targetIndexRef.current !== currentIndex) {
+      targetIndexRef.current = currentIndex;
       carouselRef.current?.scrollTo({
         index: currentIndex,
         animated: !isMotionReduced,
@@ -72,7 +76,10 @@ export function SizeCarousel({
       onConfigurePanGesture={(gesture) =>
         gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
       }
-      onSnapToItem={(index) => onChangeSurface(design.surfaces[index])}
+      onSnapToItem={(index) => {
+        targetIndexRef.current = index;
+        onChangeSurface(design.surfaces[index]);
+      }}
       renderItem={({ item, index }) => (
         <View aria-hidden={item !== surface} style={styles.page}>
           {Math.abs(index - currentIndex) <= 1 && (

@@ -10,13 +10,16 @@ import { ListSection } from "../../../components/ListSection";
 import { RowContent } from "../../../components/RowContent";
 import { showNotice } from "../../../components/toasts";
 import { DESIGNS } from "../../../models/Design";
+import { usePreviewContext } from "../../gallery/hooks/usePreviewContext";
 import { useStoreActions } from "../hooks/useStoreActions";
 import { ProSheet } from "./ProSheet";
+import { ProShowcase } from "./ProShowcase";
 import { StoreOutcomeBanner } from "./StoreOutcomeBanner";
 
 export function ProSection() {
   const { t } = useTranslation("pro");
   const isPro = useAtomValue(isProAtom);
+  const context = usePreviewContext();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { runAction, pendingAction, outcome } = useStoreActions();
   const isOutcomeCurrent =
@@ -37,12 +40,15 @@ export function ProSection() {
             description={t("status.ownedNote")}
           />
         ) : (
-          <ListRow
-            icon="key-variant"
-            title={t("status.free", { designCount: DESIGNS.length })}
-            description={t("status.freeNote")}
-            onPress={() => setIsSheetOpen(true)}
-          />
+          <View style={styles.offer}>
+            <ProShowcase context={context} />
+            <ListRow
+              icon="key-variant"
+              title={t("status.free", { designCount: DESIGNS.length })}
+              description={t("status.freeNote")}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          </View>
         )}
         <ListRow
           icon="restore"
@@ -62,4 +68,7 @@ export function ProSection() {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  offer: { paddingTop: spacing.lg },
+});

@@ -7,8 +7,8 @@ import { DesignPreview } from "../../gallery/components/DesignPreview";
 import type { PreviewContext } from "../../gallery/services/previewInput";
 
 const SHOWCASE_DESIGN_IDS = ["city-sydney", "nixie-ember", "gauge-redline"];
-const CENTRE_BOUNDS = { width: 116, height: 116 };
-const SIDE_BOUNDS = { width: 76, height: 76 };
+const CENTRE_BOUNDS = { width: 108, height: 108 };
+const SIDE_BOUNDS = { width: 70, height: 70 };
 
 interface ProShowcaseProps {
   design?: Design;
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "flex-end",
     justifyContent: "center",
-    gap: 10,
+    gap: spacing.sm,
     paddingBottom: spacing.sm,
   },
 });

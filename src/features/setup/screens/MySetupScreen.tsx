@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { spacing } from "../../../app/spacing";
 import { Screen } from "../../../components/Screen";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { useContentPadding } from "../../../hooks/useContentPadding";
@@ -21,7 +22,9 @@ export function MySetupScreen({
 
   return (
     <Screen isTab>
-      <View style={{ paddingHorizontal, paddingTop }}>
+      <View
+        style={{ paddingHorizontal, paddingTop, paddingBottom: spacing.xs }}
+      >
         <SegmentedControl
           label={t("sectionsLabel")}
           options={SETUP_SECTIONS.map((value) => ({
