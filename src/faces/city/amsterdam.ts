@@ -86,12 +86,14 @@ function drawCanalHouse(
     [
       fillPath(formatPath`${GABLE_PATHS[gable]}V${height}H-13Z`, colour),
       fillRect(createRect(11.4, 0, 1.6, height), CAST_SHADOW),
-      strokePath(
-        GABLE_PATHS[gable],
-        isSnowy ? SNOW : TRIM,
-        isSnowy ? 2.2 : 1.3,
-        { join: "round" },
-      ),
+      markFloodlit([
+        strokePath(
+          GABLE_PATHS[gable],
+          isSnowy ? SNOW : TRIM,
+          isSnowy ? 2.2 : 1.3,
+          { join: "round" },
+        ),
+      ]),
       fillPath("M-5.4-10.5h10.8v7.5h-10.8Z", shutterColour),
       fillPath(
         createOpeningPath(createRect(-3, -12, 6, 9.6)) +
