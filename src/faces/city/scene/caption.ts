@@ -1,31 +1,20 @@
-import { formatTime, getTimeParts } from "../../../core/time/formatting";
-import type { LocalDateTime } from "../../../core/time/zonedTime";
-import type { FaceAstronomy } from "../../FaceInput";
-import { getCapHeight, getDigitWidth, measureText } from "../../fonts";
-import { WHITE, withAlpha } from "../../primitives/colours";
-import {
-  createPoint,
-  createRect,
-  getCenter,
-  getRectPoint,
-  insetRect,
-  offsetPoint,
-} from "../../primitives/geometry";
+import { getTimeParts } from "../../../core/time/formatting";
+import { getCapHeight, getDigitWidth } from "../../fonts";
+import { WHITE } from "../../primitives/colours";
+import { createRect, getCenter, insetRect } from "../../primitives/geometry";
 import { createShadow } from "../../primitives/lighting";
-import { createMoonPhasePath } from "../../primitives/moon";
-import { fillCircle, fillPath } from "../../primitives/nodes";
 import type { Stage } from "../../primitives/stage";
 import { drawLabel, drawText } from "../../primitives/text";
-import type { Layer, Point, SceneNode } from "../../scene";
+import type { Layer, Point } from "../../scene";
 import type { CityInput } from "./CityInput";
 
 const FONT = "Jost-Medium";
-const TEXT_SHADOWS = [createShadow("#0A103066", 3, 0, 0.6)];
+export const TEXT_SHADOWS = [createShadow("#0A103066", 3, 0, 0.6)];
 const COLON_WIDTH_EM = 0.24;
 const PERIOD_WIDTH_EM = 0.55;
 const DIGIT_PITCH_RATIO = 0.95;
 
-export interface TimeStyle {
+export interface CaptionStyle {
   size: number;
   align: "left" | "center";
   hasShadow: boolean;
@@ -36,7 +25,7 @@ export function createTimeLayers(
   stage: Stage,
   input: CityInput,
   anchor: Point,
-  { size, align, hasShadow }: TimeStyle,
+  { size, align, hasShadow }: CaptionStyle,
 ): Layer[] {
   const { hours, minutes, period } = getTimeParts(
     input.localDateTime,
@@ -89,25 +78,13 @@ export function createTimeLayers(
   return period ? [...digitLayers, periodLayer] : digitLayers;
 }
 
-function describeSun(
-  { sunrise, sunset, isSunUp }: FaceAstronomy,
-  hour24: boolean,
-): string {
-  if (!sunrise || !sunset) {
-    return isSunUp ? "Midnight sun" : "Polar night";
-  }
-  const formatShortTime = (time: LocalDateTime) =>
-    formatTime(time, hour24).replace(/ .M$/, "");
-  return `↑${formatShortTime(sunrise)}  ↓${formatShortTime(sunset)}`;
-}
-
 /** The city's name, as on a travel poster. */
 export function createNameLayer(
   stage: Stage,
   input: CityInput,
   anchor: Point,
   width: number,
-  { size, align, hasShadow }: TimeStyle,
+  { size, align, hasShadow }: CaptionStyle,
 ): Layer {
   const frame = createRect(
     align === "center" ? anchor.x - width / 2 : anchor.x,
@@ -125,52 +102,4 @@ export function createNameLayer(
       shadows: hasShadow ? TEXT_SHADOWS : undefined,
     }),
   ]);
-}
-
-/** One line with sunrise, sunset, the season and the moon's phase. */
-export function createAlmanacLayer(
-  stage: Stage,
-  input: CityInput,
-  anchor: Point,
-  { size, align }: TimeStyle,
-): Layer {
-  const { astronomy, city } = input;
-  const text = `${describeSun(astronomy, input.hour24)}  ${astronomy.season[0].toUpperCase()}${astronomy.season.slice(1)}`;
-  const style = {
-    font: "Inter-Medium",
-    size,
-    align: "left",
-    fill: WHITE,
-    shadows: TEXT_SHADOWS,
-  } as const;
-  const width = measureText(text, style.font, size) + size * 2;
-  const frame = createRect(
-    align === "center" ? anchor.x - width / 2 : anchor.x,
-    anchor.y,
-    width,
-    size,
-  );
-  const moonAgeDays = Math.round(astronomy.moonAgeDays);
-
-  function drawLine(): SceneNode[] {
-    const moonCenter = offsetPoint(getRectPoint(frame, 0, 0.5), size * 0.45, 0);
-    return [
-      fillCircle(moonCenter, size * 0.42, withAlpha(WHITE, 0.28)),
-      fillPath(
-        createMoonPhasePath(
-          moonCenter,
-          size * 0.42,
-          moonAgeDays,
-          city.hemisphere,
-        ),
-        WHITE,
-      ),
-      drawLabel(text, createPoint(frame.x + size * 1.3, moonCenter.y), style),
-    ];
-  }
-  return stage.createLayer(
-    `almanac-${text}-${moonAgeDays}`,
-    insetRect(frame, -6),
-    drawLine,
-  );
 }

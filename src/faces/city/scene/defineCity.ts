@@ -2,6 +2,7 @@ import type { Face } from "../../defineFace";
 import { defineFace } from "../../defineFace";
 import { WHITE, withAlpha } from "../../primitives/colours";
 import {
+  clamp,
   createPoint,
   createRect,
   getRight,
@@ -22,11 +23,8 @@ import { createRectPath } from "../../primitives/paths";
 import type { Stage } from "../../primitives/stage";
 import { createStage } from "../../primitives/stage";
 import type { Composition, Layer, Paint, Rect, Size } from "../../scene";
-import {
-  createAlmanacLayer,
-  createNameLayer,
-  createTimeLayers,
-} from "./caption";
+import { createAlmanacLayer } from "./almanac";
+import { createNameLayer, createTimeLayers } from "./caption";
 import type { CityArt } from "./CityArt";
 import type { CityInput } from "./CityInput";
 import { toCityInput } from "./CityInput";
@@ -54,7 +52,7 @@ function createScrimLayers(
       createVerticalGradient(area, [
         withAlpha(INK, 0),
         [0.2, withAlpha(INK, 0.16)],
-        [0.45, withAlpha(INK, 0.66)],
+        [0.42, withAlpha(INK, 0.7)],
         withAlpha(INK, 0.88),
       ]),
     );
@@ -83,32 +81,33 @@ function createCaptionLayers(
     hasShadow: true,
   } as const;
   const nameWidth = captionStyle === "corner" ? 140 * scale : frame.width - 30;
-  const isBanner = captionStyle === "banner";
+  const timeStyle = { ...style, size: 38 * scale };
+  if (captionStyle === "banner") {
+    return [
+      ...createTimeLayers(stage, input, anchor, timeStyle),
+      createNameLayer(stage, input, offsetPoint(anchor, 1, 30), nameWidth, {
+        ...style,
+        size: 11,
+      }),
+    ];
+  }
+  // Aims for 10 pt, within what the caption has room for.
+  const almanacSize = clamp(10 / stage.scale, 8 * scale, 9.8 * scale);
   return [
     createNameLayer(stage, input, anchor, nameWidth, {
       ...style,
-      size: isBanner ? 11 : 11 * scale,
+      size: 11 * scale,
     }),
-    ...createTimeLayers(stage, input, offsetPoint(anchor, 0, 15 * scale), {
+    ...createTimeLayers(
+      stage,
+      input,
+      offsetPoint(anchor, 0, 15 * scale),
+      timeStyle,
+    ),
+    createAlmanacLayer(stage, input, offsetPoint(anchor, 0, 47.5 * scale), {
       ...style,
-      size: 38 * scale,
+      size: almanacSize,
     }),
-    ...(isBanner
-      ? []
-      : [
-          createAlmanacLayer(
-            stage,
-            input,
-            offsetPoint(anchor, 0, 47.5 * scale),
-            {
-              ...style,
-              size: Math.max(
-                8 * scale,
-                Math.min(10.2 * scale, 10 / stage.scale),
-              ),
-            },
-          ),
-        ]),
   ];
 }
 

@@ -18,6 +18,17 @@ import { PANORAMA } from "./CityArt";
 import type { Lighting } from "./grading";
 import { gradeNodes } from "./grading";
 
+interface DaylightArt {
+  art: CityArt;
+  season: Season;
+  backdrop: SceneNode[];
+  landmarks: SceneNode[];
+  foreground: SceneNode[];
+  weather: SceneNode[];
+}
+
+let latestDaylightArt: DaylightArt | undefined;
+
 /** Reflections are foreshortened by this factor. */
 const REFLECTION_SCALE = 0.55;
 
@@ -126,20 +137,36 @@ function drawSnowfall(): SceneNode[] {
   ];
 }
 
+/** A timeline grades the same art up to three times, so the latest drawing is kept. */
+function getDaylightArt(art: CityArt, season: Season): DaylightArt {
+  if (latestDaylightArt?.art !== art || latestDaylightArt.season !== season) {
+    const context = createArtContext(art, season);
+    latestDaylightArt = {
+      art,
+      season,
+      backdrop: art.drawBackdrop(context),
+      landmarks: art.drawLandmarks(context),
+      foreground: art.drawForeground(context),
+      weather: context.isSnowy ? drawSnowfall() : [],
+    };
+  }
+  return latestDaylightArt;
+}
+
 export function drawLand(
   art: CityArt,
   lighting: Lighting,
   season: Season,
 ): SceneNode[] {
-  const context = createArtContext(art, season);
-  const landmarks = gradeNodes(art.drawLandmarks(context), lighting, season);
+  const daylightArt = getDaylightArt(art, season);
+  const landmarks = gradeNodes(daylightArt.landmarks, lighting, season);
   return [
-    ...gradeNodes(art.drawBackdrop(context), lighting, season),
+    ...gradeNodes(daylightArt.backdrop, lighting, season),
     ...(art.waterColour
       ? drawWater(art, art.waterColour, landmarks, lighting, season)
       : []),
     ...landmarks,
-    ...gradeNodes(art.drawForeground(context), lighting, season),
-    ...(context.isSnowy ? drawSnowfall() : []),
+    ...gradeNodes(daylightArt.foreground, lighting, season),
+    ...daylightArt.weather,
   ];
 }

@@ -73,7 +73,7 @@ export function getViewport(size: Size, focusX: number): Viewport {
       frame,
       skyArea,
       captionStyle: "banner",
-      captionAnchor: createPoint(frame.x + 15, 141),
+      captionAnchor: createPoint(frame.x + 15, 140),
       captionScale: 0.88,
     };
   }
