@@ -13,7 +13,6 @@ import { getHourHandDegrees, getMinuteHandDegrees } from "../primitives/hands";
 import { drawLitGround } from "../primitives/lighting";
 import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
 import {
-  createArcPath,
   createRectPath,
   createSectorPath,
   createTickPath,
@@ -34,6 +33,7 @@ import {
 import { drawRing, moveNodes } from "./parts/dialShapes";
 import type { DialDate, Orientation } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
+import { createDimensionLayers } from "./parts/dimensionArcs";
 import { createWheelPath } from "./parts/gears";
 import { createGridPath, drawMottling, listSteps } from "./parts/grounds";
 import { createSyringeShape } from "./parts/handShapes";
@@ -153,35 +153,6 @@ function drawTitleBlock(date: DialDate): SceneNode[] {
       19,
     ),
   ];
-}
-
-/** The dimension arc for `degrees`, whose arrowhead touches the hand. Two clipped half arcs make any angle from fixed images. */
-function createDimensionLayers(
-  stage: Stage,
-  radius: number,
-  degrees: number,
-  colour: Colour,
-): Layer[] {
-  const extent = radius + 4;
-  const frame = createRect(-extent, -extent, extent + 1, 2 * extent);
-  const createHalf = (halfDegrees: number, clipX: number, hasArrow: boolean) =>
-    stage.createLayer(
-      `arc-${radius}-${hasArrow}`,
-      frame,
-      () => [
-        strokePath(createArcPath(ORIGIN, radius, -180, 0), colour, 1),
-        ...(hasArrow
-          ? [fillPath(formatPath`M-2.5 ${-radius}l-8 -1.8l.8 5Z`, colour)]
-          : []),
-      ],
-      {
-        rotation: { degrees: halfDegrees, pivot: ORIGIN },
-        clip: createRect(clipX, -extent, extent, 2 * extent),
-      },
-    );
-  return degrees > 180
-    ? [createHalf(180, 0, false), createHalf(degrees, -extent, true)]
-    : [createHalf(degrees, 0, true)];
 }
 
 function createDimensions(

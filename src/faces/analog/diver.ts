@@ -3,32 +3,15 @@ import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
-  createRange,
   createRect,
-  getRectPoint,
   ORIGIN,
 } from "../primitives/geometry";
-import {
-  createRadialGradient,
-  createVerticalGradient,
-} from "../primitives/gradients";
+import { createVerticalGradient } from "../primitives/gradients";
 import { createDropShadows } from "../primitives/lighting";
 import type { Metal } from "../primitives/metals";
 import { createTurnedGradient, METALS } from "../primitives/metals";
-import {
-  clipNodes,
-  fillCircle,
-  fillPath,
-  fillRect,
-  strokePath,
-  translateNodes,
-} from "../primitives/nodes";
-import {
-  createCirclePath,
-  createSectorPath,
-  createTickPath,
-} from "../primitives/paths";
-import { createRandom } from "../primitives/random";
+import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
+import { createCirclePath, createTickPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
@@ -56,44 +39,11 @@ import { CENTERED_FRAMING } from "./parts/dialView";
 import { listSteps } from "./parts/grounds";
 import { createArrowShape, createSwordShape } from "./parts/handShapes";
 import { LOCK_FAINT } from "./parts/lockLayout";
+import { drawWater } from "./parts/underwater";
 import { drawCrown, drawLugs, orientStrap } from "./parts/watchCase";
 
 const LUME = "#E4F7DC";
 const ORANGE = "#FF7A21";
-
-function drawWater(bounds: Rect): SceneNode[] {
-  const random = createRandom(5);
-  const source = createPoint(bounds.x, bounds.y - 160);
-  const rays = createRange(16).map((index) => {
-    const degrees = 108 + index * 4.6;
-    return fillPath(
-      createSectorPath(source, 0, 900, degrees, degrees + random(0.8, 3.4)),
-      createRadialGradient(source, 640, [
-        withAlpha("#D8FFFA", 0.3),
-        withAlpha("#D8FFFA", 0),
-      ]),
-    );
-  });
-  const bubbles = createRange(44).map(() => {
-    const radius = 1 + random() ** 3 * 6;
-    return translateNodes(getRectPoint(bounds, random(), random()), [
-      drawRing(
-        radius,
-        createLitGradient(radius, ["#FFFFFFCC", "#FFFFFF22", "#BFF7FF88"]),
-        0.6,
-      ),
-      fillCircle(getDialPoint(radius * 0.5, -45), radius * 0.2, "#FFFFFFCC"),
-    ]);
-  });
-  return [
-    fillRect(
-      bounds,
-      createVerticalGradient(bounds, ["#12A3B4", "#076384", "#04294A"]),
-    ),
-    ...rays,
-    ...bubbles,
-  ];
-}
 
 function drawBracelet(length: number): SceneNode[] {
   const drawLink = (frame: Rect, metal: Metal) => [

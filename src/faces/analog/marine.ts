@@ -1,5 +1,5 @@
 /** Marine: a gimballed brass chronometer seen from above, in a mahogany box with its lid open. */
-import { BLACK, WHITE, withAlpha } from "../primitives/colours";
+import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
@@ -7,31 +7,23 @@ import {
   insetRect,
   ORIGIN,
 } from "../primitives/geometry";
+import { createDiagonalGradient } from "../primitives/gradients";
+import { createDropShadows } from "../primitives/lighting";
+import { createTurnedGradient, drawScrew, METALS } from "../primitives/metals";
 import {
-  createDiagonalGradient,
-  createLinearGradient,
-  createRadialGradient,
-} from "../primitives/gradients";
-import {
-  createDropShadows,
-  drawBevel,
-  drawInnerShadow,
-} from "../primitives/lighting";
-import {
-  createPolishedGradient,
-  createTurnedGradient,
-  drawScrew,
-  METALS,
-} from "../primitives/metals";
-import {
-  clipNodes,
   fillPath,
   fillRect,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
-import type { Colour, Rect, SceneNode } from "../scene";
+import type { Colour, SceneNode } from "../scene";
+import {
+  drawBrassFitting,
+  drawButtonedLining,
+  drawGimbals,
+  drawMahoganyBox,
+} from "./parts/chronometerBox";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { placeHands } from "./parts/dialHands";
 import {
@@ -49,78 +41,18 @@ import {
   drawMoulding,
   drawRimShadow,
   drawRing,
-  drawSphere,
   moveNodes,
   repeatAround,
   turnNodes,
 } from "./parts/dialShapes";
 import type { DialDate, DialView } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
-import { drawGrain, drawTimber, listGridCells } from "./parts/grounds";
+import { drawTimber } from "./parts/grounds";
 import { createSpadeShape } from "./parts/handShapes";
 import { LOCK_FAINT, LOCK_MEDIUM } from "./parts/lockLayout";
 
 const INK = "#1A1A1C";
 const SECONDS_CENTER = { x: 0, y: 33 };
-const BOX = { x: -110, y: -110, width: 220, height: 220 };
-
-function drawBrassFitting(frame: Rect, radius = 1.5): SceneNode {
-  return fillRect(
-    frame,
-    createPolishedGradient(frame, METALS.brass),
-    radius,
-    createDropShadows(1.5, 0.5),
-  );
-}
-
-function drawBox(liningColour: Colour): SceneNode[] {
-  const well = insetRect(BOX, 11);
-  const outline = createRectPath(BOX, 20);
-  return [
-    fillPath(outline, BLACK, createDropShadows(3, 0.7)),
-    clipNodes(outline, [
-      drawTimber(BOX, "#A0482A", "#4F1A0F", 7),
-      ...repeatAround(4, () => [
-        fillPath(
-          "M-110 -110h42v5l-6 6H-99V-74l-6 6h-5Z",
-          createLinearGradient(createPoint(-110, -68), createPoint(-68, -110), [
-            METALS.brass.base,
-            METALS.brass.highlight,
-            METALS.brass.base,
-          ]),
-        ),
-      ]),
-    ]),
-    drawBevel(outline, BOX, 1.2, 0.4),
-    fillRect(well, liningColour, 10),
-    ...drawGrain(insetRect(well, 3), 0.18, 1, 400),
-    drawInnerShadow(createRectPath(well, 10), well, 7, withAlpha(BLACK, 0.8)),
-  ];
-}
-
-function drawGimbals(): SceneNode[] {
-  return [
-    drawRing(94, BLACK, 4, { shadows: createDropShadows(5, 0.7) }),
-    ...drawMoulding(94, 4.4, METALS.brass),
-    ...[-106, 90].map((x) => drawBrassFitting(createRect(x, -7, 16, 14))),
-    ...[-99, 83].map((y) => drawBrassFitting(createRect(-5, y, 10, 16))),
-    turnNodes(135, [
-      drawBrassFitting(createRect(-3, -118, 6, 34)),
-      moveNodes(0, -116, [
-        drawDisc(
-          8,
-          createTurnedGradient(ORIGIN, METALS.brass),
-          createDropShadows(2),
-        ),
-        drawTicks(28, 6, 8, METALS.brass.shade, 0.6),
-      ]),
-    ]),
-    turnNodes(45, [
-      drawBrassFitting(createRect(-14, -117, 28, 8), 4),
-      drawSphere(createPoint(0, -113), 6, METALS.brass, 1.5),
-    ]),
-  ];
-}
 
 function drawBowl(contents: SceneNode[]): SceneNode[] {
   return [
@@ -181,37 +113,11 @@ function drawDial(hasSecondsDigits: boolean): SceneNode[] {
   ];
 }
 
-function drawButtonedLining(): SceneNode {
-  const pitch = 33;
-  const cushion = createCenteredRect(ORIGIN, pitch);
-  const tuft = [
-    fillRect(
-      cushion,
-      createRadialGradient(createPoint(-6, 0), pitch * 0.75, [
-        "#2F7354",
-        "#1A4532",
-        "#091E15",
-      ]),
-    ),
-    drawSphere(createPoint(-pitch / 2, -pitch / 2), 2.6, METALS.brass),
-  ];
-  const well = insetRect(BOX, 11);
-  return clipNodes(createRectPath(well, 10), [
-    turnNodes(
-      45,
-      listGridCells(createCenteredRect(ORIGIN, 8.5 * pitch), pitch).map(
-        ({ x, y }) => moveNodes(x, y, tuft),
-      ),
-    ),
-    drawInnerShadow(createRectPath(well, 10), well, 7, withAlpha(BLACK, 0.8)),
-  ]);
-}
-
 function drawLid(date: DialDate): SceneNode[] {
   const plaque = createCenteredRect(ORIGIN, 150, 124);
   const style = { font: "EBGaramond-Bold", fill: INK } as const;
   return [
-    ...drawBox("#173B2C"),
+    ...drawMahoganyBox("#173B2C"),
     drawButtonedLining(),
     fillRect(
       plaque,
@@ -264,7 +170,7 @@ function drawBackground(view: DialView): SceneNode[] {
   return [
     drawTimber(view.bounds, "#2C2018", "#120C08"),
     ...placeCompanion(view, () => drawLid(view.date), 226, 226),
-    ...drawBox("#173B2C"),
+    ...drawMahoganyBox("#173B2C"),
     ...(view.orientation === "square"
       ? []
       : [turnNodes(view.orientation === "tall" ? 90 : 0, hinges)]),
@@ -307,7 +213,7 @@ export const marineFace = defineAnalogFace({
       0,
       10,
       [
-        ...drawBox("#173B2C"),
+        ...drawMahoganyBox("#173B2C"),
         ...drawGimbals(),
         ...drawBowl([
           ...drawRailwayTrack(68, 73, INK, 0.4),

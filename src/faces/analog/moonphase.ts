@@ -7,25 +7,20 @@ import {
   createRange,
   ORIGIN,
 } from "../primitives/geometry";
-import { createRadialGradient } from "../primitives/gradients";
 import {
   createDropShadows,
   drawLightPool,
   drawLitGround,
-  drawSoftShape,
 } from "../primitives/lighting";
 import { createMoonPhasePath } from "../primitives/moon";
 import {
   clipNodes,
   fillPath,
-  fillPathWithHoles,
   ROUND_STROKE,
   strokeCircle,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createCirclePath } from "../primitives/paths";
-import { createRandom } from "../primitives/random";
 import type { Stage } from "../primitives/stage";
 import { drawCurvedText } from "../primitives/text";
 import type { Layer, Paint, Point, Rect, SceneNode } from "../scene";
@@ -41,7 +36,6 @@ import {
   drawRimShadow,
   drawRing,
   getDialPoint,
-  moveNodes,
   turnNodes,
 } from "./parts/dialShapes";
 import type { Orientation } from "./parts/dialView";
@@ -49,16 +43,13 @@ import { placeCompanion } from "./parts/dialView";
 import { createSparklePath, drawMottling, drawStars } from "./parts/grounds";
 import { createLeafShape } from "./parts/handShapes";
 import { LOCK_FAINT } from "./parts/lockLayout";
+import { drawMoon } from "./parts/lunarSurface";
 import { GOLD } from "./parts/watchCase";
 
 const GILT = "#EFD594";
 const MOON_CENTER = { x: 0, y: 41 };
 const LUNATION_CENTERS = { wide: { x: 234, y: 0 }, tall: { x: 0, y: 220 } };
 const LUNATION_STEP_COUNT = 16;
-const LUNAR_SEAS =
-  "M-24 -33Q-10 -41 -3 -31Q2 -22 -6 -16Q-4 -9 -13 -9Q-20 -5 -15 2Q-5 5 -6 16Q-9 26 -18 20Q-22 14 -25 21Q-34 25 -33 13Q-46 6 -43 -9Q-40 -24 -31 -25Z" +
-  "M5 -28Q16 -34 20 -23Q20 -16 28 -13Q35 -6 32 0Q42 2 39 13Q34 20 30 9Q26 4 26 16Q20 21 18 10Q20 3 13 -1Q8 -6 11 -12Q1 -15 5 -28Z" +
-  "M33 -22Q40 -25 43 -15Q42 -8 36 -11ZM-18 -42Q0 -48 14 -39Q-2 -43 -18 -42Z";
 const PHASE_NAMES = [
   "New moon",
   "Waxing crescent",
@@ -75,49 +66,6 @@ function drawAventurine(bounds: Rect): SceneNode[] {
     drawLitGround(bounds, "#1B2866", "#050820"),
     ...drawMottling(bounds, "#4B47B5", 0.13, 60, 4),
     ...drawStars(bounds, "#C9D8FF", 900),
-  ];
-}
-
-/** Drawn at a radius of 50 and scaled. The unlit part shows by earthshine. */
-function drawMoon(radius: number, ageDays: number): SceneNode[] {
-  const random = createRandom(6);
-  const craters = createRange(34)
-    .map(() =>
-      createCirclePath(
-        getDialPoint(48 * Math.sqrt(random()), random(0, 360)),
-        0.7 + random() ** 3 * 3,
-      ),
-    )
-    .join("");
-  const surface = [
-    drawDisc(
-      50,
-      createRadialGradient(ORIGIN, 50, [
-        "#FFFBEA",
-        [0.8, "#F3EAD0"],
-        "#D9CBA4",
-      ]),
-    ),
-    drawSoftShape(LUNAR_SEAS, "#7C7A80A0", 2.4),
-    moveNodes(0.35, 0.35, [strokePath(craters, "#FFFFFFAA", 0.5)]),
-    strokePath(craters, "#6E675A66", 0.5),
-    moveNodes(-6, 35, [
-      drawTicks(13, 3, 14, "#FFFFFF88", 0.7),
-      drawRing(2.2, "#8A8270", 0.6),
-    ]),
-  ];
-  const unlitPart =
-    createDiscPath(50.4) + createMoonPhasePath(ORIGIN, 50.4, ageDays);
-  return [
-    moveNodes(
-      0,
-      0,
-      [
-        clipNodes(createDiscPath(50), surface),
-        fillPathWithHoles(unlitPart, "#10163FE2"),
-      ],
-      radius / 50,
-    ),
   ];
 }
 

@@ -8,19 +8,11 @@ import {
   insetRect,
   ORIGIN,
 } from "../primitives/geometry";
-import { createDiagonalGradient } from "../primitives/gradients";
 import { createDropShadows } from "../primitives/lighting";
 import { createTurnedGradient, METALS } from "../primitives/metals";
-import {
-  fillCircle,
-  fillPath,
-  fillRect,
-  strokePath,
-  translateNodes,
-} from "../primitives/nodes";
-import { formatPath } from "../primitives/paths";
+import { fillCircle, fillRect, translateNodes } from "../primitives/nodes";
 import { drawCurvedText, drawDialLabels } from "../primitives/text";
-import type { Point, Rect, SceneNode } from "../scene";
+import type { Point, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import type { DialHand } from "./parts/dialHands";
 import { createPaintedFinish, placeHands } from "./parts/dialHands";
@@ -39,64 +31,22 @@ import {
 } from "./parts/dialShapes";
 import type { DialView } from "./parts/dialView";
 import { CENTERED_FRAMING } from "./parts/dialView";
-import { createChequerPath } from "./parts/grounds";
 import { createBatonShape, createTaperShape } from "./parts/handShapes";
+import {
+  drawChequeredBand,
+  drawPaintwork,
+  drawRoundel,
+  drawStripes,
+  RACING_BLACK,
+  RACING_CREAM,
+} from "./parts/racingLivery";
 import { drawCrown, orientStrap } from "./parts/watchCase";
 
-const INK = "#141518";
-const CREAM = "#F7F4EA";
 const RED = "#E0301E";
 const WEEKDAY_CENTER = { x: -40, y: 0 };
 const DATE_CENTER = { x: 40, y: 0 };
 const DAY_CENTER = { x: 0, y: 42 };
 const TACHYMETER_SPEEDS = [400, 240, 180, 140, 120, 100, 90, 80, 70, 65, 60];
-
-/** The stripes run vertically. */
-function drawStripes(length: number): SceneNode[] {
-  return [
-    strokePath(
-      formatPath`M-19 ${-length}V${length}M19 ${-length}V${length}`,
-      CREAM,
-      30,
-    ),
-    strokePath(
-      formatPath`M-41 ${-length}V${length}M41 ${-length}V${length}`,
-      INK,
-      5,
-    ),
-  ];
-}
-
-function drawPaintwork(bounds: Rect, livery: SceneNode[]): SceneNode[] {
-  return [
-    fillRect(bounds, "#C81E16"),
-    ...livery,
-    fillRect(
-      bounds,
-      createDiagonalGradient(bounds, [
-        "#FFFFFF10",
-        [0.2, "#FFFFFF40"],
-        [0.24, "#FFFFFF08"],
-        [0.24, "#00000008"],
-        [0.7, "#00000030"],
-        "#00000055",
-      ]),
-    ),
-  ];
-}
-
-function drawChequeredBand(): SceneNode[] {
-  const band = createRect(-440, 66, 880, 44);
-  return [fillRect(band, CREAM), fillPath(createChequerPath(band, 11), INK)];
-}
-
-function drawRoundel(center: Point, text: string, size: number): SceneNode {
-  return translateNodes(center, [
-    drawDisc(49, INK),
-    drawDisc(46, CREAM),
-    drawCaption(text, 0, { font: "Oswald-Medium", size, fill: INK }),
-  ]);
-}
 
 function drawRegister(
   center: Point,
@@ -114,12 +64,12 @@ function drawRegister(
       }),
     ),
     drawSnailing(2, 12, "#FFFFFF18"),
-    drawTicks(tickCount, 21.5, 24, CREAM, 0.6),
+    drawTicks(tickCount, 21.5, 24, RACING_CREAM, 0.6),
     ...drawDialLabels(
       labels,
       ORIGIN,
       16,
-      { font: "BarlowCondensed-SemiBold", size: 9, fill: CREAM },
+      { font: "BarlowCondensed-SemiBold", size: 9, fill: RACING_CREAM },
       startDegrees,
     ),
     drawRing(25, createLitGradient(25, ["#8D9096", WHITE]), 0.9),
@@ -150,9 +100,9 @@ function drawCase(): SceneNode[] {
         font: "BarlowCondensed-SemiBold",
         size: 10.5,
         letterSpacing: 0.6,
-        fill: CREAM,
+        fill: RACING_CREAM,
       }),
-      fillCircle(getDialPoint(87, 21600 / speed), 0.9, CREAM),
+      fillCircle(getDialPoint(87, 21600 / speed), 0.9, RACING_CREAM),
     ]),
     ...drawCurvedText("TACHY", ORIGIN, 93.5, 26, {
       font: "BarlowCondensed-SemiBold",
@@ -166,8 +116,8 @@ function drawCase(): SceneNode[] {
 function drawDial(): SceneNode[] {
   return [
     drawDisc(84, createDomeGradient(84, [WHITE, "#E9E4D5"])),
-    drawTicks(60, 76, 81, INK, 0.7),
-    drawTicks(240, 79, 81, INK, 0.3),
+    drawTicks(60, 76, 81, RACING_BLACK, 0.7),
+    drawTicks(240, 79, 81, RACING_BLACK, 0.3),
     ...repeatAround(12, (hour) => {
       const baton = createRect(
         -2.8,
@@ -176,8 +126,8 @@ function drawDial(): SceneNode[] {
         hour > 0 && hour % 3 === 0 ? 6 : 17,
       );
       return [
-        fillRect(baton, INK, 0.6),
-        fillRect(insetRect(baton, 2, 1.2), CREAM),
+        fillRect(baton, RACING_BLACK, 0.6),
+        fillRect(insetRect(baton, 2, 1.2), RACING_CREAM),
       ];
     }),
     drawRegister(WEEKDAY_CENTER, [..."MTWTFSS"], 7),
@@ -214,7 +164,7 @@ function drawBackground(view: DialView): SceneNode[] {
           drawCaption("MANTEL", -42, {
             font: "Michroma-Regular",
             size: 7.5,
-            fill: INK,
+            fill: RACING_BLACK,
           }),
           drawCaption("RALLYE", -32, {
             font: "Michroma-Regular",
@@ -262,7 +212,7 @@ function listHands({ localDateTime, surface }: FaceInput): DialHand[] {
         facets: ["#E8301A", "#BC1A0E"],
         edge: WHITE,
         edgeWidth: 2,
-        pin: INK,
+        pin: RACING_BLACK,
         hubRadius: 6,
       },
     ),
@@ -270,14 +220,14 @@ function listHands({ localDateTime, surface }: FaceInput): DialHand[] {
 }
 
 export const pandaFace = defineAnalogFace({
-  fallbackColours: { background: CREAM, foreground: INK },
+  fallbackColours: { background: RACING_CREAM, foreground: RACING_BLACK },
   font: "Oswald-Medium",
   framing: CENTERED_FRAMING,
   seconds: {
     center: { x: 0, y: -38 },
     font: "BarlowCondensed-SemiBold",
-    digitColour: CREAM,
-    groundColour: INK,
+    digitColour: RACING_CREAM,
+    groundColour: RACING_BLACK,
     hasWindow: true,
     handColour: "#F0A81E",
     handLength: 80,

@@ -4,34 +4,15 @@ import {
   createCenteredRect,
   createPoint,
   createRect,
-  getBottom,
-  getCenter,
-  insetRect,
   ORIGIN,
   toRadians,
 } from "../primitives/geometry";
-import {
-  createRadialGradient,
-  createVerticalGradient,
-} from "../primitives/gradients";
-import {
-  createDropShadows,
-  drawBevel,
-  drawInnerShadow,
-  drawLitGround,
-} from "../primitives/lighting";
+import { createRadialGradient } from "../primitives/gradients";
+import { createDropShadows } from "../primitives/lighting";
 import { createTurnedGradient, METALS } from "../primitives/metals";
-import {
-  clipNodes,
-  fillPath,
-  fillRect,
-  ROUND_STROKE,
-  strokePath,
-} from "../primitives/nodes";
-import { createRectPath, formatPath } from "../primitives/paths";
-import { drawText } from "../primitives/text";
-import { drawSpeckles } from "../primitives/textures";
-import type { Rect, SceneNode } from "../scene";
+import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
+import type { SceneNode } from "../scene";
+import { drawBlackboard, drawClassroomWall } from "./parts/classroom";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { BLACK_STEEL, placeHands } from "./parts/dialHands";
 import {
@@ -55,38 +36,11 @@ import {
 } from "./parts/dialShapes";
 import type { DialView } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
-import {
-  createColumnsPath,
-  drawGrain,
-  drawMottling,
-  drawTimber,
-  getBand,
-} from "./parts/grounds";
+import { drawGrain, drawMottling, drawTimber } from "./parts/grounds";
 import { createSpadeShape, createSwordShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
 
 const INK = "#221C16";
-const CHALK = "#F3F1E7";
-
-function drawWall(bounds: Rect, railY: number): SceneNode[] {
-  const wainscot = getBand(bounds, railY);
-  const rail = getBand(bounds, railY - 4, railY + 4);
-  return [
-    drawLitGround(bounds, "#F0E6C8", "#CDBF98"),
-    fillRect(wainscot, "#7E9C86"),
-    strokePath(createColumnsPath(wainscot, 15), "#4E6B58", 1.4),
-    moveNodes(1.4, 0, [
-      strokePath(createColumnsPath(wainscot, 15), "#A4BDAA", 0.7),
-    ]),
-    fillRect(
-      insetRect(rail, -10, 0),
-      createVerticalGradient(rail, ["#B3C9B7", "#5E7C68"]),
-      0,
-      createDropShadows(2),
-    ),
-    ...drawGrain(bounds, 0.07),
-  ];
-}
 
 function createOctagonPath(apothem: number): string {
   return createPolarPath(8, () => apothem / Math.cos(Math.PI / 8), 22.5);
@@ -172,58 +126,6 @@ function drawDrop(): SceneNode[] {
   ];
 }
 
-function drawBlackboard(frame: Rect, lines: string[]): SceneNode[] {
-  const { x, y } = getCenter(frame);
-  const tray = createRect(
-    frame.x - 9,
-    getBottom(frame) + 3,
-    frame.width + 18,
-    7,
-  );
-  const pitch = frame.height * 0.28;
-  return [
-    fillRect(insetRect(frame, -6), "#A96C2E", 1, createDropShadows(3, 0.45)),
-    drawBevel(createRectPath(insetRect(frame, -5.4)), frame, 1.2, 0.4),
-    clipNodes(createRectPath(frame), [
-      drawLitGround(frame, "#31473D", "#1A2822"),
-      ...drawMottling(frame, CHALK, 0.07, 36, 2),
-      ...lines.map((line, index) =>
-        drawText(
-          line,
-          createCenteredRect(
-            createPoint(x, y + (index - 0.5) * pitch * 1.25 - 8),
-            frame.width - 24,
-            pitch,
-          ),
-          { font: "Caveat-SemiBold", size: pitch * 1.1, fill: CHALK },
-        ),
-      ),
-      strokePath(
-        formatPath`M${x - 62} ${y + pitch * 1.14}q60 -7 126 -2`,
-        "#F1D77E",
-        1.6,
-        ROUND_STROKE,
-      ),
-      drawSpeckles(frame, {
-        colour: "#24362ECC",
-        count: 1500,
-        width: 0.8,
-        seed: 2,
-      }),
-    ]),
-    drawInnerShadow(createRectPath(frame), frame, 2),
-    fillRect(createRect(x + 26, tray.y - 4, 22, 4), CHALK, 1.5),
-    fillRect(createRect(x - 70, tray.y - 11, 38, 7), "#D2A564", 1.5),
-    fillRect(createRect(x - 70, tray.y - 4.5, 38, 4.5), "#6D6F70"),
-    fillRect(
-      tray,
-      createVerticalGradient(tray, ["#D29A58", "#7A4818"]),
-      1.5,
-      createDropShadows(2.5),
-    ),
-  ];
-}
-
 function drawBackground(view: DialView): SceneNode[] {
   const isTall = view.orientation === "tall";
   const lines = [
@@ -231,7 +133,7 @@ function drawBackground(view: DialView): SceneNode[] {
     `${view.date.dayText} ${view.date.monthName}`,
   ];
   return [
-    ...drawWall(view.bounds, isTall ? 180 : 62),
+    ...drawClassroomWall(view.bounds, isTall ? 180 : 62),
     ...placeCompanion(
       view,
       () =>
@@ -279,7 +181,7 @@ export const schoolhouseFace = defineAnalogFace({
     }),
   ],
   drawWallpaper: (bounds) => [
-    ...drawWall(bounds, 40),
+    ...drawClassroomWall(bounds, 40),
     ...drawBlackboard(createRect(-88, -70, 176, 140), ["Aa Bb Cc", "Dd Ee Ff"]),
   ],
 });

@@ -3,23 +3,15 @@ import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
-  createRange,
   createRect,
   insetRect,
-  interpolate,
   ORIGIN,
 } from "../primitives/geometry";
 import { createConicGradient } from "../primitives/gradients";
 import { createDropShadows } from "../primitives/lighting";
 import type { Metal } from "../primitives/metals";
 import { createTurnedGradient, drawScrew, METALS } from "../primitives/metals";
-import {
-  fillPath,
-  fillPathWithHoles,
-  fillRect,
-  strokePath,
-} from "../primitives/nodes";
-import { createLinePath } from "../primitives/paths";
+import { fillPath, fillPathWithHoles, fillRect } from "../primitives/nodes";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { placeHands } from "./parts/dialHands";
@@ -30,13 +22,13 @@ import {
   drawDisc,
   drawMoulding,
   drawRing,
-  getDialPoint,
   moveNodes,
   repeatAround,
   turnNodes,
 } from "./parts/dialShapes";
 import type { DialDate } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
+import { DARK_BRASS, drawBalance, drawBarrel } from "./parts/escapement";
 import {
   createWheelPath,
   drawBridge,
@@ -45,7 +37,6 @@ import {
 } from "./parts/gears";
 import { drawFalloff, listGridCells } from "./parts/grounds";
 import { createSwordShape } from "./parts/handShapes";
-import { GOLD } from "./parts/watchCase";
 
 const BLUED: Metal = {
   highlight: "#8FB0FA",
@@ -56,11 +47,6 @@ const ROSE_GOLD: Metal = {
   highlight: "#FFE0C8",
   base: "#CE8F68",
   shade: "#6E3D24",
-};
-const DARK_BRASS: Metal = {
-  highlight: "#D2B067",
-  base: "#94702C",
-  shade: "#4A3310",
 };
 
 const DIAL_BRIDGES =
@@ -92,39 +78,6 @@ function drawPerlage(bounds: Rect): SceneNode[] {
     ),
     drawFalloff(bounds, 0.5),
   ];
-}
-
-function createSpiralPath(
-  turnCount: number,
-  innerRadius: number,
-  outerRadius: number,
-): string {
-  const pointCount = turnCount * 30;
-  return createLinePath(
-    ...createRange(pointCount).map((index) =>
-      getDialPoint(
-        interpolate(innerRadius, outerRadius, index / pointCount),
-        index * 12,
-      ),
-    ),
-  );
-}
-
-function drawBalance(x: number, y: number, radius: number): SceneNode {
-  return moveNodes(x, y, [
-    drawTicks(16, radius, radius + 5, GOLD.highlight, 3),
-    turnNodes(20, [drawTicks(3, 0, radius, GOLD.base, 3)]),
-    strokePath(createSpiralPath(7, 4, radius * 0.7), "#6E94F0", 0.7),
-    ...drawMoulding(radius, 4.4, GOLD),
-  ]);
-}
-
-function drawBarrel(x: number, y: number, radius: number): SceneNode {
-  return moveNodes(x, y, [
-    drawDisc(radius - 4, "#0B0C0E"),
-    strokePath(createSpiralPath(8, 6, radius - 8), "#8D959F", 1.1),
-    drawWheel(0, 0, radius, DARK_BRASS, 3),
-  ]);
 }
 
 function drawMovement(): SceneNode[] {

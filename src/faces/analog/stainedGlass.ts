@@ -1,25 +1,11 @@
 /** Stained Glass: a twelve-pane rose window between two lancets, with the hour's pane lit. */
 import type { FaceInput } from "../FaceInput";
-import { mixColours, WHITE, withAlpha } from "../primitives/colours";
-import {
-  createPoint,
-  createRect,
-  getRectPoint,
-  insetRect,
-  ORIGIN,
-} from "../primitives/geometry";
+import { WHITE, withAlpha } from "../primitives/colours";
+import { createPoint, createRect, ORIGIN } from "../primitives/geometry";
 import { drawLightPool, drawSoftShape } from "../primitives/lighting";
-import {
-  clipNodes,
-  fillPath,
-  fillRect,
-  ROUND_STROKE,
-  strokePath,
-} from "../primitives/nodes";
-import { formatPath } from "../primitives/paths";
-import { createRandom } from "../primitives/random";
+import { clipNodes, fillPath, strokePath } from "../primitives/nodes";
 import type { Stage } from "../primitives/stage";
-import type { Colour, Layer, Rect, SceneNode } from "../scene";
+import type { Colour, Layer, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { placeHands } from "./parts/dialHands";
 import { drawCaption, drawTicks } from "./parts/dialMarks";
@@ -33,85 +19,19 @@ import {
 } from "./parts/dialShapes";
 import type { DialView } from "./parts/dialView";
 import { createLeafPath } from "./parts/furniture";
-import { drawFalloff, drawGrain, listGridCells } from "./parts/grounds";
 import { createDauphineShape } from "./parts/handShapes";
+import {
+  drawLeadedPiece,
+  drawMasonry,
+  drawQuarries,
+  drawTracery,
+  LEAD,
+} from "./parts/leadedGlass";
 
-const LEAD = "#12101A";
-const STONE = "#8D8477";
 const PANE = "M-7 -34L-18 -75Q-17 -91 0 -98Q17 -91 18 -75L7 -34Q0 -37 -7 -34Z";
 const BLUES = ["#173CB4", "#2360E4", "#122C92", "#3583F0", "#4F36BC"];
 const REDS = ["#B01230", "#DC2038", "#8E0F34", "#E8482E"];
 const AMBERS = ["#FFE27A", "#FFC94A", "#FFF2B8", "#FFB02E"];
-
-function drawMasonry(bounds: Rect): SceneNode[] {
-  const random = createRandom(4);
-  return [
-    fillRect(bounds, "#17141A"),
-    ...listGridCells(insetRect(bounds, -30, 0), 56, 28).map(({ x, y, row }) =>
-      fillRect(
-        createRect(x + (row % 2) * 28, y, 54.8, 26.8),
-        mixColours("#2F2B30", "#47403F", random()),
-        1.5,
-      ),
-    ),
-    ...drawGrain(bounds, 0.2, 1.4),
-    drawFalloff(bounds, 0.4),
-  ];
-}
-
-/** Leaded diamonds of `colours`, clipped to `outline`. */
-function drawQuarries(
-  outline: string,
-  frame: Rect,
-  colours: Colour[],
-  seed: number,
-  pitch = 14,
-): SceneNode {
-  const random = createRandom(seed);
-  const paths = colours.map(() => "");
-  for (const { x, y, row } of listGridCells(
-    insetRect(frame, -pitch / 2, -pitch * 0.75),
-    pitch,
-    pitch * 0.75,
-  )) {
-    paths[Math.floor(random(0, colours.length))] +=
-      formatPath`M${x + ((row % 2) * pitch) / 2} ${y}l${pitch / 2} ${pitch * 0.75}l${-pitch / 2} ${pitch * 0.75}l${-pitch / 2} ${-pitch * 0.75}Z`;
-  }
-  return clipNodes(outline, [
-    fillPath(outline, colours[0]),
-    ...paths.flatMap((path, index) =>
-      path
-        ? [
-            {
-              ...fillPath(path, colours[index]),
-              stroke: { paint: LEAD, width: 0.9 },
-            },
-          ]
-        : [],
-    ),
-    drawLightPool(
-      getRectPoint(frame, 0.45, 0.35),
-      frame.height * 0.5,
-      "#CFE2FF",
-      0.25,
-    ),
-  ]);
-}
-
-function drawLeaded(path: string, colour: Colour): SceneNode {
-  return {
-    ...fillPath(path, colour),
-    stroke: { paint: LEAD, width: 1.2, join: "round" },
-  };
-}
-
-function drawTracery(path: string, width: number): SceneNode[] {
-  return [
-    strokePath(path, LEAD, width + 2, ROUND_STROKE),
-    strokePath(path, "#5A534C", width, ROUND_STROKE),
-    strokePath(path, STONE, width * 0.35, ROUND_STROKE),
-  ];
-}
 
 function drawPane(
   colours: Colour[],
@@ -121,8 +41,8 @@ function drawPane(
   return [
     drawQuarries(PANE, createRect(-18, -98, 36, 64), colours, seed, 11),
     moveNodes(0, -77, [
-      drawLeaded(createScallopPath(4, 7.6, 1), flowerColour),
-      drawLeaded(createDiscPath(3), "#F3D98A"),
+      drawLeadedPiece(createScallopPath(4, 7.6, 1), flowerColour),
+      drawLeadedPiece(createDiscPath(3), "#F3D98A"),
     ]),
   ];
 }
@@ -135,7 +55,7 @@ function drawRose(): SceneNode[] {
       12,
       () => [
         moveNodes(0, -94, [
-          drawLeaded(createScallopPath(3, 4.6, 1), "#2FA86A"),
+          drawLeadedPiece(createScallopPath(3, 4.6, 1), "#2FA86A"),
         ]),
       ],
       15,
@@ -150,7 +70,7 @@ function drawRose(): SceneNode[] {
     ...repeatAround(
       12,
       (index) => [
-        drawLeaded(
+        drawLeadedPiece(
           createLeafPath(createPoint(0, -8), 23, 4.4, 0),
           index % 2 ? "#1E7F58" : "#6A2A94",
         ),
@@ -188,14 +108,14 @@ function drawLancet(
       ]),
       ...[-54, 68].map((flowerY) =>
         moveNodes(0, flowerY, [
-          drawLeaded(createScallopPath(6, 11, 1), "#2FA86A"),
-          drawLeaded(createDiscPath(6), "#FFC94A"),
+          drawLeadedPiece(createScallopPath(6, 11, 1), "#2FA86A"),
+          drawLeadedPiece(createDiscPath(6), "#FFC94A"),
         ]),
       ),
       moveNodes(0, 10, [
-        drawLeaded(createDiscPath(33), "#F2B83E"),
+        drawLeadedPiece(createDiscPath(33), "#F2B83E"),
         drawTicks(12, 28, 33, LEAD, 1),
-        drawLeaded(
+        drawLeadedPiece(
           createDiscPath(28),
           lines.length > 0 ? "#FFF3CE" : "#B81A30",
         ),
@@ -213,7 +133,7 @@ function drawLancet(
         ...(lines.length > 0
           ? []
           : repeatAround(8, () => [
-              drawLeaded(createLeafPath(ORIGIN, 26, 5, 0), "#FFE27A"),
+              drawLeadedPiece(createLeafPath(ORIGIN, 26, 5, 0), "#FFE27A"),
             ])),
       ]),
       ...drawTracery(outline, 5),

@@ -1,31 +1,16 @@
 /** Sundial: a verdigris plate on garden stone. The gnomon's shadow marks the hour and a spot of sun the minute. */
 import type { FaceInput } from "../FaceInput";
-import {
-  darkenColour,
-  lightenColour,
-  mixColours,
-  TRANSPARENT,
-  WHITE,
-  withAlpha,
-} from "../primitives/colours";
+import { TRANSPARENT, WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
-  createRange,
-  getPolarPoint,
-  offsetPoint,
   ORIGIN,
-  toRadians,
 } from "../primitives/geometry";
-import {
-  createLinearGradient,
-  createRadialGradient,
-} from "../primitives/gradients";
+import { createRadialGradient } from "../primitives/gradients";
 import { getHourHandDegrees, getMinuteHandDegrees } from "../primitives/hands";
 import {
   createDropShadows,
   drawLightPool,
-  drawLitGround,
   drawSoftShape,
 } from "../primitives/lighting";
 import type { Metal } from "../primitives/metals";
@@ -34,13 +19,10 @@ import {
   clipNodes,
   fillCircle,
   fillPath,
-  ROUND_STROKE,
   strokePath,
-  translateNodes,
 } from "../primitives/nodes";
-import { createCirclePath, createLinePath } from "../primitives/paths";
-import { createRandom } from "../primitives/random";
-import type { Colour, Point, Rect, SceneNode } from "../scene";
+import { createCirclePath } from "../primitives/paths";
+import type { Colour, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import type { DialHand } from "./parts/dialHands";
 import { createPaintedFinish } from "./parts/dialHands";
@@ -58,13 +40,12 @@ import {
   drawMoulding,
   drawRing,
   drawSphere,
-  getDialPoint,
   moveNodes,
   repeatAround,
-  turnNodes,
 } from "./parts/dialShapes";
 import type { DialView } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
+import { drawGardenStone, drawIvy, drawPatina } from "./parts/garden";
 import { drawGrain, drawMottling } from "./parts/grounds";
 import { createHandShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
@@ -76,100 +57,6 @@ const BRONZE: Metal = {
   base: "#8F6B36",
   shade: "#33240F",
 };
-
-function drawStone(bounds: Rect): SceneNode[] {
-  return [
-    drawLitGround(bounds, "#E6D6B4", "#B5A17A"),
-    ...drawMottling(bounds, "#7C6A48", 0.18, 36, 2),
-    ...drawMottling(bounds, "#8C9A4E", 0.22, 14, 7),
-    ...drawGrain(bounds, 0.24, 1.3, 1100),
-  ];
-}
-
-/** A trailing stem from `start`, with leaves on alternate sides. */
-function drawIvy(
-  start: Point,
-  degrees: number,
-  leafCount: number,
-  seed: number,
-): SceneNode[] {
-  const random = createRandom(seed);
-  const leaf =
-    "M0 0C-4 4 -10 3 -13 -1Q-9 -4 -8 -7Q-11 -10 -11 -15Q-7 -14 -5 -15Q-3 -20 0 -25Q3 -20 5 -15Q7 -14 11 -15Q11 -10 8 -7Q9 -4 13 -1C10 3 4 4 0 0Z";
-  const joints = createRange(leafCount).map((index) =>
-    getPolarPoint(
-      getPolarPoint(start, index * 14, degrees),
-      Math.sin(index * 0.8 + seed) * 6,
-      degrees + 90,
-    ),
-  );
-  return [
-    strokePath(createLinePath(...joints), "#5B4326", 1.5, ROUND_STROKE),
-    ...joints.flatMap((joint, index) => {
-      const leafDegrees = degrees + (index % 2 ? 1 : -1) * random(35, 80);
-      const scale = 1.05 - (index / leafCount) * 0.5;
-      const colour = mixColours("#1F4D26", "#5C8F3A", random());
-      return [
-        translateNodes(
-          offsetPoint(joint, 2, 3.4),
-          [turnNodes(leafDegrees, [fillPath(leaf, "#2A200F55")])],
-          scale,
-        ),
-        translateNodes(
-          joint,
-          [
-            turnNodes(leafDegrees, [
-              fillPath(
-                leaf,
-                createLinearGradient(createPoint(-8, 0), createPoint(8, 0), [
-                  lightenColour(colour, 0.12),
-                  darkenColour(colour, 0.2),
-                ]),
-              ),
-              strokePath(
-                "M0 0V-21M0 -1L-9 -13M0 -1L9 -13M0 -1H-10M0 -1H10",
-                "#D5E6A8AA",
-                0.5,
-              ),
-            ]),
-          ],
-          scale,
-        ),
-      ];
-    }),
-  ];
-}
-
-/** Streaks of pale crust, and ragged patches where the bronze shows through. */
-function drawPatina(): SceneNode[] {
-  const random = createRandom(12);
-  const drawPatches = (
-    colour: Colour,
-    count: number,
-    minimumDistance: number,
-    size: number,
-  ) =>
-    createRange(count).map(() => {
-      const radius = size * random(0.3, 1);
-      const phase = random(0, 6);
-      const outline = createPolarPath(
-        22,
-        (degrees) =>
-          radius *
-          (random(0.7, 1.1) + 0.3 * Math.sin(toRadians(degrees) * 2 + phase)),
-      );
-      return translateNodes(
-        getDialPoint(random(minimumDistance, 102), random(0, 360)),
-        [fillPath(outline, colour)],
-      );
-    });
-  return [
-    ...drawPatches("#DDF7E833", 26, 20, 20),
-    ...drawPatches("#2E7C6C24", 22, 20, 16),
-    ...drawPatches("#7A562A66", 26, 90, 11),
-    ...drawPatches("#7A562A55", 20, 20, 3),
-  ];
-}
 
 function drawPlate(): SceneNode[] {
   const frame = createCenteredRect(ORIGIN, 206);
@@ -284,7 +171,7 @@ function listShadowAndSpot({ localDateTime }: FaceInput): DialHand[] {
 function drawBackground(view: DialView): SceneNode[] {
   const { bounds, date } = view;
   return [
-    ...drawStone(bounds),
+    ...drawGardenStone(bounds),
     ...placeCompanion(
       view,
       () => [
@@ -330,7 +217,7 @@ export const sundialFace = defineAnalogFace({
     ),
   ],
   drawWallpaper: (bounds) => [
-    ...drawStone(bounds),
+    ...drawGardenStone(bounds),
     moveNodes(26, 50, [...drawPlate(), ...drawGnomon()]),
     ...drawIvy(createPoint(-96, 150), 2, 20, 1),
     ...drawIvy(createPoint(124, -50), -62, 9, 2),
