@@ -168,9 +168,9 @@ function drawWatArun(): SceneNode[] {
   const terraces = "M-17-55h34M-27-27h54";
   return [
     ...[-40, 40].map((x) =>
-      translateNodes(createPoint(x, -8), drawPrang(6), 0.38, 0.46),
+      translateNodes(createPoint(x, -8), drawPrang(5), 0.38, 0.46),
     ),
-    ...drawPrang(19),
+    ...drawPrang(17),
     strokePath(terraces, "#FFF8E8", 3),
     strokePath(terraces, "#9C4C3C", 1.4, { dash: [0.8, 1.2] }),
     fillPath(stairs, "#B89880"),
@@ -186,7 +186,7 @@ function drawWatArun(): SceneNode[] {
     strokePath("M-1.8-62-5 0M1.8-62 5 0", "#FFF8E8", 0.9),
     drawNiche(-2, 1.7),
     ...[-62, 62].map((x) =>
-      translateNodes(createPoint(x, 0), drawPrang(9), 0.42, 0.55),
+      translateNodes(createPoint(x, 0), drawPrang(7), 0.42, 0.55),
     ),
   ];
 }

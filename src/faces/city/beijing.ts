@@ -18,7 +18,7 @@ import {
 } from "../primitives/nodes";
 import { createEllipsePath, formatPath } from "../primitives/paths";
 import type { Point, SceneNode } from "../scene";
-import { drawWindows } from "./parts/architecture";
+import { drawWindows,LAMPLIGHT } from "./parts/architecture";
 import { drawPrunedPine } from "./parts/boughs";
 import { drawStripes } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
@@ -34,7 +34,7 @@ import { drawMountainRange } from "./parts/terrain";
 import { drawTiledRoof, drawTimberWall } from "./parts/tiledRoofs";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 const GROUND_Y = 166;
 const HALL_X = 248;
@@ -88,6 +88,16 @@ function drawConicalRoof(
     ]),
     strokePath(outline, "#A8C8F0", 0.5),
     strokePath(eave, "#1C3678", 1.5, ROUND_STROKE),
+    markEmissive([
+      fillPath(
+        outline,
+        createVerticalGradient(createRect(0, topY, 0, height), [
+          "#3C6CE830",
+          "#5C94FFA0",
+        ]),
+      ),
+      strokePath(eave, LAMPLIGHT, 0.9),
+    ]),
     translateNodes(createPoint(0, 1.2), [
       strokePath(eave, GOLD, 0.6, { dash: [0.6, 0.9] }),
     ]),
@@ -323,10 +333,19 @@ function drawSwallowKite(): SceneNode {
     strokePath("M0 2Q-8 80-46 134", "#FFFFFF70", 0.25),
     rotateNodes(ORIGIN, 16, [
       fillPath(
-        "M0-7q2.6 0 2.4 3Q9-6 12-2 8 2 2.6 1.500L6 11 0 5-6 11-2.6 1.500Q-8 2-12-2q3-4 9.6-2Q-2.6-7 0-7Z",
-        "#D8342C",
+        "M-2 0-7 13Q-1 10 0 4 1 10 7 13L2 0ZM0-5Q8-8 13-6q1 6-4 7H-9q-5-1-4-7 5-2 13 1Z",
+        "#20243C",
       ),
-      strokePath("M-9-2l5 .6M9-2l-5 .6M0-4v6", "#FFE9B8", 1.5, ROUND_STROKE),
+      fillPath(
+        "M3-4q5-2 8-1 0 4-3 4.600H3ZM-3-4q-5-2-8-1 0 4 3 4.600h5ZM-2.4 2v-9q2.4-4 4.8 0v9L0 5Z",
+        "#FFF2D8",
+      ),
+      strokePath(
+        "M-7.4-2.600h.01M7.4-2.600h.01M0-6.400h.01M0-1v2",
+        "#D8342C",
+        2.6,
+        ROUND_STROKE,
+      ),
     ]),
   ]);
 }
@@ -344,7 +363,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     strokePath("M0 170H400M0 176H400M0 184H400", "#4A445830", 0.4),
     fillPath("M230 166h36l22 24h-80Z", "#F4F0E690"),
     ...drawFigures([146, 204, 210, 282, 300, 306], 177, 11, context),
-    drawSwallowKite(),
+    markFloodlit([drawSwallowKite()]),
     ...drawTree(createPoint(134, 170), 40, FOLIAGE.ginkgo, context),
     ...drawTree(createPoint(342, 182), 44, FOLIAGE.cherry, context),
     drawPrunedPine(createPoint(386, 194), 1.25, context),

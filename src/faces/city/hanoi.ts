@@ -7,6 +7,7 @@ import {
   getPolarPoint,
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
+import { drawLightPool } from "../primitives/lighting";
 import {
   fillCircle,
   fillPath,
@@ -252,7 +253,7 @@ function drawBackdrop({ season }: ArtContext): SceneNode[] {
   const woodColour = FOLIAGE.evergreen[season];
   return [
     ...drawSkyline(createRect(280, 96, 122, 46), "#C4D0DA", 12),
-    drawFlag(),
+    markFloodlit([drawFlag()]),
     ...drawTubeHouses(),
     fillRect(
       createRect(0, 126, 400, 16),
@@ -309,6 +310,7 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
     strokePath(shore, "#ECE0C8", 1.8),
     drawWillow(createPoint(26, 184), 1.55, willowColour),
     ...drawStreetLamp(createPoint(74, 180), 32),
+    markEmissive([drawLightPool(createPoint(126, 172), 34, LAMPLIGHT, 0.3)]),
     markFloodlit([drawFlowerSeller(BOUGH_GROWTH[season].colour)]),
     fillPath(
       [
@@ -336,7 +338,7 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
           ),
         )
       : []),
-    drawBough(createPoint(406, 24), 1, BOUGH_GROWTH[season]),
+    drawBough(createPoint(406, 23), 0.9, BOUGH_GROWTH[season]),
   ];
 }
 

@@ -16,6 +16,7 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { formatPath } from "../primitives/paths";
+import { drawSpeckles } from "../primitives/textures";
 import type { Colour, Point, SceneNode } from "../scene";
 import {
   createDomePath,
@@ -23,8 +24,6 @@ import {
   drawWindows,
   LAMPLIGHT,
 } from "./parts/architecture";
-import type { BoughGrowth } from "./parts/boughs";
-import { drawBough } from "./parts/boughs";
 import {
   drawCurtainWall,
   drawLaserBeams,
@@ -32,11 +31,12 @@ import {
 } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
 import { drawLanternString } from "./parts/lanterns";
-import { drawPalm } from "./parts/plants";
+import { drawPalm, drawTree } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,
   createRoundShading,
+  shadeColour,
 } from "./parts/shading";
 import { drawHills, drawMountainRange } from "./parts/terrain";
 import type { ArtContext } from "./scene/CityArt";
@@ -51,12 +51,12 @@ const PEAK_COLOURS: Record<Season, Colour> = {
   autumn: "#7E944E",
   winter: "#7C927E",
 };
-/** Cotton tree, flame tree, fading leaves and bauhinia. */
-const BOUGH_GROWTH: Record<Season, BoughGrowth> = {
-  spring: { shape: "blossom", colour: "#F2662E" },
-  summer: { shape: "leaf", colour: "#3F9A50" },
-  autumn: { shape: "leaf", colour: "#D9A035" },
-  winter: { shape: "blossom", colour: "#DC56AC" },
+/** Cotton tree, monsoon green, fading leaves and bauhinia. */
+const TREE_FOLIAGE = {
+  spring: "#F2862E",
+  summer: "#3F9A50",
+  autumn: "#D9B035",
+  winter: "#DC6CB4",
 };
 
 function drawBankOfChina(): SceneNode[] {
@@ -209,12 +209,20 @@ function drawBackdrop({ season }: ArtContext): SceneNode[] {
       },
     ),
     strokePath("M314 47v-7M318 46v-9", "#D8DEE6", 0.5),
-    markFloodlit([
-      fillPath(
-        "M257 71q5 6 10 0ZM259.4 73h1.400v6h-1.400ZM263.2 73h1.400v6h-1.400Z",
-        "#EEF0F2",
-      ),
-    ]),
+    ...[createRect(286, 66, 76, 14), createRect(196, 80, 190, 20)].flatMap(
+      (slope) =>
+        [
+          shadeColour(PEAK_COLOURS[season], 0.25),
+          applyHaze(TREE_FOLIAGE[season], 0.2),
+        ].map((colour, seed) =>
+          drawSpeckles(slope, {
+            colour,
+            count: slope.width / 2,
+            width: 2.6 - seed * 0.7,
+            seed,
+          }),
+        ),
+    ),
     drawLaserBeams(createPoint(240, 36), [190, 214, 290], "#7CFFC0"),
     drawLaserBeams(createPoint(186, 60), [168, 226], "#8CC8FF"),
     markEmissive([
@@ -393,8 +401,8 @@ function drawClockTowerPier(context: ArtContext): SceneNode[] {
       translateNodes(createPoint(30, 180), drawClockTower(), 1.08),
     ]),
     ...drawPalm(createPoint(10, 186), 44, -2),
-    ...drawPalm(createPoint(54, 184), 36, 3),
-    ...drawFigures([42, 66, 72], 187, 10, context),
+    ...drawTree(createPoint(58, 186), 40, TREE_FOLIAGE, context),
+    ...drawFigures([42, 70, 76], 187, 10, context),
   ];
 }
 
@@ -429,6 +437,5 @@ export const hongKongFace = defineCity({
     drawStarFerry(),
     ...drawClockTowerPier(context),
     ...(context.season === "summer" ? [drawDragonBoat()] : []),
-    drawBough(createPoint(406, 98), 0.85, BOUGH_GROWTH[context.season]),
   ],
 });

@@ -14,6 +14,7 @@ import {
   fillPath,
   fillRect,
   ROUND_STROKE,
+  strokeCircle,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
@@ -132,13 +133,9 @@ function drawTownhouse(
     createRecedingPath(createPoint(80, 46), createPoint(80, 68)) +
     createRecedingPath(createPoint(88, 10), createPoint(88, 22));
   return [
-    fillPath("M80 80V36l8-8V0l42-27 42 27v80Z", plasterColour),
-    fillPath("M80 80V44h92v36Z", TIMBER),
-    strokePath(
-      "M88 2h84M88 26h84M89 0v44M110-13v57M130-26v70M150-13v57",
-      "#48291F",
-      1.8,
-    ),
+    fillPath("M80 80V36l8-8V-4l42-26 42 26v84Z", plasterColour),
+    fillPath("M80 80V38h92v42Z", TIMBER),
+    strokePath("M88 2h84M89 0v28", "#48291F", 1.8),
     ...drawWindows(createRect(92, 6, 36, 16), {
       columns: 2,
       widthRatio: 0.72,
@@ -148,6 +145,13 @@ function drawTownhouse(
     }),
     drawStripes(createRect(93, 7, 34, 14), "vertical", plasterColour, 0.8, 2.2),
     drawStripes(createRect(80, 44, 92, 36), "vertical", "#48291F", 0.6, 4),
+    strokePath("M92 52h30", "#2C4484", 16, { dash: [9.4, 0.8] }),
+    strokeCircle(createPoint(107, 52), 3.4, "#F4EEE0", 1),
+    fillPath("M80 38h92v4H80Z", "#2A1A1880"),
+    fillPath("M88 26h84v12H78Z", isSnowy ? SNOW : TILE),
+    strokePath("M88 32h84", isSnowy ? "#CBD6EA" : "#444C60", 12, {
+      dash: [0.7, 2.3],
+    }),
     fillPath(
       createRecedingPath(createPoint(88, 0), createPoint(88, 30)) +
         createRecedingPath(createPoint(80, 34), createPoint(80, 80)),
@@ -284,7 +288,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       createRect(0, 146, 400, 44),
       context.isSnowy ? "#DFE6F2" : "#5F7A52",
     ),
-    ...drawTree(createPoint(222, 132), 64, FOLIAGE.maple, context),
+    ...drawTree(createPoint(218, 134), 62, FOLIAGE.maple, context),
     ...drawTree(createPoint(322, 140), 62, FOLIAGE.cherry, context),
   ];
 }
@@ -350,7 +354,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...drawLeafMass(createPoint(184, 126), 48, 30, "#2A5844"),
     ...drawTempleHall(context),
     ...drawLane(context),
-    ...drawLeafMass(createPoint(222, 160), 14, 11, "#3C7450"),
+    ...drawLeafMass(createPoint(222, 162), 10, 8, "#3C7450"),
     markFloodlit([
       translateNodes(createPoint(190, 166), drawToriiTunnel(), 0.98),
     ]),

@@ -1,5 +1,4 @@
 /** Shanghai from the Bund: the Oriental Pearl and Pudong's three towers across the Huangpu, beside the Custom House. */
-import type { Season } from "../../core/astronomy/season";
 import { createPoint, createRect,ORIGIN } from "../primitives/geometry";
 import {
   createRadialGradient,
@@ -27,8 +26,6 @@ import {
   drawWindows,
   LAMPLIGHT,
 } from "./parts/architecture";
-import type { BoughGrowth } from "./parts/boughs";
-import { drawBough } from "./parts/boughs";
 import {
   drawCurtainWall,
   drawSkyline,
@@ -48,11 +45,12 @@ import { markEmissive, markFloodlit } from "./scene/grading";
 const WATER_Y = 150;
 const CONCRETE = "#ECE6E2";
 const PEARL_PINK = "#D8447E";
-const BOUGH_GROWTH: Record<Season, BoughGrowth> = {
-  spring: { shape: "blossom", colour: "#FBE6EC" },
-  summer: { shape: "leaf", colour: "#4A9150" },
-  autumn: { shape: "leaf", colour: "#F0B42E" },
-  winter: { shape: "fruit", colour: "#E0405A" },
+/** Magnolia blossom, summer green, ginkgo gold and plum blossom. */
+const TREE_FOLIAGE = {
+  spring: "#FBE6EC",
+  summer: "#4A9150",
+  autumn: "#F0B42E",
+  winter: "#D8607C",
 };
 
 function drawSphere(y: number, radius: number): SceneNode[] {
@@ -68,13 +66,15 @@ function drawSphere(y: number, radius: number): SceneNode[] {
     .map((ratio) => createEllipsePath(center, radius * ratio, radius))
     .join("");
   return [
+    markEmissive([drawLightPool(center, radius * 2.4, "#C83CFF", 0.6)]),
     fillPath(outline, "#EEE8EE"),
     clipNodes(outline, [
       fillRect(band, PEARL_PINK),
       drawStripes(band, "horizontal", "#7A1F5490", 0.4, radius * 0.21),
       markEmissive([
-        drawLightPool(center, radius * 2, "#FF8AD8", 1),
-        fillRect(band, "#FF3FA0"),
+        drawLightPool(center, radius * 2, "#FFE4F6", 1),
+        fillRect(band, "#E8208C"),
+        drawStripes(band, "horizontal", "#FFD0F0", 0.5, radius * 0.21),
       ]),
       strokePath(meridians, "#7A4A7860", 0.35),
       fillPath(
@@ -91,7 +91,6 @@ function drawSphere(y: number, radius: number): SceneNode[] {
         ),
       ),
     ]),
-    markEmissive([drawLightPool(center, radius * 2.2, "#FF5CC0", 0.3)]),
   ];
 }
 
@@ -118,7 +117,7 @@ function drawPearlTower(): SceneNode[] {
     strokePath(columns, createCornerShading(CONCRETE, 0, 0.2), 2.8),
     strokePath("M0-50v-34", CONCRETE, 8, { dash: [1.1, 5.9] }),
     markEmissive([
-      strokePath(`${columns}M-4-34-22 1M4-34 22 1M0-100v-38`, "#B08CFF", 1.2),
+      strokePath(`${columns}M-4-34-22 1M4-34 22 1M0-100v-38`, "#E4D4FF", 1.8),
     ]),
     fillPath(
       [-54, -61, -68, -75]
@@ -310,7 +309,7 @@ function drawBackdrop(): SceneNode[] {
 }
 
 function drawCruiseBoat(): SceneNode {
-  return translateNodes(createPoint(300, 168), [
+  return translateNodes(createPoint(280, 168), [
     strokePath("M-30 1.200h66M20 3h26", "#FFFFFFA0", 0.7, ROUND_STROKE),
     markFloodlit([
       fillPath("M-22-4l4-4h5l3-4h26v4h7v4Z", "#FBF6EC"),
@@ -328,20 +327,36 @@ function drawCruiseBoat(): SceneNode {
   ]);
 }
 
+function drawBarge(): SceneNode {
+  return translateNodes(createPoint(364, 182), [
+    strokePath("M-30 1h62", "#FFFFFF90", 0.7, ROUND_STROKE),
+    fillPath("M-22-3l7-5 6 3 7-4 8 6Z", "#C8A468"),
+    fillPath("M12-3v-8h9v3h3v5Z", createCornerShading("#F4F0E6", 20)),
+    fillPath("M-29-4.6-24-3h51L25 1h-49Z", "#28384C"),
+    ...drawWindows(createRect(12.5, -10.5, 8, 3.5), {
+      columns: 3,
+      colour: "#35505C",
+      litRatio: 1,
+    }),
+  ]);
+}
+
 function drawForeground(context: ArtContext): SceneNode[] {
   const edge = "M0 162Q150 162 256 194";
-  const magnolia = { ...FOLIAGE.ginkgo, spring: "#FBE6EC" };
+
   return [
-    ...drawLeafMass(
-      createPoint(262, 148),
-      26,
-      4.5,
-      FOLIAGE.broadleaf[context.season] ?? "#8A8480",
+    ...[
+      [254, 28],
+      [290, 20],
+      [356, 34],
+      [386, 26],
+    ].flatMap(([x, height]) =>
+      drawTree(createPoint(x, 150), height, TREE_FOLIAGE, context),
     ),
     ...drawLeafMass(
-      createPoint(366, 148),
-      36,
-      4.5,
+      createPoint(322, 147),
+      76,
+      3.5,
       FOLIAGE.evergreen[context.season],
     ),
     strokePath("M100 150.500H400", "#D6D0C8", 1.4),
@@ -352,6 +367,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       }),
     ]),
     drawCruiseBoat(),
+    drawBarge(),
     markFloodlit(drawBund()),
     fillPath(`${edge}H0Z`, "#BFA898"),
     translateNodes(createPoint(0, -2.4), [
@@ -371,8 +387,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...drawStreetLamp(createPoint(122, 176), 34),
     ...drawStreetLamp(createPoint(190, 188), 40),
     ...drawFigures([74, 92, 100, 146, 160], 184, 14, context),
-    ...drawTree(createPoint(24, 198), 48, magnolia, context),
-    drawBough(createPoint(404, 118), 0.95, BOUGH_GROWTH[context.season]),
+    ...drawTree(createPoint(24, 198), 48, TREE_FOLIAGE, context),
   ];
 }
 

@@ -164,12 +164,12 @@ function drawMerlion(): SceneNode[] {
     )
     .join("");
   return [
-    strokePath("M16-43Q52-58 78 9", "#FFFFFF60", 3.4, ROUND_STROKE),
-    strokePath("M16-43Q52-58 78 9M16-43Q48-54 72 9", WHITE, 0.9, {
+    strokePath("M16-43Q42-54 58 8", "#FFFFFF60", 3.4, ROUND_STROKE),
+    strokePath("M16-43Q42-54 58 8M16-43Q38-50 53 8", WHITE, 0.9, {
       cap: "round",
       dash: [7, 1.6],
     }),
-    fillPath("M66 10q2-6 5-2 2-7 5-1 4-6 5 0 4-2 5 3Z", "#FFFFFFD0"),
+    fillPath("M46 9q2-6 5-2 2-7 5-1 4-6 5 0 4-2 5 3Z", "#FFFFFFD0"),
     fillPath(
       "M-8 0Q-26 0-25-15l-6-8q7-1 9 4 1-6 7-7-1 7-4 11 1 5 8 4Z",
       "#D8D8DC",
@@ -204,12 +204,12 @@ function drawMerlion(): SceneNode[] {
 }
 
 function drawFlyer(): SceneNode[] {
-  const center = createPoint(124, 112);
+  const center = createPoint(134, 112);
   return [
     strokePath(createTickPath(center, 1, 25, { count: 28 }), "#F0F4F8A0", 0.25),
     strokeCircle(center, 25, "#F0F4F8", 0.9),
     strokePath(createTickPath(center, 25.4, 27.4, { count: 28 }), "#6C8CB0", 2),
-    strokePath("M117 144l7-32 7 32", "#F0F4F8", 1.2),
+    strokePath("M127 144l7-32 7 32", "#F0F4F8", 1.2),
     markEmissive([strokeCircle(center, 25, "#6CE8FF", 1)]),
   ];
 }
@@ -258,9 +258,9 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
   const flowerColour = FLOWER_COLOURS[season];
   return [
     drawBumboat(),
-    fillPath("M0 190v-16q70-4 112 6l4 10Z", "#C8BCA8"),
-    strokePath("M0 174q70-4 112 6", "#F2EADA", 1.4),
-    markFloodlit([translateNodes(createPoint(54, 174), drawMerlion(), 1.45)]),
+    fillPath("M0 190v-16q60-4 92 6l4 10Z", "#C8BCA8"),
+    strokePath("M0 174q60-4 92 6", "#F2EADA", 1.4),
+    markFloodlit([translateNodes(createPoint(48, 174), drawMerlion(), 1.45)]),
     ...drawLeafMass(createPoint(4, 184), 22, 12, flowerColour),
     ...drawLeafMass(createPoint(376, 184), 44, 14, FOLIAGE.evergreen[season]),
     ...drawLeafMass(createPoint(340, 189), 24, 9, flowerColour),

@@ -40,7 +40,7 @@ const TREE_FOLIAGE: Foliage = {
   spring: "#F08CB0",
   summer: "#3F9A50",
   autumn: "#E0A838",
-  winter: "#5C8468",
+  winter: "#EAD4DC",
 };
 
 function drawTaipei101(): SceneNode[] {
@@ -364,7 +364,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
 }
 
 export const taipeiFace = defineCity({
-  focusX: 282,
+  focusX: 286,
   horizonY: 100,
   groundY: GROUND_Y,
   drawBackdrop,

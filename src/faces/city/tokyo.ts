@@ -19,7 +19,11 @@ import {
   listOpeningPaths,
 } from "./parts/architecture";
 import { drawBough } from "./parts/boughs";
-import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
+import {
+  drawCurtainWall,
+  drawSkyline,
+  drawStripes,
+} from "./parts/curtainWalls";
 import { drawLanterns } from "./parts/lanterns";
 import { drawTree,FOLIAGE } from "./parts/plants";
 import { createCornerShading, createRoundShading,SNOW } from "./parts/shading";
@@ -36,7 +40,7 @@ const TOWER_WHITE = "#FBF6EE";
 function drawFuji({ season }: ArtContext): SceneNode[] {
   const outline =
     "M84 152V132Q166 112 205 58l4 1.5 4-1.5 5 1.5 6-1Q262 110 352 132v20Z";
-  const snowLineY = { spring: 82, summer: 64, autumn: 73, winter: 92 }[season];
+  const snowLineY = { spring: 82, summer: 68, autumn: 73, winter: 92 }[season];
   return [
     fillPath(
       outline,
@@ -228,7 +232,7 @@ function drawBackdrop(): SceneNode[] {
       GROUND_Y,
       "#9DB4D2",
     ),
-    ...drawSkyline(createRect(-2, 116, 120, 36), "#AFC0D6", 9),
+    ...drawSkyline(createRect(-2, 116, 90, 36), "#AFC0D6", 10),
     ...drawCurtainWall(createRect(14, 92, 24, 60), {
       colour: "#B4BCCB",
       outline: "M14 152V98h1.500v-6h6v6H23v12h6V98h1.500v-6h6v6H38v54Z",
@@ -249,11 +253,34 @@ function drawBackdrop(): SceneNode[] {
   ];
 }
 
+/** A bar in a railway arch, with a split curtain and a lantern. */
+function drawArchwayBar(x: number, index: number): SceneNode[] {
+  const doorway = createRect(x - 7, 180, 12, 10);
+  return [
+    fillRect(doorway, "#C8985C"),
+    markEmissive([fillRect(doorway, "#FFC46A")]),
+    strokePath(
+      formatPath`M${x - 7} 182h12`,
+      ["#24488C", "#F4EEE0", "#B83028"][index % 3],
+      4.4,
+      { dash: [2.6, 0.5] },
+    ),
+    ...drawLanterns([createPoint(x + 7.5, 182)], 1.7),
+  ];
+}
+
 function drawBulletTrain(): SceneNode[] {
   const body = "M176 163c8-4 15-3 21-7 4-2.5 9-3 16-3H400v11H180Z";
   return [
     fillRect(createRect(0, 164, 400, 4), "#C9C6C4"),
-    fillPath("M0 168H400v22H0Z", "#8C8D9C"),
+    fillPath("M0 168H400v22H0Z", "#A8705C"),
+    drawStripes(
+      createRect(0, 168, 400, 22),
+      "horizontal",
+      "#4A283030",
+      0.4,
+      1.8,
+    ),
     fillPath(
       listOpeningPaths(createRect(0, 171, 400, 20), {
         columns: 14,
@@ -261,7 +288,10 @@ function drawBulletTrain(): SceneNode[] {
         widthRatio: 0.78,
         heightRatio: 1,
       }).join(""),
-      "#39425C",
+      "#3A3044",
+    ),
+    ...createRange(8).flatMap((index) =>
+      drawArchwayBar((index + 6.5) * (400 / 14), index),
     ),
     markFloodlit([
       fillPath(
@@ -318,11 +348,11 @@ function drawZojoji({ isSnowy }: ArtContext): SceneNode[] {
 function drawForeground(context: ArtContext): SceneNode[] {
   const colour = FOLIAGE.cherry[context.season];
   return [
-    ...[190, 232, 334].flatMap((x) =>
+    ...[188, 228, 356].flatMap((x) =>
       drawTree(
-        createPoint(x, 156),
-        27,
-        x === 232 ? FOLIAGE.ginkgo : FOLIAGE.cherry,
+        createPoint(x, 158),
+        36,
+        x === 228 ? FOLIAGE.ginkgo : FOLIAGE.cherry,
         context,
       ),
     ),
@@ -330,10 +360,10 @@ function drawForeground(context: ArtContext): SceneNode[] {
     markFloodlit(drawZojoji(context)),
     ...drawTree(createPoint(10, 194), 58, FOLIAGE.cherry, context),
     ...drawTree(createPoint(148, 198), 46, FOLIAGE.ginkgo, context),
-    ...drawTree(createPoint(384, 204), 44, FOLIAGE.cherry, context),
+
     drawBough(
-      createPoint(402, 24),
-      0.9,
+      createPoint(404, 21),
+      0.72,
       colour
         ? { shape: context.season === "spring" ? "blossom" : "leaf", colour }
         : null,
@@ -351,7 +381,7 @@ export const tokyoFace = defineCity({
   drawLandmarks: (context) => [
     translateNodes(createPoint(14, 0), drawFuji(context), 0.92, 1),
     ...drawSkyline(createRect(84, 122, 282, 30), "#A5B8D2", 8),
-    translateNodes(createPoint(342, GROUND_Y), drawSkytree(), 0.9),
+    translateNodes(createPoint(340, GROUND_Y), drawSkytree(), 0.92),
     ...drawSkyline(createRect(-4, 131, 408, 26), "#D9D4D0", 14),
     translateNodes(createPoint(292, GROUND_Y), drawTokyoTower()),
   ],

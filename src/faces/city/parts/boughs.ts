@@ -54,9 +54,9 @@ function createSprigPath(
 ): string {
   if (shape === "leaf") {
     const [left, tip, right] = [
-      [3, -36],
+      [3.6, -48],
       [5.6, 0],
-      [3, 36],
+      [3.6, 48],
     ].map(([radius, angle]) => getPolarPoint(center, radius, degrees + angle));
     return formatPath`M${center}Q${left} ${tip}Q${right} ${center}`;
   }
@@ -82,7 +82,7 @@ export function drawBough(
     [shadeColour(colour, 0.2), colour, lightenColour(colour, 0.35)].map(
       (tone) => {
         const centers = TWIG_TIPS.flatMap(([x, y]) =>
-          createRange({ leaf: 3, blossom: 2, fruit: 1 }[shape]).map(() =>
+          createRange({ leaf: 2, blossom: 2, fruit: 1 }[shape]).map(() =>
             createPoint(x + random(-5, 5), y + random(-4, 4)),
           ),
         );
