@@ -10,6 +10,7 @@ import {
   createPoint,
   createRange,
   createRect,
+  getCenter,
   getPolarPoint,
   getRectPoint,
   insetRect,
@@ -35,6 +36,7 @@ import {
   drawFitted,
   drawFittedText,
   getBottomStrip,
+  getFittedRect,
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
@@ -48,11 +50,22 @@ import { drawSpeckles } from "../primitives/textures";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
+import type { CalendarDay } from "./parts/monthGrid";
 import { drawWeekdayInitials, layOutMonth } from "./parts/monthGrid";
 
 const GOLD = "#EBCB86";
 const INK = "#F5EEDC";
 const FONT = "Cinzel-Bold";
+const PHASE_NAMES = [
+  "New moon",
+  "Waxing crescent",
+  "First quarter",
+  "Waxing gibbous",
+  "Full moon",
+  "Waning gibbous",
+  "Last quarter",
+  "Waning crescent",
+];
 const CRATERS = [
   [-0.3, -0.35, 0.24],
   [0.18, -0.42, 0.16],
@@ -75,20 +88,50 @@ function drawMoon(center: Point, radius: number, ageDays: number): SceneNode[] {
       size * radius,
     ),
   ).join("");
+  const box = createCenteredRect(center, 2 * radius);
+  const drawStipple = () =>
+    drawSpeckles(box, { colour: "#6B4A1748", count: 420, width: 0.6, seed: 2 });
   return [
     fillCircle(center, radius, "#27335F"),
     strokeCircle(center, radius, withAlpha(GOLD, 0.4), 0.35),
     fillPath(
       litPath,
-      createDiagonalGradient(createCenteredRect(center, 2 * radius), [
-        "#FFF6D8",
-        GOLD,
-        "#C0953F",
-      ]),
+      createDiagonalGradient(box, ["#FFF6D8", GOLD, "#C0953F"]),
     ),
     ...(radius > 6
-      ? [clipNodes(litPath, [fillPath(craters, "#8A621F38")])]
+      ? [
+          clipNodes(litPath, [
+            fillPath(craters, "#8A621F38"),
+            ...(radius > 15 ? [drawStipple()] : []),
+          ]),
+        ]
       : []),
+  ];
+}
+
+/** A principal phase lasts for the day nearest to it. */
+function getPhaseName(ageDays: number): string {
+  const quarterDays = SYNODIC_MONTH_DAYS / 4;
+  const nearestQuarter = Math.round(ageDays / quarterDays);
+  const isPrincipal = Math.abs(ageDays - nearestQuarter * quarterDays) <= 0.5;
+  return PHASE_NAMES[
+    isPrincipal
+      ? (2 * nearestQuarter) % 8
+      : 2 * Math.floor(ageDays / quarterDays) + 1
+  ];
+}
+
+function drawTonightsMoon({ date }: CalendarDay, frame: Rect): SceneNode[] {
+  const ageDays = getMoonAgeOn(date);
+  const disc = getFittedRect(trimRect(frame, 5, 20, 22, 20), 1, 1);
+  return [
+    ...drawMoon(getCenter(disc), disc.width / 2, ageDays),
+    drawText(getPhaseName(ageDays).toUpperCase(), getBottomStrip(frame, 16), {
+      font: FONT,
+      size: 10.5,
+      letterSpacing: 1,
+      fill: GOLD,
+    }),
   ];
 }
 
@@ -215,7 +258,7 @@ export const almanacFace = defineCalendarFace({
     titleFont: "EBGaramond-Medium",
     titleSize: 16,
     captionFont: FONT,
-    gridFont: "EBGaramond-Medium",
+    drawAboveNote: drawTonightsMoon,
     ink: INK,
     accent: GOLD,
     singleAlign: "center",

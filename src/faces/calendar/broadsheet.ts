@@ -135,10 +135,14 @@ function drawMasthead(
     fill: INK,
   } as const;
   return [
-    drawFittedText(`The ${weekdayName}`, trimRect(frame, 0, 0, 20), {
-      font: DISPLAY_FONT,
-      fill: INK,
-    }),
+    drawFittedText(
+      `The ${weekdayName}`,
+      trimRect(frame, 0, 0, 14 + (frame.height - 14) * 0.3),
+      {
+        font: DISPLAY_FONT,
+        fill: INK,
+      },
+    ),
     fillPath(
       createRectPath(getTopStrip(strap, 1.6)) +
         createRectPath(getBottomStrip(strap, 0.6)),

@@ -29,11 +29,10 @@ import type { Composition, Rect, SceneNode, Size } from "../scene";
 import type { CalendarText } from "./parts/defineCalendarFace";
 import {
   abbreviateInCapitals,
-  drawLockEvent,
   getCalendarText,
   getDateKey,
 } from "./parts/defineCalendarFace";
-import { getEventsKey } from "./parts/eventList";
+import { getEventNote, getEventsKey } from "./parts/eventList";
 
 const FONT = "Fraunces-SemiBold";
 
@@ -41,8 +40,9 @@ function drawRectangular(
   { date, locale }: CalendarText,
   events: FaceEvent[] | null,
 ): SceneNode[] {
+  const event = events?.[0];
   return [
-    drawText(formatDate(date, locale), createRect(6, 7, 160, 14), {
+    drawText(formatDate(date, locale), createRect(6, 8, 160, 14), {
       font: FONT,
       size: 19,
       fill: WHITE,
@@ -50,11 +50,19 @@ function drawRectangular(
     }),
     strokePath("M6 28H166", WHITE, 1.4),
     strokePath("M6 31H166", LOCK_SECONDARY_COLOUR, 0.5),
-    ...drawLockEvent(events, createRect(6, events?.length ? 39 : 43, 160, 30), {
-      titleFont: "Fraunces-Regular",
-      captionFont: "Inter-SemiBold",
-      titleSize: 17,
-    }),
+    drawText(
+      event ? `${event.whenText} · ${event.title}` : getEventNote(events),
+      createRect(6, 38, 160, 29),
+      {
+        font: "Fraunces-Regular",
+        size: 15,
+        fill: event ? WHITE : LOCK_SECONDARY_COLOUR,
+        align: "left",
+        maxLines: 2,
+        minScale: 0.7,
+        lineHeight: 1.12,
+      },
+    ),
   ];
 }
 

@@ -112,13 +112,7 @@ function drawPage({
 }: CalendarPage): SceneNode[] {
   const isWide = layout === "wide";
   const block = getFittedRect(
-    trimRect(
-      art,
-      21,
-      isWide ? 8 : 18,
-      isWide ? 22 : layout === "small" ? 5 : 20,
-      18,
-    ),
+    trimRect(art, 21, 18, isWide ? 22 : layout === "small" ? 5 : 20, 18),
     13,
     isWide || layout === "tall" ? 13 : 10,
   );

@@ -1,4 +1,6 @@
 /** Month Grid: a strict modernist grid on white, with today on a red disc. */
+import { getWeekday } from "../../core/time/calendarDate";
+import { getWeekdayName } from "../../core/time/formatting";
 import { WHITE } from "../primitives/colours";
 import {
   clamp,
@@ -14,6 +16,7 @@ import { fillCircle, fillPath, fillRect } from "../primitives/nodes";
 import { splitPage } from "../primitives/page";
 import {
   drawFittedText,
+  getBand,
   getTopStrip,
   splitIntoCells,
   trimRect,
@@ -26,6 +29,7 @@ import {
   abbreviateInCapitals,
   defineCalendarFace,
 } from "./parts/defineCalendarFace";
+import type { CalendarDay } from "./parts/monthGrid";
 import { drawMonthGrid, layOutMonth } from "./parts/monthGrid";
 
 const INK = "#121212";
@@ -97,6 +101,24 @@ function drawPage(page: CalendarPage): SceneNode[] {
   ];
 }
 
+function drawLargeDate({ date }: CalendarDay, frame: Rect): SceneNode[] {
+  const block = createCenteredRect(
+    getCenter(trimRect(frame, 10)),
+    frame.width,
+    Math.min(frame.height - 16, 90),
+  );
+  return [
+    drawFittedText(String(date.day), getBand(block, 0, 0.7), {
+      font: "Inter-Black",
+      fill: INK,
+    }),
+    drawFittedText(getWeekdayName(getWeekday(date)), getBand(block, 0.85, 1), {
+      font: "Inter-Bold",
+      fill: RED,
+    }),
+  ];
+}
+
 function drawEmblem(text: CalendarText): SceneNode[] {
   const { cells } = layOutMonth(text, createRect(1, 14, 58, 46));
   return [
@@ -154,6 +176,7 @@ export const monthGridFace = defineCalendarFace({
     ink: INK,
     accent: RED,
     ruleColour: "#12121245",
+    drawAboveNote: drawLargeDate,
   }),
   drawEmblem,
   drawWallpaper,

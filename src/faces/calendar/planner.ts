@@ -143,7 +143,7 @@ function drawHeading(
   return drawFitted(frame, 110, 80, [
     drawFittedText(monthName.toUpperCase(), createRect(0, 0, 110, 8), {
       font: "Jost-Medium",
-      letterSpacing: 2.4,
+      letterSpacing: 1.6,
       fill: OXBLOOD,
     }),
     drawFittedText(dayText, createRect(0, 15, 110, 40), {
@@ -166,16 +166,13 @@ function drawPage(page: CalendarPage): SceneNode[] {
   const sheet = trimRect(frame, 7, 12, 8, spineX + 1.5);
   const headingFrame = isSpread
     ? trimRect(art, 20, 18, 18, 16)
-    : trimRect(art, layout === "small" ? 17 : 24, 18, 4, 26);
+    : trimRect(art, layout === "small" ? 19 : 24, 22, 4, 22);
   return [
     ...drawCover(frame),
     ...(isSpread ? drawSheet(trimRect(art, 7, 1.5, 8, 8), false) : []),
     ...drawTabs(sheet),
     ...drawSheet(sheet, true),
-    drawRibbon(
-      isSpread ? 20 : frame.width - 34,
-      layout === "large" ? 64 : 17 + (isSpread ? 9 : 22),
-    ),
+    drawRibbon(isSpread ? 18 : frame.width - 28, layout === "large" ? 64 : 30),
     ...drawRings(spineX, sheet),
     drawHeading(page, headingFrame),
   ];
@@ -213,7 +210,7 @@ export const plannerFace = defineCalendarFace({
     );
     return {
       art,
-      panel: trimRect(panel, 0, 0, 0, page.layout === "wide" ? 11 : 13),
+      panel: trimRect(panel, 0, 3, 0, page.layout === "wide" ? 11 : 13),
     };
   },
   drawPage,

@@ -410,11 +410,11 @@ export const timelineFace = defineCalendarFace({
     ),
   ],
   drawWallpaper: (bounds) => {
-    const sky = createRect(bounds.x, 230, bounds.width, 130);
+    const sky = createRect(bounds.x, 284, bounds.width, 76);
     return [
       fillRect(
         bounds,
-        createVerticalGradient(createRect(0, 0, 1, 230), [
+        createVerticalGradient(createRect(0, 0, 1, sky.y), [
           "#070B24",
           "#0D1436",
         ]),

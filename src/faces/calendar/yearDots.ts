@@ -143,7 +143,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 export const yearDotsFace = defineCalendarFace({
   background: "#22252B",
   getRegions: (page) =>
-    splitPage(page, { small: 0.74, wide: 0.62, large: 0.6, tall: 0.66 }),
+    splitPage(page, { small: 0.74, wide: 0.58, large: 0.6, tall: 0.66 }),
   drawPage,
   getListStyle: () => ({
     titleFont: "Inter-Regular",

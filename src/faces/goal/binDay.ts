@@ -3,31 +3,24 @@ import { FACE_TEXT } from "../faceText";
 import {
   clamp,
   createCenteredRect,
-  createRange,
   createRect,
   getBottom,
   getCenter,
   insetRect,
   splitIntoColumns,
 } from "../primitives/geometry";
-import { createVerticalGradient } from "../primitives/gradients";
-import { drawLitGround } from "../primitives/lighting";
-import {
-  fillRect,
-  groupNodes,
-  ROUND_STROKE,
-  strokePath,
-} from "../primitives/nodes";
-import { drawSurfaceGrain } from "../primitives/page";
+import { createDropShadows } from "../primitives/lighting";
+import { fillRect } from "../primitives/nodes";
 import {
   drawFittedText,
+  getBand,
   getBottomStrip,
+  getLeftStrip,
+  getSizeForLongestWord,
   getTopStrip,
   splitIntoCells,
   trimRect,
 } from "../primitives/pageRegions";
-import { formatPath } from "../primitives/paths";
-import { createRandom } from "../primitives/random";
 import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import type { BinPage } from "./parts/defineBinFace";
@@ -38,51 +31,14 @@ import {
   drawBinSilhouette,
   drawWheelieBin,
 } from "./parts/wheelieBin";
+import { drawHollyhocks, drawYard } from "./parts/yard";
 
 const INK = "#22302B";
 const HEADING_FONT = "Nunito-Black";
 const TEXT_FONT = "Nunito-SemiBold";
 const MIN_BIN_PITCH = 47;
-
-/** A painted fence above a pavement that starts at `groundY`. */
-function drawYard(bounds: Rect, groundY: number, boardWidth = 21): SceneNode[] {
-  const fence = getTopStrip(bounds, groundY - bounds.y);
-  const pavement = trimRect(bounds, fence.height);
-  const createJoints = (offset: number) =>
-    createRange(Math.ceil(bounds.width / boardWidth))
-      .map(
-        (index) =>
-          formatPath`M${bounds.x + 9 + offset + index * boardWidth} ${bounds.y}V${groundY}`,
-      )
-      .join("");
-  const random = createRandom(4);
-  const grass = createRange(Math.round(bounds.width / 2.2))
-    .map(() => {
-      const x = bounds.x + random(0, bounds.width);
-      const height = random(2, 5) + 5 * Math.max(0, Math.sin(x / 13));
-      return formatPath`M${x} ${groundY + 0.5}q0 ${-height * 0.6} ${random(-3, 3)} ${-height}`;
-    })
-    .join("");
-  return [
-    drawLitGround(bounds, "#FFF3CF", "#F0CE85"),
-    strokePath(createJoints(0), "#8A621F26", 1),
-    strokePath(createJoints(1), "#FFFFFF55", 1),
-    fillRect(
-      fence,
-      createVerticalGradient(fence, [[0.75, "#8A621F00"], "#8A621F30"]),
-    ),
-    fillRect(
-      pavement,
-      createVerticalGradient(pavement, [
-        "#CFC8B8",
-        [0.35, "#E9E4D8"],
-        "#F1EDE3",
-      ]),
-    ),
-    ...drawSurfaceGrain(pavement, 1.6),
-    strokePath(grass, "#6C9448", 0.9, ROUND_STROKE),
-  ];
-}
+/** The least room for a bin and its label where they stand in several rows. */
+const GRID_CELL = { width: 68, height: 58 };
 
 /** Stands each bin above its label in one row, or in several rows where the bins are many. */
 function drawLabelledBins(
@@ -102,14 +58,23 @@ function drawLabelledBins(
   );
   return bins.flatMap(({ colour, label }, index) => {
     const cell = cells[index];
-    const size = cell.width > 80 ? 14 : 12;
+    const size = getSizeForLongestWord(
+      label,
+      HEADING_FONT,
+      cell.width - 2,
+      cell.width > 80 ? 14 : 12,
+      10,
+    );
     return [
-      drawWheelieBin(colour, trimRect(cell, 1, 3, 25, 3)),
+      drawWheelieBin(
+        colour,
+        trimRect(cell, 3, cell.width * 0.07, 25, cell.width * 0.07),
+      ),
       drawText(label, insetRect(getBottomStrip(cell, 20), 1, 0), {
         font: HEADING_FONT,
         size,
         fill: INK,
-        maxLines: 2,
+        maxLines: label.includes(" ") ? 2 : 1,
         minScale: 10 / size,
         lineHeight: 1.05,
       }),
@@ -180,46 +145,73 @@ function getRegions({ layout, frame, hasClock }: BinPage): {
   };
 }
 
+function drawLineUp(bins: FaceBin[], frame: Rect): SceneNode[] {
+  return splitIntoColumns(frame, bins.length, 1).map((cell, index) =>
+    drawWheelieBin(bins[index].colour, cell),
+  );
+}
+
+/** A wide page with many bins lines them up under the heading, and lists them on a notice beside it. */
+function drawCrowdedWidePage(page: BinPage, bins: FaceBin[]): SceneNode[] {
+  const { frame, hasClock } = page;
+  const notice = trimRect(
+    frame,
+    hasClock ? 33 : 11,
+    11,
+    11,
+    frame.width * 0.44,
+  );
+  const column = trimRect(getLeftStrip(frame, notice.x), 14, 8, 14, 14);
+  return [
+    ...drawYard(frame, getBottom(column) - 8),
+    ...drawHeading(page, getBand(column, 0, 0.42)),
+    ...drawLineUp(bins, getBand(column, 0.5, 1)),
+    fillRect(notice, "#FFFDF6", 11, createDropShadows(1.6, 0.3)),
+    ...drawBinLegend(bins, insetRect(notice, 9, 7), TEXT_FONT, INK),
+  ];
+}
+
 function drawPage(page: BinPage): SceneNode[] {
   const { heading, yard } = getRegions(page);
   const bins = page.next?.bins ?? [];
-  const rowCount = Math.ceil(
-    bins.length /
-      Math.max(
-        1,
-        Math.floor(yard.width / (bins.length > 3 ? 62 : MIN_BIN_PITCH)),
-      ),
-  );
-  const groundY = getBottom(yard) - 36;
-  const drawScene = (sceneGroundY: number, nodes: SceneNode[]) => [
-    ...drawYard(page.frame, sceneGroundY),
-    ...drawHeading(page, heading),
-    ...nodes,
-  ];
+  const drawScene = (groundY: number, nodes: SceneNode[]) => {
+    const flowerHeight = groundY - getBottom(heading) - 10;
+    return [
+      ...drawYard(page.frame, groundY),
+      ...(flowerHeight > 100
+        ? drawHollyhocks(page.frame, groundY, flowerHeight)
+        : []),
+      ...drawHeading(page, heading),
+      ...nodes,
+    ];
+  };
   if (bins.length === 0) {
-    return drawScene(groundY, [
-      groupNodes([drawWheelieBin("#C9C4B6", trimRect(yard, 4, 0, 22))], {
-        opacity: 0.85,
-      }),
+    return drawScene(getBottom(yard) - 36, [
+      drawWheelieBin("#C9C4B6", trimRect(yard, 4, 0, 22)),
     ]);
   }
-  if (rowCount === 1) {
-    return drawScene(groundY, drawLabelledBins(bins, yard, 1));
+  if (bins.length * MIN_BIN_PITCH <= yard.width) {
+    return drawScene(getBottom(yard) - 36, drawLabelledBins(bins, yard, 1));
   }
-  if (yard.height / rowCount >= 58) {
+  if (page.layout === "wide") {
+    return drawCrowdedWidePage(page, bins);
+  }
+  const rowCount = Math.ceil(
+    bins.length / Math.max(1, Math.floor(yard.width / GRID_CELL.width)),
+  );
+  if (yard.height / rowCount >= GRID_CELL.height) {
     return drawScene(
       yard.y + yard.height / rowCount - 34,
       drawLabelledBins(bins, yard, rowCount),
     );
   }
+  const legendHeight = Math.ceil(bins.length / 2) * 14;
   const lineUp = getTopStrip(
     yard,
-    Math.min(yard.height * 0.24, (yard.width / bins.length) * 1.6),
+    Math.min(yard.height - legendHeight - 5, (yard.width / bins.length) * 1.6),
   );
   return drawScene(getBottom(lineUp) - 3, [
-    ...splitIntoColumns(lineUp, bins.length, 1).map((cell, index) =>
-      drawWheelieBin(bins[index].colour, cell),
-    ),
+    ...drawLineUp(bins, lineUp),
     ...drawBinLegend(
       bins,
       trimRect(yard, lineUp.height + 3, 0, 2, 5),
@@ -244,6 +236,7 @@ export const binDayFace = defineBinFace({
     ).map(drawBinSilhouette),
   drawWallpaper: (bounds) => [
     ...drawYard(bounds, 352, 24),
+    ...drawHollyhocks(bounds, 352, 176),
     ...["#2F6FB5", "#3F8A4B", "#C2412D"].map((colour, index) =>
       drawWheelieBin(colour, createRect(12 + index * 60, 270, 56, 96)),
     ),

@@ -58,6 +58,7 @@ const MONO = "IBMPlexMono-SemiBold";
 const AIRCRAFT =
   "M10 0Q10-1.3 6-1.4H2L-3-9H-5.2L-2.4-1.4H-6.5L-8.4-4H-10L-8.8 0-10 4H-8.4L-6.5 1.4H-2.4L-5.2 9H-3L2 1.4H6Q10 1.3 10 0Z";
 const HEADER_HEIGHT = 22;
+const MAX_DESCENT_DEGREES = 6;
 
 function getTicketFrame(frame: Rect): Rect {
   return insetRect(frame, frame.height > 200 && frame.width > 200 ? 14 : 9);
@@ -74,7 +75,7 @@ function getRegions({ frame, layout }: Page): PageRegions {
   }
   const art = getTopStrip(
     ticket,
-    ticket.height * (layout === "small" ? 0.55 : 0.58),
+    ticket.height * (layout === "large" ? 0.58 : 0.55),
   );
   return {
     art,
@@ -212,9 +213,14 @@ function drawTicket(ticket: Rect, main: Rect): SceneNode[] {
   ];
 }
 
-/** A flight path that arches as high as `frame` allows, with the aircraft at `progress` along it. */
+/** An arched flight path, with the aircraft at `progress` along it. */
 function drawRoute(frame: Rect, progress: number): SceneNode[] {
-  const track = trimRect(frame, 6, 3, 4, 3);
+  const room = trimRect(frame, 8, 3, 4, 3);
+  const track = createCenteredRect(
+    getCenter(room),
+    room.width,
+    Math.min(room.height, room.width * 0.11),
+  );
   const getPosition = (fraction: number) =>
     getRectPoint(track, fraction, (2 * fraction - 1) ** 2);
   const createLeg = (from: number, to: number) =>
@@ -236,7 +242,7 @@ function drawRoute(frame: Rect, progress: number): SceneNode[] {
     strokePath(createLeg(0, fraction), "#F2762E", 1.5),
     fillCircle(getPosition(0), 2.6, "#F2762E"),
     strokeCircle(getPosition(1), 2.6, NAVY, 1.2),
-    rotateNodes(aircraft, pitchDegrees, [
+    rotateNodes(aircraft, Math.min(pitchDegrees, MAX_DESCENT_DEGREES), [
       translateNodes(
         aircraft,
         [fillPath(AIRCRAFT, NAVY)],
@@ -272,6 +278,7 @@ function drawPage({
   layout,
   progress,
   targetText,
+  state,
 }: GoalPage): SceneNode[] {
   const ticket = getTicketFrame(frame);
   const { title, route, details } = layOutBody(art);
@@ -279,6 +286,16 @@ function drawPage({
     ...drawSky(frame),
     ...drawTicket(ticket, art),
     ...drawRoute(route, progress),
+    ...(state === "unset"
+      ? [
+          drawText("Open ticket", title, {
+            font: FONT,
+            size: 22,
+            fill: NAVY,
+            align: "left",
+          }),
+        ]
+      : []),
     ...(details
       ? [
           drawText("DESTINATION", offsetRect(getTopStrip(title, 7), 0, -8), {

@@ -24,7 +24,6 @@ import {
 import {
   getBand,
   getBottomStrip,
-  getFittedRect,
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
@@ -42,13 +41,13 @@ const TICK_COUNT = 40;
 /** Rings that spread from `center`, each a slightly raised sheet. */
 function drawRipples(bounds: Rect, center: Point, pitch: number): SceneNode[] {
   return [
-    fillRect(bounds, "#A81C12"),
+    fillRect(bounds, "#9C170F"),
     ...createRange(7).map((index) => {
       const radius = pitch * (7 - index);
       return fillCircle(
         center,
         radius,
-        mixColours("#AF1F14", "#D5391B", index / 6),
+        mixColours("#A21A11", "#C52C14", index / 6),
         [createShadow("#4A050040", 4, 1, 2)],
       );
     }),
@@ -119,9 +118,9 @@ function drawPage({
 function getReadoutFrames({ layout, art, panel }: GoalPage): ReadoutFrames {
   if (layout === "wide") {
     const [unit, detail] = splitIntoRows(
-      getBand(panel, 0.54, 0.96),
+      getBand(panel, 0.54, 0.9),
       2,
-      panel.height * 0.12,
+      panel.height * 0.11,
     );
     return {
       count: trimRect(art, 20, 8, 20, 16),
@@ -131,15 +130,22 @@ function getReadoutFrames({ layout, art, panel }: GoalPage): ReadoutFrames {
       detail,
     };
   }
+  if (layout === "tall") {
+    return {
+      title: getBand(panel, 0.08, 0.28),
+      count: getBand(panel, 0.34, 0.68),
+      unit: getTopStrip(getBand(panel, 0.73, 1), 15),
+      detail: getTopStrip(getBand(panel, 0.83, 1), 15),
+    };
+  }
   const isSmall = layout === "small";
-  const block = layout === "tall" ? getFittedRect(panel, 10, 13) : panel;
   const titleHeight = isSmall ? 22 : 36;
   const detailHeight = isSmall ? 10 : 15;
   const gap = isSmall ? 9 : 17;
   return {
-    title: getTopStrip(block, titleHeight),
-    count: trimRect(block, titleHeight + gap, 0, detailHeight + gap),
-    detail: getBottomStrip(block, detailHeight),
+    title: getTopStrip(panel, titleHeight),
+    count: trimRect(panel, titleHeight + gap, 0, detailHeight + gap),
+    detail: getBottomStrip(panel, detailHeight),
   };
 }
 

@@ -10,6 +10,7 @@ import {
   insetRect,
   offsetRect,
   splitIntoColumns,
+  splitIntoRows,
 } from "../primitives/geometry";
 import {
   createDiagonalGradient,
@@ -18,6 +19,7 @@ import {
 import { createDropShadows } from "../primitives/lighting";
 import {
   clipNodes,
+  fillPath,
   fillRect,
   ROUND_STROKE,
   strokePath,
@@ -193,8 +195,13 @@ function getRegions({ frame, layout, next, hasClock }: BinPage): PageRegions {
       panel: trimRect(frame, 20, 20, 24 + clockHeight, art.width + 11),
     };
   }
-  const columnCount = layout === "large" ? 3 : 2;
-  const baseHeight = { small: 54, large: 84, tall: 104 }[layout];
+
+  const columnCount = layout === "tall" && frame.height > 400 ? 1 : 2;
+  const baseHeight = {
+    small: 54,
+    large: binCount > MAX_INLINE_BIN_COUNT ? 64 : 84,
+    tall: 104,
+  }[layout];
   const art = trimRect(
     frame,
     0,
@@ -264,6 +271,55 @@ function drawPage(page: BinPage): SceneNode[] {
   ];
 }
 
+/** The terrace at dusk, under its slate roofs and chimneys. */
+function drawWallpaper(bounds: Rect): SceneNode[] {
+  const street = createRect(bounds.x, 226, bounds.width, 164);
+  const roof = createRect(bounds.x, 200, bounds.width, 26);
+  const chimneys = createRange(Math.ceil(bounds.width / 116) + 1)
+    .map(
+      (index) =>
+        formatPath`M${bounds.x + 102 + (index - 1) * 116} 201v-14h-2v-3h5v-6h5v6h6v-6h5v6h5v3h-2v14Z`,
+    )
+    .join("");
+  return [
+    ...drawRoad(bounds),
+    fillRect(
+      getTopStrip(bounds, street.y - bounds.y),
+      createVerticalGradient(createRect(0, 0, 1, 205), [
+        "#18224A",
+        [0.6, "#4E5590"],
+        "#F2B28C",
+      ]),
+    ),
+    drawStreet(
+      street,
+      bounds.width,
+      [{ colour: "#2F6FB5" }, { colour: "#3F8A4B" }],
+      0.88,
+    ),
+    fillPath(chimneys, "#6E382C"),
+    fillRect(
+      roof,
+      createVerticalGradient(roof, ["#525A72", "#2E3446"]),
+      0,
+      createDropShadows(2, 0.6),
+    ),
+    ...splitIntoRows(roof, 5).map((row, index) =>
+      strokePath(
+        formatPath`M${row.x - index * 4} ${row.y + 2.6}h${row.width + 20}`,
+        "#FFFFFF12",
+        4.4,
+        { dash: [7.4, 0.6] },
+      ),
+    ),
+    strokePath(
+      formatPath`M${bounds.x} 394h${bounds.width}m0 4h${-bounds.width}`,
+      YELLOW,
+      1.4,
+    ),
+  ];
+}
+
 export const kerbsideFace = defineBinFace({
   background: ROAD,
   headingFont: HEADING_FONT,
@@ -286,26 +342,5 @@ export const kerbsideFace = defineBinFace({
     ),
     drawBinSilhouette(createRect(35, 28, 22, 26)),
   ],
-  drawWallpaper: (bounds) => [
-    ...drawRoad(bounds),
-    drawStreet(
-      getTopStrip(bounds, 384 - bounds.y),
-      bounds.width,
-      [{ colour: "#2F6FB5" }, { colour: "#3F8A4B" }],
-      1.52,
-    ),
-    fillRect(
-      bounds,
-      createVerticalGradient(createRect(0, 40, 1, 250), [
-        "#141A33",
-        [0.45, "#141A33D0"],
-        "#141A3300",
-      ]),
-    ),
-    strokePath(
-      formatPath`M${bounds.x} 390h${bounds.width}M${bounds.x} 394h${bounds.width}`,
-      YELLOW,
-      1.6,
-    ),
-  ],
+  drawWallpaper,
 });

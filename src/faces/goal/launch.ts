@@ -194,9 +194,9 @@ function drawLaunchPad(state: GoalStatus["state"]): SceneNode[] {
       "#FFFFFF10",
     ]);
     return [
-      fillPath("M46 150C46 90 56 50 82 22 60 52 56 92 60 150Z", trail),
-      drawLightPool(createPoint(82, 22), 18, AMBER, 0.9),
-      fillCircle(createPoint(82, 22), 2.2, WHITE),
+      fillPath("M46 150C44 96 46 56 62 24 50 58 52 98 60 150Z", trail),
+      drawLightPool(createPoint(62, 24), 18, AMBER, 0.9),
+      fillCircle(createPoint(62, 24), 2.2, WHITE),
       ...drawGantry(false),
     ];
   }
@@ -302,11 +302,11 @@ function getRegions(page: Page): PageRegions {
     });
     return { art, panel: trimRect(panel, 22, 7, 15, 7) };
   }
-  const artWidth = frame.width * (layout === "small" ? 0.37 : 0.5);
+  const artWidth = frame.width * (layout === "small" ? 0.4 : 0.5);
   const margin = layout === "small" ? 9 : 22;
   return {
     art: createRect(
-      artWidth - frame.width * 0.52,
+      artWidth - frame.width * (layout === "small" ? 0.485 : 0.53),
       0,
       frame.width * 0.56,
       frame.height,
@@ -337,7 +337,7 @@ function drawPage(page: GoalPage): SceneNode[] {
   );
   return [
     ...drawRange(page.frame, pad, page.state),
-    ...drawBoard(trimRect(page.panel, -23, -7, -16, -7), page),
+    ...drawBoard(trimRect(page.panel, -24, -7, -18, -7), page),
   ];
 }
 

@@ -82,6 +82,7 @@ function createRectangularLayers(stage: Stage, input: FaceInput): Layer[] {
     title: createRect(6, 5, 160, 21),
     count: createRect(5, 31, 92, 22),
     detail: createRect(100, 44, 68, 9),
+    prompt: createRect(6, 14, 160, 36),
   };
   return createReadoutLayers(stage, text, frames, {
     valueFont: FONT,

@@ -14,11 +14,13 @@ import {
   getPolarPoint,
   insetRect,
   interpolate,
+  offsetRect,
   splitIntoColumns,
 } from "../primitives/geometry";
 import {
   createDiagonalGradient,
   createRadialGradient,
+  createVerticalGradient,
 } from "../primitives/gradients";
 import {
   createDropShadows,
@@ -28,19 +30,26 @@ import {
 } from "../primitives/lighting";
 import {
   fillCircle,
+  fillRect,
   ROUND_STROKE,
   strokeCircle,
   strokePath,
 } from "../primitives/nodes";
 import { LOCK_FAINT_COLOUR, splitPage } from "../primitives/page";
 import {
+  drawFitted,
   getBand,
-  getBottomStrip,
   getFittedRect,
+  getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
-import { createArcPath, createCirclePath } from "../primitives/paths";
+import {
+  createArcPath,
+  createCirclePath,
+  createTickPath,
+} from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
+import { drawText } from "../primitives/text";
 import type { Colour, Layer, Point, Rect, SceneNode, Stroke } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
 import { defineGoalFace } from "./parts/defineGoalFace";
@@ -71,39 +80,52 @@ const MINUTE_RING: Ring = {
   radiusFraction: 0.675,
 };
 const RINGS = [DAY_RING, HOUR_RING, MINUTE_RING];
+const INK = "#1F2140";
 const WIDTH_FRACTION = 0.095;
 
 function getDial(art: Rect): Rect {
   return getFittedRect(
-    trimRect(art, 8, 8, art.width > art.height ? 2 : 8, 8),
+    trimRect(art, 8, 8, art.width > art.height * 1.15 ? 3 : 8, 8),
     1,
     1,
   );
 }
 
-/** The count sits inside the rings. The detail joins it there, except on a wide page. */
+/** The count and its detail sit inside the rings. */
 function getReadoutFrames({ art, panel, layout }: GoalPage): ReadoutFrames {
   const dial = getDial(art);
-  const hub = createCenteredRect(
-    getCenter(dial),
-    dial.width * 0.48,
-    dial.width * 0.42,
+  const hub = offsetRect(
+    createCenteredRect(getCenter(dial), dial.width * 0.45, dial.width * 0.39),
+    0,
+    -dial.width * 0.02,
   );
-  if (layout !== "wide") {
-    return { ...layOutCountColumn(hub), title: panel, align: "center" };
-  }
-  const block = createCenteredRect(
-    getCenter(panel),
-    panel.width,
-    Math.min(panel.height, 92),
-  );
-  return {
-    title: trimRect(block, 0, 0, 28),
-    count: getBand(hub, 0.02, 0.66),
-    unit: getBand(hub, 0.82, 1),
-    detail: getBottomStrip(block, 15),
-    align: "center",
-  };
+  const title = layout === "wide" ? getBand(panel, 0, 0.6) : panel;
+  return { ...layOutCountColumn(hub), title, prompt: title, align: "center" };
+}
+
+/** Names each ring beside a bead of its enamel. */
+function drawRingLegend(row: Rect): SceneNode[] {
+  return splitIntoColumns(row, RINGS.length, 4).flatMap((cell, index) => {
+    const { name, colour } = RINGS[index];
+    const bead = insetRect(getTopStrip(cell, 5), 4, 0);
+    return [
+      fillRect(
+        bead,
+        createVerticalGradient(bead, [
+          colour,
+          [0.3, lightenColour(colour, 0.35)],
+          darkenColour(colour, 0.15),
+        ]),
+        2.5,
+        createDropShadows(0.8, 0.3),
+      ),
+      drawText(name, trimRect(cell, 8), {
+        font: "Nunito-Black",
+        size: 10,
+        fill: INK,
+      }),
+    ];
+  });
 }
 
 /** Strokes `path`, an arc of `radius` about `center`, as a rounded bead of enamel. */
@@ -149,7 +171,7 @@ function drawGroove(dial: Rect, { colour, radiusFraction }: Ring): SceneNode[] {
   const radius = (dial.width / 2) * radiusFraction;
   const width = (dial.width / 2) * (WIDTH_FRACTION + 0.015);
   return [
-    strokeCircle(center, radius, mixColours("#D9DBE6", colour, 0.12), width),
+    strokeCircle(center, radius, mixColours("#DADBEA", colour, 0.16), width),
     drawBevel(
       createCirclePath(center, radius + width / 2),
       dial,
@@ -184,6 +206,11 @@ function drawDial(dial: Rect): SceneNode[] {
       radius * 0.6,
       createDiagonalGradient(insetRect(dial, radius * 0.4), ["#E9EAF3", WHITE]),
       createDropShadows(radius * 0.02, 0.25, "#2A2A60"),
+    ),
+    strokePath(
+      createTickPath(center, radius * 0.555, radius * 0.58, { count: 60 }),
+      "#1F214040",
+      radius * 0.007,
     ),
   ];
 }
@@ -250,6 +277,12 @@ function createLiveLayers(
   ];
 }
 
+function drawPlusSign(dial: Rect): SceneNode {
+  return drawFitted(insetRect(dial, dial.width * 0.4), 10, 10, [
+    strokePath("M5 0V10M0 5H10", DAY_RING.colour, 1.6, ROUND_STROKE),
+  ]);
+}
+
 function drawPorcelain(bounds: Rect): SceneNode {
   return drawLitGround(bounds, "#EDEBFF", "#BDBDEB");
 }
@@ -263,6 +296,10 @@ function drawPage(page: GoalPage): SceneNode[] {
   return [
     drawPorcelain(page.frame),
     ...drawDial(dial),
+    ...(page.state === "unset" ? [drawPlusSign(dial)] : []),
+    ...(page.layout === "wide"
+      ? drawRingLegend(getTopStrip(getBand(page.panel, 0.62, 1), 20))
+      : []),
     ...(hasArrived(page)
       ? RINGS.map((ring) => drawArc(dial, ring, 360))
       : activeArcs),
@@ -272,13 +309,13 @@ function drawPage(page: GoalPage): SceneNode[] {
 export const progressRingFace = defineGoalFace({
   background: "#ECEDF5",
   getRegions: (page) =>
-    splitPage(page, { small: 0.8, wide: 0.48, large: 0.82, tall: 0.66 }, 14),
+    splitPage(page, { small: 0.81, wide: 0.48, large: 0.8, tall: 0.66 }, 14),
   getReadoutFrames,
   getReadoutStyle: () => ({
     valueFont: "Nunito-Black",
     textFont: "Nunito-Black",
     maxTitleSize: 22,
-    ink: "#1F2140",
+    ink: INK,
     valueColour: DAY_RING.colour,
     accent: "#08555E",
   }),

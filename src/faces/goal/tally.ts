@@ -218,7 +218,7 @@ function drawPage(page: GoalPage): SceneNode[] {
 export const tallyFace = defineGoalFace({
   background: SLATE,
   getRegions: (page) =>
-    splitPage(page, { small: 0.51, wide: 0.56, large: 0.62, tall: 0.56 }, 20),
+    splitPage(page, { small: 0.57, wide: 0.56, large: 0.64, tall: 0.56 }, 20),
   getReadoutStyle: () => ({
     valueFont: HAND,
     textFont: HAND,

@@ -1,7 +1,9 @@
 /** Divides rectangles into regions, and scales drawings and text to fill them. */
+import type { FontName } from "../fonts";
 import { getSizeForCapHeight, measureText } from "../fonts";
 import type { Rect, SceneNode, TextNode } from "../scene";
 import {
+  clamp,
   createRect,
   getBottom,
   getRight,
@@ -109,4 +111,17 @@ export function drawFittedText(
     (0.99 * availableWidth) / Math.max(0.01, measureText(text, style.font, 1)),
   );
   return drawText(text, frame, { ...style, size });
+}
+
+/** Returns `size`, reduced as far as `minSize` so that wrapping never splits a Latin word of `text`. */
+export function getSizeForLongestWord(
+  text: string,
+  font: FontName,
+  width: number,
+  size: number,
+  minSize: number,
+): number {
+  const wordWidths =
+    text.match(/[!-~À-ž’]+/g)?.map((word) => measureText(word, font, 1)) ?? [];
+  return clamp((0.97 * width) / Math.max(0.01, ...wordWidths), minSize, size);
 }

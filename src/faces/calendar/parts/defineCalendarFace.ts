@@ -90,14 +90,10 @@ export function abbreviateInCapitals(name: string): string {
 }
 
 /** Draws the next event, or the note that replaces it, in white. */
-export function drawLockEvent(
+function drawLockEvent(
   events: FaceEvent[] | null,
   frame: Rect,
-  {
-    titleFont,
-    captionFont,
-    titleSize = 14,
-  }: Pick<EventListStyle, "titleFont" | "captionFont" | "titleSize">,
+  { titleFont, captionFont, titleSize = 14 }: EventListStyle,
 ): SceneNode[] {
   const event = events?.[0];
   const titleStyle: TextStyle = {
@@ -105,14 +101,13 @@ export function drawLockEvent(
     size: titleSize * 0.94,
     fill: WHITE,
     align: "left",
-    verticalAlign: "top",
-    maxLines: frame.height > 34 ? 2 : 1,
-    minScale: 0.8,
-    lineHeight: 1.02,
+    maxLines: 2,
+    minScale: 0.75,
+    lineHeight: 1.05,
   };
   if (!event) {
     return [
-      drawText(getEventNote(events), trimRect(frame, 3), {
+      drawText(getEventNote(events), trimRect(frame, 0, 0, 4), {
         ...titleStyle,
         fill: LOCK_SECONDARY_COLOUR,
       }),
@@ -124,9 +119,12 @@ export function drawLockEvent(
       size: 11,
       fill: LOCK_SECONDARY_COLOUR,
       align: "left",
-      minScale: 0.85,
+      minScale: 0.9,
     }),
-    drawText(event.title, trimRect(frame, 14), titleStyle),
+    drawText(event.title, trimRect(frame, 14), {
+      ...titleStyle,
+      verticalAlign: "top",
+    }),
   ];
 }
 
@@ -177,10 +175,10 @@ function composeLock(
     drawEmblemInFrame(insetRect(frame, 9), definition.drawEmblem(text)),
   ];
   const drawRectangular = () => [
-    drawEmblemInFrame(createRect(5, 10, 56, 56), definition.drawEmblem(text)),
+    drawEmblemInFrame(createRect(4, 13, 50, 50), definition.drawEmblem(text)),
     drawText(
       formatDate(text.date, text.locale, "short").toUpperCase(),
-      createRect(68, 9, 102, 9),
+      createRect(60, 9, 106, 9),
       {
         font: style.captionFont,
         size: 12,
@@ -189,8 +187,8 @@ function composeLock(
         letterSpacing: 0.6,
       },
     ),
-    fillRect(createRect(68, 23, 100, 0.7), LOCK_FAINT_COLOUR),
-    ...drawLockEvent(input.events, createRect(68, 29, 99, 39), style),
+    fillRect(createRect(60, 23, 106, 0.7), LOCK_FAINT_COLOUR),
+    ...drawLockEvent(input.events, createRect(60, 29, 109, 39), style),
   ];
   return {
     layers: [

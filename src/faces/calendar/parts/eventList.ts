@@ -38,17 +38,20 @@ export interface EventListStyle {
   singleAlign?: "left" | "center";
   /** Separates the rows, with or without an event in them. */
   ruleColour?: Colour;
-  /** Fills the room above a note with the month or the week, in this font. */
+  /** The font of the month or the week that fills the room above a note. Default `titleFont`. */
   gridFont?: FontName;
   /** Replaces the drawing of an event. */
   drawEvent?: (event: FaceEvent, row: Rect, index: number) => SceneNode[];
-  /** Replaces the drawing of a note. */
+  /** Fills the room above a note with something other than a grid. */
+  drawAboveNote?: (today: CalendarDay, frame: Rect) => SceneNode[];
+  /** Replaces the drawing of a note, and of all that goes with it. */
   drawNote?: (note: string, frame: Rect) => SceneNode[];
 }
 
 const MAX_ROW_COUNT = 3;
 const MIN_ROW_HEIGHT = 30;
 const MIN_COLUMN_WIDTH = 100;
+const MIN_MONTH_HEIGHT = 96;
 const MIN_TABLE_WIDTH = 228;
 
 export function getEventNote(events: FaceEvent[] | null): string {
@@ -125,12 +128,12 @@ export function drawEventText(
   const titleWidth = measureText(title, titleFont, titleSize);
   if (row.width >= MIN_TABLE_WIDTH && align === "left") {
     return [
-      drawText(title, trimRect(row, 4, captionWidth, 4), {
+      drawText(title, trimRect(row, 6.5, captionWidth, 6.5), {
         ...titleStyle,
         size: titleSize * 1.08,
         maxLines: 2,
-        minScale: 0.7,
-        lineHeight: 1.05,
+        minScale: 0.65,
+        lineHeight: 1.12,
       }),
       drawText(whenText.toUpperCase(), getRightStrip(row, captionWidth), {
         ...captionStyle,
@@ -149,6 +152,7 @@ export function drawEventText(
     }),
     drawText(title, trimRect(block, 12), {
       ...titleStyle,
+      minScale: 0.75,
       verticalAlign: "top",
       maxLines: isLong ? 2 : 1,
       lineHeight: 1.1,
@@ -166,7 +170,7 @@ function drawNoteIcon(note: string, frame: Rect, colour: Colour): SceneNode {
     strokePath(
       `${createRectPath(createRect(1, 2, 10, 9.5), 2)}M1 4.8h10M3.8 0.6v2M8.2 0.6v2${mark}`,
       colour,
-      frame.width > 20 ? 0.55 : 1,
+      1,
       ROUND_STROKE,
     ),
   ]);
@@ -194,44 +198,39 @@ function drawNoteLine(
   ];
 }
 
+function drawFillerGrid(
+  today: CalendarDay,
+  frame: Rect,
+  { titleFont, gridFont = titleFont, ink, accent }: EventListStyle,
+): SceneNode[] {
+  const style = { font: gridFont, todayFont: gridFont, ink, accent };
+  return frame.height >= MIN_MONTH_HEIGHT
+    ? drawMonthGrid(today, frame, style)
+    : drawWeekGrid(
+        today,
+        createCenteredRect(
+          getCenter(frame),
+          frame.width,
+          Math.min(frame.height, 48),
+        ),
+        style,
+      );
+}
+
 function drawNotePanel(
   note: string,
   today: CalendarDay,
   frame: Rect,
   style: EventListStyle,
 ): SceneNode[] {
-  const { gridFont, ink, accent } = style;
   if (frame.height < 58) {
     return drawNoteLine(note, frame, style);
   }
-  if (!gridFont) {
-    const block = createCenteredRect(getCenter(frame), frame.width, 50);
-    return [
-      drawNoteIcon(note, getTopStrip(block, 28), accent),
-      drawText(note, getBottomStrip(block, 12), {
-        font: style.titleFont,
-        size: style.titleSize ?? 14,
-        fill: ink,
-      }),
-    ];
-  }
-  const hasRoomForMonth = frame.height >= 118;
-  const block = hasRoomForMonth
-    ? frame
-    : createCenteredRect(
-        getCenter(frame),
-        frame.width,
-        Math.min(frame.height, 70),
-      );
-  const drawGrid = hasRoomForMonth ? drawMonthGrid : drawWeekGrid;
+  const room = trimRect(frame, 0, 0, 22);
   return [
-    ...drawGrid(today, trimRect(block, 0, 0, 22), {
-      font: gridFont,
-      todayFont: gridFont,
-      ink,
-      accent,
-    }),
-    ...drawNoteLine(note, getBottomStrip(block, 16), style),
+    ...(style.drawAboveNote?.(today, room) ??
+      drawFillerGrid(today, room, style)),
+    ...drawNoteLine(note, getBottomStrip(frame, 16), style),
   ];
 }
 

@@ -316,15 +316,18 @@ function drawOak(): SceneNode[] {
 }
 
 function drawFern(): SceneNode[] {
-  const spine = createRange(17).map((index) =>
-    createPoint(44 + 0.085 * index * index - index * 0.3, 122 - index * 6.6),
+  const spine = createRange(12).map((index) =>
+    createPoint(
+      44 + 0.17 * index * index - index * 0.4,
+      120 - index * (12 - index * 0.25),
+    ),
   );
   const fronds = spine.flatMap(({ x, y }, index) =>
     [-1, 1].map((side): Sprout => [
       x,
       y,
-      side * (80 - index * 2) + index * 1.4,
-      7 + 32 * Math.sin(Math.PI * (0.25 + index / 22)),
+      side * (84 - index * 3) + index * 2,
+      8 + 28 * Math.sin(Math.PI * (0.3 + index / 16)),
     ]),
   );
   return [

@@ -45,12 +45,20 @@ export interface BinDefinition {
 
 const MAX_LISTED_LABEL_COUNT = 3;
 
-/** Returns "Recycling, Garden", or the first labels after the count of a longer list. */
+/** Returns "Recycling, Garden", with the count in front of a longer list. */
 export function formatBinLabels({ bins }: FaceBinCollection): string {
   const labels = bins.map(({ label }) => label).join(", ");
   return bins.length > MAX_LISTED_LABEL_COUNT
     ? `${formatCount(bins.length, "bin")}: ${labels}`
     : labels;
+}
+
+/** Like `formatBinLabels`, but a longer list gives only its count. */
+function formatShortBinLabels(collection: FaceBinCollection): string {
+  const binCount = collection.bins.length;
+  return binCount > MAX_LISTED_LABEL_COUNT
+    ? formatCount(binCount, "bin")
+    : formatBinLabels(collection);
 }
 
 function getCollectionsKey(input: FaceInput): string {
@@ -121,12 +129,16 @@ function composeLock(
       size: 13,
       fill: WHITE,
     }),
-    drawText(next ? formatBinLabels(next) : "bins", createRect(12, 52, 52, 9), {
-      font: textFont,
-      size: 10,
-      fill: LOCK_SECONDARY_COLOUR,
-      minScale: 1,
-    }),
+    drawText(
+      next ? formatShortBinLabels(next) : "bins",
+      createRect(12, 52, 52, 9),
+      {
+        font: textFont,
+        size: 10,
+        fill: LOCK_SECONDARY_COLOUR,
+        minScale: 1,
+      },
+    ),
   ];
   const drawRectangular = () => [
     drawBins(createRect(4, 12, 52, 52)),

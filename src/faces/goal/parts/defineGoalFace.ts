@@ -130,12 +130,13 @@ function composeLock(
   const { valueFont, textFont, textScale } = definition.getReadoutStyle();
   const isWide = page.layout === "wide";
   const emblemFrame = isWide
-    ? createRect(4, 12, 52, 52)
+    ? createRect(4, 16, 44, 44)
     : createRect(19, 6, 38, 38);
   const frames = {
-    title: createRect(62, 5, 106, 21),
-    count: createRect(62, 31, 106, 22),
-    detail: createRect(62, 59, 106, 9),
+    title: createRect(53, 5, 116, 21),
+    count: createRect(53, 31, 116, 22),
+    detail: createRect(53, 59, 116, 9),
+    prompt: createRect(53, 14, 112, 48),
   };
   return {
     layers: [

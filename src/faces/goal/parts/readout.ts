@@ -14,6 +14,7 @@ import {
 import {
   drawFittedText,
   getLeftStrip,
+  getSizeForLongestWord,
   trimRect,
 } from "../../primitives/pageRegions";
 import type { Stage } from "../../primitives/stage";
@@ -38,6 +39,8 @@ export interface ReadoutStyle {
 }
 
 const MIN_TEXT_SIZE = 10;
+/** A taller count stands apart from its captions, so it is centred rather than set on their baseline. */
+const MAX_BASELINE_COUNT_HEIGHT = 80;
 
 function drawTitle(
   title: string,
@@ -45,9 +48,16 @@ function drawTitle(
   { textFont, ink, textScale = 1, maxTitleSize = 19 }: ReadoutStyle,
 ): SceneNode {
   const { title: frame, align = "left", titleAlign = align } = frames;
-  const size =
+  const preferredSize =
     clamp(Math.min(frame.height * 0.72, frame.width / 7), 12, maxTitleSize) *
     textScale;
+  const size = getSizeForLongestWord(
+    title,
+    textFont,
+    frame.width,
+    preferredSize,
+    MIN_TEXT_SIZE,
+  );
   return drawText(title, frame, {
     font: textFont,
     size,
@@ -72,9 +82,20 @@ function getCaptionStyle(
   };
 }
 
-/** Leaves room below a word, such as "Today", for its descender. */
-function getValueFrame({ unit }: GoalText, frame: Rect): Rect {
-  return unit ? frame : trimRect(frame, 0, 0, frame.height * 0.18);
+/** Draws the value without its unit. In an inline count that is a word, which needs room for its descender. */
+function drawValue(
+  { value }: GoalText,
+  { count, unit, align = "left", countAlign = align }: ReadoutFrames,
+  style: ReadoutStyle,
+): SceneNode {
+  const frame = unit ? count : trimRect(count, 0, 0, count.height * 0.18);
+
+  return drawFittedText(value, frame, {
+    ...getValueStyle(style),
+    align: countAlign,
+    verticalAlign:
+      unit && count.height < MAX_BASELINE_COUNT_HEIGHT ? "bottom" : "middle",
+  });
 }
 
 function getValueStyle({
@@ -137,16 +158,11 @@ function createCountLayers(
   const drawCount = () =>
     text.unit && !unit
       ? drawInlineCount(text, count, countAlign, style)
-      : [
-          drawFittedText(text.value, getValueFrame(text, count), {
-            ...getValueStyle(style),
-            align: countAlign,
-          }),
-        ];
+      : [drawValue(text, frames, style)];
   return [
     stage.createLayer(
       `count-${text.value}-${text.unit}`,
-      insetRect(count, -14),
+      trimRect(count, -12, -14, -Math.max(14, count.height * 0.3), -14),
       drawCount,
       { motion: { type: "fade", id: "count" } },
     ),
@@ -185,18 +201,19 @@ function createDetailLayer(
   );
 }
 
-/** The prompt takes the room of the count and the detail together. */
 function createPromptLayer(
   stage: Stage,
-  { count, detail, align = "left", titleAlign = align }: ReadoutFrames,
+  { count, detail, prompt, align = "left", titleAlign = align }: ReadoutFrames,
   { valueFont, ink }: ReadoutStyle,
 ): Layer {
-  const frame = createRect(
-    count.x,
-    count.y - 4,
-    Math.max(getRight(count), getRight(detail)) - count.x,
-    Math.max(getBottom(count), getBottom(detail)) - count.y + 4,
-  );
+  const frame =
+    prompt ??
+    createRect(
+      count.x,
+      count.y - 4,
+      Math.max(getRight(count), getRight(detail)) - count.x,
+      Math.max(getBottom(count), getBottom(detail)) - count.y + 4,
+    );
   const size = Math.min(
     Math.max(20, frame.height * 0.36),
     (0.94 * frame.width) / measureText("countdown", valueFont, 1),

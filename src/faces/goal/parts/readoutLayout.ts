@@ -4,6 +4,7 @@ import {
   createCenteredRect,
   createRect,
   getCenter,
+  insetRect,
   offsetRect,
   splitIntoColumns,
   splitIntoRows,
@@ -26,6 +27,8 @@ export interface ReadoutFrames {
   /** Without it, the unit follows the count on its baseline. */
   unit?: Rect;
   detail: Rect;
+  /** Default: the room of the count and the detail together. */
+  prompt?: Rect;
   /** Each defaults to `align`. */
   titleAlign?: TextAlign;
   countAlign?: TextAlign;
@@ -42,8 +45,12 @@ function layOutLowReadout(panel: Rect): ReadoutFrames {
     0,
     panel.height * 0.04,
   );
-  const [count, captions] = splitIntoColumns(row, 2, 7);
-  const [unit, detail] = splitIntoRows(captions, 2, row.height * 0.36);
+  const [count, captions] = splitIntoColumns(row, 2, row.height * 0.26);
+  const [unit, detail] = splitIntoRows(
+    insetRect(captions, 0, row.height * 0.05),
+    2,
+    row.height * 0.34,
+  );
   return {
     title,
     count,
@@ -79,7 +86,7 @@ export function layOutReadout(
   panel: Rect,
   align: TextAlign = "left",
 ): ReadoutFrames {
-  if (panel.width > panel.height * 2.2) {
+  if (panel.width > panel.height * 2.1) {
     return layOutLowReadout(panel);
   }
   const gap = clamp(panel.height * 0.085, 6, 13);

@@ -162,8 +162,10 @@ export function drawBinLegend(
   font: FontName,
   ink: Colour,
 ): SceneNode[] {
-  const columnCount = Math.ceil(
-    bins.length / Math.max(1, Math.floor(frame.height / 13)),
+  const rowPitch = frame.width > 160 ? 17 : 13;
+  const columnCount = Math.max(
+    Math.ceil(bins.length / Math.max(1, Math.floor(frame.height / 13))),
+    Math.min(2, Math.ceil((bins.length * rowPitch) / frame.height)),
   );
   const rowCount = Math.ceil(bins.length / columnCount);
   const cells = splitIntoCells(
@@ -173,7 +175,7 @@ export function drawBinLegend(
   );
   return bins.flatMap(({ label, colour }, index) => {
     const cell = cells[index];
-    const size = clamp(cell.height * 0.66, 10, 14);
+    const size = clamp(Math.min(cell.height * 0.66, cell.width / 7), 10, 14);
     const swatch = createCenteredRect(
       offsetPoint(getRectPoint(cell, 0, 0.5), size * 0.42, 0),
       size * 0.84,

@@ -1,0 +1,48 @@
+/** The lock-screen, wallpaper and fallback forms of a page. */
+import type {
+  Colour,
+  Composition,
+  FallbackColours,
+  Rect,
+  SceneNode,
+  Size,
+} from "../scene";
+import { isLightColour } from "./colours";
+import { selectLayout } from "./layout";
+import type { Page } from "./page";
+import { drawFitted } from "./pageRegions";
+import { createStage } from "./stage";
+
+export const LOCK_SECONDARY_COLOUR = "#FFFFFFC4";
+export const LOCK_FAINT_COLOUR = "#FFFFFF47";
+
+const EMBLEM_SIDE = 60;
+
+export function createLockPage(size: Size): Page {
+  const layout = selectLayout(size);
+  const stage = createStage(size, layout === "wide" ? 172 : 76, 76);
+  return { layout, stage, frame: stage.frame };
+}
+
+/** Scales a lock-screen emblem, drawn in a box of 60 by 60, to fit `frame`. */
+export function drawEmblemInFrame(frame: Rect, nodes: SceneNode[]): SceneNode {
+  return drawFitted(frame, EMBLEM_SIDE, EMBLEM_SIDE, nodes);
+}
+
+/** `draw` works on a stage of 200 by 420 and must fill `bounds`. */
+export function composeStaticWallpaper(
+  size: Size,
+  draw: (bounds: Rect) => SceneNode[],
+): Composition {
+  const stage = createStage(size, 200, 420);
+  return {
+    layers: [stage.createBackground("wallpaper", () => draw(stage.bounds))],
+  };
+}
+
+export function getFallbackColours(background: Colour): FallbackColours {
+  return {
+    background,
+    foreground: isLightColour(background) ? "#1C1915" : "#F6F1E7",
+  };
+}
