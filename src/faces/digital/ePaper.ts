@@ -194,10 +194,12 @@ function composeClock(context: ClockContext): CompositionPart[] {
 }
 
 function drawLockRidge(frame: Rect, isCircular: boolean): SceneNode[] {
-  const outline = createRectPath(frame, isCircular ? 38 : 12);
+  const outline = isCircular
+    ? createRectPath(frame, 38)
+    : createRectPath({ ...frame, height: 57 });
   return [
     clipNodes(outline, [
-      clipNodes(createRidgePath(frame, 58, 26, 0, 2), [
+      clipNodes(createRidgePath(frame, isCircular ? 62 : 50, 26, 0, 2), [
         drawDotGrid(frame, 3, 1.3, withAlpha(WHITE, 0.4)),
       ]),
     ]),

@@ -32,7 +32,7 @@ import { createGridPath } from "./parts/patterns";
 const FLOOR = "#A6E6CF";
 const SHADOW = "#1B7F7A";
 const BLOCK_COLOURS = { front: "#26296B", top: "#FFFBF0", side: "#FF6B57" };
-const LOCK_COLOURS = { front: WHITE, top: "#FFFFFF8C", side: "#FFFFFF40" };
+const LOCK_COLOURS = { front: WHITE, top: "#FFFFFF59", side: "#FFFFFF26" };
 /** Rise of a block's front edge for each unit of its width. */
 const SLOPE = 0.18;
 const SHADOW_LENGTH = 6;

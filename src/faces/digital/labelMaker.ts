@@ -1,4 +1,4 @@
-/** Label Maker: strips of glossy embossed tape, stuck by hand to a painted steel drawer. */
+/** Label Maker: strips of glossy embossed tape, stuck by hand to the drawers of a blue steel tool chest. */
 import {
   createTimeSuffix,
   formatCaptionDate,
@@ -15,8 +15,8 @@ import {
   createCenteredRect,
   createPoint,
   createRect,
+  getBottom,
   getCenter,
-  getRectPoint,
   getRight,
   insetRect,
   splitIntoColumns,
@@ -24,6 +24,7 @@ import {
 } from "../primitives/geometry";
 import {
   createDiagonalGradient,
+  createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
 import {
@@ -40,7 +41,7 @@ import {
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
-import { drawSpeckles } from "../primitives/textures";
+import { drawBrushMarks, drawSpeckles } from "../primitives/textures";
 import {
   createFontNumerals,
   createTimeLayers,
@@ -51,78 +52,83 @@ import { composeNumeralLock } from "./parts/lockLayout";
 
 const FONT = "Nunito-SemiBold";
 const RED = "#C4161C";
-const BLUE = "#14479E";
+const GREEN = "#0E6B45";
 const CHARCOAL = "#1D1D20";
 const STRESS_WHITE = "#FFF6F2";
+/** `drawerYs` are the top edges of the drawers. */
 const PLANS = {
   small: {
-    time: { x: 9, y: 53, width: 152, height: 53 },
-    date: { x: 13, y: 19, width: 136, height: 23 },
-    suffix: { x: 96, y: 114, width: 62, height: 22 },
-    handle: { x: 22, y: 144, width: 126, height: 11 },
+    time: { x: 9, y: 67, width: 152, height: 50 },
+    date: { x: 15, y: 17, width: 136, height: 22 },
+    suffix: { x: 92, y: 141, width: 62, height: 21 },
+    drawerYs: [2, 47, 127],
   },
   wide: {
-    time: { x: 36, y: 46, width: 292, height: 84 },
-    date: { x: 24, y: 14, width: 152, height: 25 },
-    suffix: { x: 270, y: 132, width: 70, height: 25 },
-    handle: { x: 112, y: 147, width: 140, height: 11 },
+    time: { x: 44, y: 28, width: 276, height: 82 },
+    date: { x: 26, y: 138, width: 152, height: 24 },
+    suffix: { x: 268, y: 138, width: 70, height: 24 },
+    drawerYs: [3, 122],
   },
   tall: {
-    time: { x: 7, y: 132, width: 156, height: 58 },
-    date: { x: 12, y: 92, width: 140, height: 24 },
-    suffix: { x: 90, y: 202, width: 66, height: 24 },
-    handle: { x: 22, y: 262, width: 126, height: 13 },
+    time: { x: 9, y: 158, width: 152, height: 56 },
+    date: { x: 14, y: 86, width: 140, height: 24 },
+    suffix: { x: 88, y: 260, width: 66, height: 24 },
+    drawerYs: [-4, 60, 126, 234, 300],
   },
 };
 
-function drawDrawer(bounds: Rect): SceneNode[] {
-  const front = insetRect(bounds, 4);
+/** A drawer front with an extruded aluminium pull along its top edge. */
+function drawDrawer(front: Rect): SceneNode[] {
+  const pull = { ...front, height: 9 };
   return [
-    fillRect(bounds, "#5E4F30"),
+    fillRect(front, createDiagonalGradient(front, ["#A9D3E8", "#6FA6C6"]), 1.5),
+    drawSpeckles(front, {
+      colour: "#FFFFFF30",
+      count: Math.round((front.width * front.height) / 40),
+      width: 0.8,
+      seed: front.y,
+    }),
+    drawBevel(createRectPath(insetRect(front, 0.5), 1.5), front, 1, 0.4),
     fillRect(
-      front,
-      createDiagonalGradient(bounds, ["#F6E9C8", "#D6BF8C"]),
-      18,
-      createDropShadows(1, 0.7),
+      pull,
+      createVerticalGradient(pull, [
+        "#8E979F",
+        [0.2, WHITE],
+        [0.55, "#C5CCD2"],
+        [0.8, "#69727B"],
+        "#D9DEE2",
+      ]),
+      1,
+      createDropShadows(2, 0.5, "#0C2A40"),
     ),
-    drawSpeckles(front, {
-      colour: "#FFFFFF40",
-      count: 900,
-      width: 0.9,
-      seed: 1,
+    drawBrushMarks(pull, {
+      colour: "#3A444D24",
+      count: 24,
+      width: 0.3,
+      seed: front.y,
     }),
-    drawSpeckles(front, {
-      colour: "#5E4F301A",
-      count: 900,
-      width: 0.9,
-      seed: 2,
-    }),
-    drawBevel(createRectPath(insetRect(front, 0.7), 17.3), front, 1.4, 0.6),
   ];
 }
 
-function drawHandle(handle: Rect): SceneNode[] {
-  const chrome = createVerticalGradient(handle, [
-    "#9AA2A9",
-    [0.2, WHITE],
-    [0.5, "#B4BBC1"],
-    [0.62, "#3E454C"],
-    "#B9C0C6",
-  ]);
+function drawChest(bounds: Rect, drawerYs: number[]): SceneNode[] {
+  const column = insetRect(bounds, 4, 0);
+  const edges = [
+    Math.min(bounds.y, drawerYs[0]) - 12,
+    ...drawerYs,
+    getBottom(bounds) + 4,
+  ];
   return [
-    ...[0.07, 0.93].map((fraction) =>
-      fillRect(
-        createCenteredRect(
-          getRectPoint(handle, fraction, 0.5),
-          13,
-          handle.height + 5,
-        ),
-        chrome,
-        3,
-        createDropShadows(1, 0.5),
+    fillRect(bounds, createHorizontalGradient(bounds, ["#7FB2CF", "#47799A"])),
+    fillRect(insetRect(column, -1.2), "#0E1D28"),
+    ...edges
+      .slice(1)
+      .flatMap((bottom, index) =>
+        drawDrawer({
+          ...column,
+          y: edges[index],
+          height: bottom - edges[index] - 1.8,
+        }),
       ),
-    ),
-    fillRect(handle, chrome, handle.height / 2, createDropShadows(3.5, 0.5)),
   ];
 }
 
@@ -223,17 +229,16 @@ function createSuffixParts(
 
 function composeClock(context: ClockContext): CompositionPart[] {
   const { stage, layout } = context;
-  const { time, date, suffix, handle } = PLANS[layout];
-  const rotation = { degrees: -3, pivot: getCenter(time) };
+  const { time, date, suffix, drawerYs } = PLANS[layout];
+  const rotation = { degrees: -2, pivot: getCenter(time) };
   const numerals = {
     ...createFontNumerals(FONT, {}, layout === "wide" ? 0.16 : 0.02),
     paddingRatio: 0.22,
     drawGlyph: drawEmbossedGlyph,
   };
   return [
-    stage.createBackground("drawer", () => [
-      ...drawDrawer(stage.bounds),
-      ...drawHandle(handle),
+    stage.createBackground("chest", () => [
+      ...drawChest(stage.bounds, drawerYs),
       rotateNodes(rotation.pivot, rotation.degrees, drawTape(time, RED)),
     ]),
     createTimeLayers(
@@ -246,8 +251,8 @@ function composeClock(context: ClockContext): CompositionPart[] {
       stage,
       formatCaptionDate(context).replace(",", ""),
       date,
-      BLUE,
-      2,
+      GREEN,
+      1.2,
     ),
     ...createSuffixParts(context, suffix),
   ];
@@ -262,15 +267,15 @@ function drawLockTapes(frame: Rect, isCircular: boolean): SceneNode[] {
 
 function drawWallpaper(bounds: Rect): SceneNode[] {
   const labels: [string, Colour, number][] = [
-    ["ODDS", BLUE, 3],
+    ["ODDS", GREEN, 3],
     ["AND", CHARCOAL, -4],
     ["ENDS", RED, 2],
   ];
   return [
-    ...drawDrawer(insetRect(bounds, -12)),
+    ...drawChest(bounds, [190, 262, 334, 406]),
     ...labels.map(([text, colour, degrees], index) => {
       const tape = createCenteredRect(
-        createPoint(84 + index * 16, 236 + index * 42),
+        createPoint(76 + index * 24, 230 + index * 72),
         text.length * 20 + 26,
         36,
       );
@@ -280,7 +285,6 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
         drawTextTape(text, tape, colour),
       );
     }),
-    ...drawHandle(createRect(28, 366, 144, 14)),
   ];
 }
 

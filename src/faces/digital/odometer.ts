@@ -309,13 +309,22 @@ function composeLock(context: ClockContext): CompositionPart[] {
 }
 
 function drawWallpaper(bounds: Rect): SceneNode[] {
-  const opening = createRect(26, 226, 148, 140);
+  const openings = splitIntoColumns(createRect(14, 246, 172, 112), 2, 8);
   return [
     ...drawHammeredCase(bounds),
-    ...drawOpening(opening, "#A8191B"),
-    ...listDrums(opening).flatMap((drum, index) =>
-      drawDrumDigits("GO"[index], "FGHNOP", drum, IVORY, withAlpha(IVORY, 0.3)),
-    ),
+    ...drawOpening(openings[0], "#1E1E20"),
+    ...drawOpening(openings[1], "#A8191B"),
+    ...openings
+      .flatMap(listDrums)
+      .flatMap((drum, index) =>
+        drawDrumDigits(
+          "TIME"[index],
+          "DEFHIJLMNSTU",
+          drum,
+          IVORY,
+          withAlpha(IVORY, 0.3),
+        ),
+      ),
   ];
 }
 

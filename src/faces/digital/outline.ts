@@ -8,9 +8,14 @@ import {
 } from "../primitives/captionLayers";
 import type { ClockContext, CompositionPart } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
-import { WHITE, withAlpha } from "../primitives/colours";
+import { WHITE } from "../primitives/colours";
 import { createPoint, createRect } from "../primitives/geometry";
-import { fillRect, ROUND_STROKE, strokePath } from "../primitives/nodes";
+import {
+  fillRect,
+  ROUND_STROKE,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
 import { createTimeLayers } from "../primitives/timeNumerals";
 import type { Colour, Rect, SceneNode } from "../scene";
 import { composeNumeralLock } from "./parts/lockLayout";
@@ -122,17 +127,22 @@ function composeClock(context: ClockContext): CompositionPart[] {
   ];
 }
 
-/** Without a ground to paint with, the inline is a translucent body around an opaque centre line. */
+/** There is no ground to paint gaps with, so the lanes are thin copies of the centre line, side by side. */
 function composeLock(context: ClockContext): CompositionPart[] {
+  const isWide = context.layout === "wide";
+  const laneOffsets = isWide ? [-8, 0, 8] : [-6.5, 6.5];
   const numerals = createStrokeNumerals(
     GEOMETRIC_STROKES,
     STROKE_WIDTH,
     8,
-    (path) => [
-      strokePath(path, withAlpha(WHITE, 0.3), STROKE_WIDTH, ROUND_STROKE),
-      strokePath(path, withAlpha(WHITE, 0.35), 15, ROUND_STROKE),
-      strokePath(path, WHITE, 6, ROUND_STROKE),
-    ],
+    (path, glyph) =>
+      glyph === ":"
+        ? [strokePath(path, WHITE, 14, ROUND_STROKE)]
+        : laneOffsets.map((offset) =>
+            translateNodes(createPoint(offset, offset * 0.8), [
+              strokePath(path, WHITE, isWide ? 4.2 : 7, ROUND_STROKE),
+            ]),
+          ),
   );
   return composeNumeralLock(context, {
     numerals,

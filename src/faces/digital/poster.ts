@@ -159,15 +159,15 @@ function composeLock(context: ClockContext): CompositionPart[] {
 
   const area = {
     frame: isWide
-      ? createRect(3, 5, hasTimeSuffix(context) ? 130 : 166, 66)
+      ? createRect(3, 5, hasTimeSuffix(context) ? 126 : 166, 66)
       : createRect(9, 17, 58, 42),
   };
   return [
     createTimeLayers(context, createFillingNumerals(area, WHITE), area),
     isWide
-      ? createTimeSuffix(context, createPoint(135, 65), {
+      ? createTimeSuffix(context, createPoint(132, 38), {
           font: "Oswald-Medium",
-          size: 12,
+          size: 11.5,
           fill: WHITE,
           align: "left",
         })

@@ -53,16 +53,25 @@ const PLANS = {
   small: {
     paper: { x: 17, width: 136, bottom: 158 },
     headingY: 16,
-    itemY: undefined,
+    items: undefined,
     time: { x: 25, y: 48, width: 120, height: 34 },
     captionY: 104,
     barcode: { x: 32, y: 122, width: 106, height: 22 },
     coins: [],
   },
+  large: {
+    paper: { x: 22, width: 126, bottom: 162 },
+    headingY: 11,
+    items: { y: 31, size: 6.5 },
+    time: { x: 31, y: 79, width: 108, height: 30 },
+    captionY: 127,
+    barcode: { x: 38, y: 139, width: 94, height: 15 },
+    coins: [],
+  },
   wide: {
     paper: { x: 62, width: 240, bottom: 160 },
     headingY: 15,
-    itemY: undefined,
+    items: undefined,
     time: { x: 72, y: 43, width: 220, height: 56 },
     captionY: 117,
     barcode: { x: 112, y: 132, width: 140, height: 16 },
@@ -75,7 +84,7 @@ const PLANS = {
   tall: {
     paper: { x: 15, width: 140, bottom: 296 },
     headingY: 40,
-    itemY: 84,
+    items: { y: 70, size: 9.5 },
     time: { x: 22, y: 152, width: 126, height: 38 },
     captionY: 214,
     barcode: { x: 30, y: 240, width: 110, height: 34 },
@@ -172,21 +181,21 @@ function drawDashedRule(column: Rect, y: number): SceneNode {
 function drawItems(
   column: Rect,
   firstY: number,
+  size: number,
   items: string[][],
 ): SceneNode[] {
   return items.flatMap(([name, price], index) => [
-    drawLabel(name, createPoint(column.x, firstY + index * 14), {
+    drawLabel(name, createPoint(column.x, firstY + index * size * 1.45), {
       font: LIGHT_FONT,
-      size: 9.5,
+      size,
       fill: INK,
       align: "left",
     }),
-    drawLabel(price, createPoint(getRight(column), firstY + index * 14), {
-      font: LIGHT_FONT,
-      size: 9.5,
-      fill: INK,
-      align: "right",
-    }),
+    drawLabel(
+      price,
+      createPoint(getRight(column), firstY + index * size * 1.45),
+      { font: LIGHT_FONT, size, fill: INK, align: "right" },
+    ),
   ]);
 }
 
@@ -215,8 +224,8 @@ function drawThermalGlyph(glyph: string, cell: Rect): SceneNode[] {
 
 function composeClock(context: ClockContext): CompositionPart[] {
   const { stage, layout } = context;
-  const { paper, headingY, itemY, time, captionY, barcode, coins } =
-    PLANS[layout];
+  const { paper, headingY, items, time, captionY, barcode, coins } =
+    PLANS[layout === "small" && context.isDetailed ? "large" : layout];
   const sheet = createRect(
     paper.x,
     stage.bounds.y - 5,
@@ -235,28 +244,31 @@ function composeClock(context: ClockContext): CompositionPart[] {
       ...coins.flatMap(drawCoin),
       ...drawPaper(sheet),
       ...drawHeading(column, headingY),
-      ...(itemY
-        ? drawItems(column, itemY - 14, [
+      ...(items
+        ? drawItems(column, items.y, items.size, [
             ["1 DAY", "0.00"],
             ["24 HOURS", "0.00"],
             ["1440 MINUTES", "0.00"],
             ["TAX", "NONE"],
           ])
         : []),
-      drawLabel("TOTAL", createPoint(column.x, time.y - (itemY ? 12 : 9.5)), {
-        font: FONT,
-        size: 7.5,
-        letterSpacing: 1,
-        fill: INK,
-        align: "left",
-      }),
+      drawLabel(
+        "TOTAL",
+        createPoint(column.x, time.y - (layout === "tall" ? 12 : 8.5)),
+        {
+          font: FONT,
+          size: 7.5,
+          letterSpacing: 1,
+          fill: INK,
+          align: "left",
+        },
+      ),
       drawDashedRule(column, captionY - 10),
       drawBarcode(barcode, INK),
     ]),
     createTimeLayers(context, numerals, { frame: time }),
     createCaptionRow(context, createPoint(column.x, captionY), column.width, {
       font: FONT,
-      size: 10.5,
       fill: INK,
     }),
   ];
@@ -270,7 +282,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
     rotateNodes(getCenter(sheet), -6, [
       ...drawPaper(sheet),
       ...drawHeading(column, 212),
-      ...drawItems(column, 240, [
+      ...drawItems(column, 240, 9.5, [
         ["1 MORNING", "0.00"],
         ["1 AFTERNOON", "0.00"],
         ["1 EVENING", "0.00"],

@@ -20,6 +20,7 @@ import {
   getRight,
   insetRect,
   offsetPoint,
+  ORIGIN,
   splitIntoColumns,
 } from "../primitives/geometry";
 import {
@@ -46,6 +47,7 @@ import {
   groupNodes,
   rotateNodes,
   strokePath,
+  translateNodes,
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
@@ -54,7 +56,7 @@ import {
   createFontNumerals,
   createTimeLayers,
 } from "../primitives/timeNumerals";
-import type { Colour, Layer, Rect, SceneNode } from "../scene";
+import type { Colour, Layer, Point, Rect, SceneNode } from "../scene";
 import { createGridPath, drawRecess } from "./parts/patterns";
 
 const FONT = "BarlowCondensed-SemiBold";
@@ -265,6 +267,31 @@ function drawLockScrew(head: Rect): SceneNode[] {
   ];
 }
 
+/** A hexagonal pencil whose point is at `tip`. */
+function drawPencil(tip: Point, degrees: number): SceneNode {
+  const barrel = createRect(24, -5.5, 260, 11);
+  const facets = createVerticalGradient(barrel, [
+    [0.3, "#FFDD66"],
+    [0.3, "#F7B91E"],
+    [0.72, "#F0AC12"],
+    [0.72, "#C07F08"],
+  ]);
+  return translateNodes(tip, [
+    rotateNodes(ORIGIN, degrees, [
+      fillPath(
+        "M0 0L24 -5.5H284V5.5H24Z",
+        createVerticalGradient(barrel, ["#F8E2BC", "#C79C62"]),
+        createDropShadows(3, 0.5),
+      ),
+      fillPath(
+        "M284 -5.5H23q4 1.6 1 3.3q5 2.3 0 4.6q3 1.5 -1 3.1H284Z",
+        facets,
+      ),
+      fillPath("M0 0L8 -1.85V1.85Z", "#2A2C30"),
+    ]),
+  ]);
+}
+
 function composeClock(context: ClockContext): CompositionPart[] {
   const { stage, layout } = context;
   const { steelY, pitch, head, captionY } = PLANS[layout];
@@ -295,6 +322,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
       ...drawMat(stage.bounds),
       ...drawSteel(steel),
       ...drawLockScrew(head),
+      ...(layout === "tall" ? [drawPencil(createPoint(40, 330), -14)] : []),
     ]),
     createScaleLayer(context, steel, pitch, ETCH),
     stage.createLayer(
@@ -338,6 +366,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
   const steel = createRect(-80, 280, 360, STEEL_HEIGHT);
   return [
     ...drawMat(bounds),
+    drawPencil(createPoint(62, 388), -22),
     rotateNodes(getCenter(steel), -30, [
       ...drawSteel(steel),
       ...drawGraduations(steel, 4.6, -14, ETCH),

@@ -248,14 +248,14 @@ function drawSymbols(step: Point): SceneNode[] {
 function composeClock(context: ClockContext): CompositionPart[] {
   const { stage, layout } = context;
   const { time, caption, marks } = PLANS[layout];
-  const symbols = () =>
+  const drawMarks = () =>
     marks
       ? drawAtOrigin(marks, drawSymbols(createPoint(42, 0)))
       : translateNodes(createPoint(313, 68), drawSymbols(createPoint(0, 38)));
   return [
     stage.createBackground("crate", () => [
       ...drawCrate(stage.bounds),
-      symbols(),
+      drawMarks(),
     ]),
     createTimeLayers(
       context,

@@ -9,6 +9,7 @@ import {
   createRange,
   createRect,
   getRectPoint,
+  insetRect,
   offsetPoint,
 } from "../primitives/geometry";
 import { drawLitGround } from "../primitives/lighting";
@@ -24,8 +25,7 @@ import {
   createFontNumerals,
   createTimeLayers,
 } from "../primitives/timeNumerals";
-import type { Colour, Rect, SceneNode } from "../scene";
-import { composeNumeralLock } from "./parts/lockLayout";
+import type { Colour, Layer, Rect, SceneNode } from "../scene";
 
 const INK = "#26221D";
 const ACCENT = "#C8452B";
@@ -71,15 +71,30 @@ function drawRule(rule: Rect, colour: Colour): SceneNode {
   );
 }
 
+function createMarker(
+  { stage, input }: ClockContext,
+  rule: Rect,
+  diameter: number,
+  colour: Colour,
+): Layer {
+  const marker = createCenteredRect(
+    getRectPoint(rule, input.localDateTime.minute / 60, 0),
+    diameter,
+  );
+  return stage.createSprite(
+    "marker",
+    marker,
+    (dot) => [fillRect(dot, colour, diameter)],
+    { padding: 1, motion: { type: "slide", id: "marker" } },
+  );
+}
+
 function composeClock(context: ClockContext): CompositionPart[] {
-  const { stage, layout, input, isDetailed } = context;
+  const { stage, layout, isDetailed } = context;
   const { time, rule } = PLANS[layout];
   const font =
     layout === "small" && !isDetailed ? "Inter-Light" : "Inter-ExtraLight";
-  const marker = createCenteredRect(
-    getRectPoint(rule, input.localDateTime.minute / 60, 0),
-    isDetailed ? 4 : 5,
-  );
+
   return [
     stage.createBackground("paper", () => [
       ...drawPaper(stage.bounds),
@@ -90,12 +105,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
       createFontNumerals(font, { fill: INK }, -0.05),
       time,
     ),
-    stage.createSprite(
-      "marker",
-      marker,
-      (dot) => [fillRect(dot, ACCENT, dot.width)],
-      { padding: 1, motion: { type: "slide", id: "marker" } },
-    ),
+    createMarker(context, rule, isDetailed ? 4 : 5, ACCENT),
     createCaptionRow(context, offsetPoint(rule, 0, 15), rule.width, {
       font: "Inter-Regular",
       fill: "#6B6254",
@@ -105,20 +115,41 @@ function composeClock(context: ClockContext): CompositionPart[] {
   ];
 }
 
+function composeLock(context: ClockContext): CompositionPart[] {
+  const isWide = context.layout === "wide";
+  const rule = isWide ? createRect(14, 52, 144, 0) : createRect(14, 52, 48, 0);
+  const frame = isWide ? createRect(10, 6, 152, 34) : createRect(7, 22, 62, 19);
+  return [
+    context.stage.createLayer("rule", insetRect(rule, -5), () => [
+      drawRule(rule, WHITE),
+    ]),
+    createMarker(context, rule, 5, WHITE),
+    createTimeLayers(
+      context,
+      createFontNumerals(
+        isWide ? "Inter-Light" : "Inter-Regular",
+        { fill: WHITE },
+        -0.05,
+      ),
+      { frame },
+    ),
+    isWide
+      ? createCaptionRow(context, offsetPoint(rule, 0, 13), rule.width, {
+          font: "Inter-Regular",
+          fill: WHITE,
+        })
+      : [],
+  ];
+}
+
 export const stillFace = defineClockFace({
   fallbackColours: { background: "#F8F3E9", foreground: INK },
   composeClock,
-  composeLock: (context) =>
-    composeNumeralLock(context, {
-      numerals: createFontNumerals("Inter-Light", { fill: WHITE }, -0.04),
-      captionFont: "Inter-Regular",
-      inset: 2,
-      rowGapRatio: 0.3,
-    }),
+  composeLock,
   drawWallpaper: (bounds) => [
     ...drawPaper(bounds),
     drawRule(createRect(-20, 300, 240, 0), "#A39986"),
-    clipNodes(createRectPath(createRect(0, 200, 200, 300 - 200)), [
+    clipNodes(createRectPath(createRect(0, 200, 200, 100)), [
       fillCircle(createPoint(140, 288), 26, ACCENT),
     ]),
   ],

@@ -1,6 +1,11 @@
 /** Grand Tourer: a chrome-rimmed speedometer in a walnut dashboard. The needle reads minutes and the odometer the time. */
 import { formatDayAndMonth } from "../../core/time/formatting";
-import { createCaption, createTimeSuffix } from "../primitives/captionLayers";
+import {
+  createCaption,
+  createDateCaption,
+  createTimeSuffix,
+  hasTimeSuffix,
+} from "../primitives/captionLayers";
 import type { ClockContext, CompositionPart } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
 import { BLACK, WHITE, withAlpha } from "../primitives/colours";
@@ -226,6 +231,10 @@ function composeClock(context: ClockContext): CompositionPart[] {
   const { localDateTime, hour24 } = input;
   const { speedometer, hours, weekday } = ORIGINS[layout];
   const main = createSubContext(context, speedometer);
+  const createLegend =
+    hasTimeSuffix(context) || weekday || !context.isDetailed
+      ? createTimeSuffix
+      : createDateCaption;
   const drawSideDials = () =>
     hours && weekday
       ? [
@@ -259,7 +268,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
       drawAtOrigin(speedometer, drawSpeedometer()),
     ]),
     createOdometer(main),
-    createTimeSuffix(main, createPoint(0, 62), {
+    createLegend(main, createPoint(0, 62), {
       font: FONT,
       fill: IVORY,
       letterSpacing: 0.8,
@@ -333,7 +342,7 @@ export const grandTourerFace = defineClockFace({
   fallbackColours: { background: "#2A160A", foreground: IVORY },
   composeClock,
   composeLock: (context) =>
-    composeDialLock(context, FONT, 20, createLockInstrument),
+    composeDialLock(context, FONT, createLockInstrument, 20),
   drawWallpaper: (bounds) => [
     ...drawWalnut(bounds),
     drawAtOrigin({ x: 100, y: 345, scale: 1.45 }, [

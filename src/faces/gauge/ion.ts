@@ -1,6 +1,7 @@
 /** Ion: a pearl-white charger whose ring of cells fills as the day passes. */
 import {
   createCaption,
+  createDateCaption,
   createTimeSuffix,
   formatCaptionDate,
 } from "../primitives/captionLayers";
@@ -223,6 +224,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
   const { ring, summary } = ORIGINS[layout];
   const main = createSubContext(context, ring);
   const fraction = getFractionOfDay(input.localDateTime);
+  const hasDate = context.isDetailed && !summary;
   return [
     stage.createBackground("charger", () => [
       ...drawShell(stage.bounds),
@@ -246,12 +248,18 @@ function composeClock(context: ClockContext): CompositionPart[] {
     createTimeLayers(main, createFontNumerals(FONT, { fill: WHITE }, -0.04), {
       frame: createCenteredRect(ORIGIN, 92, 28),
     }),
-    createTimeSuffix(main, createPoint(0, 28), {
+    createTimeSuffix(main, createPoint(0, hasDate ? 37 : 28), {
       font: FONT,
-      size: 11,
       fill: "#A9C8E2",
       letterSpacing: 1,
     }),
+    hasDate
+      ? createDateCaption(main, createPoint(0, 25), {
+          font: FONT,
+          fill: WHITE,
+          letterSpacing: 1,
+        })
+      : [],
     ...(summary
       ? createSummary(createSubContext(context, summary), fraction)
       : [
@@ -293,7 +301,7 @@ export const ionFace = defineClockFace({
   fallbackColours: { background: GLASS_COLOUR, foreground: CHARGE_COLOUR },
   composeClock,
   composeLock: (context) =>
-    composeDialLock(context, FONT, 0, createLockInstrument),
+    composeDialLock(context, FONT, createLockInstrument, 0),
   drawWallpaper: (bounds) => [
     ...drawShell(bounds),
     drawAtOrigin({ x: 100, y: 296, scale: 1.08 }, [

@@ -366,9 +366,7 @@ export const radarFace = defineClockFace({
   fallbackColours: { background: "#04200F", foreground: PHOSPHOR },
   composeClock,
   composeLock: (context) =>
-    context.layout === "wide"
-      ? composeDialLock(context, FONT, 0, createLockInstrument)
-      : createLockInstrument(createSubContext(context, createPoint(38, 38))),
+    composeDialLock(context, FONT, createLockInstrument),
   drawWallpaper: (bounds) => [
     drawLitGround(bounds, "#16261B", "#040A06"),
     drawAtOrigin({ x: 100, y: 320, scale: 1.75 }, [

@@ -301,7 +301,6 @@ function composeClock(context: ClockContext): CompositionPart[] {
   ];
 }
 
-/** The minutes are the needle alone in the circular widget, as the gear already gives the hour. */
 function createLockInstrument(context: ClockContext): CompositionPart[] {
   const gearWindow = createRect(6, 7, 24, 20);
   return [
@@ -336,16 +335,11 @@ function createLockInstrument(context: ClockContext): CompositionPart[] {
   ];
 }
 
-function composeLock(context: ClockContext): CompositionPart[] {
-  return context.layout === "wide"
-    ? composeDialLock(context, FONT, 0, createLockInstrument)
-    : createLockInstrument(createSubContext(context, createPoint(38, 38)));
-}
-
 export const redlineFace = defineClockFace({
   fallbackColours: { background: "#101113", foreground: YELLOW },
   composeClock,
-  composeLock,
+  composeLock: (context) =>
+    composeDialLock(context, FONT, createLockInstrument),
   drawWallpaper: (bounds) => [
     ...drawCarbon(bounds),
     drawAtOrigin({ x: 72, y: 372, scale: 2 }, [

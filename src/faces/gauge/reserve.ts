@@ -304,7 +304,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
 function createLockInstrument(context: ClockContext): CompositionPart[] {
   const isWide = context.layout === "wide";
   const tank = isWide
-    ? createRect(-32, -27, 26, 54)
+    ? createRect(-27, -26, 24, 52)
     : createRect(-13, -27, 26, 31);
   return [
     createFuelLayer(context, tank, (column) => [
@@ -327,8 +327,8 @@ function createLockInstrument(context: ClockContext): CompositionPart[] {
       context,
       "reserve",
       isWide ? formatReserve(context) : "",
-      createPoint(18, 0),
-      { font: FONT, size: 15, fill: WHITE },
+      createPoint(20, 0),
+      { font: FONT, size: 14, fill: WHITE },
     ),
   ];
 }
@@ -347,6 +347,6 @@ export const reserveFace = defineClockFace({
   fallbackColours: { background: "#8E1B14", foreground: CREAM },
   composeClock,
   composeLock: (context) =>
-    composeDialLock(context, FONT, 20, createLockInstrument),
+    composeDialLock(context, FONT, createLockInstrument, 20),
   drawWallpaper,
 });

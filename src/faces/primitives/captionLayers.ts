@@ -156,7 +156,7 @@ export function createTimeSuffix(
     -width * ALIGNMENT_FRACTIONS[style.align ?? "center"],
     0,
   );
-  const centredStyle: CaptionStyle = { ...style, align: "center" };
+  const centeredStyle: CaptionStyle = { ...style, align: "center" };
   return {
     ...createSecondsCaption(
       context,
@@ -169,14 +169,14 @@ export function createTimeSuffix(
         "colon",
         context.input.showSeconds ? ":" : "",
         offsetPoint(left, colonWidth / 2, 0),
-        { ...centredStyle, letterSpacing: 0 },
+        { ...centeredStyle, letterSpacing: 0 },
       ),
       ...createCaption(
         context,
         "period",
         context.period,
         offsetPoint(left, width - periodWidth / 2, 0),
-        centredStyle,
+        centeredStyle,
       ),
     ],
   };
@@ -190,12 +190,12 @@ function formatFittingDate(
 ): string {
   const { weekday, day } = context.input.localDateTime;
   // The widest date decides, so that the form stays the same from day to day.
-  const fits = (text: string) =>
+  const fitsWidth = (text: string) =>
     measureCaption(context, `${text}  `, style) <= width;
-  if (fits("WEDNESDAY, SEPTEMBER 30")) {
+  if (fitsWidth("WEDNESDAY, SEPTEMBER 30")) {
     return formatCaptionDate(context, "long");
   }
-  return fits("WED, MAY 30")
+  return fitsWidth("WED, MAY 30")
     ? formatCaptionDate(context)
     : `${getWeekdayName(weekday, "short")} ${day}`.toUpperCase();
 }

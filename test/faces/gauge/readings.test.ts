@@ -170,10 +170,10 @@ describe("Redline", () => {
   });
 
   test("the needle follows the minutes and not the hour", () => {
-    const listedDegrees = ["03:00", "03:30", "17:30"].map(
+    const needleDegrees = ["03:00", "03:30", "17:30"].map(
       (isoTime) => getLayer(createScene(isoTime), "minutes").rotation?.degrees,
     );
-    expect(listedDegrees).toEqual([-180, -52.5, -52.5]);
+    expect(needleDegrees).toEqual([-180, -52.5, -52.5]);
   });
 });
 

@@ -28,25 +28,31 @@ export const LOCK_DIM_COLOUR = "#FFFFFF59";
 
 /**
  * For an instrument of radius 37 around (0, 0), set beside the readout.
- * The circular widget has the time inside the instrument, centred `circularTimeY` below its centre.
+ * The circular widget has the time `circularTimeY` below its centre. Omit that if the instrument tells the time by itself.
  */
 export function composeDialLock(
   context: ClockContext,
   font: FontName,
-  circularTimeY: number,
   createInstrument: ComposeClock,
+  circularTimeY?: number,
 ): CompositionPart[] {
   const numerals = createFontNumerals(font, { fill: WHITE });
   const instrument = createInstrument(
     createSubContext(context, createPoint(38, 38)),
   );
   if (context.layout !== "wide") {
-    return [
-      ...instrument,
-      createTimeLayers(context, numerals, {
-        frame: createCenteredRect(createPoint(38, 38 + circularTimeY), 42, 14),
-      }),
-    ];
+    return circularTimeY === undefined
+      ? instrument
+      : [
+          ...instrument,
+          createTimeLayers(context, numerals, {
+            frame: createCenteredRect(
+              createPoint(38, 38 + circularTimeY),
+              42,
+              14,
+            ),
+          }),
+        ];
   }
   const style: CaptionStyle = { font, fill: WHITE, size: 11, align: "left" };
   return [
