@@ -76,8 +76,8 @@ function drawCase(bounds: Rect): SceneNode[] {
     drawLitGround(bounds, "#28282B", "#0C0C0D"),
     drawSpeckles(bounds, {
       colour: withAlpha(WHITE, 0.03),
-      count: 700,
-      width: 0.7,
+      count: 1800,
+      width: 0.35,
       seed: 1,
     }),
   ];
@@ -98,9 +98,12 @@ function drawBackground({
   return [
     ...drawCase(bounds),
     ...wells.map((well) =>
-      fillRect(well, "#070708", Math.min(well.width, 100) * 0.1, [
-        createShadow("#FFFFFF2E", 0.5, 0, 0.6),
-      ]),
+      fillRect(
+        well,
+        "#070708",
+        clamp(Math.min(well.width, well.height) * 0.11, 7, 14),
+        [createShadow("#FFFFFF2E", 0.5, 0, 0.6)],
+      ),
     ),
     ...panels.flatMap((card) =>
       drawFallenCards(card, createOutline, "#414145", 0.9),

@@ -267,10 +267,10 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
   const centers = listBoardCenters(bounds, ORIGIN, pitch);
   // A sun above a sea that ripples in alternate rows.
   const isLit = ({ x, y }: Point) =>
-    y < 320
-      ? Math.hypot(x - 100, y - 300) < 68
+    y < 304
+      ? Math.hypot(x - 100, y - 304) < 78
       : Math.round(y / pitch - 0.5) % 2 === 1 &&
-        Math.abs(x - 100) < 72 - (y - 320) * 0.62;
+        Math.abs(x - 100 + 14 * Math.sin(y / 7)) < 104 - (y - 304) * 0.8;
   return [
     fillRect(bounds, BOARD_COLOUR),
     ...drawDiscs(centers, pitch, DARK_COLOUR),

@@ -293,8 +293,8 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
       FLAVOURS[2],
       FLAVOURS[0],
     ]),
-    ...drawCounter(createBand(bounds, 386)),
-    ...drawAwning(createBand(bounds, bounds.y, 34)),
+    ...drawCounter(createBand(bounds, 380)),
+    ...drawAwning(createBand(bounds, 385, 410)),
   ];
 }
 

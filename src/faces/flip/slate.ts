@@ -171,7 +171,7 @@ function drawBackground({
 }
 
 function drawCard(card: Rect, { digits, index }: CardContent): SceneNode[] {
-  const writing = insetRect(card, card.width * 0.08, card.height * 0.18);
+  const writing = insetRect(card, card.width * 0.06, card.height * 0.16);
   return [
     drawStone(card, index + 1),
     ...drawChalkDigits(writing, digits, index === 0 ? CHALK : "#FFE9A0"),

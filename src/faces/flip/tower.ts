@@ -18,7 +18,11 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
-import { createDropShadows, drawBevel } from "../primitives/lighting";
+import {
+  createDropShadows,
+  drawBevel,
+  drawLightPool,
+} from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
 import {
   fillPath,
@@ -140,6 +144,12 @@ function drawSky(bounds: Rect, skylineHeight: number): SceneNode[] {
       bounds,
       createVerticalGradient(bounds, ["#2476CC", [0.6, "#8CC6F0"], "#F3EBD8"]),
     ),
+    drawLightPool(
+      offsetPoint(getRectPoint(bounds, 0.06, 1), 0, -skylineHeight * 1.5),
+      skylineHeight * 2.2,
+      "#FFF6D6",
+      0.8,
+    ),
     drawCloud(
       offsetPoint(getRectPoint(bounds, 0.1, 1), 0, -skylineHeight * 2.7),
       0.8,
@@ -189,6 +199,29 @@ function drawPost(post: Rect): SceneNode[] {
   ];
 }
 
+/** Two sagging cables that leave each side of the post at `anchor`, with birds on the upper one. */
+function drawCables(anchor: Point, span: number): SceneNode[] {
+  const sag = 18;
+  const cables = [-1, 1].flatMap((side) =>
+    [0, 7].map(
+      (drop) =>
+        formatPath`M${anchor.x} ${anchor.y + drop}q${(side * span) / 2} ${2 * sag} ${side * span} 0`,
+    ),
+  );
+  const birds = [-0.36, -0.42, 0.5, 0.56, 0.7].map((fraction) => {
+    const perch = offsetPoint(
+      anchor,
+      span * fraction,
+      4 * sag * Math.abs(fraction) * (1 - Math.abs(fraction)),
+    );
+    return formatPath`M${perch}l-3.4 3 1.2-4q0-3 2.2-4a1.5 1.5 0 0 1 3-.6l1.4.5-1.4.6q.6 3.5-3 4.5Z`;
+  });
+  return [
+    strokePath(cables.join(""), "#28364A", 0.5),
+    fillPath(birds.join(""), "#1E2A3A"),
+  ];
+}
+
 function drawSignArm(arm: Rect, direction: number): SceneNode[] {
   const createArm = (rect: Rect) =>
     formatPath`M${rect}H${getRight(rect)}l${direction > 0 ? rect.height * 0.3 : 0} ${rect.height / 2}L${getRectPoint(rect, 1, 1)}H${rect.x}Z`;
@@ -227,6 +260,10 @@ function drawBackground({
         );
   return [
     ...drawSky(bounds, 46),
+    ...drawCables(
+      createPoint(getCenter(post).x, shape === "wide" ? 100 : 14),
+      240,
+    ),
     ...drawPost(post),
     ...brackets.map((bracket) => strokePath(bracket, "#3C444E", 3.4)),
     ...drawSignArm(insetRect(caption, -4, -5), shape === "square" ? 0 : 1),
@@ -274,6 +311,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
   const lamp = createPoint(141, 206);
   return [
     ...drawSky(bounds, 64),
+    ...drawCables(createPoint(141, 316), 200),
     ...drawPost(createRect(130, 214, 22, bounds.height)),
     fillRect(createRect(125, 210, 32, 6), "#3C444E", 1.5),
     fillPath(

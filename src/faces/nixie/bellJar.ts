@@ -6,46 +6,29 @@ import {
   createRange,
   createRect,
   getBottom,
-  getCenter,
   getRectPoint,
-  getRight,
   insetRect,
   offsetPoint,
   offsetRect,
 } from "../primitives/geometry";
 import {
-  createDiagonalGradient,
   createHorizontalGradient,
   createRadialGradient,
-  createVerticalGradient,
 } from "../primitives/gradients";
-import {
-  createDropShadows,
-  createShadow,
-  drawLitGround,
-} from "../primitives/lighting";
+import { createDropShadows, drawLitGround } from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
 import {
-  clipNodes,
   fillCircle,
   fillPath,
   fillRect,
-  rotateNodes,
-  ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import {
-  createArcPath,
-  createRectPath,
-  createSectorPath,
-  formatPath,
-} from "../primitives/paths";
+import { formatPath } from "../primitives/paths";
 import {
   createBand,
   drawDots,
   listGridPoints,
 } from "../primitives/surfaceLayout";
-import { drawWoodGrain } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import type { GlowColours } from "./parts/cathodes";
 import {
@@ -58,6 +41,12 @@ import {
 import { getLockCathodeBox } from "./parts/composeTubeLock";
 import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
 import { defineNixieFace } from "./parts/defineNixieFace";
+import {
+  createDomePath,
+  drawDomeGlass,
+  drawDomeInterior,
+  drawStand,
+} from "./parts/dome";
 import { drawSeparatorLamps } from "./parts/separator";
 
 const GLOW: GlowColours = {
@@ -135,16 +124,7 @@ const TUBE_ART: TubeArt = {
   ],
 };
 
-function getShoulderRadius(dome: Rect): number {
-  return Math.min(dome.width / 2, dome.height * 0.62);
-}
-
-function createDomePath(dome: Rect): string {
-  const radius = getShoulderRadius(dome);
-  return createRectPath(dome, [radius, radius, 0, 0]);
-}
-
-function drawWallpaperPattern(bounds: Rect): SceneNode[] {
+function drawDamask(bounds: Rect): SceneNode[] {
   const motifs = listGridPoints(insetRect(bounds, -14), 28, 21, 14).map(
     (point) =>
       formatPath`M${point}q5 5 0 11q-5-6 0-11m0 12q-3-6-7-5q2 5 7 5q3-6 7-5q-2 5-7 5l1.5 3-1.5 2-1.5-2Z`,
@@ -152,123 +132,6 @@ function drawWallpaperPattern(bounds: Rect): SceneNode[] {
   return [
     drawLitGround(bounds, "#17404F", "#061419"),
     fillPath(motifs.join(""), "#8FC2C41C"),
-  ];
-}
-
-function drawStand(dome: Rect, height: number): SceneNode[] {
-  const ring = createRect(dome.x - 4, getBottom(dome) - 1, dome.width + 8, 5);
-  const block = createRect(
-    dome.x - 8,
-    getBottom(ring),
-    dome.width + 16,
-    height,
-  );
-  const brass = createHorizontalGradient(ring, [
-    METALS.brass.shade,
-    [0.2, METALS.brass.highlight],
-    [0.5, METALS.brass.base],
-    METALS.brass.shade,
-  ]);
-  return [
-    fillRect(
-      block,
-      createHorizontalGradient(block, [
-        "#A9A398",
-        [0.2, "#FAF6EC"],
-        [0.7, "#DDD6C8"],
-        "#8C867A",
-      ]),
-      3,
-      createDropShadows(3, 0.7),
-    ),
-    clipNodes(createRectPath(block, 3), [
-      rotateNodes(getCenter(block), -18, [
-        drawWoodGrain(insetRect(block, -10, -50), {
-          colour: "#6B675E26",
-          count: 14,
-          width: 0.7,
-          seed: 5,
-        }),
-      ]),
-    ]),
-    fillRect(ring, brass, 2, createDropShadows(1)),
-    fillRect(
-      { ...offsetRect(insetRect(block, -2, 0), 0, height - 1), height: 3.4 },
-      brass,
-      1.7,
-    ),
-  ];
-}
-
-function drawDomeInterior(dome: Rect): SceneNode[] {
-  const knob = offsetPoint(getRectPoint(dome, 0.5, 0), 0, -5.5);
-  return [
-    fillPath(createDomePath(dome), "#050B0EDD", [
-      createShadow(withAlpha(GLOW.halo, 0.3), 16),
-    ]),
-    clipNodes(createDomePath(dome), [
-      strokePath(
-        createDomePath(dome),
-        createVerticalGradient(dome, [
-          withAlpha(GLOW.halo, 0.08),
-          withAlpha(GLOW.halo, 0.4),
-        ]),
-        5,
-      ),
-    ]),
-    fillCircle(
-      knob,
-      6,
-      createRadialGradient(offsetPoint(knob, -1, -2), 8, [
-        "#FFFFFF10",
-        [0.6, "#FFFFFF30"],
-        "#FFD38ACC",
-      ]),
-    ),
-    drawDots([offsetPoint(knob, -2, -2.4)], "#FFFFFFDD", 2),
-  ];
-}
-
-function drawDomeGlass(dome: Rect): SceneNode[] {
-  const radius = getShoulderRadius(dome);
-  const shoulder = offsetPoint(dome, radius, radius);
-  const fade = createVerticalGradient({ ...dome, height: radius * 1.1 }, [
-    "#FFFFFF99",
-    "#FFFFFF08",
-  ]);
-  return [
-    fillPath(
-      createDomePath(dome),
-      createHorizontalGradient(dome, [
-        "#FFFFFF30",
-        [0.03, "#FFFFFF08"],
-        [0.1, "#FFFFFF14"],
-        [0.24, "#FFFFFF00"],
-        [0.94, "#FFFFFF00"],
-        "#FFFFFF24",
-      ]),
-    ),
-    strokePath(
-      createDomePath(dome),
-      createDiagonalGradient(dome, ["#FFFFFFBB", "#FFFFFF33", "#FFFFFF55"]),
-      0.8,
-    ),
-    fillPath(
-      createSectorPath(shoulder, radius - 12, radius - 5, 284, 312) +
-        createSectorPath(shoulder, radius - 12, radius - 5, 314, 340),
-      fade,
-    ),
-    strokePath(
-      createArcPath(
-        createPoint(getRight(dome) - radius, shoulder.y),
-        radius - 5,
-        35,
-        80,
-      ),
-      fade,
-      1.2,
-      ROUND_STROKE,
-    ),
   ];
 }
 
@@ -286,8 +149,8 @@ function drawBackground(stage: NixieStage): SceneNode[] {
         ]
       : [];
   return [
-    ...drawWallpaperPattern(bounds),
-    ...drawDomeInterior(dome),
+    ...drawDamask(bounds),
+    ...drawDomeInterior(dome, GLOW.halo),
     ...plaque,
     ...drawSeparatorLamps(stage, GLOW),
   ];
@@ -306,35 +169,28 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
       .join("");
   });
   return [
-    ...drawWallpaperPattern(bounds),
-    ...drawDomeInterior(dome),
+    ...drawDamask(bounds),
+    ...drawDomeInterior(dome, GLOW.halo),
     ...drawGlowingPath(`M100 372V232${fronds.join("")}`, GLOW, 1.5),
     ...drawDomeGlass(dome),
     ...drawStand(dome, 22),
   ];
 }
 
-/** The outer digits carry the shoulders of the dome. */
-function drawLockTube(tube: Rect, digit: string, index: number): SceneNode[] {
-  const isRow = tube.height > 90;
-  const edges = isRow
-    ? [
-        `M-3 ${tube.height}V40Q-3-3 44-3H64`,
-        "M-1-3H68",
-        "M-8-3H61",
-        `M63 ${tube.height}V40Q63-3 16-3H-4`,
-      ]
-    : ["M-6 84V40Q-6-10 64-10", "M66 84V40Q66-10-4-10", "M-6 0V80", "M66 0V80"];
-  const base =
-    isRow || index > 1
-      ? [fillRect(createRect(-8, tube.height - 3, 76, 6), WHITE)]
-      : [];
+function drawLockSurround(display: Rect): SceneNode[] {
+  const dome = createBand(
+    insetRect(display, -2, 0),
+    display.y - 1,
+    getBottom(display) - 3,
+  );
   return [
-    strokePath(edges[index], withAlpha(WHITE, 0.75), 2),
-    ...base,
-    drawLockCathode(
-      digit,
-      offsetRect(getLockCathodeBox(tube), index % 2 === 0 ? 3 : -3, 0),
+    fillPath(createDomePath(dome), withAlpha(WHITE, 0.1)),
+    strokePath(createDomePath(dome), withAlpha(WHITE, 0.8), 1.1),
+    fillCircle(offsetPoint(getRectPoint(dome, 0.5, 0), 0, -2.8), 2.4, WHITE),
+    fillRect(
+      createBand(insetRect(dome, -1, 0), getBottom(dome), getBottom(dome) + 3),
+      WHITE,
+      1.5,
     ),
   ];
 }
@@ -363,6 +219,12 @@ export const bellJarFace = defineNixieFace({
       ),
     ],
   },
-  drawLockTube,
+  drawLockTube: (tube, digit, index) => [
+    drawLockCathode(
+      digit,
+      offsetRect(getLockCathodeBox(tube), index % 2 === 0 ? 5 : -5, 0),
+    ),
+  ],
+  drawLockSurround,
   drawWallpaper,
 });

@@ -2,62 +2,35 @@
 import type { ClockPlans } from "../primitives/clockStage";
 import { mixColours, WHITE, withAlpha } from "../primitives/colours";
 import {
-  createCenteredRect,
   createPoint,
-  createRange,
   createRect,
   getBottom,
   getCenter,
-  getPolarPoint,
   getRectPoint,
-  getRight,
   insetRect,
   offsetRect,
-  ORIGIN,
 } from "../primitives/geometry";
 import {
-  createDiagonalGradient,
   createHorizontalGradient,
   createRadialGradient,
-  createVerticalGradient,
 } from "../primitives/gradients";
+import { createDropShadows, drawLightPool } from "../primitives/lighting";
+import { createPolishedGradient, METALS } from "../primitives/metals";
 import {
-  createDropShadows,
-  drawInnerShadow,
-  drawLightPool,
-} from "../primitives/lighting";
-import type { Metal } from "../primitives/metals";
-import {
-  createPolishedGradient,
-  createTurnedGradient,
-  drawBezel,
-  METALS,
-} from "../primitives/metals";
-import {
-  fillCircle,
-  fillPath,
   fillRect,
   ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  createArcPath,
-  createCirclePath,
-  createPolygonPath,
-  createRectPath,
-  createTickPath,
-  formatPath,
-} from "../primitives/paths";
+import { createRectPath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import {
   createBand,
   drawDots,
   listGridPoints,
 } from "../primitives/surfaceLayout";
-import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
-import type { Point, Rect, SceneNode } from "../scene";
+import type { Rect, SceneNode } from "../scene";
 import {
   drawGlowingPath,
   drawLitCathode,
@@ -75,6 +48,7 @@ import {
   drawUprightRear,
   getCathodeBox,
 } from "./parts/glassTube";
+import { drawManifold, drawPipe, drawRiser } from "./parts/pipework";
 import { drawSeparatorLamps } from "./parts/separator";
 
 /** `accessory` is the riser pipe, which carries the gauge and the valve. */
@@ -184,161 +158,6 @@ function drawBrickwork(bounds: Rect): SceneNode[] {
   ];
 }
 
-/** `isHorizontal` is the direction of the pipe's axis. */
-function drawPipe(
-  pipe: Rect,
-  metal: Metal = METALS.copper,
-  isHorizontal = pipe.width > pipe.height,
-): SceneNode {
-  const createGradient = isHorizontal
-    ? createVerticalGradient
-    : createHorizontalGradient;
-  return fillRect(
-    pipe,
-    createGradient(pipe, [
-      metal.shade,
-      [0.24, metal.highlight],
-      [0.45, metal.base],
-      [0.85, metal.shade],
-      "#1C0B04",
-    ]),
-    1,
-    createDropShadows(2.6, 0.7),
-  );
-}
-
-function drawValveWheel(center: Point, radius: number): SceneNode {
-  const wheel =
-    createCirclePath(ORIGIN, 17) +
-    createTickPath(ORIGIN, 3, 17, { count: 5, startDegrees: 14 });
-  return translateNodes(
-    center,
-    [
-      strokePath(wheel, "#7A100C", 5, { shadows: createDropShadows(3, 0.7) }),
-      translateNodes(createPoint(-0.5, -0.6), [
-        strokePath(
-          wheel,
-          createDiagonalGradient(createCenteredRect(ORIGIN, 36), [
-            "#F4604A",
-            "#B81E16",
-          ]),
-          2.8,
-        ),
-      ]),
-      strokePath(
-        createArcPath(ORIGIN, 17.6, 290, 340),
-        "#FFD5C8AA",
-        0.9,
-        ROUND_STROKE,
-      ),
-      fillPath(
-        createPolygonPath(
-          createRange(6).map((index) => getPolarPoint(ORIGIN, 5.4, index * 60)),
-        ),
-        createTurnedGradient(ORIGIN, METALS.brass),
-      ),
-      fillCircle(ORIGIN, 2, METALS.brass.shade),
-    ],
-    radius / 20,
-  );
-}
-
-function drawPressureGauge(center: Point, radius: number): SceneNode {
-  const dial = createCenteredRect(ORIGIN, 34);
-  return translateNodes(
-    center,
-    [
-      fillCircle(
-        ORIGIN,
-        19.5,
-        createDiagonalGradient(dial, ["#F6EBCB", "#CDB684"]),
-        createDropShadows(3, 0.7),
-      ),
-      strokePath(createArcPath(ORIGIN, 13.2, 80, 130), "#C2261B", 2.6),
-      strokePath(
-        createTickPath(ORIGIN, 12.6, 14.6, {
-          count: 21,
-          startDegrees: -130,
-          stepDegrees: 13,
-        }),
-        "#2A1B0E",
-        0.4,
-      ),
-      strokePath(
-        createTickPath(ORIGIN, 10.8, 14.6, {
-          count: 6,
-          startDegrees: -130,
-          stepDegrees: 52,
-        }),
-        "#2A1B0E",
-        0.9,
-      ),
-      drawLabel("PSI", createPoint(0, 9), {
-        font: "Oswald-Medium",
-        size: 4.6,
-        fill: "#2A1B0E",
-      }),
-      fillPath("M-4 3.4 9.5-9.5-2.4 4.8Z", "#17110B"),
-      fillCircle(ORIGIN, 1.8, METALS.brass.base),
-      drawInnerShadow(createCirclePath(ORIGIN, 17), dial, 1.4),
-      ...drawBezel(ORIGIN, 20, 3.6, METALS.brass),
-    ],
-    radius / 20,
-  );
-}
-
-function drawRiser(riser: Rect): SceneNode[] {
-  if (riser.width > riser.height) {
-    return [
-      drawPipe(riser),
-      drawPressureGauge(getRectPoint(riser, 0.33, 0.5), 17),
-      drawValveWheel(getRectPoint(riser, 0.67, 0.5), 16),
-    ];
-  }
-  return [
-    drawPipe(riser),
-    drawPressureGauge(getRectPoint(riser, 0.5, 0.36), riser.height * 0.17),
-    drawValveWheel(getRectPoint(riser, 0.5, 0.76), riser.height * 0.16),
-  ];
-}
-
-/** The main below `tubes`, with a tee for each. */
-function drawManifold(bounds: Rect, tubes: Rect[]): SceneNode[] {
-  const main = createBand(
-    bounds,
-    getBottom(tubes[0]) + 6,
-    getBottom(tubes[0]) + 19,
-  );
-  return [
-    drawPipe(main),
-    ...tubes.flatMap((tube) => {
-      const tee = createCenteredRect(
-        createPoint(getCenter(tube).x, getCenter(main).y),
-        tube.width * 0.62,
-        16,
-      );
-      return [
-        drawPipe(
-          createRect(
-            getCenter(tube).x - tube.width * 0.17,
-            main.y - 30,
-            tube.width * 0.34,
-            32,
-          ),
-        ),
-        drawPipe(tee),
-        ...[tee.x, getRight(tee)].map((x) =>
-          drawPipe(
-            createCenteredRect(createPoint(x, getCenter(tee).y), 3.4, 18.5),
-            METALS.brass,
-            true,
-          ),
-        ),
-      ];
-    }),
-  ];
-}
-
 function drawBackground(stage: NixieStage): SceneNode[] {
   const { bounds, accessory, tubes, rows, caption } = stage;
   const plate = insetRect(caption, -8, -2);
@@ -379,8 +198,9 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
   return [
     ...drawBrickwork(bounds),
     drawLightPool(getCenter(lamp), 120, NEON_GLOW.halo, 0.3),
-    ...drawRiser(createRect(142, 170, 17, 190)),
-    drawPipe(createRect(142, bounds.y, 17, 190 - bounds.y)),
+    drawPipe(createRect(142, 196, bounds.width, 17)),
+    ...drawRiser(createRect(142, 196, 17, 164)),
+    drawPipe(createRect(139, 193, 23, 23), METALS.brass, true),
     ...drawManifold(bounds, [lamp]),
     drawWholeTube(TUBE_ART, lamp, drawFilament),
   ];
@@ -401,13 +221,24 @@ export const boilerRoomFace = defineNixieFace({
   drawLockTube: (tube, digit) => [
     strokePath(createCagePath(tube), withAlpha(WHITE, 0.5), 1.8),
     strokePath(
-      formatPath`M-8 ${tube.height + 1}H68M30 ${tube.height - 7}v8M0 ${tube.height - 8}H60`,
+      formatPath`M30 ${tube.height - 7}v8M0 ${tube.height - 8}H60`,
       WHITE,
       4.5,
     ),
     drawLockCathode(
       digit,
       offsetRect(insetRect(getLockCathodeBox(tube), 2, 2), 0, -2),
+    ),
+  ],
+  drawLockSurround: (display) => [
+    fillRect(
+      createBand(
+        insetRect(display, -2, 0),
+        getBottom(display),
+        getBottom(display) + 2.6,
+      ),
+      WHITE,
+      1.3,
     ),
   ],
   drawWallpaper,

@@ -219,7 +219,7 @@ function drawLockTube(tube: Rect, digit: string): SceneNode[] {
         withAlpha(WHITE, 0.6),
       ]),
     ),
-    fillRect(createRect(-3, tube.height + 1, 66, 3), WHITE),
+    fillRect(createRect(2, tube.height + 1, 56, 3), WHITE),
     drawLockCathode(
       digit,
       createCenteredRect(getCenter(tube), 28, tube.height * 0.68),

@@ -1,4 +1,5 @@
 /** Edge Lit: stacks of acrylic plates, each engraved with one numeral and lit from its foot. */
+import type { FontName } from "../fonts";
 import { getSizeForCapHeight } from "../fonts";
 import type { ClockPlans } from "../primitives/clockStage";
 import {
@@ -39,8 +40,9 @@ import {
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { createBand, drawDots } from "../primitives/surfaceLayout";
+import type { TextStyle } from "../primitives/text";
 import { drawLabel } from "../primitives/text";
-import type { Paint, Point, Rect, SceneNode, Shadow } from "../scene";
+import type { Point, Rect, SceneNode } from "../scene";
 import { drawSpill } from "./parts/cathodes";
 import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
 import { defineNixieFace } from "./parts/defineNixieFace";
@@ -88,14 +90,14 @@ function createPlatePath(plate: Rect): string {
 function drawEngraving(
   digit: string,
   plate: Rect,
-  fill: Paint,
-  shadows?: Shadow[],
+  style: Pick<TextStyle, "fill" | "shadows">,
+  font: FontName = "Jost-Light",
 ): SceneNode {
-  const size = getSizeForCapHeight("Jost-Light", 50);
+  const size = getSizeForCapHeight(font, 50);
   const stretch = Math.min(1.6, (plate.height * 0.68) / 50);
   return translateNodes(
     getCenter(plate),
-    [drawLabel(digit, ORIGIN, { font: "Jost-Light", size, fill, shadows })],
+    [drawLabel(digit, ORIGIN, { ...style, font, size })],
     1,
     stretch,
   );
@@ -137,7 +139,7 @@ const TUBE_ART: TubeArt = {
       const plate = getPlate(tube, PLATE_COUNT - 1 - index);
       return [
         fillPath(createPlatePath(plate), "#0A03122A"),
-        drawEngraving("83502"[index], plate, "#E3D5FF0E"),
+        drawEngraving("83502"[index], plate, { fill: "#E3D5FF0E" }),
         strokePath(
           createPlatePath(plate),
           createDiagonalGradient(plate, ["#E3D5FF77", "#E3D5FF22"]),
@@ -150,11 +152,14 @@ const TUBE_ART: TubeArt = {
     return [
       drawSpill(insetRect(tube, -12), LIGHT, 0.16),
       ...drawLitPlate(plate),
-      drawEngraving(digit, getPlate(tube, 1), "#FFF0F6", [
-        createShadow(LIGHT, 10),
-        createShadow(LIGHT, 3),
-        createShadow("#FFB0CE", 1),
-      ]),
+      drawEngraving(digit, getPlate(tube, 1), {
+        fill: "#FFF0F6",
+        shadows: [
+          createShadow(LIGHT, 10),
+          createShadow(LIGHT, 3),
+          createShadow("#FFB0CE", 1),
+        ],
+      }),
     ];
   },
   drawFront: (tube) => {
@@ -281,10 +286,7 @@ function drawLockTube(tube: Rect, digit: string): SceneNode[] {
         1.4,
       ),
     ),
-    drawEngraving(digit, getPlate(tube, 0), WHITE, [
-      createShadow(WHITE, 1.4),
-      createShadow(WHITE, 1.4),
-    ]),
+    drawEngraving(digit, getPlate(tube, 0), { fill: WHITE }, "Jost-Medium"),
   ];
 }
 

@@ -10,7 +10,6 @@ import {
   getRectPoint,
   getRight,
   insetRect,
-  offsetPoint,
   offsetRect,
   splitIntoColumns,
   splitIntoRows,
@@ -29,7 +28,6 @@ import { METALS } from "../primitives/metals";
 import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
 import {
   createEllipsePath,
-  createPolygonPath,
   createRectPath,
   formatPath,
 } from "../primitives/paths";
@@ -39,8 +37,7 @@ import { drawSpill } from "./parts/cathodes";
 import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
 import { defineNixieFace } from "./parts/defineNixieFace";
 import { createHoneycombPath, drawMesh } from "./parts/glassTube";
-import type { Segment } from "./parts/segments";
-import { listSegments } from "./parts/segments";
+import { createBarsPath, listSegments } from "./parts/segments";
 
 const PHOSPHOR = "#19F0D2";
 
@@ -69,25 +66,6 @@ const PLANS: ClockPlans = {
 
 function getBox(tube: Rect): Rect {
   return insetRect(tube, 14, 12);
-}
-
-/** Segments as bars with pointed ends. */
-function createBarsPath(segments: Segment[], thickness: number): string {
-  return segments
-    .map(([from, to]) => {
-      const scale = thickness / 2 / Math.hypot(to.x - from.x, to.y - from.y);
-      const dx = (to.x - from.x) * scale;
-      const dy = (to.y - from.y) * scale;
-      return createPolygonPath([
-        from,
-        offsetPoint(from, dx - dy, dy + dx),
-        offsetPoint(to, -dx - dy, -dy + dx),
-        to,
-        offsetPoint(to, -dx + dy, -dy - dx),
-        offsetPoint(from, dx + dy, dy - dx),
-      ]);
-    })
-    .join("");
 }
 
 function createDigitPath(digit: string, tube: Rect, thickness = 7): string {

@@ -1,18 +1,15 @@
 /** Laboratory: a grey bench counter with a red filter window and toggle switches. */
 import type { ClockPlans } from "../primitives/clockStage";
-import { BLACK, WHITE, withAlpha } from "../primitives/colours";
+import { WHITE, withAlpha } from "../primitives/colours";
 import {
-  createCenteredRect,
   createPoint,
   createRange,
   createRect,
   getBottom,
-  getPolarPoint,
   getRectPoint,
   getRight,
   insetRect,
   offsetPoint,
-  splitIntoColumns,
 } from "../primitives/geometry";
 import {
   createDiagonalGradient,
@@ -25,22 +22,16 @@ import {
   drawInnerShadow,
   drawLitGround,
 } from "../primitives/lighting";
-import { createTurnedGradient, drawBezel, METALS } from "../primitives/metals";
 import {
-  fillCircle,
-  fillPath,
   fillPathWithHoles,
   fillRect,
-  rotateNodes,
   ROUND_STROKE,
   strokeCircle,
   strokePath,
 } from "../primitives/nodes";
 import {
   createLinePath,
-  createPolygonPath,
   createRectPath,
-  createTickPath,
   formatPath,
 } from "../primitives/paths";
 import {
@@ -49,9 +40,9 @@ import {
   createRulingPath,
   getBoundingRect,
 } from "../primitives/surfaceLayout";
-import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
-import type { Point, Rect, SceneNode } from "../scene";
+import type { Rect, SceneNode } from "../scene";
+import { drawControls, drawLegend } from "./parts/benchControls";
 import type { GlowColours } from "./parts/cathodes";
 import {
   drawGlowingPath,
@@ -70,7 +61,6 @@ const GLOW: GlowColours = {
   sheath: "#FF6A48",
   halo: "#FF1208",
 };
-const LEGEND_COLOUR = "#23282C";
 
 /** `accessory` is the row of controls. */
 const PLANS: ClockPlans = {
@@ -133,99 +123,6 @@ function getWindow({ display, caption, shape }: NixieStage): Rect {
     -5,
     -4,
   );
-}
-
-function drawLegend(text: string, anchor: Point, size = 6.5): SceneNode {
-  return drawLabel(text, anchor, {
-    font: FONT,
-    size,
-    letterSpacing: 0.7,
-    fill: LEGEND_COLOUR,
-  });
-}
-
-function drawToggle(center: Point, direction: number): SceneNode[] {
-  const tip = offsetPoint(center, 0, direction * 9);
-  return [
-    fillPath(
-      createPolygonPath(
-        createRange(6).map((index) =>
-          getPolarPoint(center, 7.4, 30 + index * 60),
-        ),
-      ),
-      createTurnedGradient(center, METALS.chrome),
-      createDropShadows(1, 0.5),
-    ),
-    fillCircle(center, 4.4, "#5B6168"),
-    fillCircle(center, 3, "#15181B"),
-    fillPath(
-      formatPath`M${center.x - 1.5} ${center.y}L${tip.x - 2.7} ${tip.y}a2.7 2.7 0 0 ${direction < 0 ? 1 : 0} 5.4 0L${center.x + 1.5} ${center.y}Z`,
-      createHorizontalGradient(createCenteredRect(center, 5.4), [
-        "#8A9098",
-        [0.3, WHITE],
-        "#4A5057",
-      ]),
-      createDropShadows(2.6, 0.45),
-    ),
-  ];
-}
-
-function drawRangeKnob(center: Point): SceneNode[] {
-  return [
-    strokePath(
-      createTickPath(center, 12.4, 14.6, {
-        count: 7,
-        startDegrees: -120,
-        stepDegrees: 40,
-      }),
-      LEGEND_COLOUR,
-      0.7,
-    ),
-    fillCircle(
-      center,
-      10.6,
-      createDiagonalGradient(createCenteredRect(center, 21), [
-        "#4A4E53",
-        "#0B0C0E",
-      ]),
-      createDropShadows(2, 0.5),
-    ),
-    rotateNodes(center, 40, [
-      fillRect(
-        createCenteredRect(center, 6.4, 23),
-        createHorizontalGradient(createCenteredRect(center, 6.4), [
-          "#5C6167",
-          "#17191C",
-        ]),
-        2.6,
-        createDropShadows(1, 0.6),
-      ),
-      strokePath(formatPath`M${center.x} ${center.y - 3}v-8`, WHITE, 1),
-    ]),
-  ];
-}
-
-function drawInputSocket(center: Point): SceneNode[] {
-  return [
-    fillCircle(center, 8.6, "#EDE8D8", createDropShadows(2, 0.5)),
-    ...drawBezel(center, 8.6, 4.2, METALS.chrome),
-    fillCircle(center, 1.7, METALS.brass.base),
-    fillCircle(center, 0.9, BLACK),
-  ];
-}
-
-function drawControls(row: Rect): SceneNode[] {
-  const cells = splitIntoColumns(row, 4);
-  const centers = cells.map((cell) => getRectPoint(cell, 0.5, 0.4));
-  return [
-    ...["POWER", "HOLD", "RANGE", "INPUT"].map((legend, index) =>
-      drawLegend(legend, getRectPoint(cells[index], 0.5, 0.9)),
-    ),
-    ...drawToggle(centers[0], -1),
-    ...drawToggle(centers[1], 1),
-    ...drawRangeKnob(centers[2]),
-    ...drawInputSocket(centers[3]),
-  ];
 }
 
 function drawEnamel(bounds: Rect): SceneNode[] {

@@ -21,7 +21,8 @@ const DIGIT_STROKES = [
   "M18-38C10-58-22-50-19-27C-17-8 23 2 22 26C21 56-25 56-23 28C-21 4 16-8 19-32",
   "M21-36C10-60-24-48-23-19C-22 6 14 4 22-34Q20 10 10 50",
 ];
-/** Each bristle of the stroke: its offset, and a dash pattern that skips where the slate's tooth shows. */
+const CELL_WIDTH = 66;
+/** The parallel strands of a stroke: each has an offset, and a dash pattern that skips where the slate's tooth shows. */
 const STRANDS = [
   { x: -3.4, y: -0.6, dash: [7, 1, 2, 1.6, 11, 0.8] },
   { x: 3.4, y: 0.8, dash: [3, 1.2, 9, 0.9, 5, 2] },
@@ -39,7 +40,7 @@ export function drawChalkDigits(
 ): SceneNode[] {
   const cellWidth = box.width / 2;
   const scaleY = box.height / 100;
-  const scaleX = Math.min(scaleY, cellWidth / 66);
+  const scaleX = Math.min(scaleY, cellWidth / CELL_WIDTH);
   return [...digits].flatMap((digit, index) => {
     if (digit === " ") {
       return [];
@@ -47,7 +48,7 @@ export function drawChalkDigits(
     const path = DIGIT_STROKES[Number(digit)];
     const center = offsetPoint(
       getCenter(box),
-      (index - (digits.length - 1) / 2) * 66 * scaleX,
+      (index - (digits.length - 1) / 2) * CELL_WIDTH * scaleX,
       0,
     );
     const strands = STRANDS.map(({ dash, ...offset }) =>

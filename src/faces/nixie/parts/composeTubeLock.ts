@@ -5,26 +5,29 @@ import {
   composeLockMargin,
   hasLockMargin,
 } from "../../primitives/clockCaption";
+import { WHITE } from "../../primitives/colours";
 import { getTimeDigits } from "../../primitives/digits";
 import {
   createCenteredRect,
   createRect,
   getCenter,
+  getRectPoint,
   offsetPoint,
   splitIntoColumns,
   splitIntoRows,
 } from "../../primitives/geometry";
 import { selectLayout } from "../../primitives/layout";
 import { createStage } from "../../primitives/stage";
+import { drawDots, getBoundingRect } from "../../primitives/surfaceLayout";
 import type { Composition, Rect, SceneNode, Size } from "../../scene";
 import { drawInTubeUnits } from "./tubeUnits";
 
-/** `tube` is 60 wide, and 80 to 125 tall. `digit` is a space in an unlit tube. `index` runs from 0 to 3. */
-export type DrawLockTube = (
-  tube: Rect,
-  digit: string,
-  index: number,
-) => SceneNode[];
+export interface TubeLockArt {
+  /** `tube` is 60 wide, and 80 to 125 tall. `digit` is a space in an unlit tube. `index` runs from 0 to 3. */
+  drawLockTube: (tube: Rect, digit: string, index: number) => SceneNode[];
+  /** Draws what the tubes share. `display` is their bounding box, in points. */
+  drawLockSurround?: (display: Rect) => SceneNode[];
+}
 
 /** The box of a numeral that leaves room for a tube's outline. */
 export function getLockCathodeBox(tube: Rect): Rect {
@@ -39,7 +42,7 @@ export function composeTubeLock(
   input: FaceInput,
   size: Size,
   font: FontName,
-  drawTube: DrawLockTube,
+  { drawLockTube, drawLockSurround }: TubeLockArt,
 ): Composition {
   const isRectangle = selectLayout(size) === "wide";
   const stage = createStage(size, isRectangle ? 172 : 76, 76);
@@ -48,15 +51,15 @@ export function composeTubeLock(
       ? composeLockMargin(input, stage, font)
       : undefined;
   const panels = isRectangle
-    ? splitIntoColumns(createRect(5, 5, margin ? 139 : 162, 66), 2, 9)
-    : splitIntoRows(createRect(15, 8, 46, 60), 2, 2);
+    ? splitIntoColumns(createRect(7, 7, margin ? 137 : 158, 61), 2, 11)
+    : splitIntoRows(createRect(16, 9, 44, 58), 2, 2);
   const frames = panels.flatMap((panel) => splitIntoColumns(panel, 2, 2.5));
   const tubes = getTimeDigits(input).map((digit, index) =>
     stage.createSprite(
       `tube-${index}-${digit}`,
       frames[index],
       (frame) => [
-        drawInTubeUnits(frame, (tube) => drawTube(tube, digit, index)),
+        drawInTubeUnits(frame, (tube) => drawLockTube(tube, digit, index)),
       ],
       {
         padding: 5,
@@ -64,5 +67,27 @@ export function composeTubeLock(
       },
     ),
   );
-  return { ...margin, layers: [...tubes, ...(margin?.layers ?? [])] };
+  const display = getBoundingRect(panels);
+  const drawSurround = () => [
+    ...(drawLockSurround?.(display) ?? []),
+    ...(isRectangle
+      ? [
+          drawDots(
+            [0.4, 0.64].map((fractionY) =>
+              getRectPoint(display, 0.5, fractionY),
+            ),
+            WHITE,
+            3.2,
+          ),
+        ]
+      : []),
+  ];
+  return {
+    ...margin,
+    layers: [
+      stage.createLayer(`surround-${display.width}`, stage.frame, drawSurround),
+      ...tubes,
+      ...(margin?.layers ?? []),
+    ],
+  };
 }

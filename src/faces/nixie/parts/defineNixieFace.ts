@@ -21,7 +21,7 @@ import type {
   SceneNode,
   Size,
 } from "../../scene";
-import type { DrawLockTube } from "./composeTubeLock";
+import type { TubeLockArt } from "./composeTubeLock";
 import { composeTubeLock } from "./composeTubeLock";
 import { drawInTubeUnits, TUBE_WIDTH } from "./tubeUnits";
 
@@ -41,7 +41,7 @@ export interface TubeArt {
   drawFront?: (tube: Rect) => SceneNode[];
 }
 
-export interface NixieDesign {
+export interface NixieDesign extends TubeLockArt {
   backgroundColour: Colour;
   plans: ClockPlans;
   /** The space between the two tubes of a panel, as a fraction of the panel's width. */
@@ -56,7 +56,7 @@ export interface NixieDesign {
     getFrame: (stage: NixieStage) => Rect;
     draw: (stage: NixieStage) => SceneNode[];
   };
-  drawLockTube: DrawLockTube;
+
   drawWallpaper: (bounds: Rect) => SceneNode[];
 }
 
@@ -162,7 +162,7 @@ export function defineNixieFace(design: NixieDesign): Face {
     },
     composeColour: (input, size) => composeColour(design, input, size),
     composeLock: (input, size) =>
-      composeTubeLock(input, size, design.caption.font, design.drawLockTube),
+      composeTubeLock(input, size, design.caption.font, design),
     composeWallpaper: (_input, size) =>
       composeStillPicture(size, design.drawWallpaper),
   });

@@ -1,6 +1,6 @@
 /** The geometry of a seven-segment numeral. */
 import { getRectPoint, offsetPoint } from "../../primitives/geometry";
-import { createLinePath } from "../../primitives/paths";
+import { createLinePath, createPolygonPath } from "../../primitives/paths";
 import type { Point, Rect } from "../../scene";
 
 export type Segment = [from: Point, to: Point];
@@ -54,5 +54,24 @@ export function createSegmentLines(
 ): string {
   return listSegments(digit, box, gap)
     .map((segment) => createLinePath(...segment))
+    .join("");
+}
+
+/** Segments as bars with pointed ends. */
+export function createBarsPath(segments: Segment[], thickness: number): string {
+  return segments
+    .map(([from, to]) => {
+      const scale = thickness / 2 / Math.hypot(to.x - from.x, to.y - from.y);
+      const dx = (to.x - from.x) * scale;
+      const dy = (to.y - from.y) * scale;
+      return createPolygonPath([
+        from,
+        offsetPoint(from, dx - dy, dy + dx),
+        offsetPoint(to, -dx - dy, -dy + dx),
+        to,
+        offsetPoint(to, -dx + dy, -dy - dx),
+        offsetPoint(from, dx + dy, dy - dx),
+      ]);
+    })
     .join("");
 }
