@@ -22,8 +22,8 @@ import {
   drawLaserBeams,
   drawSkyline,
 } from "./parts/curtainWalls";
-import { drawLanterns,drawLanternString } from "./parts/lanterns";
-import { drawLeafMass,FOLIAGE } from "./parts/plants";
+import { drawLanterns, drawLanternString } from "./parts/lanterns";
+import { drawLeafMass, FOLIAGE } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,
@@ -35,7 +35,7 @@ import { markEmissive, markFloodlit } from "./scene/grading";
 
 const WATER_Y = 144;
 const CLADDING = "#F4F2EA";
-/** Trumpet trees, yellow flame, monsoon green and bougainvillea. */
+/** Trumpet trees, yellow flame, ixora and bougainvillea. */
 const FLOWER_COLOURS: Record<Season, Colour> = {
   spring: "#F6B0CC",
   summer: "#F4C430",
