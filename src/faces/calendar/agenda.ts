@@ -19,7 +19,8 @@ import {
   drawLitGround,
 } from "../primitives/lighting";
 import { clipNodes, fillPath, fillRect } from "../primitives/nodes";
-import { drawSurfaceGrain, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawSurfaceGrain } from "../primitives/pageGrounds";
 import {
   drawFittedText,
   getBand,

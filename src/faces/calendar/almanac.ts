@@ -31,7 +31,7 @@ import {
   strokeCircle,
   strokePath,
 } from "../primitives/nodes";
-import { LOCK_FAINT_COLOUR, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
 import {
   drawFitted,
   drawFittedText,
@@ -40,6 +40,7 @@ import {
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import {
   createCirclePath,
   createRectPath,

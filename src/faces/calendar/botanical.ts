@@ -10,7 +10,8 @@ import {
 } from "../primitives/geometry";
 import { drawLightPool } from "../primitives/lighting";
 import { fillPath, strokePath } from "../primitives/nodes";
-import { drawMatteGround, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawMatteGround } from "../primitives/pageGrounds";
 import {
   drawFitted,
   drawFittedText,

@@ -22,7 +22,7 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import type { Page, PageRegions } from "../primitives/page";
-import { drawMatteGround, LOCK_SECONDARY_COLOUR } from "../primitives/page";
+import { drawMatteGround } from "../primitives/pageGrounds";
 import {
   drawFittedText,
   getBottomStrip,
@@ -31,6 +31,7 @@ import {
   splitIntoCells,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_SECONDARY_COLOUR } from "../primitives/pageVariants";
 import {
   createRectPath,
   formatPath,

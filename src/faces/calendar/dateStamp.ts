@@ -23,11 +23,8 @@ import {
   rotateNodes,
   strokePath,
 } from "../primitives/nodes";
-import {
-  drawMatteGround,
-  drawSurfaceGrain,
-  splitPage,
-} from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawMatteGround, drawSurfaceGrain } from "../primitives/pageGrounds";
 import {
   drawFitted,
   drawFittedText,

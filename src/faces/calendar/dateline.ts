@@ -12,12 +12,12 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
+import { drawMatteGround } from "../primitives/pageGrounds";
 import {
   composeStaticWallpaper,
   createLockPage,
-  drawMatteGround,
   LOCK_SECONDARY_COLOUR,
-} from "../primitives/page";
+} from "../primitives/pageVariants";
 import {
   createCirclePath,
   createEllipsePath,

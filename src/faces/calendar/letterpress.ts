@@ -17,11 +17,8 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  drawSurfaceGrain,
-  LOCK_SECONDARY_COLOUR,
-  splitPage,
-} from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawSurfaceGrain } from "../primitives/pageGrounds";
 import {
   drawFittedText,
   getBand,
@@ -30,6 +27,7 @@ import {
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_SECONDARY_COLOUR } from "../primitives/pageVariants";
 import { createRectPath } from "../primitives/paths";
 import type { TextStyle } from "../primitives/text";
 import { drawLabel } from "../primitives/text";

@@ -20,18 +20,15 @@ import {
 } from "../primitives/gradients";
 import { drawSoftShape } from "../primitives/lighting";
 import { fillRect, ROUND_STROKE, strokePath } from "../primitives/nodes";
-import {
-  drawMatteGround,
-  drawWoodBoard,
-  LOCK_FAINT_COLOUR,
-  splitPage,
-} from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawMatteGround, drawWoodBoard } from "../primitives/pageGrounds";
 import {
   drawFitted,
   drawFittedText,
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { drawLabel, drawText } from "../primitives/text";
 import type { Colour, PathNode, Rect, SceneNode } from "../scene";

@@ -27,12 +27,13 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { LOCK_FAINT_COLOUR, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
 import {
   drawFitted,
   drawFittedText,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import { formatPath } from "../primitives/paths";
 import { drawText } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";

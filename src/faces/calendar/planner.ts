@@ -24,7 +24,8 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { drawMatteGround, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawMatteGround } from "../primitives/pageGrounds";
 import {
   drawFitted,
   drawFittedText,

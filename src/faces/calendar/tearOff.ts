@@ -24,11 +24,8 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  drawMatteGround,
-  drawSurfaceGrain,
-  splitPage,
-} from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawMatteGround, drawSurfaceGrain } from "../primitives/pageGrounds";
 import {
   drawFitted,
   drawFittedText,

@@ -41,17 +41,15 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import type { Page, PageRegions } from "../primitives/page";
-import {
-  drawMatteGround,
-  LOCK_SECONDARY_COLOUR,
-  splitAboveFooter,
-} from "../primitives/page";
+import { splitAboveFooter } from "../primitives/page";
+import { drawMatteGround } from "../primitives/pageGrounds";
 import {
   drawFittedText,
   getBottomStrip,
   getLeftStrip,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_SECONDARY_COLOUR } from "../primitives/pageVariants";
 import {
   createLinePath,
   createPolygonPath,

@@ -18,7 +18,8 @@ import {
 } from "../primitives/gradients";
 import { createDropShadows } from "../primitives/lighting";
 import { fillRect } from "../primitives/nodes";
-import { drawMatteGround, splitAboveFooter } from "../primitives/page";
+import { splitAboveFooter } from "../primitives/page";
+import { drawMatteGround } from "../primitives/pageGrounds";
 import { drawFittedText, trimRect } from "../primitives/pageRegions";
 import { drawLabel, drawText } from "../primitives/text";
 import type { Colour, Rect, SceneNode } from "../scene";

@@ -15,12 +15,13 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { LOCK_FAINT_COLOUR, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
 import {
   drawFittedText,
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import { formatPath } from "../primitives/paths";
 import { drawLabel, drawText } from "../primitives/text";
 import { drawBrushMarks } from "../primitives/textures";

@@ -39,7 +39,8 @@ import {
   strokeCircle,
   strokePath,
 } from "../primitives/nodes";
-import { drawMatteGround, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawMatteGround } from "../primitives/pageGrounds";
 import {
   drawFitted,
   drawFittedText,

@@ -27,13 +27,14 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { drawMatteGround, LOCK_SECONDARY_COLOUR } from "../primitives/page";
+import { drawMatteGround } from "../primitives/pageGrounds";
 import {
   drawFitted,
   getFittedRect,
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_SECONDARY_COLOUR } from "../primitives/pageVariants";
 import { createEllipsePath, formatPath } from "../primitives/paths";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";

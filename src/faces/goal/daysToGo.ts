@@ -16,17 +16,15 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import {
-  drawSurfaceGrain,
-  LOCK_FAINT_COLOUR,
-  splitPage,
-} from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawSurfaceGrain } from "../primitives/pageGrounds";
 import {
   getBand,
   getBottomStrip,
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import { createTickPath, formatPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import type { Colour, Point, Rect, SceneNode } from "../scene";

@@ -14,7 +14,7 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { drawMatteGround, drawWoodBoard } from "../primitives/page";
+import { drawMatteGround, drawWoodBoard } from "../primitives/pageGrounds";
 import {
   drawFitted,
   getFittedRect,

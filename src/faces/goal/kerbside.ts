@@ -25,7 +25,7 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import type { PageRegions } from "../primitives/page";
-import { drawMatteGround } from "../primitives/page";
+import { drawMatteGround } from "../primitives/pageGrounds";
 import {
   drawFittedText,
   getBottomStrip,

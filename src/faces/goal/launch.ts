@@ -32,7 +32,7 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import type { Page, PageRegions } from "../primitives/page";
-import { LOCK_SECONDARY_COLOUR, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
 import {
   drawFitted,
   getBand,
@@ -40,6 +40,7 @@ import {
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_SECONDARY_COLOUR } from "../primitives/pageVariants";
 import {
   createCirclePath,
   createRectPath,

@@ -35,17 +35,14 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  drawMatteGround,
-  drawSurfaceGrain,
-  LOCK_FAINT_COLOUR,
-  splitPage,
-} from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawMatteGround, drawSurfaceGrain } from "../primitives/pageGrounds";
 import {
   getTopStrip,
   splitIntoCells,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import {
   createCirclePath,
   createRectPath,

@@ -28,7 +28,7 @@ import {
   getFallbackColours,
   LOCK_FAINT_COLOUR,
   LOCK_SECONDARY_COLOUR,
-} from "../primitives/page";
+} from "../primitives/pageVariants";
 import { createArcPath, formatPath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
 import type {

@@ -35,7 +35,7 @@ import {
   strokeCircle,
   strokePath,
 } from "../primitives/nodes";
-import { LOCK_FAINT_COLOUR, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
 import {
   drawFitted,
   getBand,
@@ -43,6 +43,7 @@ import {
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import {
   createArcPath,
   createCirclePath,

@@ -21,7 +21,7 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { LOCK_FAINT_COLOUR, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
 import {
   drawFitted,
   getBand,
@@ -29,6 +29,7 @@ import {
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import {
   createLinePath,
   createRectPath,

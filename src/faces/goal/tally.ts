@@ -27,7 +27,8 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import { drawMatteGround, drawWoodBoard, splitPage } from "../primitives/page";
+import { splitPage } from "../primitives/page";
+import { drawMatteGround, drawWoodBoard } from "../primitives/pageGrounds";
 import { splitIntoCells, trimRect } from "../primitives/pageRegions";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";

@@ -12,18 +12,20 @@ import { WHITE } from "../../primitives/colours";
 import { createRect, insetRect } from "../../primitives/geometry";
 import { fillRect } from "../../primitives/nodes";
 import type { Page, PageRegions } from "../../primitives/page";
+import { createPage } from "../../primitives/page";
+import {
+  createClockLayers,
+  reserveClockFrame,
+} from "../../primitives/pageClock";
+import { getTopStrip, trimRect } from "../../primitives/pageRegions";
 import {
   composeStaticWallpaper,
-  createClockLayers,
   createLockPage,
-  createPage,
   drawEmblemInFrame,
   getFallbackColours,
   LOCK_FAINT_COLOUR,
   LOCK_SECONDARY_COLOUR,
-  reserveClockFrame,
-} from "../../primitives/page";
-import { getTopStrip, trimRect } from "../../primitives/pageRegions";
+} from "../../primitives/pageVariants";
 import type { TextStyle } from "../../primitives/text";
 import { drawText } from "../../primitives/text";
 import type {

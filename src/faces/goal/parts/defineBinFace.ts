@@ -9,15 +9,15 @@ import type { FontName } from "../../fonts";
 import { WHITE } from "../../primitives/colours";
 import { createRect } from "../../primitives/geometry";
 import type { Page } from "../../primitives/page";
+import { createPage } from "../../primitives/page";
+import { createClockLayers } from "../../primitives/pageClock";
 import {
   composeStaticWallpaper,
-  createClockLayers,
   createLockPage,
-  createPage,
   drawEmblemInFrame,
   getFallbackColours,
   LOCK_SECONDARY_COLOUR,
-} from "../../primitives/page";
+} from "../../primitives/pageVariants";
 import type { TextStyle } from "../../primitives/text";
 import { drawText } from "../../primitives/text";
 import type { Colour, Composition, Rect, SceneNode, Size } from "../../scene";

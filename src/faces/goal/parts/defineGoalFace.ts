@@ -7,17 +7,19 @@ import type { FontName } from "../../fonts";
 import { WHITE } from "../../primitives/colours";
 import { createRect, insetRect } from "../../primitives/geometry";
 import type { Page, PageRegions } from "../../primitives/page";
+import { createPage } from "../../primitives/page";
+import {
+  createClockLayers,
+  reserveClockFrame,
+} from "../../primitives/pageClock";
+import { drawFittedText } from "../../primitives/pageRegions";
 import {
   composeStaticWallpaper,
-  createClockLayers,
   createLockPage,
-  createPage,
   drawEmblemInFrame,
   getFallbackColours,
   LOCK_SECONDARY_COLOUR,
-  reserveClockFrame,
-} from "../../primitives/page";
-import { drawFittedText } from "../../primitives/pageRegions";
+} from "../../primitives/pageVariants";
 import type { Stage } from "../../primitives/stage";
 import type {
   Colour,

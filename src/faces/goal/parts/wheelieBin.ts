@@ -29,13 +29,13 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../../primitives/nodes";
-import { LOCK_FAINT_COLOUR } from "../../primitives/page";
 import {
   drawFitted,
   getTopStrip,
   splitIntoCells,
   trimRect,
 } from "../../primitives/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../../primitives/pageVariants";
 import { createEllipsePath } from "../../primitives/paths";
 import { drawText } from "../../primitives/text";
 import type { Colour, Rect, SceneNode } from "../../scene";
