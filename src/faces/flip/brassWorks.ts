@@ -121,14 +121,8 @@ function drawGround(bounds: Rect): SceneNode {
   return drawLitGround(bounds, "#5A1A1E", "#170608");
 }
 
-function drawBackground({
-  bounds,
-  accessory,
-  display,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, accessory, display, panels, caption, shape } = stage;
   const base = createBand(bounds, shape === "banner" ? 122 : caption.y - 6);
   const plate = insetRect(caption, -6, -2);
   const axles = panels.map((card) =>

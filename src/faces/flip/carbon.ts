@@ -1,11 +1,11 @@
 /** Carbon: chamfered cards of woven fibre on a red anodised axle, against machined titanium. */
+import { getCaptionBand } from "../primitives/clockCaption";
 import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
   createRange,
-  createRect,
   getBottom,
   getCenter,
   getRectPoint,
@@ -166,16 +166,10 @@ function drawLockNut(center: Point, scale = 1): SceneNode {
   );
 }
 
-function drawBackground({
-  bounds,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, panels, shape } = stage;
   const isBanner = shape === "banner";
-  const band = isBanner
-    ? createRect(356, bounds.y, bounds.width, bounds.height)
-    : createBand(bounds, caption.y - 4);
+  const band = getCaptionBand(stage, 4);
   const hexagons = listGridPoints(bounds, 9, 7.8, 4.5);
   return [
     fillRect(

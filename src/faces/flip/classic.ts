@@ -84,12 +84,8 @@ function drawCase(bounds: Rect): SceneNode[] {
 }
 
 /** The cards hang in a well, and the date has a window of its own where there is room. */
-function drawBackground({
-  bounds,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, panels, caption, shape } = stage;
   const dateWindow = insetRect(caption, -8, -2);
   const wells = [
     ...panels.map((card) => insetRect(offsetRect(card, 0, 2.5), -1.5, -4)),

@@ -173,14 +173,8 @@ function drawWings(
   });
 }
 
-function drawBackground({
-  bounds,
-  display,
-  accessory,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, display, accessory, panels, caption, shape } = stage;
   const frame = insetRect(offsetRect(display, 0, 1), -8, -9);
   const isHorizontal = shape === "wide" || shape === "banner";
   const band =

@@ -2,7 +2,7 @@
 import { getTimeParts } from "../../core/time/formatting";
 import { defineFace } from "../defineFace";
 import type { FaceInput } from "../FaceInput";
-import { composeCaption } from "../primitives/clockCaption";
+import { composeCaption, getCaptionBand } from "../primitives/clockCaption";
 import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import {
   composeStillPicture,
@@ -23,11 +23,7 @@ import {
 import { createVerticalGradient } from "../primitives/gradients";
 import { createShadow } from "../primitives/lighting";
 import { fillRect } from "../primitives/nodes";
-import {
-  createBand,
-  drawDots,
-  listGridPoints,
-} from "../primitives/surfaceLayout";
+import { drawDots, listGridPoints } from "../primitives/surfaceLayout";
 import { drawBrushMarks } from "../primitives/textures";
 import type {
   Colour,
@@ -152,22 +148,14 @@ function listBoardCenters(bounds: Rect, anchor: Point, pitch: number): Point[] {
   );
 }
 
-function drawBoard({
-  bounds,
-  panels,
-  display,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBoard(stage: ClockStage): SceneNode[] {
+  const { bounds, panels, display, shape } = stage;
   const pitch = panels[0].height / GLYPH_ROW_COUNT;
   const colon =
     panels[0].y === panels[1].y
       ? [-1, 1].map((side) => offsetPoint(getCenter(display), 0, side * pitch))
       : [];
-  const plate =
-    shape === "banner"
-      ? createRect(352, bounds.y, bounds.width, bounds.height)
-      : createBand(bounds, caption.y - (shape === "square" ? 4 : 8));
+  const plate = getCaptionBand(stage, shape === "square" ? 4 : 7);
   return [
     fillRect(bounds, BOARD_COLOUR),
     ...drawDiscs(

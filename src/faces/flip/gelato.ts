@@ -189,12 +189,8 @@ function drawCounter(counter: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground({
-  bounds,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, panels, caption, shape } = stage;
   const counter = createBand(bounds, shape === "banner" ? 122 : caption.y - 9);
   const coneXs =
     shape === "wide" || shape === "banner"

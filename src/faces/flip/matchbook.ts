@@ -70,8 +70,8 @@ const PLANS: ClockPlans = {
   banner: {
     hours: [14, 10, 140, 96],
     minutes: [162, 10],
-    caption: [320, 52, 146, 58],
-    accessory: [318, 8, 150, 60],
+    caption: [320, 44, 146, 70],
+    accessory: [318, 4, 150, 60],
   },
 };
 
@@ -172,14 +172,9 @@ function drawCover(bounds: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground({
-  bounds,
-  accessory,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
-  const fold = createBand(bounds, shape === "banner" ? 50 : panels[0].y + 22);
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, accessory, panels, caption, shape } = stage;
+  const fold = createBand(bounds, shape === "banner" ? 40 : panels[0].y + 22);
   const strip = createBand(bounds, getBottom(caption) + 4);
   return [
     ...drawCover(bounds),

@@ -143,12 +143,8 @@ function drawCardBack(card: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground({
-  bounds,
-  panels,
-  accessory,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, panels, accessory, shape } = stage;
   const deck =
     shape === "wide"
       ? [-20, -13].map((degrees) =>

@@ -175,12 +175,8 @@ function drawPlateShadow(plate: Rect): SceneNode {
   return fillRect(plate, "#111110", 2.5, createDropShadows(3, 0.6));
 }
 
-function drawBackground({
-  bounds,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, panels, caption, shape } = stage;
   const rail =
     shape === "banner"
       ? insetRect(caption, -6)

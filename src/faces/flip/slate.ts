@@ -149,12 +149,8 @@ function drawBeads(opening: Rect, beadSize = 11): SceneNode[] {
   });
 }
 
-function drawBackground({
-  bounds,
-  panels,
-  caption,
-  accessory,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, panels, caption, accessory } = stage;
   const strip = insetRect(caption, -5, -1.5);
   return [
     drawTimber(createRectPath(bounds), bounds, TIMBERS.oak, 3),

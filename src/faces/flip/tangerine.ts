@@ -158,14 +158,8 @@ function drawBarrel(barrel: Rect, radius: number): SceneNode[] {
   ];
 }
 
-function drawBackground({
-  bounds,
-  accessory: barrel,
-  display,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, accessory: barrel, display, panels, caption, shape } = stage;
   const floor = shape === "banner" ? 124 : caption.y - 6;
   const table = createBand(bounds, floor - 8);
   const recess = insetRect(offsetRect(display, 0, 1.5), -9, -8);
@@ -185,6 +179,9 @@ function drawBackground({
       table,
       createVerticalGradient(table, ["#A9884F", [0.3, "#E2C78F"], "#F1DDB0"]),
     ),
+    ...(shape === "banner"
+      ? [fillRect(insetRect(caption, -2), "#F1DDB0", 16, createDropShadows(2))]
+      : []),
     ...drawFoot(getRectPoint(barrel, 0.5, 1), floor - getBottom(barrel), 46),
     ...drawBarrel(barrel, Math.min(barrel.width, barrel.height) * 0.44),
     strokePath(

@@ -1,4 +1,5 @@
 /** Terrazzo: arches of polished stone chips, with numerals inlaid in brass. */
+import { getCaptionBand } from "../primitives/clockCaption";
 import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
@@ -19,7 +20,7 @@ import { METALS } from "../primitives/metals";
 import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
 import { createPolygonPath, createRectPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import { createBand, listGridPoints } from "../primitives/surfaceLayout";
+import { listGridPoints } from "../primitives/surfaceLayout";
 import type { Colour, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
@@ -126,16 +127,9 @@ function drawInlaidArch(arch: Rect, mix: Mix): SceneNode[] {
   return [drawTerrazzo(createOutline(arch), arch, mix, 5), drawBrassEdge(arch)];
 }
 
-function drawBackground({
-  bounds,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
-  const step =
-    shape === "banner"
-      ? createRect(358, bounds.y, bounds.width, bounds.height)
-      : createBand(bounds, caption.y - 6);
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, panels, shape } = stage;
+  const step = getCaptionBand(stage, 6);
   const rose = { cement: "#DE9F88", chips: ["#F6E3D6", "#C57458", "#EBC0AE"] };
   const sideArches =
     shape === "wide" || shape === "banner"

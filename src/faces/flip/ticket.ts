@@ -188,12 +188,8 @@ function drawMarquee(sign: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground({
-  bounds,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, panels, caption, shape } = stage;
   return [
     ...drawCurtain(bounds),
     ...drawMarquee(

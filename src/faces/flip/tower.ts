@@ -235,13 +235,8 @@ function drawSignArm(arm: Rect, direction: number): SceneNode[] {
   ];
 }
 
-function drawBackground({
-  bounds,
-  display,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, display, panels, caption, shape } = stage;
   const housing = insetRect(offsetRect(display, 0, 1), -5, -6);
   const post = createRect(
     getCenter(display).x - 11,

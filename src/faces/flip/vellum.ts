@@ -1,12 +1,12 @@
 /** Vellum: backlit translucent sheets in a paper lantern, with the next numeral faint behind each. */
 import { getTimeParts } from "../../core/time/formatting";
 import type { FaceInput } from "../FaceInput";
+import { getCaptionBand } from "../primitives/clockCaption";
 import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import { TRANSPARENT, WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
   createRange,
-  createRect,
   getCenter,
   getPolarPoint,
   getRectPoint,
@@ -133,17 +133,9 @@ function drawCedarRail(rail: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground({
-  bounds,
-  display,
-  panels,
-  caption,
-  shape,
-}: ClockStage): SceneNode[] {
-  const rail =
-    shape === "banner"
-      ? createRect(344, bounds.y, bounds.width, bounds.height)
-      : createBand(bounds, caption.y - 6);
+function drawBackground(stage: ClockStage): SceneNode[] {
+  const { bounds, display, panels } = stage;
+  const rail = getCaptionBand(stage, 6);
   return [
     ...drawLantern(bounds, getCenter(display)),
     ...panels.flatMap((card) => [

@@ -24,6 +24,7 @@ import {
   splitIntoRows,
 } from "./geometry";
 import type { Stage } from "./stage";
+import { createBand } from "./surfaceLayout";
 import { drawLabel, drawText } from "./text";
 
 export interface CaptionStyle {
@@ -179,6 +180,16 @@ export function composeCaption(
       ? stage.createSeconds(secondsFrame, secondsStyle)
       : undefined,
   };
+}
+
+/** The strip behind the caption: along the bottom of the scene, or down its right on a banner. */
+export function getCaptionBand(
+  { bounds, caption, shape }: ClockStage,
+  margin: number,
+): Rect {
+  return shape === "banner"
+    ? { ...bounds, x: caption.x - 2 * margin }
+    : createBand(bounds, caption.y - margin);
 }
 
 /** Returns true when the rectangular lock-screen widget needs its right 26 units for `composeLockMargin`. */
