@@ -1,12 +1,9 @@
 /** Almanac: the month's moons in gold leaf on a midnight star chart. */
-import { getMoonAgeDays, SYNODIC_MONTH_DAYS } from "../../core/astronomy/moon";
-import type { CalendarDate } from "../../core/time/calendarDate";
-import { getDaysInMonth, toEpochDay } from "../../core/time/calendarDate";
-import { DAY_MS } from "../../core/time/constants";
+import { SYNODIC_MONTH_DAYS } from "../../core/astronomy/moon";
+import { getDaysInMonth } from "../../core/time/calendarDate";
 import { formatDate } from "../../core/time/formatting";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
-  createCenteredRect,
   createPoint,
   createRange,
   createRect,
@@ -14,9 +11,7 @@ import {
   getPolarPoint,
   getRectPoint,
   insetRect,
-  offsetPoint,
 } from "../primitives/geometry";
-import { createDiagonalGradient } from "../primitives/gradients";
 import {
   createGlow,
   drawLightPool,
@@ -24,7 +19,6 @@ import {
 } from "../primitives/lighting";
 import { createMoonPhasePath } from "../primitives/moon";
 import {
-  clipNodes,
   fillCircle,
   fillPath,
   fillRect,
@@ -41,86 +35,18 @@ import {
   trimRect,
 } from "../primitives/pageRegions";
 import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
-import {
-  createCirclePath,
-  createRectPath,
-  createTickPath,
-} from "../primitives/paths";
+import { createRectPath, createTickPath } from "../primitives/paths";
 import { drawLabel, drawText } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
-import type { Point, Rect, SceneNode } from "../scene";
+import type { Rect, SceneNode } from "../scene";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
+import { drawMoon, getMoonAgeOn, getPhaseName, GOLD } from "./parts/giltMoon";
 import type { CalendarDay } from "./parts/monthGrid";
 import { drawWeekdayInitials, layOutMonth } from "./parts/monthGrid";
 
-const GOLD = "#EBCB86";
 const INK = "#F5EEDC";
 const FONT = "Cinzel-Bold";
-const PHASE_NAMES = [
-  "New moon",
-  "Waxing crescent",
-  "First quarter",
-  "Waxing gibbous",
-  "Full moon",
-  "Waning gibbous",
-  "Last quarter",
-  "Waning crescent",
-];
-const CRATERS = [
-  [-0.3, -0.35, 0.24],
-  [0.18, -0.42, 0.16],
-  [0.36, -0.05, 0.2],
-  [-0.48, 0.14, 0.17],
-  [-0.08, 0.3, 0.12],
-  [0.22, 0.58, 0.08],
-];
-
-/** Returns the moon's age at noon UTC on `date`. */
-function getMoonAgeOn(date: CalendarDate): number {
-  return getMoonAgeDays((toEpochDay(date) + 0.5) * DAY_MS);
-}
-
-function drawMoon(center: Point, radius: number, ageDays: number): SceneNode[] {
-  const litPath = createMoonPhasePath(center, radius, ageDays);
-  const craters = CRATERS.map(([x, y, size]) =>
-    createCirclePath(
-      offsetPoint(center, x * radius, y * radius),
-      size * radius,
-    ),
-  ).join("");
-  const box = createCenteredRect(center, 2 * radius);
-  const drawStipple = () =>
-    drawSpeckles(box, { colour: "#6B4A1748", count: 420, width: 0.6, seed: 2 });
-  return [
-    fillCircle(center, radius, "#27335F"),
-    strokeCircle(center, radius, withAlpha(GOLD, 0.4), 0.35),
-    fillPath(
-      litPath,
-      createDiagonalGradient(box, ["#FFF6D8", GOLD, "#C0953F"]),
-    ),
-    ...(radius > 6
-      ? [
-          clipNodes(litPath, [
-            fillPath(craters, "#8A621F38"),
-            ...(radius > 15 ? [drawStipple()] : []),
-          ]),
-        ]
-      : []),
-  ];
-}
-
-/** A principal phase lasts for the day nearest to it. */
-function getPhaseName(ageDays: number): string {
-  const quarterDays = SYNODIC_MONTH_DAYS / 4;
-  const nearestQuarter = Math.round(ageDays / quarterDays);
-  const isPrincipal = Math.abs(ageDays - nearestQuarter * quarterDays) <= 0.5;
-  return PHASE_NAMES[
-    isPrincipal
-      ? (2 * nearestQuarter) % 8
-      : 2 * Math.floor(ageDays / quarterDays) + 1
-  ];
-}
 
 function drawTonightsMoon({ date }: CalendarDay, frame: Rect): SceneNode[] {
   const ageDays = getMoonAgeOn(date);

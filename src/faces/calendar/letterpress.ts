@@ -110,7 +110,13 @@ function drawPage({
 }: CalendarPage): SceneNode[] {
   const isWide = layout === "wide";
   const block = getFittedRect(
-    trimRect(art, 21, 18, isWide ? 22 : layout === "small" ? 5 : 20, 18),
+    trimRect(
+      art,
+      21,
+      isWide ? 26 : 18,
+      isWide ? 22 : layout === "small" ? 5 : 20,
+      18,
+    ),
     13,
     isWide || layout === "tall" ? 13 : 10,
   );
@@ -164,8 +170,8 @@ function drawPage({
             getRectPoint(art, 1, 0.5),
             90,
             drawFleuron(
-              offsetPoint(getRectPoint(art, 1, 0.5), 0, 6),
-              frame.height / 135,
+              offsetPoint(getRectPoint(art, 1, 0.5), 0, 10),
+              frame.height / 150,
             ),
           ),
         ]
@@ -213,7 +219,7 @@ export const letterpressFace = defineCalendarFace({
   getRegions: (page) =>
     splitPage(
       page,
-      { small: 0.73, wide: 0.45, large: 0.62, tall: 0.55 },
+      { small: 0.73, wide: 0.48, large: 0.62, tall: 0.55 },
       page.layout === "small" ? 21 : 22,
     ),
   drawPage,

@@ -56,15 +56,17 @@ function drawLabelledBins(
     columnCount,
     rowCount,
   );
+  const allLabels = bins.map(({ label }) => label).join(" ");
+  const size = getSizeForLongestWord(
+    allLabels,
+    HEADING_FONT,
+    cells[0].width - 2,
+    cells[0].width > 80 ? 14 : 12,
+    10,
+  );
   return bins.flatMap(({ colour, label }, index) => {
     const cell = cells[index];
-    const size = getSizeForLongestWord(
-      label,
-      HEADING_FONT,
-      cell.width - 2,
-      cell.width > 80 ? 14 : 12,
-      10,
-    );
+
     return [
       drawWheelieBin(
         colour,

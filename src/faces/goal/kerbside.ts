@@ -1,31 +1,24 @@
 /** Kerbside: a brick terrace with the due bins out on the pavement, and the following collection on the road. */
 import type { FaceBinCollection } from "../FaceInput";
 import { FACE_TEXT } from "../faceText";
-import { WHITE, withAlpha } from "../primitives/colours";
+import { WHITE } from "../primitives/colours";
 import {
   clamp,
   createRange,
   createRect,
   getBottom,
-  insetRect,
   offsetRect,
-  splitIntoColumns,
   splitIntoRows,
 } from "../primitives/geometry";
-import {
-  createDiagonalGradient,
-  createVerticalGradient,
-} from "../primitives/gradients";
+import { createVerticalGradient } from "../primitives/gradients";
 import { createDropShadows } from "../primitives/lighting";
 import {
-  clipNodes,
   fillPath,
   fillRect,
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
 import type { PageRegions } from "../primitives/page";
-import { drawMatteGround } from "../primitives/pageGrounds";
 import {
   drawFittedText,
   getBottomStrip,
@@ -33,18 +26,13 @@ import {
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
-import { createRectPath, formatPath } from "../primitives/paths";
+import { formatPath } from "../primitives/paths";
 import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import type { BinPage } from "./parts/defineBinFace";
 import { defineBinFace, formatBinLabels } from "./parts/defineBinFace";
-import { drawTerrace } from "./parts/houseFront";
-import type { FaceBin } from "./parts/wheelieBin";
-import {
-  drawBinLegend,
-  drawBinSilhouette,
-  drawWheelieBin,
-} from "./parts/wheelieBin";
+import { drawRoad, drawSign, drawStreet } from "./parts/street";
+import { drawBinLegend, drawBinSilhouette } from "./parts/wheelieBin";
 
 const INK = "#FAF6EC";
 const YELLOW = "#FFD45E";
@@ -52,64 +40,6 @@ const ROAD = "#262B33";
 const HEADING_FONT = "Jost-Bold";
 const TEXT_FONT = "Jost-Medium";
 const MAX_INLINE_BIN_COUNT = 4;
-
-/** Draws the terrace, the pavement with `bins` in its first `standWidth` units, and the kerb. */
-function drawStreet(
-  frame: Rect,
-  standWidth: number,
-  bins: Pick<FaceBin, "colour">[],
-  scale: number,
-): SceneNode {
-  const pavement = getBottomStrip(frame, 19 * scale);
-  const kerb = getBottomStrip(pavement, 4.5 * scale);
-  const joints = createRange(Math.ceil(frame.width / (26 * scale)) + 1)
-    .map(
-      (index) =>
-        formatPath`M${frame.x + index * 26 * scale} ${pavement.y}L${frame.x + (index * 26 - 7) * scale} ${kerb.y}v${kerb.height}`,
-    )
-    .join("");
-  const binWidth = Math.min(
-    33 * scale,
-    (standWidth - 16) / Math.max(1, bins.length),
-  );
-  const rowWidth = binWidth * bins.length;
-  const row = createRect(
-    Math.max(
-      frame.x + 8,
-      Math.min(frame.x + 56 * scale, frame.x + standWidth - 8 - rowWidth),
-    ),
-    kerb.y - 52 * scale,
-    rowWidth,
-    49 * scale,
-  );
-  return clipNodes(createRectPath(frame), [
-    drawTerrace(trimRect(frame, 0, 0, pavement.height), scale),
-    fillRect(
-      frame,
-      createDiagonalGradient(frame, ["#FFD9A020", "#1B214A00", "#1B214A50"]),
-    ),
-    fillRect(
-      pavement,
-      createVerticalGradient(pavement, [
-        "#8F8B84",
-        [0.3, "#C2BDB2"],
-        "#CFCABE",
-      ]),
-    ),
-    fillRect(
-      kerb,
-      createVerticalGradient(kerb, ["#E5E1D6", [0.3, "#9C988F"], "#6B6862"]),
-    ),
-    strokePath(joints, "#00000030", 0.6),
-    ...splitIntoColumns(row, bins.length, 1).map((cell, index) =>
-      drawWheelieBin(bins[index].colour, cell),
-    ),
-  ]);
-}
-
-function drawRoad(bounds: Rect): SceneNode[] {
-  return drawMatteGround(bounds, "#333A44", "#1B1F26", 1.1);
-}
 
 function drawFollowing(following: FaceBinCollection, frame: Rect): SceneNode[] {
   return [
@@ -220,30 +150,6 @@ function getRegions({ frame, layout, next, hasClock }: BinPage): PageRegions {
       14,
     ),
   };
-}
-
-/** An enamel sign on two posts that reach down to `footY`. */
-function drawSign(sign: Rect, footY: number): SceneNode[] {
-  return [
-    ...[0.16, 0.84].map((fraction) =>
-      fillRect(
-        createRect(
-          sign.x + sign.width * fraction - 2,
-          sign.y,
-          4,
-          footY - sign.y,
-        ),
-        "#3A3F47",
-      ),
-    ),
-    fillRect(
-      sign,
-      createDiagonalGradient(sign, ["#2C3E55", "#172233"]),
-      12,
-      createDropShadows(3, 0.55),
-    ),
-    strokePath(createRectPath(insetRect(sign, 3), 9), withAlpha(INK, 0.8), 0.9),
-  ];
 }
 
 function drawPage(page: BinPage): SceneNode[] {
