@@ -18,6 +18,8 @@ import { DesignPreview } from "./DesignPreview";
 const MAX_SCALE = 1.35;
 const LOCK_BACKDROP_SIZE = { width: 250, height: 170 };
 const SWIPE_THRESHOLD = 12;
+/** A flick carries on for this long, so a short one turns a page and a slow drag past halfway does too. */
+const SNAP_MOMENTUM_SECONDS = 0.15;
 
 interface SizeCarouselProps {
   design: Design;
@@ -71,6 +73,8 @@ export function SizeCarousel({
       data={design.surfaces}
       defaultIndex={currentIndex}
       loop={false}
+      snapMode="nearest"
+      snapMomentum={SNAP_MOMENTUM_SECONDS}
       itemSize={size.width}
       style={size}
       onConfigurePanGesture={(gesture) =>
