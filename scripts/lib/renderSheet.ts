@@ -33,10 +33,10 @@ const LOCK_WALLPAPER_COLOUR = "#4F6580";
 const WIDGET_CORNER_RADIUS = 22;
 
 function getCornerRadius({ request, frame }: SheetCell): number {
-  const isCircular = request.variant === "lock" && frame.width === frame.height;
-  return isCircular
-    ? frame.width / 2
-    : (WIDGET_CORNER_RADIUS * frame.width) / request.size.width;
+  if (request.variant === "lock") {
+    return frame.width === frame.height ? frame.width / 2 : 0;
+  }
+  return (WIDGET_CORNER_RADIUS * frame.width) / request.size.width;
 }
 
 function paintBackdrop(renderer: Renderer, cells: SheetCell[]): SkImage {

@@ -187,7 +187,7 @@ function composeLock(art: CityArt, input: CityInput, size: Size): Composition {
       createSkylineLayer(stage, art, createRect(2, 2, 168, 58), true),
       ...createTimeLayers(stage, input, createPoint(3, 7), {
         ...style,
-        size: 27,
+        size: input.hour24 ? 27 : 23,
       }),
       createNameLayer(stage, input, createPoint(4, 65), 164, {
         ...style,

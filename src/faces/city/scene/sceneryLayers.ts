@@ -78,7 +78,7 @@ function getLuminary(
   };
 }
 
-/** Returns the sky, stars, sun or moon, clouds and land. `stage` spans `viewport.frame`. */
+/** Returns the sky, stars, clouds, sun or moon, and land. `stage` spans `viewport.frame`. */
 export function createSceneryLayers(
   stage: Stage,
   input: CityInput,
@@ -134,16 +134,16 @@ export function createSceneryLayers(
       { rasterScale: 0.2 },
     ),
     ...(opacity > 0 ? nightLayers : []),
-    stage.createSprite(
-      luminary.key,
-      toStageRect(luminary.frame),
-      luminary.draw,
-    ),
     stage.createLayer(
       `clouds-${lighting}-${season}`,
       toStageRect(skyArea),
       shiftToStage(() => drawClouds(skyArea, lighting, season, cloudSeed)),
       { rasterScale: 0.75 },
+    ),
+    stage.createSprite(
+      luminary.key,
+      toStageRect(luminary.frame),
+      luminary.draw,
     ),
     stage.createLayer(
       `land-${lighting}-${season}`,

@@ -49,6 +49,8 @@ const LOW_SUN_SKIES: [altitude: number, colours: SkyColours][] = [
   [5, ["#35589F", "#646CA8", "#F0B08F", "#FFDF9A"]],
 ];
 const FULL_DAY_ALTITUDE = 13;
+/** However high the horizon, the sky behind the caption stays dark. */
+const MIN_PALE_SKY_Y = 130;
 const CLOUD_COLOURS: Record<Lighting, [top: Colour, base: Colour]> = {
   day: ["#FFFFFF", "#CFE0F0"],
   golden: ["#FFD9B0", "#E88D8A"],
@@ -96,14 +98,17 @@ export function drawSky(
   season: Season,
 ): SceneNode[] {
   const [zenith, upper, lower, horizon] = getSkyColours(skyStep, season);
-  const skyFrame = { ...bounds, height: horizonY - bounds.y };
+  const skyFrame = {
+    ...bounds,
+    height: Math.max(horizonY, MIN_PALE_SKY_Y) - bounds.y,
+  };
   return [
     fillRect(
       bounds,
       createVerticalGradient(skyFrame, [
         zenith,
-        [0.44, upper],
-        [0.79, lower],
+        [0.52, upper],
+        [0.82, lower],
         horizon,
       ]),
     ),
