@@ -1,6 +1,4 @@
 /** Flight Deck: a cockpit display whose hour and minute tapes scroll past pointer boxes, over an artificial horizon. */
-import { padTwoDigits, toHour12 } from "../../core/time/formatting";
-import type { FaceInput } from "../FaceInput";
 import {
   createCaptionRow,
   createTimeSuffix,
@@ -11,54 +9,38 @@ import type {
   CompositionPart,
 } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
-import { BLACK, TRANSPARENT, WHITE } from "../primitives/colours";
+import { TRANSPARENT, WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
-  createRange,
   createRect,
   getBottom,
   getCenter,
   getRectPoint,
   insetRect,
   offsetPoint,
-  ORIGIN,
   splitIntoColumns,
   splitIntoRows,
 } from "../primitives/geometry";
-import { createVerticalGradient } from "../primitives/gradients";
-import {
-  createDropShadows,
-  drawBevel,
-  drawLitGround,
-} from "../primitives/lighting";
+import { drawLitGround } from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
 import {
   clipNodes,
-  fillPath,
   fillRect,
-  rotateNodes,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  createArcPath,
-  createPolygonPath,
-  createRectPath,
-  formatPath,
-} from "../primitives/paths";
-import type { Stage } from "../primitives/stage";
+import { createPolygonPath, createRectPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
-import type { Layer, Rect, SceneNode } from "../scene";
-import { createSweepTickPath } from "./parts/dial";
+import type { Layer, Rect } from "../scene";
+import { drawAttitude, drawSoftKey } from "./parts/flightDeckArt";
 import { LOCK_DIM_COLOUR } from "./parts/lockLayouts";
 import { clipLayers, drawCornerScrews, drawWindow } from "./parts/panel";
 import { listChannels } from "./parts/readings";
+import { createTapeLayer, listTapes, TAPE_FONT } from "./parts/tape";
 
-const FONT = "IBMPlexMono-SemiBold";
 const GREEN = "#4DF08A";
-const SYMBOL_YELLOW = "#FFD83D";
 const BAND_HEIGHT = 20;
 const PLANS = {
   small: {
@@ -81,91 +63,6 @@ const PLANS = {
   },
 };
 
-interface Tape {
-  /** Values in one turn of the tape. */
-  valueCount: number;
-  value: number;
-  /** Distance between consecutive values. */
-  pitch: number;
-  labelInterval: number;
-  formatValue: (value: number) => string;
-}
-
-function listTapes(
-  { localDateTime: { hour, minute }, hour24 }: FaceInput,
-  scale: number,
-): Tape[] {
-  const formatHour = (value: number) =>
-    hour24 ? padTwoDigits(value) : String(toHour12(value));
-  return [
-    {
-      valueCount: 24,
-      value: hour,
-      pitch: 27 * scale,
-      labelInterval: 1,
-      formatValue: formatHour,
-    },
-    {
-      valueCount: 60,
-      value: minute,
-      pitch: 5.4 * scale,
-      labelInterval: 5,
-      formatValue: padTwoDigits,
-    },
-  ];
-}
-
-/** Higher values are further up. The strip repeats past both ends, so `viewport` is always covered. */
-function createTapeLayer(
-  stage: Stage,
-  name: string,
-  tape: Tape,
-  viewport: Rect,
-  tickSide: number,
-  labelSize: number,
-): Layer {
-  const { valueCount, value, pitch, labelInterval, formatValue } = tape;
-  const overrunCount = Math.ceil(viewport.height / 2 / pitch) + 1;
-  const topValue = valueCount + overrunCount;
-  const rowCount = topValue + overrunCount;
-  const strip = {
-    ...viewport,
-    y: getCenter(viewport).y - (topValue - value) * pitch,
-    height: rowCount * pitch,
-  };
-  const drawRow = (row: number) => {
-    const rowValue = (topValue - row + 2 * valueCount) % valueCount;
-    const isLabelled = rowValue % labelInterval === 0;
-    const tickLength =
-      viewport.width * (isLabelled ? 0.2 : 0.11) * (1 - 2 * tickSide);
-    const tick = strokePath(
-      formatPath`M${tickSide * viewport.width} ${row * pitch}h${tickLength}`,
-      WHITE,
-      1,
-    );
-    const anchor = createPoint(
-      viewport.width * (0.58 - 0.16 * tickSide),
-      row * pitch,
-    );
-    return isLabelled && labelSize > 0
-      ? [
-          tick,
-          drawLabel(formatValue(rowValue), anchor, {
-            font: FONT,
-            size: labelSize,
-            fill: WHITE,
-          }),
-        ]
-      : [tick];
-  };
-  return stage.createSprite(
-    `${name}-tape-${formatValue(0)}`,
-    strip,
-    () => createRange(rowCount).flatMap(drawRow),
-    { clip: viewport, motion: { type: "slide", id: `${name}-tape` } },
-  );
-}
-
 /** `tickSide` is 1 for a box that points right, and 0 for one that points left. */
 function createPointerBoxPath(box: Rect, tickSide: number): string {
   const tip = offsetPoint(
@@ -182,65 +79,6 @@ function createPointerBoxPath(box: Rect, tickSide: number): string {
     getRectPoint(box, tickSide, 1),
     getRectPoint(box, 1 - tickSide, 1),
   ]);
-}
-
-/** Drawn around (0, 0), with symbols that span `radius` to each side. */
-function drawAttitude(radius: number, bankDegrees: number): SceneNode[] {
-  const sky = createRect(-500, -110, 1000, 220);
-  const ladder = [-4, -3, -2, -1, 1, 2, 3, 4].map((step) => {
-    const halfWidth = radius * (step % 2 === 0 ? 0.5 : 0.24);
-    return formatPath`M${-halfWidth} ${step * 9}h${2 * halfWidth}`;
-  });
-  const wings =
-    [-1, 1]
-      .map(
-        (side) =>
-          formatPath`M${side * radius * 0.88} 0H${side * radius * 0.3}v5`,
-      )
-      .join("") + "M-1.4 0h2.8";
-  return [
-    rotateNodes(ORIGIN, bankDegrees, [
-      fillRect(
-        insetRect(sky, 0, -400),
-        createVerticalGradient(sky, [
-          "#0B3F9E",
-          [0.5, "#3AA2F2"],
-          [0.5, "#A5642A"],
-          "#47260C",
-        ]),
-      ),
-      strokePath(`M-500 0h1000${ladder.join("")}`, WHITE, 0.9),
-    ]),
-    strokePath(
-      createSweepTickPath(
-        { fromDegrees: -radius, toDegrees: radius },
-        46,
-        50,
-        4,
-      ) + createArcPath(ORIGIN, 46, -radius, radius),
-      WHITE,
-      0.9,
-    ),
-    fillPath("M0 -45l3.5 6h-7Z", SYMBOL_YELLOW),
-    strokePath(wings, BLACK, 5, { cap: "square" }),
-    strokePath(wings, SYMBOL_YELLOW, 2.8, { cap: "square" }),
-  ];
-}
-
-function drawSoftKey(key: Rect): SceneNode[] {
-  return [
-    fillRect(
-      key,
-      createVerticalGradient(key, ["#3D4147", "#1B1D21"]),
-      2.5,
-      createDropShadows(1.2, 0.7),
-    ),
-    drawBevel(createRectPath(key, 2.5), key, 0.7, 0.35),
-    fillRect(
-      createCenteredRect(getCenter(key), key.width * 0.5, 1.3),
-      "#E9EDF0",
-    ),
-  ];
 }
 
 function listSoftKeys(layout: ClockLayout): Rect[] {
@@ -290,7 +128,7 @@ function createTapeLayers(
           fill: isLock ? TRANSPARENT : "#050608",
         },
         drawLabel(text, getCenter(box), {
-          font: FONT,
+          font: TAPE_FONT,
           size: digitSize,
           fill: WHITE,
         }),
@@ -325,13 +163,13 @@ function composeClock(context: ClockContext): CompositionPart[] {
       drawLabel(
         index === 0 ? "HR" : "MIN",
         offsetPoint(getRectPoint(viewport, 0.5, 0), 0, -BAND_HEIGHT / 2),
-        { font: FONT, size: context.captionSize, fill: "#5FD8FF" },
+        { font: TAPE_FONT, size: context.captionSize, fill: "#5FD8FF" },
       ),
     ]),
     drawLabel(
       "LOCAL",
       offsetPoint(getRectPoint(screen, 0.5, 0), 0, BAND_HEIGHT / 2),
-      { font: FONT, size: context.captionSize, fill: "#FF7BEA" },
+      { font: TAPE_FONT, size: context.captionSize, fill: "#FF7BEA" },
     ),
   ];
   return [
@@ -354,7 +192,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
       context,
       createPoint(screen.x + 12, getBottom(screen) - BAND_HEIGHT / 2),
       screen.width - 24,
-      { font: FONT, fill: GREEN },
+      { font: TAPE_FONT, fill: GREEN },
     ),
   ];
 }
@@ -382,7 +220,7 @@ function composeLock(context: ClockContext): CompositionPart[] {
       true,
     ),
     createTimeSuffix(context, createPoint(86, 60), {
-      font: FONT,
+      font: TAPE_FONT,
       fill: WHITE,
       size: 11,
     }),

@@ -13,43 +13,29 @@ import {
   ORIGIN,
   splitIntoColumns,
 } from "../primitives/geometry";
-import {
-  createHorizontalGradient,
-  createRadialGradient,
-  createVerticalGradient,
-} from "../primitives/gradients";
+import { createVerticalGradient } from "../primitives/gradients";
 import { createHandLayers } from "../primitives/hands";
 import { METALS } from "../primitives/metals";
-import { fillPath, fillRect, strokePath } from "../primitives/nodes";
-import {
-  createArcPath,
-  createRectPath,
-  createTickPath,
-} from "../primitives/paths";
+import { fillPath, strokePath } from "../primitives/nodes";
+import { createRectPath, createTickPath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
 import { createSubStage, drawAtOrigin } from "../primitives/subStage";
-import { drawLabel, drawTabularDigits } from "../primitives/text";
-import { drawBrushMarks } from "../primitives/textures";
+import { drawTabularDigits } from "../primitives/text";
 import { createFontNumerals } from "../primitives/timeNumerals";
-import type { Layer, Rect, SceneNode } from "../scene";
+import type { Layer, Rect } from "../scene";
 import type { NeedleOptions } from "./parts/dial";
 import {
   createNeedle,
   createSweepTickPath,
-  drawArcScale,
   getSweepDegrees,
 } from "./parts/dial";
+import { drawFaceplate, drawMeter, FONT, SWEEP } from "./parts/hiFiArt";
 import { composeStripLock } from "./parts/lockLayouts";
-import { clipLayers, drawKnob, drawSurround, drawWindow } from "./parts/panel";
+import { clipLayers, drawKnob } from "./parts/panel";
 import type { Channel } from "./parts/readings";
-import { listChannels, listScaleLabels } from "./parts/readings";
+import { listChannels } from "./parts/readings";
 
-const FONT = "Jost-Medium";
-const INK = "#2A1A08";
 const ENGRAVING_COLOUR = "#24272B";
-const RED = "#C8231A";
-const SWEEP = { fromDegrees: -34, toDegrees: 34 };
-const SCALE_RADIUS = 92;
 /** A meter's pivot is at (0, 0), below its window. */
 const METER = { x: -72, y: -112, width: 144, height: 62 };
 const PLANS = {
@@ -90,93 +76,6 @@ const PLANS = {
     ],
   },
 };
-
-function drawFaceplate(bounds: Rect): SceneNode[] {
-  return [
-    fillRect(
-      bounds,
-      createHorizontalGradient(bounds, [
-        "#C3C6C9",
-        [0.25, "#F1F2F2"],
-        [0.6, "#C6C9CC"],
-        [0.82, "#DDDFE0"],
-        "#A8ACB1",
-      ]),
-    ),
-    drawBrushMarks(bounds, {
-      colour: "#FFFFFF59",
-      count: 420,
-      width: 0.3,
-      seed: 1,
-    }),
-    drawBrushMarks(bounds, {
-      colour: "#3A404721",
-      count: 420,
-      width: 0.3,
-      seed: 2,
-    }),
-  ];
-}
-
-function drawMeter(
-  opening: Rect,
-  maximum: number,
-  legend: string,
-): SceneNode[] {
-  const redDegrees = getSweepDegrees(SWEEP, 5 / 6);
-  return [
-    ...drawSurround(opening, 4, 2.2, METALS.gunmetal),
-    ...drawWindow(
-      opening,
-      4,
-      createRadialGradient(getRectPoint(opening, 0.5, 0.9), 105, [
-        "#FFF3C2",
-        [0.5, "#FFD777"],
-        "#D98A26",
-      ]),
-      [
-        strokePath(
-          createArcPath(
-            ORIGIN,
-            SCALE_RADIUS - 6,
-            SWEEP.fromDegrees,
-            redDegrees,
-          ),
-          INK,
-          0.9,
-        ),
-        ...drawArcScale({
-          ...SWEEP,
-          radius: SCALE_RADIUS,
-          labels: listScaleLabels(maximum, 6),
-          labelInset: -7,
-          subdivisionCount: maximum === 60 ? 5 : maximum / 6,
-          tickLength: 6,
-          font: FONT,
-          size: 9.5,
-          colour: INK,
-        }),
-        strokePath(
-          createArcPath(
-            ORIGIN,
-            SCALE_RADIUS - 7.5,
-            redDegrees,
-            SWEEP.toDegrees + 0.4,
-          ),
-          RED,
-          3.6,
-        ),
-        drawLabel(legend, offsetPoint(getRectPoint(opening, 0, 1), 7, -7), {
-          font: FONT,
-          size: 6.5,
-          letterSpacing: 1,
-          fill: INK,
-          align: "left",
-        }),
-      ],
-    ),
-  ];
-}
 
 function createNeedleLayers(
   stage: Stage,

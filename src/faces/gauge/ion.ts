@@ -12,57 +12,48 @@ import {
   createCenteredRect,
   createPoint,
   createRect,
-  getRectPoint,
   insetRect,
   ORIGIN,
   splitIntoColumns,
 } from "../primitives/geometry";
 import {
   createConicGradient,
-  createRadialGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
 import type { Hand } from "../primitives/hands";
 import { createHandLayers } from "../primitives/hands";
-import {
-  createDropShadows,
-  drawLightPool,
-  drawLitGround,
-} from "../primitives/lighting";
-import { drawBezel, METALS } from "../primitives/metals";
-import {
-  fillCircle,
-  fillPath,
-  fillRect,
-  strokeCircle,
-  strokePath,
-  translateNodes,
-} from "../primitives/nodes";
+import { drawLightPool } from "../primitives/lighting";
+import { fillRect, strokeCircle, strokePath } from "../primitives/nodes";
 import { createArcPath, createTickPath } from "../primitives/paths";
 import { createSubContext, drawAtOrigin } from "../primitives/subStage";
-import { drawLabel } from "../primitives/text";
 import {
   createFontNumerals,
   createTimeLayers,
 } from "../primitives/timeNumerals";
-import type { Colour, Layer, Point, Rect, SceneNode } from "../scene";
-import { drawDialGlass } from "./parts/dial";
+import type { Colour, Layer } from "../scene";
+import {
+  BATTERY,
+  drawBattery,
+  drawBolt,
+  drawCellMask,
+  drawDisplay,
+  drawShell,
+  FONT,
+  GLASS_COLOUR,
+  RING,
+} from "./parts/ionArt";
 import { composeDialLock, LOCK_DIM_COLOUR } from "./parts/lockLayouts";
-import { drawSurround, drawWindow, getFilledRect } from "./parts/panel";
+import { getFilledRect } from "./parts/panel";
 import { formatPercentage, getFractionOfDay } from "./parts/readings";
 
-const FONT = "Jost-Medium";
 const CHARGE_COLOUR = "#38E8FF";
 const INK = "#1B2A3A";
-const RING = { radius: 63, width: 11 };
 const LOCK_RING = { radius: 33, width: 6 };
-const GLASS_COLOUR = "#08121F";
 const ORIGINS = {
   small: { ring: { x: 85, y: 85 }, summary: undefined },
   wide: { ring: { x: 92, y: 85 }, summary: { x: 194, y: 85 } },
   tall: { ring: { x: 85, y: 100 }, summary: { x: 19, y: 268, scale: 0.9 } },
 };
-const BATTERY = { x: 0, y: 14, width: 140, height: 20 };
 
 type Ring = typeof RING;
 
@@ -114,75 +105,6 @@ function createHeadLayers(
     ORIGIN,
     360 * getFractionOfDay(input.localDateTime),
   );
-}
-
-function drawBolt(center: Point, scale: number, colour: Colour): SceneNode {
-  return translateNodes(
-    center,
-    [fillPath("M1.8 -7L-4.4 1.2H-.6L-1.8 7L4.4 -1.4H.6Z", colour)],
-    scale,
-  );
-}
-
-function drawShell(bounds: Rect): SceneNode[] {
-  return [
-    drawLitGround(bounds, "#FFFFFF", "#C5D0DC"),
-    drawLightPool(
-      getRectPoint(bounds, 0.9, 1),
-      bounds.height * 0.7,
-      "#BFEFFF",
-      0.5,
-    ),
-  ];
-}
-
-function drawDisplay(): SceneNode[] {
-  return [
-    fillCircle(ORIGIN, 79, "#9AA7B6", createDropShadows(4, 0.4, "#17304D")),
-    fillCircle(ORIGIN, 76, GLASS_COLOUR),
-    drawLightPool(ORIGIN, 62, "#1673B8", 0.4),
-    strokeCircle(ORIGIN, RING.radius, "#182B3F", RING.width),
-    strokePath(createTickPath(ORIGIN, 52, 54, { count: 24 }), "#5C7C99", 0.7),
-    strokePath(createTickPath(ORIGIN, 50, 54, { count: 4 }), "#BBD6EC", 1.2),
-    ...drawDialGlass(75, 0.16),
-    ...drawBezel(ORIGIN, 79, 4.5, METALS.steel),
-  ];
-}
-
-/** Divides the ring into 48 cells of half an hour, and rounds them like a light guide. */
-function drawCellMask(): SceneNode[] {
-  return [
-    strokeCircle(
-      ORIGIN,
-      RING.radius,
-      createRadialGradient(ORIGIN, 69, [
-        [0.83, "#0058D080"],
-        [0.92, "#FFFFFF1F"],
-        [1, "#00407F40"],
-      ]),
-      RING.width,
-    ),
-    strokePath(
-      createTickPath(ORIGIN, 57, 69, { count: 48 }),
-      GLASS_COLOUR,
-      1.5,
-    ),
-  ];
-}
-
-function drawBattery(): SceneNode[] {
-  return [
-    fillRect(createRect(141, 20, 5, 8), "#8795A5", 2),
-    ...drawSurround(BATTERY, 6, 1.5, METALS.steel),
-    ...drawWindow(BATTERY, 6, GLASS_COLOUR),
-    drawLabel("OF TODAY CHARGED", createPoint(0, -4), {
-      font: FONT,
-      size: 10.5,
-      letterSpacing: 1.6,
-      fill: "#4A5C70",
-      align: "left",
-    }),
-  ];
 }
 
 function createSummary(
