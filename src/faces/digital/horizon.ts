@@ -1,6 +1,10 @@
 /** Horizon: thin numerals over a calm sea, under a sky whose colours and sun follow the hour. */
 import type { CaptionStyle } from "../primitives/captionLayers";
-import { createCaptionRow } from "../primitives/captionLayers";
+import {
+  createCaptionRow,
+  createDateCaption,
+  createTimeSuffix,
+} from "../primitives/captionLayers";
 import type { ClockContext, CompositionPart } from "../primitives/clockFace";
 import { defineClockFace } from "../primitives/clockFace";
 import {
@@ -222,12 +226,18 @@ function composeLock(context: ClockContext): CompositionPart[] {
       createFontNumerals(isWide ? FONT : "Jost-Medium", { fill: WHITE }),
       { frame: isWide ? createRect(6, 5, 160, 38) : createRect(9, 20, 58, 19) },
     ),
-    isWide
-      ? createCaptionRow(context, createPoint(8, 68), 156, {
-          ...style,
-          align: "left",
-        })
-      : [],
+    ...(isWide
+      ? [
+          createDateCaption(context, createPoint(6, 68), {
+            ...style,
+            align: "left",
+          }),
+          createTimeSuffix(context, createPoint(166, 68), {
+            ...style,
+            align: "right",
+          }),
+        ]
+      : []),
   ];
 }
 

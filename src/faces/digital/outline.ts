@@ -129,8 +129,6 @@ function composeClock(context: ClockContext): CompositionPart[] {
 
 /** There is no ground to paint gaps with, so the lanes are thin copies of the centre line, side by side. */
 function composeLock(context: ClockContext): CompositionPart[] {
-  const isWide = context.layout === "wide";
-  const laneOffsets = isWide ? [-8, 0, 8] : [-6.5, 6.5];
   const numerals = createStrokeNumerals(
     GEOMETRIC_STROKES,
     STROKE_WIDTH,
@@ -138,9 +136,9 @@ function composeLock(context: ClockContext): CompositionPart[] {
     (path, glyph) =>
       glyph === ":"
         ? [strokePath(path, WHITE, 14, ROUND_STROKE)]
-        : laneOffsets.map((offset) =>
+        : [-6, 6].map((offset) =>
             translateNodes(createPoint(offset, offset * 0.8), [
-              strokePath(path, WHITE, isWide ? 4.2 : 7, ROUND_STROKE),
+              strokePath(path, WHITE, 6.5, ROUND_STROKE),
             ]),
           ),
   );
