@@ -1,10 +1,12 @@
 import { parseArgs } from "node:util";
 
-import { bundleWidgetScript } from "./lib/bundleWidgetScript";
+import { bundleWidgetScripts } from "./lib/bundleWidgetScripts";
 import { runScript } from "./lib/runScript";
 
 const { values } = parseArgs({
-  options: { "output-file": { type: "string", default: "dist/widget.js" } },
+  options: { "output-directory": { type: "string", default: "dist/widget" } },
 });
 
-runScript(() => bundleWidgetScript(values["output-file"]));
+runScript(async () => {
+  await bundleWidgetScripts(values["output-directory"]);
+});

@@ -1,5 +1,5 @@
 #!/bin/sh
-# The extension's build phase: bundles the faces into widget.js among its resources.
+# The extension's build phase: bundles the faces into WidgetScripts/ among its resources.
 set -e
 
 . "$SRCROOT/.xcode.env"
@@ -14,4 +14,4 @@ fi
 # Xcode's PATH lacks the directory of a version manager's node and npm.
 PATH="$(dirname "$NODE_BINARY"):$PATH"
 cd "$SRCROOT/.."
-npm run build:widget -- --output-file "$SCRIPT_OUTPUT_FILE_0"
+npm run build:widget -- --output-directory "$SCRIPT_OUTPUT_FILE_0"

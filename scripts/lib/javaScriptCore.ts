@@ -6,7 +6,7 @@ import { join } from "node:path";
 
 import type { TimelineRequest } from "../../src/faces/timeline";
 import type { WidgetSnapshot } from "../../src/models/WidgetSnapshot";
-import { bundleWidgetScript } from "./bundleWidgetScript";
+import { bundleWidgetScripts } from "./bundleWidgetScripts";
 
 export interface WidgetRun {
   timelineJson: string;
@@ -16,6 +16,7 @@ export interface WidgetRun {
   peakBytes: number;
 }
 
+/** `snapshot` has the same design on every surface. */
 export type RunWidgetScript = (
   snapshot: WidgetSnapshot,
   request: TimelineRequest,
@@ -33,12 +34,11 @@ const DRIVER_SOURCE = `
   print(MemoryFootprint().peak);
   print(timelineJson);`;
 
-/** Builds the script in a temporary directory for the duration of `callback`. */
+/** Builds the scripts in a temporary directory for the duration of `callback`. */
 export async function withWidgetScript<Result>(
   callback: (run: RunWidgetScript) => Result,
 ): Promise<Result> {
   const directory = mkdtempSync(join(tmpdir(), "mantel-widget-"));
-  const scriptPath = join(directory, "widget.js");
 
   function runSource(source: string, ...scriptArguments: string[]): string[] {
     const sourcePath = join(directory, "driver.js");
@@ -51,9 +51,13 @@ export async function withWidgetScript<Result>(
   }
 
   try {
-    await bundleWidgetScript(scriptPath);
+    const scriptIndex = await bundleWidgetScripts(directory);
     const baselineBytes = Number(runSource(BASELINE_SOURCE)[0]);
     return callback((snapshot, request) => {
+      const scriptPath = join(
+        directory,
+        scriptIndex[snapshot.assignments[0].designId],
+      );
       const [durationMs, peakBytes, timelineJson] = runSource(
         DRIVER_SOURCE,
         scriptPath,

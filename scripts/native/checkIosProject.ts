@@ -127,8 +127,8 @@ function checkExtension(project: XcodeProject): string[] {
     WIDGET_TARGET,
     "PBXShellScriptBuildPhase",
   ).flatMap((phase) => phase.outputPaths ?? []);
-  if (!scriptOutputs.some((file) => file.endsWith("/widget.js"))) {
-    problems.push(`no build phase of ${WIDGET_TARGET} outputs widget.js.`);
+  if (!scriptOutputs.some((file) => file.endsWith("/WidgetScripts"))) {
+    problems.push(`no build phase of ${WIDGET_TARGET} outputs WidgetScripts.`);
   }
   return problems;
 }
