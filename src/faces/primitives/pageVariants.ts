@@ -1,4 +1,7 @@
 /** The lock-screen, wallpaper and fallback forms of a page. */
+import type { Face } from "../defineFace";
+import { defineFace } from "../defineFace";
+import type { FaceInput } from "../FaceInput";
 import type {
   Colour,
   Composition,
@@ -45,4 +48,30 @@ export function getFallbackColours(background: Colour): FallbackColours {
     background,
     foreground: isLightColour(background) ? "#1C1915" : "#F6F1E7",
   };
+}
+
+export interface PageDefinition {
+  background: Colour;
+  drawWallpaper: (bounds: Rect) => SceneNode[];
+}
+
+type PageComposer<Definition> = (
+  definition: Definition,
+  input: FaceInput,
+  size: Size,
+) => Composition;
+
+/** Defines a face from a design's `definition` and the composers that its kind of design shares. */
+export function definePageFace<Definition extends PageDefinition>(
+  definition: Definition,
+  composeColour: PageComposer<Definition>,
+  composeLock: PageComposer<Definition>,
+): Face {
+  return defineFace({
+    fallbackColours: getFallbackColours(definition.background),
+    composeColour: (input, size) => composeColour(definition, input, size),
+    composeLock: (input, size) => composeLock(definition, input, size),
+    composeWallpaper: (_input, size) =>
+      composeStaticWallpaper(size, definition.drawWallpaper),
+  });
 }

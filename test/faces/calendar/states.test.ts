@@ -67,6 +67,7 @@ describe.each(DESIGNS.filter(({ collection }) => collection === "calendar"))(
         const text = getText(shape, { events: null });
         expect(text).toContain(FACE_TEXT.calendarOff);
         expect(text).toMatch(/\bmar(ch)?\b/i);
+        // Perpetual draws one digit on each cube, over a highlight of the same digit.
         expect(text).toMatch(/\b1 ?7\b|\b1 1 7 7\b/);
       }
     });

@@ -6,7 +6,6 @@ import {
   getWeekdayName,
 } from "../../../core/time/formatting";
 import type { Face } from "../../defineFace";
-import { defineFace } from "../../defineFace";
 import type { FaceEvent, FaceInput } from "../../FaceInput";
 import { WHITE } from "../../primitives/colours";
 import { createRect, insetRect } from "../../primitives/geometry";
@@ -18,24 +17,17 @@ import {
   reserveClockFrame,
 } from "../../primitives/pageClock";
 import { getTopStrip, trimRect } from "../../primitives/pageRegions";
+import type { PageDefinition } from "../../primitives/pageVariants";
 import {
-  composeStaticWallpaper,
   createLockPage,
+  definePageFace,
   drawEmblemInFrame,
-  getFallbackColours,
   LOCK_FAINT_COLOUR,
   LOCK_SECONDARY_COLOUR,
 } from "../../primitives/pageVariants";
 import type { TextStyle } from "../../primitives/text";
 import { drawText } from "../../primitives/text";
-import type {
-  Colour,
-  Composition,
-  Layer,
-  Rect,
-  SceneNode,
-  Size,
-} from "../../scene";
+import type { Composition, Layer, Rect, SceneNode, Size } from "../../scene";
 import type { EventListStyle } from "./eventList";
 import { drawEventList, getEventNote, getEventsKey } from "./eventList";
 import type { CalendarDay } from "./monthGrid";
@@ -49,8 +41,7 @@ export interface CalendarText extends CalendarDay {
 
 export interface CalendarPage extends Page, PageRegions, CalendarText {}
 
-export interface CalendarDefinition {
-  background: Colour;
+export interface CalendarDefinition extends PageDefinition {
   getRegions: (page: Page) => PageRegions;
   drawPage: (page: CalendarPage) => SceneNode[];
   getListStyle: () => EventListStyle;
@@ -58,7 +49,6 @@ export interface CalendarDefinition {
   createLiveLayers?: (page: CalendarPage, input: FaceInput) => Layer[];
   /** Draws the date for the lock screen in a box of 60 by 60. */
   drawEmblem: (text: CalendarText) => SceneNode[];
-  drawWallpaper: (bounds: Rect) => SceneNode[];
 }
 
 export function getCalendarText({
@@ -204,11 +194,5 @@ function composeLock(
 }
 
 export function defineCalendarFace(definition: CalendarDefinition): Face {
-  return defineFace({
-    fallbackColours: getFallbackColours(definition.background),
-    composeColour: (input, size) => composeColour(definition, input, size),
-    composeLock: (input, size) => composeLock(definition, input, size),
-    composeWallpaper: (_input, size) =>
-      composeStaticWallpaper(size, definition.drawWallpaper),
-  });
+  return definePageFace(definition, composeColour, composeLock);
 }

@@ -2,7 +2,6 @@
 import { parseIsoDate } from "../../../core/time/calendarDate";
 import { formatDayAndMonth } from "../../../core/time/formatting";
 import type { Face } from "../../defineFace";
-import { defineFace } from "../../defineFace";
 import type { FaceBinCollection, FaceInput } from "../../FaceInput";
 import { FACE_TEXT, formatCount } from "../../faceText";
 import type { FontName } from "../../fonts";
@@ -11,11 +10,11 @@ import { createRect } from "../../primitives/geometry";
 import type { Page } from "../../primitives/page";
 import { createPage } from "../../primitives/page";
 import { createClockLayers } from "../../primitives/pageClock";
+import type { PageDefinition } from "../../primitives/pageVariants";
 import {
-  composeStaticWallpaper,
   createLockPage,
+  definePageFace,
   drawEmblemInFrame,
-  getFallbackColours,
   LOCK_SECONDARY_COLOUR,
 } from "../../primitives/pageVariants";
 import type { TextStyle } from "../../primitives/text";
@@ -31,8 +30,7 @@ export interface BinPage extends Page {
   hasClock: boolean;
 }
 
-export interface BinDefinition {
-  background: Colour;
+export interface BinDefinition extends PageDefinition {
   headingFont: FontName;
   textFont: FontName;
   ink: Colour;
@@ -40,7 +38,6 @@ export interface BinDefinition {
   drawPage: (page: BinPage) => SceneNode[];
   /** Draws the motif for the lock screen in a box of 60 by 60. */
   drawEmblem: (binCount: number) => SceneNode[];
-  drawWallpaper: (bounds: Rect) => SceneNode[];
 }
 
 const MAX_LISTED_LABEL_COUNT = 3;
@@ -174,11 +171,5 @@ function composeLock(
 }
 
 export function defineBinFace(definition: BinDefinition): Face {
-  return defineFace({
-    fallbackColours: getFallbackColours(definition.background),
-    composeColour: (input, size) => composeColour(definition, input, size),
-    composeLock: (input, size) => composeLock(definition, input, size),
-    composeWallpaper: (_input, size) =>
-      composeStaticWallpaper(size, definition.drawWallpaper),
-  });
+  return definePageFace(definition, composeColour, composeLock);
 }

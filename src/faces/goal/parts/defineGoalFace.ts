@@ -1,6 +1,5 @@
 /** Assembles a countdown: art painted once a step of progress, the readout over it, and the time on the desk clock. */
 import type { Face } from "../../defineFace";
-import { defineFace } from "../../defineFace";
 import type { FaceInput } from "../../FaceInput";
 import { FACE_TEXT } from "../../faceText";
 import type { FontName } from "../../fonts";
@@ -13,22 +12,15 @@ import {
   reserveClockFrame,
 } from "../../primitives/pageClock";
 import { drawFittedText } from "../../primitives/pageRegions";
+import type { PageDefinition } from "../../primitives/pageVariants";
 import {
-  composeStaticWallpaper,
   createLockPage,
+  definePageFace,
   drawEmblemInFrame,
-  getFallbackColours,
   LOCK_SECONDARY_COLOUR,
 } from "../../primitives/pageVariants";
 import type { Stage } from "../../primitives/stage";
-import type {
-  Colour,
-  Composition,
-  Layer,
-  Rect,
-  SceneNode,
-  Size,
-} from "../../scene";
+import type { Composition, Layer, Rect, SceneNode, Size } from "../../scene";
 import type { GoalStatus } from "./goalStatus";
 import { getGoalStatus, getGoalText, getStatusKey } from "./goalStatus";
 import type { ReadoutStyle } from "./readout";
@@ -40,8 +32,7 @@ export interface GoalPage extends Page, PageRegions, GoalStatus {
   targetText: string;
 }
 
-export interface GoalDefinition {
-  background: Colour;
+export interface GoalDefinition extends PageDefinition {
   getRegions: (page: Page) => PageRegions;
   /** Default `layOutReadout(page.panel)`. `page.panel` excludes the desk clock's time. */
   getReadoutFrames?: (page: GoalPage) => ReadoutFrames;
@@ -51,7 +42,6 @@ export interface GoalDefinition {
   createLiveLayers?: (page: GoalPage, input: FaceInput) => Layer[];
   /** Draws the motif for the lock screen in a box of 60 by 60. */
   drawEmblem: (status: GoalStatus) => SceneNode[];
-  drawWallpaper: (bounds: Rect) => SceneNode[];
 }
 
 /** Returns "24d 8h", "8h 21m" or the state's word. */
@@ -168,11 +158,5 @@ function composeLock(
 }
 
 export function defineGoalFace(definition: GoalDefinition): Face {
-  return defineFace({
-    fallbackColours: getFallbackColours(definition.background),
-    composeColour: (input, size) => composeColour(definition, input, size),
-    composeLock: (input, size) => composeLock(definition, input, size),
-    composeWallpaper: (_input, size) =>
-      composeStaticWallpaper(size, definition.drawWallpaper),
-  });
+  return definePageFace(definition, composeColour, composeLock);
 }
