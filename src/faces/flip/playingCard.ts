@@ -181,9 +181,9 @@ function drawBackground(stage: ClockStage): SceneNode[] {
 
 function drawCard(
   card: Rect,
-  { digits, index, edition }: CardContent,
+  { digits, index, cardState }: CardContent,
 ): SceneNode[] {
-  const suit = Number(edition);
+  const suit = Number(cardState);
   const ink = INKS[suit % 2];
   const unit = card.height / 104;
   const markings = [
@@ -259,7 +259,7 @@ export const playingCardFace = defineFlipFace({
   plans: PLANS,
   caption: { font: FONT, size: 11.5, colour: "#F6E2A6", letterSpacing: 1.4 },
   tiltDegrees: TILT_DEGREES,
-  getEdition: getSuitIndex,
+  getCardState: getSuitIndex,
   drawBackground,
   drawCard,
   drawLockCard,

@@ -217,9 +217,9 @@ function formatSerialNumber({
 
 function drawCard(
   card: Rect,
-  { digits, index, edition }: CardContent,
+  { digits, index, cardState }: CardContent,
 ): SceneNode[] {
-  return drawTicket(card, STOCKS[index], edition, (middle) =>
+  return drawTicket(card, STOCKS[index], cardState, (middle) =>
     drawNumerals(middle, digits, {
       font: "Inter-Black",
       fill: INK,
@@ -275,7 +275,7 @@ export const ticketFace = defineFlipFace({
   plans: PLANS,
   caption: { font: FONT, size: 11, colour: "#FFE7AE", letterSpacing: 1.4 },
   tiltDegrees: TILT_DEGREES,
-  getEdition: formatSerialNumber,
+  getCardState: formatSerialNumber,
   drawBackground,
   drawCard,
   drawLockCard: (card, digits) => [

@@ -177,7 +177,7 @@ function getNextHours(
 
 function drawCard(
   card: Rect,
-  { digits, index, edition }: CardContent,
+  { digits, index, cardState }: CardContent,
 ): SceneNode[] {
   const outline = createRectPath(card, 1);
   const style = {
@@ -198,7 +198,7 @@ function drawCard(
     ),
     drawNumerals(
       offsetRect(card, 0, card.height * 0.13),
-      index === 0 ? edition : getNextMinuteDigits(digits),
+      index === 0 ? cardState : getNextMinuteDigits(digits),
       {
         ...style,
         fill: TRANSPARENT,
@@ -251,7 +251,7 @@ export const vellumFace = defineFlipFace({
     isMixedCase: true,
     letterSpacing: 0.5,
   },
-  getEdition: getNextHours,
+  getCardState: getNextHours,
   drawBackground,
   drawCard,
   drawLockCard,

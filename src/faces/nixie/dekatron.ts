@@ -165,7 +165,7 @@ function drawTravellingGlow(stepDegrees: number): SceneNode[] {
   ];
 }
 
-function placeOnCounter(readout: Rect, nodes: SceneNode[]): SceneNode {
+function translateToCounter(readout: Rect, nodes: SceneNode[]): SceneNode {
   return translateNodes(
     getCenter(readout),
     nodes,
@@ -188,7 +188,9 @@ function createIndicators(
     return stage.createLayer(
       `glow-${index}`,
       frame,
-      () => [placeOnCounter(readout, drawTravellingGlow(index === 0 ? 10 : 6))],
+      () => [
+        translateToCounter(readout, drawTravellingGlow(index === 0 ? 10 : 6)),
+      ],
       {
         rotation: {
           degrees: index === 0 ? (hour % 12) * 30 : minute * 6,
@@ -254,8 +256,8 @@ function drawBackground({
             createGlow(GLOW.halo, 8),
           ),
         ]),
-    placeOnCounter(panels[0], drawCounter(hourLabels, 36)),
-    placeOnCounter(panels[1], drawCounter(minuteLabels, 60)),
+    translateToCounter(panels[0], drawCounter(hourLabels, 36)),
+    translateToCounter(panels[1], drawCounter(minuteLabels, 60)),
   ];
 }
 

@@ -31,8 +31,8 @@ export interface CardContent {
   index: number;
   /** "AM" or "PM" on the hours card in 12-hour time, otherwise empty. */
   period: string;
-  /** The result of `getEdition`. */
-  edition: string;
+  /** The result of `getCardState`. */
+  cardState: string;
 }
 
 export interface FlipDesign {
@@ -44,7 +44,7 @@ export interface FlipDesign {
   /** The rotation of each card about its centre. */
   tiltDegrees?: number[];
   /** Returns whatever the card at `index` prints besides its digits. */
-  getEdition?: (input: FaceInput, index: number) => string;
+  getCardState?: (input: FaceInput, index: number) => string;
   drawBackground: (stage: ClockStage) => SceneNode[];
   /** Must stay inside `card`, and be opaque along its vertical centre line. */
   drawCard: (card: Rect, content: CardContent) => SceneNode[];
@@ -71,22 +71,22 @@ function createCardLayers(
   const card = stage.panels[index];
   const parts = getTimeParts(input.localDateTime, input.hour24);
   const period = design.hasPeriodOnCard && index === 0 ? parts.period : "";
-  const edition = design.getEdition?.(input, index) ?? "";
+  const cardState = design.getCardState?.(input, index) ?? "";
   const degrees = design.tiltDegrees?.[index];
   const rotation = degrees ? { degrees, pivot: getCenter(card) } : undefined;
   const drawCard = (localCard: Rect, digits: string) =>
-    design.drawCard(localCard, { digits, index, period, edition });
+    design.drawCard(localCard, { digits, index, period, cardState });
   if (index === 1) {
     return createTwoDigitCard(
       stage,
       card,
-      { name: "minutes", value: parts.minutes, edition, rotation },
+      { name: "minutes", value: parts.minutes, cardState, rotation },
       drawCard,
     );
   }
   return [
     stage.createSprite(
-      `hours-${parts.hours}-${period}-${edition}`,
+      `hours-${parts.hours}-${period}-${cardState}`,
       card,
       (localCard) => drawCard(localCard, parts.hours),
       {

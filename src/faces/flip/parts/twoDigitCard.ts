@@ -8,7 +8,7 @@ interface TwoDigitCardOptions extends Pick<LayerOptions, "rotation"> {
   name: string;
   value: string;
   /** Names whatever `drawCard` paints besides the digits. */
-  edition: string;
+  cardState: string;
 }
 
 /** The halves overlap, so that no seam shows between their images. */
@@ -21,7 +21,7 @@ const OVERLAP = 0.6;
 export function createTwoDigitCard(
   stage: Stage,
   card: Rect,
-  { name, value, edition, rotation }: TwoDigitCardOptions,
+  { name, value, cardState, rotation }: TwoDigitCardOptions,
   drawCard: (localCard: Rect, digits: string) => SceneNode[],
 ): Layer[] {
   const localCard = createRect(0, 0, card.width, card.height);
@@ -32,7 +32,7 @@ export function createTwoDigitCard(
   ] as const;
   return halves.map(({ side, offset, digits }) =>
     stage.createSprite(
-      `${name}-${side}-${digits}-${edition}`,
+      `${name}-${side}-${digits}-${cardState}`,
       createRect(card.x + offset, card.y, halfWidth, card.height),
       (half) => [
         clipNodes(createRectPath(insetRect(half, -1)), [
