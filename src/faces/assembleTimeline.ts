@@ -1,5 +1,4 @@
 import { MINUTE_MS } from "../core/time/constants";
-import { getDesign, isBinDesign } from "../models/Design";
 import type { WidgetSnapshot } from "../models/WidgetSnapshot";
 import { createFaceInput } from "./createFaceInput";
 import type { Face } from "./defineFace";
@@ -22,12 +21,15 @@ export const MAX_ENCODED_BYTES = 2_000_000;
 /** Above this area in square points, widgets are painted at 2× to stay inside the extension's memory limit. */
 const LARGE_WIDGET_AREA = 80_000;
 
-function getWidgetUrl({ designId, surface }: FaceInput): string {
-  const design = getDesign(designId);
-  if (design.collection === "goal") {
-    return isBinDesign(design) ? "mantel://bins" : "mantel://goals";
+/** A goal or bin widget with nothing chosen opens its design, where the record is picked. */
+function getWidgetUrl(input: FaceInput): string {
+  if (input.countdown) {
+    return "mantel://goals";
   }
-  return `mantel://design/${designId}?surface=${surface}`;
+  if (input.nextBinCollection) {
+    return "mantel://bins";
+  }
+  return `mantel://design/${input.designId}?surface=${input.surface}`;
 }
 
 function getPixelScale({ size, displayScale }: TimelineRequest): number {

@@ -1,3 +1,4 @@
+import { createSampleSnapshot } from "../../scripts/lib/sampleSnapshot";
 import { createTimeline } from "../../src/faces/createTimeline";
 import { createTimelineJson } from "../../src/faces/createTimelineJson";
 import { createSnapshot } from "../support/faceInputs";
@@ -51,10 +52,23 @@ describe("createTimeline", () => {
 
   test.each([
     ["gauge-redline", "mantel://design/gauge-redline?surface=widget_m"],
+    ["goal-days-to-go", "mantel://design/goal-days-to-go?surface=widget_m"],
+  ])("links %s, with no record chosen, to %s", (designId, url) => {
+    expect(createTimeline(createSnapshot(designId), REQUEST).url).toBe(url);
+  });
+
+  test.each([
     ["goal-days-to-go", "mantel://goals"],
     ["goal-bin-day", "mantel://bins"],
-  ])("links %s to %s", (designId, url) => {
-    expect(createTimeline(createSnapshot(designId), REQUEST).url).toBe(url);
+  ])("links %s, with a record chosen, to %s", (designId, url) => {
+    const snapshot = createSampleSnapshot(designId, {
+      nowMs: REQUEST.startMs,
+      timeZone: "UTC",
+      hour24: true,
+      showSeconds: false,
+      state: "typical",
+    });
+    expect(createTimeline(snapshot, REQUEST).url).toBe(url);
   });
 });
 
