@@ -1,8 +1,5 @@
-import {
-  getFaceExportName,
-  getFaceModulePath,
-} from "../../scripts/lib/faceFiles";
 import { CIRCULAR_LOCK_SIZE, PHONE_SIZE } from "../../scripts/lib/renderSample";
+import { createScene } from "../../src/faces/createScene";
 import { getSurfaceVariant } from "../../src/faces/getSurfaceVariant";
 import { SURFACE_SIZES } from "../../src/models/Surface";
 
@@ -24,15 +21,8 @@ export function listSurfaceShapes(design) {
   ];
 }
 
-/** Loads one face without the rest of the catalogue. */
-export function loadFace(design) {
-  return jest.requireActual(`../../src/faces/${getFaceModulePath(design)}`)[
-    getFaceExportName(design)
-  ];
-}
-
-export function composeScene(face, input, size = SURFACE_SIZES[input.surface]) {
-  return face(input, size, getSurfaceVariant(input.surface));
+export function composeScene(input, size = SURFACE_SIZES[input.surface]) {
+  return createScene(input, size, getSurfaceVariant(input.surface));
 }
 
 function flattenTextNodes(nodes) {

@@ -1,7 +1,3 @@
-import { almanacFace } from "../../../src/faces/calendar/almanac";
-import { botanicalFace } from "../../../src/faces/calendar/botanical";
-import { monthGridFace } from "../../../src/faces/calendar/monthGrid";
-import { weekStripFace } from "../../../src/faces/calendar/weekStrip";
 import { WHITE } from "../../../src/faces/primitives/colours";
 import { createRange, getCenter } from "../../../src/faces/primitives/geometry";
 import { createInput } from "../../support/faceInputs";
@@ -11,21 +7,15 @@ import {
   listTextNodes,
 } from "../../support/sceneText";
 
-function createScene(face, designId, timestamp, options) {
+function createScene(designId, timestamp, options) {
   return composeScene(
-    face,
     createInput(designId, timestamp, { surface: "widget_s", ...options }),
   );
 }
 
 /** Reads the grid back from the positions of its text. */
 function readGrid(timestamp, options) {
-  const scene = createScene(
-    monthGridFace,
-    "calendar-month-grid",
-    timestamp,
-    options,
-  );
+  const scene = createScene("calendar-month-grid", timestamp, options);
   const nodes = listTextNodes(scene);
   const initials = nodes.filter(({ text }) => /^[A-Z]$/.test(text));
   const days = nodes.filter(({ text }) => /^\d\d?$/.test(text));
@@ -99,12 +89,8 @@ describe("Month Grid", () => {
   test("paints a new page when only the first weekday differs", () => {
     const [mondayKey, sundayKey] = ["en-GB", "en-US"].map(
       (locale) =>
-        createScene(
-          monthGridFace,
-          "calendar-month-grid",
-          "2027-01-11T09:00:00Z",
-          { locale },
-        ).layers[0].key,
+        createScene("calendar-month-grid", "2027-01-11T09:00:00Z", { locale })
+          .layers[0].key,
     );
     expect(mondayKey).not.toBe(sundayKey);
   });
@@ -116,12 +102,9 @@ test.each([
 ])(
   "Week Strip in %s shows the week of Sunday 31 January as %j",
   (locale, expectedDays) => {
-    const scene = createScene(
-      weekStripFace,
-      "calendar-week-strip",
-      "2027-01-31T09:00:00Z",
-      { locale },
-    );
+    const scene = createScene("calendar-week-strip", "2027-01-31T09:00:00Z", {
+      locale,
+    });
     const days = listTextNodes(scene)
       .filter(({ text }) => /^\d\d?$/.test(text))
       .sort((first, second) => first.frame.x - second.frame.x);
@@ -136,7 +119,7 @@ test.each([
 ])("Almanac names the moon of %s as %s", (isoDate, expectedName) => {
   expect(
     getSceneText(
-      createScene(almanacFace, "calendar-almanac", `${isoDate}T09:00:00Z`, {
+      createScene("calendar-almanac", `${isoDate}T09:00:00Z`, {
         surface: "widget_m",
       }),
     ),
@@ -147,7 +130,7 @@ test("Botanical names a different plant in each month", () => {
   const plantNames = createRange(12).map((monthIndex) => {
     const timestamp = new Date(Date.UTC(2027, monthIndex, 15)).toISOString();
     return listTextNodes(
-      createScene(botanicalFace, "calendar-botanical", timestamp, {
+      createScene("calendar-botanical", timestamp, {
         surface: "widget_l",
       }),
     )[0].text;

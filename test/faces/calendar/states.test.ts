@@ -6,7 +6,6 @@ import {
   composeScene,
   getSceneText,
   listSurfaceShapes,
-  loadFace,
 } from "../../support/sceneText";
 
 const NOW = "2027-03-17T08:41:00Z";
@@ -35,12 +34,10 @@ describe.each(DESIGNS.filter(({ collection }) => collection === "calendar"))(
   "$id",
   (design) => {
     const shapes = listSurfaceShapes(design);
-    const face = loadFace(design);
 
     function getText({ surface, size }, options) {
       return getSceneText(
         composeScene(
-          face,
           createInput(design.id, NOW, { surface, ...options }),
           size,
         ),

@@ -1,6 +1,4 @@
 import { FACE_TEXT } from "../../../src/faces/faceText";
-import { binDayFace } from "../../../src/faces/goal/binDay";
-import { kerbsideFace } from "../../../src/faces/goal/kerbside";
 import { createRange } from "../../../src/faces/primitives/geometry";
 import { getDesign } from "../../../src/models/Design";
 import { createInput } from "../../support/faceInputs";
@@ -25,10 +23,9 @@ function createBins(binCount) {
   }));
 }
 
-function createScene(face, designId, { surface, size }, timestamp, bins) {
+function createScene(designId, { surface, size }, timestamp, bins) {
   const binSchedules = bins ? [{ id: "home", name: "Home", bins }] : [];
   return composeScene(
-    face,
     createInput(designId, timestamp, {
       surface,
       binSchedules,
@@ -38,13 +35,10 @@ function createScene(face, designId, { surface, size }, timestamp, bins) {
   );
 }
 
-describe.each([
-  ["goal-bin-day", binDayFace],
-  ["goal-kerbside", kerbsideFace],
-])("%s", (designId, face) => {
+describe.each(["goal-bin-day", "goal-kerbside"])("%s", (designId) => {
   const shapes = listSurfaceShapes(getDesign(designId));
   const getText = (shape, timestamp, bins) =>
-    getSceneText(createScene(face, designId, shape, timestamp, bins));
+    getSceneText(createScene(designId, shape, timestamp, bins));
 
   test.each(createRange(12).map((index) => index + 1))(
     "labels each of %i bins on every surface",
@@ -60,13 +54,9 @@ describe.each([
   test.each(["#7A4FA0", "#1E1E1F", "#F4F4F1"])(
     "paints a bin in its colour %s",
     (colour) => {
-      const scene = createScene(
-        face,
-        designId,
-        { surface: "widget_m" },
-        MONDAY,
-        [{ ...createBins(1)[0], colour }],
-      );
+      const scene = createScene(designId, { surface: "widget_m" }, MONDAY, [
+        { ...createBins(1)[0], colour },
+      ]);
       expect(JSON.stringify(scene.layers[0].draw())).toContain(colour);
     },
   );
@@ -109,12 +99,9 @@ describe.each([
 
 test("Kerbside names the following collection and its bins", () => {
   const [firstBin, secondBin] = createBins(2);
-  const scene = createScene(
-    kerbsideFace,
-    "goal-kerbside",
-    { surface: "widget_s" },
-    MONDAY,
-    [firstBin, { ...secondBin, firstDate: "2027-01-19" }],
-  );
+  const scene = createScene("goal-kerbside", { surface: "widget_s" }, MONDAY, [
+    firstBin,
+    { ...secondBin, firstDate: "2027-01-19" },
+  ]);
   expect(getSceneText(scene)).toContain("Then Tue 19 Jan: Bin B");
 });

@@ -6,7 +6,6 @@ import {
   composeScene,
   getSceneText,
   listSurfaceShapes,
-  loadFace,
 } from "../../support/sceneText";
 
 const GOAL = {
@@ -24,11 +23,9 @@ describe.each(
   ),
 )("$id", (design) => {
   const shapes = listSurfaceShapes(design);
-  const face = loadFace(design);
 
   function createScene({ surface, size }, timestamp, goals = [GOAL]) {
     return composeScene(
-      face,
       createInput(design.id, timestamp, {
         surface,
         goals,
