@@ -1,0 +1,322 @@
+/** Cairo across the Nile: the pyramids and the Sphinx, Mamluk minarets and a felucca. */
+import { lightenColour, WHITE } from "../primitives/colours";
+import { createPoint, createRect } from "../primitives/geometry";
+import {
+  createHorizontalGradient,
+  createVerticalGradient,
+} from "../primitives/gradients";
+import {
+  clipNodes,
+  fillPath,
+  ROUND_STROKE,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import { formatPath } from "../primitives/paths";
+import { drawBrushMarks } from "../primitives/textures";
+import type { Colour, Point, SceneNode } from "../scene";
+import { createDomePath } from "./parts/architecture";
+import { drawCamel } from "./parts/camel";
+import { drawStripes } from "./parts/curtainWalls";
+import { drawFeatherPalm } from "./parts/featherPalm";
+import { drawBirds } from "./parts/figures";
+import { drawFloweringShrub } from "./parts/floweringShrub";
+import {
+  createSteps,
+  drawCornices,
+  drawLitArcade,
+  drawOpenings,
+  drawRoundTower,
+  drawSquareTower,
+} from "./parts/monuments";
+import {
+  createCornerShading,
+  createRoundShading,
+  shadeColour,
+} from "./parts/shading";
+import { drawStringLights } from "./parts/streetLife";
+import { drawHills } from "./parts/terrain";
+import type { ArtContext } from "./scene/CityArt";
+import { defineCity } from "./scene/defineCity";
+import { markFloodlit } from "./scene/grading";
+
+const WATER_Y = 150;
+const DESERT_Y = 132;
+const LIMESTONE = "#F0C47C";
+const MOSQUE_STONE = "#EAD2A6";
+
+function drawPyramid(
+  apex: Point,
+  colour: Colour,
+  hasCasing = false,
+): SceneNode[] {
+  const height = DESERT_Y - apex.y;
+  const halfWidth = height * 0.98;
+  const frame = createRect(
+    apex.x - halfWidth,
+    apex.y,
+    2 * halfWidth,
+    height + 4,
+  );
+  const outline = formatPath`M${apex}l${halfWidth} ${height}l${-halfWidth * 0.7} 4L${frame.x} ${DESERT_Y}Z`;
+  const casing = formatPath`M${apex}m-24 0v19h10v2h7v-3h6v3h7v-2h6v2h12v-21Z`;
+  return [
+    fillPath(
+      outline,
+      createVerticalGradient(frame, [lightenColour(colour, 0.16), colour]),
+    ),
+    clipNodes(outline, [
+      drawStripes(frame, "horizontal", "#9A5E3048", 0.5, 2.6),
+      drawBrushMarks(frame, {
+        colour: "#A8683440",
+        count: height,
+        width: 1.2,
+        seed: apex.x,
+      }),
+      ...(hasCasing
+        ? [
+            translateNodes(createPoint(0, 1.2), [
+              fillPath(casing, "#9A5E3080"),
+            ]),
+            fillPath(casing, "#FBE4B2"),
+          ]
+        : []),
+      fillPath(
+        formatPath`M${apex}l${halfWidth * 0.3} ${height + 4}h${halfWidth}V${apex.y}Z`,
+        "#64303C78",
+      ),
+    ]),
+  ];
+}
+
+function drawSphinx(): SceneNode {
+  const stone = "#DDA260";
+  const headdress = "M-6-42q6-3 12 0q5 4 9 17l-8 2v7H-7v-7l-8-2q4-13 9-17Z";
+  return translateNodes(createPoint(204, 147), [
+    fillPath("M6-19q18 2 32 1q12 0 14 12l1 6H6Z", shadeColour(stone, 0.24)),
+    fillPath("M-11-21H11l3 21H-14Z", createCornerShading(stone, 7, 0.18)),
+    strokePath("M-11-15H12l28 1M-12-11H13l34 1M14-6h22", "#8A543460", 0.7),
+    fillPath(
+      "M-31 0q0-6 6-6l16-2v8ZM-12 1.5q0-6 6-6L12-8V0L0 1.5Z",
+      lightenColour(stone, 0.25),
+    ),
+    strokePath("M-28 0v-3m3 3v-3M-9 1.5v-3m3 3v-3M-13-1l4-4", "#8A5434", 0.5),
+    fillPath(headdress, createCornerShading(stone, 4)),
+    clipNodes(headdress, [
+      drawStripes(
+        createRect(-16, -43, 32, 28),
+        "horizontal",
+        "#7A442C80",
+        0.9,
+        2.2,
+      ),
+    ]),
+    fillPath("M-6.4-37H5.4v8Q4-21-.8-21T-6.4-29Z", "#7A442C"),
+    fillPath(
+      "M-6.4-38H4.4v8Q3-22.6-1.2-22.6T-6.4-30Z",
+      createCornerShading("#F4C888", 2, 0.16),
+    ),
+    strokePath(
+      "M-5.4-33.6q1.4-1 2.8 0M-.2-33.6q1.4-1 2.8 0M-4.6-32.4h1.4M.5-32.4h1.4M-1.3-32v3h-1M-3.2-26.4h3.6M-6.4-37.4h11M-1-38v-3",
+      "#6A3A26",
+      0.6,
+      ROUND_STROKE,
+    ),
+  ]);
+}
+
+function drawMinaret(x: number, scale: number): SceneNode {
+  const opening = "#5A4044";
+  return translateNodes(
+    createPoint(x, WATER_Y),
+    [
+      drawSquareTower(0, "7,-48 7,0", MOSQUE_STONE, 2.6),
+      drawRoundTower(
+        0,
+        "3.4,-108 3.4,-93 6.4,-93 6.4,-90 4.2,-86 4.2,-72 8,-72 8,-69 5.4,-64 5.4,-51 7,-48",
+        MOSQUE_STONE,
+      ),
+      fillPath(
+        createDomePath(createPoint(0, -110), 2.2, 10, 2.6),
+        createRoundShading(MOSQUE_STONE, 0, 4),
+      ),
+      strokePath("M0-108v-15m-1.2-2.6a1.5 1.5 0 1 0 2.4 0", "#B88A34", 0.7),
+      strokePath(
+        "M-4-83l2-2 2 2 2-2 2 2M-4-79l2-2 2 2 2-2 2 2M-4-75l2-2 2 2 2-2 2 2",
+        "#A87850",
+        0.6,
+      ),
+      ...drawCornices(0, "4.6,-109 6.8,-93 8.4,-72 7.6,-48", MOSQUE_STONE, 1.2),
+      strokePath("M-5.4-89H5.4M-7-67.6H7", "#8A6048", 2.2, {
+        dash: [0.8, 0.9],
+      }),
+      drawOpenings(
+        createRect(-3.2, -107, 6.4, 13),
+        { columns: 2, shape: "round", heightRatio: 0.8 },
+        opening,
+      ),
+      drawOpenings(
+        createRect(-5, -64, 10, 14),
+        { columns: 3, shape: "pointed" },
+        opening,
+      ),
+      drawStripes(
+        createRect(-7, -44, 14, 44),
+        "horizontal",
+        "#B4583C90",
+        2,
+        4.4,
+      ),
+      drawStringLights("M-6-94.4H7M-8-73.4H9M-7-49.4H8", 2, 1.1, "#5CF0A0"),
+    ],
+    scale,
+  );
+}
+
+function drawMosque(): SceneNode[] {
+  const dome = "M357 104C354 88 366 80 372 74C378 80 390 88 387 104Z";
+  const chevrons = createSteps(80, 102, 6).map(
+    (y) => `M354 ${y}${"l3-3l3 3".repeat(6)}`,
+  );
+  return [
+    fillPath(dome, createRoundShading(MOSQUE_STONE, 372, 16)),
+    clipNodes(dome, [strokePath(chevrons.join(""), "#9A704C", 0.6)]),
+    strokePath("M372 75v-7", "#B88A34", 0.8),
+    drawRoundTower(372, "15.4,104 15.4,113 19,121", MOSQUE_STONE),
+    ...drawLitArcade(createRect(358, 104, 28, 10), {
+      columns: 6,
+      shape: "round",
+      colour: "#5A4044",
+    }),
+    fillPath("M326 122h74v28H326Z", MOSQUE_STONE),
+    strokePath("M326 121h74", MOSQUE_STONE, 3, { dash: [1.6, 1.2] }),
+    drawStripes(
+      createRect(326, 124, 74, 26),
+      "horizontal",
+      "#B4583C90",
+      2,
+      4.4,
+    ),
+    ...drawLitArcade(createRect(352, 126, 48, 24), {
+      columns: 4,
+      shape: "pointed",
+      heightRatio: 0.8,
+      colour: "#5A4044",
+    }),
+    drawMinaret(395, 0.76),
+    drawMinaret(343, 1.04),
+  ];
+}
+
+function drawFelucca(position: Point, scale: number): SceneNode {
+  const sail = "M-26-10Q-8-52 20-76Q12-40 22-11Q0-15-26-10Z";
+  return translateNodes(
+    position,
+    [
+      fillPath("M-22 2H20L6 14H-6Z", "#FFFFFF30"),
+      strokePath("M-7-4V-46", "#5A3E2C", 1.1),
+      markFloodlit([
+        fillPath(
+          sail,
+          createHorizontalGradient(createRect(-26, 0, 48, 0), [
+            [0.4, "#FFFDF4"],
+            "#E0D6CC",
+          ]),
+        ),
+        clipNodes(sail, [
+          strokePath(
+            "M-14-10Q-8-40 4-62M-3-10Q0-44 12-70M9-10Q7-44 17-74",
+            "#B8A894",
+            0.4,
+          ),
+        ]),
+      ]),
+      strokePath("M-28-7Q-8-53 22-78", "#5A3E2C", 0.9),
+      fillPath("M11-4q0-6 2-6t2 6ZM11.8-11.4a1.2 1.2 0 1 1 0 .1Z", "#27507F"),
+      fillPath("M-29-8Q-10-2 25-5L22 2H-18Q-26-1-29-8Z", "#FBF6EA"),
+      strokePath("M-28-7Q-10-2 25-4.6", "#C8402E", 1.4),
+      strokePath("M-20 1H22", "#1F6A7A", 1.8),
+      drawStringLights("M-28-7Q-10-2 25-4.6", 4, 1.2, "#FF8AC8"),
+    ],
+    scale,
+  );
+}
+
+function drawForeground(context: ArtContext): SceneNode[] {
+  const { season } = context;
+  const fruitColour = season === "autumn" ? "#D8452A" : undefined;
+  const blossomColour = {
+    spring: "#B08AE8",
+    summer: "#EC4E2A",
+    autumn: "#F4B830",
+    winter: null,
+  }[season];
+  return [
+    ...[
+      [16, 34],
+      [34, 26],
+      [84, 24],
+      [98, 31],
+      [316, 26],
+    ].flatMap(([x, height]) =>
+      drawFeatherPalm(createPoint(x, 148), height, { fruitColour }),
+    ),
+    ...[
+      [24, 30],
+      [92, 22],
+      [286, 26],
+      [366, 20],
+    ].flatMap(([x, radius]) =>
+      drawFloweringShrub(createPoint(x, 146), radius, 5.5, blossomColour),
+    ),
+    drawCamel(createPoint(132, 143), 0.5, "#C8302E", true),
+    drawCamel(createPoint(150, 144), 0.5, "#1F7A78"),
+    drawFelucca(createPoint(116, 166), 0.42),
+    drawFelucca(createPoint(294, 176), 1),
+    fillPath("M0 172q36-2 74 18H0Z", "#4A7A44"),
+    ...[
+      [10, 22],
+      [26, 17],
+      [44, 14],
+    ].flatMap(([x, height]) =>
+      drawFeatherPalm(createPoint(x, 188), height, {
+        frondLength: 15,
+        colour: "#7FB04A",
+      }),
+    ),
+    drawBirds(createRect(176, 52, 44, 18), season === "winter" ? 9 : 3, WHITE),
+  ];
+}
+
+export const cairoFace = defineCity({
+  focusX: 268,
+  horizonY: 126,
+  groundY: WATER_Y,
+  waterColour: "#238FA8",
+  drawBackdrop: () => [
+    drawHills(
+      [
+        [0, 126],
+        [70, 118],
+        [200, 128],
+        [400, 120],
+      ],
+      WATER_Y,
+      "#ECCC9A",
+      0,
+    ),
+    fillPath("M0 134Q120 126 400 132v18H0Z", "#F2CE8E"),
+    fillPath("M0 142q70-9 130-4t200 0v12H0Z", "#E4B472"),
+    strokePath("M0 149H400", "#5E9448", 2.6),
+  ],
+  drawLandmarks: () => [
+    markFloodlit([
+      ...drawPyramid(createPoint(72, 102), "#E8C490"),
+      ...drawPyramid(createPoint(166, 72), "#EEC688"),
+      ...drawPyramid(createPoint(252, 40), LIMESTONE, true),
+      drawSphinx(),
+      ...drawMosque(),
+    ]),
+  ],
+  drawForeground,
+});
