@@ -20,6 +20,8 @@ const CORNER_RADIUS = 22 * PIXEL_SCALE;
 const NOW_MS = Date.parse("2027-07-15T10:09:00Z");
 /** Makes the white lock-screen face visible in a light picker. */
 const BACKDROP_COLOUR = "#2A241D";
+/** Keeps the lock-screen face, which fills its frame, clear of the rounded corners. */
+const LOCK_PADDING = 12 * PIXEL_SCALE;
 
 const PREVIEW_SURFACES: Record<string, Surface> = {
   small: "widget_s",
@@ -44,20 +46,19 @@ async function renderPreview(
     pixelScale: PIXEL_SCALE,
     nowMs: NOW_MS,
   });
-  const bounds = skia.XYWHRect(0, 0, face.width(), face.height());
-  const preview = renderer.createImage(
-    face.width(),
-    face.height(),
-    (canvas) => {
-      canvas.clipRRect(
-        skia.RRectXY(bounds, CORNER_RADIUS, CORNER_RADIUS),
-        ClipOp.Intersect,
-        true,
-      );
-      canvas.drawColor(skia.Color(BACKDROP_COLOUR));
-      canvas.drawImage(face, 0, 0);
-    },
-  );
+  const padding = variant === "lock" ? LOCK_PADDING : 0;
+  const width = face.width() + 2 * padding;
+  const height = face.height() + 2 * padding;
+  const bounds = skia.XYWHRect(0, 0, width, height);
+  const preview = renderer.createImage(width, height, (canvas) => {
+    canvas.clipRRect(
+      skia.RRectXY(bounds, CORNER_RADIUS, CORNER_RADIUS),
+      ClipOp.Intersect,
+      true,
+    );
+    canvas.drawColor(skia.Color(BACKDROP_COLOUR));
+    canvas.drawImage(face, padding, padding);
+  });
   return preview.encodeToBytes();
 }
 
