@@ -108,15 +108,17 @@ export function createNotifier({
         vibration: true,
       });
       const notification = createNotification(id, channelId, text);
-      // The library rejects a timestamp in the past, and iOS triggers have a resolution of one second.
+      // The library rejects a timestamp in the past.
       if (fireAt - Date.now() < SECOND_MS) {
         await library.cancelTriggerNotification(id);
         await library.displayNotification(notification);
         return;
       }
+      // On iOS the library truncates to whole seconds, which would fire early or, once past, never.
+      const resolutionMs = isAndroid ? 1 : SECOND_MS;
       await library.createTriggerNotification(notification, {
         type: TriggerType.TIMESTAMP,
-        timestamp: Math.round(fireAt),
+        timestamp: Math.ceil(fireAt / resolutionMs) * resolutionMs,
         alarmManager: { type: ALARM_TYPES[channelId] },
       });
     },

@@ -53,6 +53,13 @@ test("schedules a timer as an alarm clock", async () => {
   });
 });
 
+test("rounds an iOS trigger up to a whole second", async () => {
+  const { notifier, pending } = createFixture({ isAndroid: false });
+  const wholeSecondMs = Math.floor(getFutureMs() / 1000) * 1000;
+  await notifier.schedule("timer", wholeSecondMs + 1, TEXT);
+  expect(pending.get("timer").trigger.timestamp).toBe(wholeSecondMs + 1000);
+});
+
 test("schedules a bin reminder on its own channel, not as an alarm clock", async () => {
   const { notifier, pending } = createFixture();
   await notifier.schedule("bins-home-2027-01-12", getFutureMs(), TEXT);
