@@ -54,7 +54,7 @@ import { markEmissive, markFloodlit } from "./scene/grading";
 const WATER_Y = 146;
 const COPPER = "#62B49C";
 const GILT = "#F0C040";
-const SPAR = "#D9A05A";
+const SPAR = "#5A3424";
 const NYHAVN_HOUSES: Townhouse[] = [
   [24, 46, "dormered", "#E8823A"],
   [22, 54, "gable", "#F6C62E"],
@@ -147,10 +147,10 @@ function drawNyhavn(context: ArtContext): SceneNode[] {
           ),
         ),
       ],
-      { transform: [1.08, -0.1, 0, 1.16, 218, 143] },
+      { transform: [1.08, -0.06, 0, 1.06, 218, 143] },
     ),
-    fillPath("M218 143 400 126v17Z", "#4A3A3C"),
-    markEmissive([fillPath("M218 143 400 126v17Z", "#E89A48")]),
+    fillPath("M218 143 400 132v11Z", "#4A3A3C"),
+    markEmissive([fillPath("M218 143 400 132v11Z", "#E89A48")]),
     fillPath(
       createSteps(224, 384, 9)
         .map(
@@ -179,15 +179,29 @@ function drawKetch(
       strokePath(
         `${stays}M-12-74-38-13M-12-74l-8 64m8-64 8 64M22-56l-6 46m6-46 6 46`,
         "#2A2630",
-        0.4,
+        0.5,
       ),
-      strokePath("M-12-8v-86M22-8v-62M-36-12l-19-5M-19-74h14", SPAR, 1.5),
+      strokePath(
+        "M-12-8v-86M22-8v-62M-36-12l-19-5M-24-82h24M-28-70h32",
+        SPAR,
+        1.9,
+      ),
       strokePath(
         "M-10-21l26-2M24-20l18-2",
         season === "summer" ? "#FBF5E6" : "#B8583A",
         3,
         ROUND_STROKE,
       ),
+      ...(season === "winter"
+        ? []
+        : [
+            markFloodlit([
+              fillPath(
+                "M-52-18-24-68Q-26-40-20-20Z",
+                createCornerShading("#FBF1DC", -28, 0.14),
+              ),
+            ]),
+          ]),
       fillPath("M-2-9v-7h17v7Z", createCornerShading("#FBF5E6", 11)),
       ...drawWindows(createRect(-1, -15, 12, 4), {
         columns: 3,
@@ -199,16 +213,16 @@ function drawKetch(
       strokePath("M-36-7Q0-1 36-6", "#00000030", 0.6),
       strokePath("M-31 .4h64", "#B8382C", 1.6),
       drawStringLights(stays, 4, 1),
-      drawNordicFlag(createPoint(-12, -106), 14, NORDIC_FLAGS.denmark, 1.3),
+      drawNordicFlag(createPoint(-12, -106), 14, NORDIC_FLAGS.denmark, 1.1),
     ],
     scale,
   );
 }
 
 function drawLittleMermaid({ isSnowy }: ArtContext): SceneNode {
-  const bronze = "#3C6A62";
+  const bronze = "#4C8476";
   return translateNodes(
-    createPoint(188, 152),
+    createPoint(194, 141),
     [
       strokePath("M-38 35h22M8 36h30", "#FFFFFF90", 1, ROUND_STROKE),
       fillPath(
@@ -251,19 +265,14 @@ function drawLittleMermaid({ isSnowy }: ArtContext): SceneNode {
         ),
       ]),
     ],
-    1.08,
+    1.36,
   );
 }
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
-    ...[166, 204].flatMap((x) =>
-      drawTree(createPoint(x, 146), 30, FOLIAGE.cherry, context),
-    ),
-    drawSailboat(createPoint(122, 154), 1, "#D2202F"),
-    drawKetch(createPoint(272, 158), 0.74, "#8A4A2A", context),
-    drawKetch(createPoint(346, 178), 1.3, "#1E3454", context),
-    drawLittleMermaid(context),
+    drawSailboat(createPoint(122, 158), 1, "#D2202F"),
+
     ...drawPaving(
       "M-2 168q70 2 124 24H-2Z",
       createRect(0, 168, 122, 22),
@@ -278,7 +287,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
 }
 
 export const copenhagenFace = defineCity({
-  focusX: 264,
+  focusX: 260,
   horizonY: 126,
   groundY: WATER_Y,
   waterColour: "#2678A8",
@@ -287,6 +296,11 @@ export const copenhagenFace = defineCity({
   drawLandmarks: (context) => [
     markFloodlit(drawSpiralSpire()),
     ...drawNyhavn(context),
+    ...[150, 230].flatMap((x) =>
+      drawTree(createPoint(x, 146), 32, FOLIAGE.cherry, context),
+    ),
+    drawKetch(createPoint(332, 172), 1.42, "#1E3454", context),
+    drawLittleMermaid(context),
   ],
   drawForeground,
 });

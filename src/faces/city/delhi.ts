@@ -3,28 +3,18 @@ import { lightenColour, WHITE } from "../primitives/colours";
 import { createPoint, createRect, ORIGIN } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
 import {
-  fillCircle,
   fillPath,
   fillPathWithHoles,
   rotateNodes,
-  ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  createCirclePath,
-  createEllipsePath,
-  formatPath,
-} from "../primitives/paths";
+import { createCirclePath, formatPath } from "../primitives/paths";
 import type { Colour, Point, SceneNode } from "../scene";
-import {
-  createOpeningPath,
-  drawLampGlow,
-  drawStreetLamp,
-} from "./parts/architecture";
+import { createOpeningPath, drawStreetLamp } from "./parts/architecture";
+import { drawAutoRickshaw } from "./parts/autoRickshaw";
 import { drawFigures } from "./parts/figures";
 import {
-  CAST_SHADOW,
   createSteps,
   drawCornices,
   drawOpenings,
@@ -258,27 +248,6 @@ function drawKite(
   );
 }
 
-function drawAutoRickshaw(): SceneNode {
-  return translateNodes(createPoint(286, 186), [
-    fillPath(createEllipsePath(ORIGIN, 22, 1.6), CAST_SHADOW),
-    markFloodlit([
-      fillPath("M-12-23h26v16h-26Z", "#2E3038"),
-      fillPath("M-15-22q1-5 7-5h19q7 0 7 9v5H9v-9Z", "#FAD020"),
-      fillPath("M-15-22h3l-2 9h-3.6Z", "#BCDCEC"),
-      fillPath(
-        "M-18-13h6l2 7H3l2-7h13v10h-34q-3-4-2-10Z",
-        createCornerShading(GREEN, 13),
-      ),
-      strokePath("M-1-22v16M6-10h12", "#FAD020", 0.9),
-      fillPath("M-8-9l1-7h4l1 7Z", MARBLE),
-      fillCircle(createPoint(-5, -18), 2, "#B07A52"),
-    ]),
-    strokePath("M-15-3h.01M11-3h.01", "#20222A", 7, ROUND_STROKE),
-    strokePath("M-15-3h.01M11-3h.01", "#D8DCE0", 2.6, ROUND_STROKE),
-    drawLampGlow(createPoint(-18, -11), 1.2),
-  ]);
-}
-
 function drawForeground(context: ArtContext): SceneNode[] {
   const { season } = context;
   const lawnColour = {
@@ -326,11 +295,11 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ].flatMap(([x, y, height]) => drawStreetLamp(createPoint(x, y), height)),
     ...drawFigures([156, 164, 208], 184, 17, context),
     ...drawFigures([244, 248, 264], 158, 8, context),
-    drawAutoRickshaw(),
+    drawAutoRickshaw(createPoint(286, 186)),
     drawKite(createPoint(192, 34), 18, 1.3, ["#F0408A", "#FAD020"]),
     drawKite(createPoint(308, 26), -8, 0.9, [SAFFRON, WHITE]),
     drawKite(createPoint(374, 48), 22, 1.1, ["#FAD020", GREEN]),
-    drawKite(createPoint(182, 70), 10, 0.7, [WHITE, "#E2382E"]),
+    drawKite(createPoint(196, 72), 10, 0.7, [WHITE, "#E2382E"]),
   ];
 }
 

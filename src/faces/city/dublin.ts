@@ -1,31 +1,26 @@
 /** Dublin from the Liffey: the Ha'penny Bridge before Georgian fronts, the Four Courts' dome and the Spire. */
 import { lightenColour, WHITE } from "../primitives/colours";
 import { createPoint, createRect } from "../primitives/geometry";
+import { createVerticalGradient } from "../primitives/gradients";
 import { drawLightPool } from "../primitives/lighting";
 import {
   clipNodes,
-  fillCircle,
   fillPath,
   ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createTickPath, formatPath } from "../primitives/paths";
-import type { Colour, Point, SceneNode } from "../scene";
-import {
-  createOpeningPath,
-  drawLampGlow,
-  drawWindows,
-  LAMPLIGHT,
-} from "./parts/architecture";
+import { formatPath } from "../primitives/paths";
+import type { SceneNode } from "../scene";
+import { drawLampGlow, drawWindows } from "./parts/architecture";
 import { drawBough } from "./parts/boughs";
 import { drawBirds, drawFigures, drawStatue } from "./parts/figures";
+import { drawGeorgianDoor } from "./parts/georgianDoor";
 import {
   CAST_SHADOW,
   createSteps,
   drawColumns,
   drawCornices,
-  drawOpenings,
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
@@ -35,12 +30,7 @@ import {
   FOLIAGE,
   getGrassColour,
 } from "./parts/plants";
-import {
-  applyHaze,
-  createRoundShading,
-  shadeColour,
-  SNOW,
-} from "./parts/shading";
+import { applyHaze, createRoundShading, SNOW } from "./parts/shading";
 import { drawPaving, drawStoneCourses } from "./parts/stonework";
 import { drawHills } from "./parts/terrain";
 import type { TerraceStyle } from "./parts/townhouses";
@@ -62,10 +52,6 @@ const TERRACE: TerraceStyle = {
 };
 
 function drawBackdrop(context: ArtContext): SceneNode[] {
-  const stays = createSteps(0, 1, 9).map(
-    (fraction) =>
-      formatPath`M${100 - 26 * fraction ** 2} ${122 - 36 * fraction}L${92 - 50 * fraction} 128`,
-  );
   return [
     drawHills(
       [
@@ -80,19 +66,46 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
     ),
     strokePath("M118 88v44M127 88v44", WHITE, 2.4),
     strokePath("M118 88v24M127 88v24", "#D8453A", 2.4, { dash: [4, 4] }),
-    markFloodlit([
-      strokePath(stays.join(""), IRON, 0.4),
-      strokePath("M100 130Q102 102 72 84M36 129h72", IRON, 2, ROUND_STROKE),
-    ]),
+    markFloodlit(drawFourCourts(context)),
+    drawTricolour(),
+    ...drawQuayFront(context),
+    ...[156, 390].flatMap((x) =>
+      drawTree(createPoint(x, 141), 44, FOLIAGE.cherry, context),
+    ),
+    ...drawFigures([240, 246, 318], 121, 19, context),
+  ];
+}
+
+function drawHarpBridge(): SceneNode[] {
+  const stays = createSteps(0, 1, 9).map(
+    (fraction) =>
+      formatPath`M${100 - 26 * fraction ** 2} ${122 - 36 * fraction}L${92 - 50 * fraction} 128`,
+  );
+  return [
+    strokePath(stays.join(""), IRON, 0.4),
+    strokePath(
+      "M100 130Q102 102 72 84M36 129h66M88 129v23",
+      IRON,
+      2,
+      ROUND_STROKE,
+    ),
   ];
 }
 
 function drawSpire(): SceneNode[] {
   return [
-    drawRoundTower(296, "0.25,6 3.4,110", "#DCE4EE"),
+    fillPath(
+      "M303.7 6h.6l3.3 134v11h-7.2v-11Z",
+      createVerticalGradient(createRect(0, 6, 1, 134), [
+        [0.55, "#EEF2F8"],
+        [0.8, "#565E7C"],
+        [1, "#7C7C80"],
+      ]),
+    ),
+    fillPath("M304 6h.3l3.3 134h-3Z", CAST_SHADOW),
     markEmissive([
-      fillPath("M296 6l1 24h-2Z", WHITE),
-      drawLightPool(createPoint(296, 14), 10, "#CFE4FF", 0.5),
+      fillPath("M304 6l1 24h-2Z", WHITE),
+      drawLightPool(createPoint(304, 14), 10, "#CFE4FF", 0.5),
     ]),
   ];
 }
@@ -122,45 +135,9 @@ function drawFourCourts({ isSnowy }: ArtContext): SceneNode[] {
   ];
 }
 
-/** A panelled door under a fanlight, 30 units tall at `scale` 1. */
-function drawGeorgianDoor(
-  base: Point,
-  scale: number,
-  colour: Colour,
-): SceneNode {
-  const fanlight = "M-7.4-21.4a7.4 7.4 0 0 1 14.8 0Z";
-  return translateNodes(
-    base,
-    [
-      markFloodlit([
-        fillPath(createOpeningPath(createRect(-9, -30, 18, 30)), IRON),
-        fillPath("M-5-19.6H5V0H-5Z", colour),
-        drawOpenings(
-          createRect(-4.6, -19, 9.2, 18),
-          { columns: 2, rows: 3, widthRatio: 0.6, heightRatio: 0.72 },
-          shadeColour(colour, 0.22),
-        ),
-        strokePath("M-6-19V0M8-19V0", CAST_SHADOW, 0.7),
-        fillCircle(createPoint(0, -10), 0.7, "#F6D060"),
-      ]),
-      fillPath(fanlight, "#36495E"),
-      markEmissive([fillPath(fanlight, LAMPLIGHT)]),
-      strokePath(
-        createTickPath(createPoint(0, -21.4), 0, 7.4, {
-          count: 5,
-          startDegrees: -60,
-          stepDegrees: 30,
-        }) + "M-3-21.4a3 3 0 0 1 6 0",
-        IRON,
-        0.45,
-      ),
-    ],
-    scale,
-  );
-}
-
 function drawQuayFront(context: ArtContext): SceneNode[] {
   return [
+    fillPath("M290 96h28v46h-28Z", "#8A8CA0"),
     ...drawTerrace(
       createPoint(60, QUAY_Y),
       [
@@ -175,14 +152,28 @@ function drawQuayFront(context: ArtContext): SceneNode[] {
     ...drawTerrace(
       createPoint(242, QUAY_Y),
       [
-        [32, 66, "parapet", "#A2442F"],
-        [32, 60, "parapet", "#23705A"],
-        [32, 72, "parapet", "#8A3A30"],
-        [32, 66, "parapet", "#C8843E"],
-        [32, 76, "parapet", "#9C4A38"],
+        [26, 62, "parapet", "#A2442F"],
+        [28, 74, "parapet", "#23705A"],
       ],
       TERRACE,
       context,
+    ),
+    ...drawTerrace(
+      createPoint(312, QUAY_Y),
+      [
+        [30, 72, "parapet", "#8A3A30"],
+        [30, 64, "parapet", "#C8843E"],
+        [30, 76, "parapet", "#9C4A38"],
+      ],
+      TERRACE,
+      context,
+    ),
+    fillPath(
+      "M168 96h74V80h54v16h16V78h88v64H168Z",
+      createVerticalGradient(createRect(0, 80, 1, 34), [
+        "#1C244400",
+        "#1C2444B8",
+      ]),
     ),
     fillPath("M0 140H400v12H0Z", "#7C7C80"),
     drawStoneCourses("M0 140H400v12H0Z", createRect(0, 140, 400, 12), 3),
@@ -211,9 +202,6 @@ function drawHapennyBridge(): SceneNode[] {
   const spandrel = `${createDeckPath(120)}L398 172C374 112 170 112 146 172Z`;
   const railing = `${createDeckPath(106)}v14Q272 94 142 146Z`;
   return [
-    strokePath("M150 176Q272 200 394 176", "#FFFFFF38", 4, {
-      dash: [9, 2, 4, 2],
-    }),
     markEmissive([
       strokePath(rib, "#3CE08A50", 10),
       strokePath("M160 170Q272 196 384 170", "#3CE08A60", 5, {
@@ -286,7 +274,7 @@ function drawNearQuay(context: ArtContext): SceneNode[] {
 }
 
 function drawTricolour(): SceneNode {
-  return translateNodes(createPoint(322, 42), [
+  return translateNodes(createPoint(324, 46), [
     strokePath("M0-1v28", IRON, 0.6),
     markFloodlit(
       ["#169B62", WHITE, "#FF883E"].map((colour, index) =>
@@ -301,13 +289,8 @@ function drawTricolour(): SceneNode {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
-    ...[160, 388].flatMap((x) =>
-      drawTree(createPoint(x, 141), 44, FOLIAGE.cherry, context),
-    ),
-    ...drawFigures([240, 246, 300], 121, 19, context),
-    ...drawHapennyBridge(),
     ...drawNearQuay(context),
-    translateNodes(createPoint(276, 168), [
+    translateNodes(createPoint(276, 180), [
       strokePath("M-22 0h44", "#F0C850", 2, ROUND_STROKE),
       strokePath("M-12-3h28", "#169B62", 4.4, { dash: [2.6, 5.4] }),
       strokePath("M-10.7-6.4h27", "#E8B48E", 2.2, {
@@ -317,7 +300,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       strokePath("M-10-2l-7 6m15-6-7 6M6-2l-7 6m15-6-7 6", IRON, 0.6),
     ]),
     drawBough(
-      createPoint(402, 24),
+      createPoint(402, 14),
       0.8,
       context.season === "winter"
         ? null
@@ -338,10 +321,9 @@ export const dublinFace = defineCity({
   waterColour: "#1F6E6C",
   hasSnow: true,
   drawBackdrop,
-  drawLandmarks: (context) => [
-    markFloodlit([...drawSpire(), ...drawFourCourts(context)]),
-    drawTricolour(),
-    ...drawQuayFront(context),
+  drawLandmarks: () => [
+    markFloodlit([...drawSpire(), ...drawHarpBridge()]),
+    ...drawHapennyBridge(),
   ],
   drawForeground,
 });

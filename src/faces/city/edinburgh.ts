@@ -1,18 +1,22 @@
 /** Edinburgh from Princes Street Gardens: the castle on its rock, the Scott Monument, the Old Town and a piper. */
 import { lightenColour, WHITE } from "../primitives/colours";
-import { createPoint, createRect, ORIGIN } from "../primitives/geometry";
+import {
+  createPoint,
+  createRange,
+  createRect,
+  ORIGIN,
+} from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
 import {
   clipNodes,
-  fillCircle,
   fillPath,
   fillPathWithHoles,
   fillRect,
-  ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
 import { createTickPath, formatPath } from "../primitives/paths";
+import { createRandom } from "../primitives/random";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 import {
   createOpeningPath,
@@ -29,6 +33,7 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
+import { drawPiper } from "./parts/piper";
 import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
 import { drawRoofscape } from "./parts/roofscape";
 import {
@@ -44,13 +49,13 @@ import {
   drawFestiveTree,
   drawMarketStall,
 } from "./parts/streetLife";
-import { drawHills } from "./parts/terrain";
+import { drawMountainRange } from "./parts/terrain";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
 
 const SANDSTONE = "#C2A884";
-const SOOT = "#66584E";
+const SOOT = "#4C3E38";
 const SLATE = "#505A70";
 const RECESS = "#3C3848";
 
@@ -62,21 +67,29 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
     roofPitch: 0.45,
   };
   return [
-    drawHills(
+    ...drawMountainRange(
       [
-        [0, 104],
-        [20, 84],
-        [44, 82],
-        [62, 102],
-        [96, 96],
+        [0, 102],
+        [22, 90],
+        [36, 83],
+        [48, 88],
+        [62, 100],
+        [110, 102],
         [170, 120],
-        [400, 118],
+        [400, 122],
       ],
-      150,
-      applyHaze(
-        context.season === "autumn" ? "#8E6A96" : getGrassColour(context),
-        0.42,
-      ),
+      {
+        baseY: 150,
+        colour: applyHaze(
+          context.season === "autumn" ? "#8E6A96" : getGrassColour(context),
+          0.36,
+        ),
+        roughness: 0.6,
+      },
+    ),
+    fillPath(
+      "M26 114q40-15 86-11l8 8-9-2-4 3-7-4-5 3-8-3-6 3-7-2-8 3-9-1-8 3-9-1Z",
+      "#8E9094",
     ),
     markFloodlit([
       drawSquareTower(136, "0,80 3.4,104 4.4,104 4.4,134", spire, 1),
@@ -109,11 +122,11 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
     ),
     ...drawRoofscape(
       {
-        from: createPoint(318, 128),
+        from: createPoint(310, 128),
         to: createPoint(400, 126),
         houseWidth: 16,
         wallHeight: 36,
-        haze: 0.2,
+        haze: 0.5,
       },
       style,
       context,
@@ -179,19 +192,42 @@ function drawCastle(context: ArtContext): SceneNode[] {
 }
 
 function drawCastleRock(context: ArtContext): SceneNode[] {
+  const outline =
+    "M128 160l20-30 8-18 9-13 12-3 14 5 14-4 13-7 14 3 15-4 14 7 17-2 14 5 18-1 3 12-1 14 3 14 6 22Z";
+  const random = createRandom(5);
+  const createFissurePath = () =>
+    createRange(46)
+      .map(
+        () =>
+          formatPath`M${random(150, 316)} ${random(88, 130)}l${random(1, 3)} 4-1.6 ${random(4, 10)}-1.6-5Z`,
+      )
+      .join("");
   return [
     fillPath(
-      "M128 160l20-30 8-18 9-13 12-3 14 5 14-4 13-7 14 3 15-4 14 7 17-2 14 5 18-1 6 12 1 14 9 14 6 22Z",
+      outline,
       createVerticalGradient(createRect(0, 90, 1, 60), ["#80766F", "#57566A"]),
     ),
     fillPath(
-      "M177 96l6 14-5 12 3 18 9-16 1-23ZM218 90l3 13-6 12 2 25 9-17 1-14 5-16ZM247 89l5 16-4 10 5 26 8-20-2-10 2-15ZM278 94l2 16-5 12 6 22 9-22 2-23ZM310 98l-6 16 3 14-3 24h26l-4-14-9-14-1-14Z",
-      "#3A3C54",
+      "M177 96l6 14-5 12 3 18 9-16 1-23ZM218 90l3 13-6 12 2 25 9-17 1-14 5-16ZM247 89l5 16-4 10 5 26 8-20-2-10 2-15ZM278 94l2 16-5 12 6 22 9-22 2-23ZM310 98l-6 16 3 14-3 24h15l-4-14-3-14 1-14Z",
+      "#484860",
     ),
     fillPath(
       "M165 100l7-1-3 14-9 12ZM205 98l9-4-4 16-8 14 1-14ZM235 95l9-3-1 14-7 18 1-16ZM266 98l8-1-3 14-6 10ZM296 101l8-1-5 18Z",
       "#A99A88",
     ),
+    clipNodes(outline, [
+      fillPath(createFissurePath(), "#2E304890"),
+      fillPath(createFissurePath(), "#C4B49C70"),
+    ]),
+    markEmissive([
+      fillPath(
+        outline,
+        createVerticalGradient(createRect(0, 90, 1, 42), [
+          "#FFB86060",
+          "#FFB86000",
+        ]),
+      ),
+    ]),
     fillPath(
       "M146 132q12-14 28-9l-8 5q16-2 26 3q12-12 24-7l-6 5q20-5 34 3q14-8 30-2q22 4 44 14l12 18H126ZM190 108q8-5 16-3l-5 4ZM226 112q9-6 18-2l-8 4ZM262 110q8-5 17-1l-9 3Z",
       shadeColour(getGrassColour(context), 0.16),
@@ -203,7 +239,7 @@ function drawCastleRock(context: ArtContext): SceneNode[] {
 }
 
 function drawScottMonument(): SceneNode {
-  const lit = lightenColour(SOOT, 0.18);
+  const lit = "#8C7358";
   const tiers = [
     [-2.2, -120, 4.4, 10],
     [-3.6, -101, 7.2, 15],
@@ -261,40 +297,6 @@ function drawScottMonument(): SceneNode {
     ),
     fillPath("M-28-2h56v2h3v3h-62V0h3Z", SANDSTONE),
   ]);
-}
-
-function drawPiper(): SceneNode {
-  const ink = "#1C2030";
-  const kilt = "M-3.6-19h7.2l1.8 9H-5.4Z";
-  return translateNodes(
-    createPoint(204, 186),
-    [
-      markFloodlit([
-        strokePath("M-2-10v4M2-10l.6 4", "#E8B48E", 2.2),
-        strokePath("M-2-7v6M2.5-7 3-1", WHITE, 2.4),
-        strokePath("M-3.6-.4H-1M2-.4h2.6", ink, 1.3, ROUND_STROKE),
-        fillPath(kilt, "#CC2A30"),
-        clipNodes(kilt, [
-          strokePath(
-            "M-6-16.6H6M-6-12.6H6M-3-20v11M0-20v11M3-20v11",
-            "#12403A99",
-            1.2,
-          ),
-        ]),
-        fillPath("M-4-28q4-2 8 0l-.4 9.4h-7.2Z", "#1E3050"),
-        fillCircle(createPoint(0, -31), 2.2, "#E8B48E"),
-        fillPath("M-2.6-32q-1.4-7 2.6-7t3 9l-1.4-2Z", ink),
-        strokePath(
-          "M2-24l5-17M3-24l7-12M3-24l9-8M-1-30l1 5M-1-23l-5 6",
-          ink,
-          0.8,
-        ),
-        strokePath("M7-40q0 5 3 5q0 3 2 3M-1-19v6", WHITE, 0.7),
-        strokePath("M0-23.4l3-.6", "#CC2A30", 5, ROUND_STROKE),
-      ]),
-    ],
-    1.3,
-  );
 }
 
 /** The festival's fireworks. */
@@ -355,7 +357,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       : [0, 304].flatMap((x) =>
           drawFlowerBorder(createRect(x, 175, 96, 11), "tuft", flowerColours),
         )),
-    drawPiper(),
+    drawPiper(createPoint(204, 186)),
     ...(context.season === "summer" ? [drawFireworks()] : []),
   ];
 }

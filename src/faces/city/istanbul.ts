@@ -1,13 +1,13 @@
 /** Istanbul from a tea garden: the Blue Mosque, Galata Tower, Hagia Sophia and a Bosphorus ferry. */
 import { WHITE } from "../primitives/colours";
-import { createPoint, createRect, ORIGIN } from "../primitives/geometry";
+import { createPoint, createRect } from "../primitives/geometry";
 import {
   fillPath,
   fillRect,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createEllipsePath, formatPath } from "../primitives/paths";
+import { formatPath } from "../primitives/paths";
 import type { SceneNode } from "../scene";
 import { drawBirds } from "./parts/figures";
 import { drawFlowerBorder } from "./parts/flowerBorder";
@@ -34,6 +34,7 @@ import {
 import { drawSteamer } from "./parts/steamer";
 import { drawStoneCourses } from "./parts/stonework";
 import { drawStringLights } from "./parts/streetLife";
+import { drawTeaTable } from "./parts/teaTable";
 import { drawHills } from "./parts/terrain";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
@@ -91,7 +92,7 @@ function drawDome(
       createPoint(x, y),
       radius,
       radius * 0.84,
-      isSnowy ? "#E4ECF8" : LEAD,
+      isSnowy ? "#B8C8E0" : LEAD,
       "#FFFFFF40",
     ),
     fillRect(
@@ -234,10 +235,10 @@ function drawShore(context: ArtContext): SceneNode[] {
       style,
       context,
     ),
-    ...[238, 268, 330, 356, 388].flatMap((x) =>
-      drawTree(createPoint(x, 141), x > 380 ? 32 : 21, JUDAS_TREE, context),
+    ...[232, 272, 326, 388].flatMap((x) =>
+      drawTree(createPoint(x, 141), x > 380 ? 32 : 24, JUDAS_TREE, context),
     ),
-    ...[226, 253, 343, 371].map((x) => drawCypress(createPoint(x, 138), 27)),
+    ...[220, 253, 346].map((x) => drawCypress(createPoint(x, 138), 27)),
     ...drawRoofscape(
       {
         from: createPoint(92, 132),
@@ -268,37 +269,9 @@ function drawMaidensTower(): SceneNode {
   ]);
 }
 
-function drawTeaTable(): SceneNode {
-  return translateNodes(createPoint(352, 184), [
-    fillPath(createEllipsePath(createPoint(6, 4), 54, 11), "#8A5A34"),
-    markFloodlit([
-      fillPath(createEllipsePath(createPoint(6, 3), 52, 9.6), "#D2964E"),
-      fillPath(createEllipsePath(ORIGIN, 14, 3.4), WHITE),
-      strokePath(createEllipsePath(ORIGIN, 12, 2.6), FLAG_RED, 1.5, {
-        dash: [3, 3],
-      }),
-      fillPath(
-        "M-7.4-29C-6-22-3-19-5.4-13S-8-1-3 0h6C8-1 7.8-7 5.4-13S6-22 7.4-29Z",
-        "#FFFFFFB0",
-      ),
-      fillPath(
-        "M-5.6-24C-4-20-3-18-4.8-13S-7-2-3-1.4h6C7-2 6.6-8 4.8-13S4-20 5.6-24Z",
-        createRoundShading("#C2340F", 0, 7),
-      ),
-      strokePath(createEllipsePath(createPoint(0, -29), 7.4, 1.1), GILT, 0.7),
-      strokePath(createEllipsePath(createPoint(31, -2), 11, 4), "#A4561E", 4.6),
-      strokePath(
-        createEllipsePath(createPoint(31, -3), 11, 4),
-        "#F6DCA0",
-        2.2,
-        { dash: [0.4, 1.2] },
-      ),
-    ]),
-  ]);
-}
-
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
+    ...drawShore(context),
     drawMaidensTower(),
     drawSteamer(createPoint(246, 168), 1.3, {
       hullColour: WHITE,
@@ -315,9 +288,9 @@ function drawForeground(context: ArtContext): SceneNode[] {
         ),
       ]),
     ]),
-    drawTeaTable(),
+    drawTeaTable(createPoint(352, 184)),
     ...(context.season === "spring"
-      ? drawFlowerBorder(createRect(100, 180, 110, 7), "cup", [
+      ? drawFlowerBorder(createRect(236, 181, 64, 6), "cup", [
           FLAG_RED,
           "#F8D030",
           "#F58AB8",
@@ -341,7 +314,7 @@ export const istanbulFace = defineCity({
       ...drawGalataTower(context),
       drawBlueMosque(context),
     ]),
-    ...drawShore(context),
+    fillPath("M96 142v-15h304v15Z", "#8A8478"),
   ],
   drawForeground,
 });

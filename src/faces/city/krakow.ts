@@ -308,9 +308,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     [204, 186],
     [318, 186],
     [330, 183],
-  ].map(([x, y]) =>
-    `M${x} ${y}q-3 0-3-3.4l-1-.4q1.4-2 2.6.4L5 0Z`.replace("L5 0", "l6 3"),
-  );
+  ].map(([x, y]) => `M${x} ${y}q-3 0-3-3.4l-1-.4q1.4-2 2.6 .4l6 3Z`);
   return [
     ...drawPaving(
       "M0 152H400v38H0Z",

@@ -22,6 +22,7 @@ import {
 import { drawBrushMarks } from "../primitives/textures";
 import type { SceneNode } from "../scene";
 import { createOpeningPath, drawStreetLamp } from "./parts/architecture";
+import { drawSailboat } from "./parts/boats";
 import { drawFigures } from "./parts/figures";
 import { drawFlowerBorder } from "./parts/flowerBorder";
 import { createSteps, drawOpenings, drawSquareTower } from "./parts/monuments";
@@ -48,12 +49,14 @@ const RAINBOW = [
   "#2A78D0",
   "#8A48B0",
 ];
-const HOUSES: TimberHouse[] = [
+const FAR_HOUSES: TimberHouse[] = [
   [150, 146, -0.7, "#FBF4E4", "#D23A30"],
   [178, 144, -0.75, "#F4C440", "#2A68B0"],
   [204, 146, -0.8, "#FBF4E4", "#2E9068"],
   [346, 142, 0.8, "#FBF4E4", "#D23A30"],
   [376, 140, 0.8, "#6CB8D8", "#38445A"],
+];
+const NEAR_HOUSES: TimberHouse[] = [
   [138, 166, -1, "#48A088", "#D23A30"],
   [176, 166, -1.1, "#FBF4E4", "#D23A30"],
   [222, 164, -1.1, "#2E74BC", "#E8E4DC"],
@@ -63,8 +66,8 @@ const HOUSES: TimberHouse[] = [
   [358, 192, 1.65, "#24587E", "#D23A30"],
 ];
 
-function drawBackdrop(context: ArtContext): SceneNode[] {
-  const snowLineY = { spring: 92, summer: undefined, autumn: 84, winter: 130 }[
+function drawEsja(context: ArtContext): SceneNode[] {
+  const snowLineY = { spring: 86, summer: undefined, autumn: 80, winter: 94 }[
     context.season
   ];
   return [
@@ -87,10 +90,10 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       ],
       {
         baseY: 124,
-        colour: "#66749C",
+        colour: "#52608E",
         snowLineY,
         roughness: 0.7,
-        footHaze: 0.35,
+        footHaze: 0.2,
       },
     ),
     drawHills(
@@ -101,12 +104,32 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
         [400, 114],
       ],
       125,
-      applyHaze(getGrassColour(context), 0.35),
+      context.isSnowy ? "#8CA0C4" : applyHaze(getGrassColour(context), 0.35),
     ),
   ];
 }
 
-/** Columns like basalt rise in a concave curve towards the tower. */
+function drawBackdrop(context: ArtContext): SceneNode[] {
+  return [
+    fillRect(
+      createRect(0, 124, 400, 46),
+      createVerticalGradient(createRect(0, 124, 1, 46), ["#6CAAD0", "#1E5E94"]),
+    ),
+    drawBrushMarks(createRect(0, 127, 60, 34), {
+      colour: "#FFFFFF50",
+      count: 9,
+      width: 0.5,
+      seed: 2,
+    }),
+    ...drawEsja(context),
+    fillPath(
+      "M0 164q70 2 104-8q14-14 60-15H400v49H0Z",
+      context.isSnowy ? SNOW : shadeColour(getGrassColour(context), 0.08),
+    ),
+  ];
+}
+
+/** Column heights decay exponentially with distance from the tower. `side` is -1 or 1. */
 function drawWing(side: number): SceneNode {
   const columns = createRange(14).map((index) => {
     const x = 9 + index * 3.2;
@@ -248,19 +271,13 @@ function drawForeground(context: ArtContext): SceneNode[] {
     autumn: ["#C8502E", "#E0A030"],
     winter: [],
   }[context.season];
-  const drawHouses = (from: number, to: number) =>
-    HOUSES.slice(from, to).map((house) => drawTimberHouse(house, context));
+
   return [
-    fillPath(
-      "M0 164q70 2 104-8q14-14 60-15H400v49H0Z",
-      context.isSnowy ? SNOW : shadeColour(getGrassColour(context), 0.08),
-    ),
-    ...drawHouses(0, 5),
     ...drawRainbowStreet(context),
     ...[242, 312].flatMap((x) =>
       drawTree(createPoint(x, 154), 26, FOLIAGE.maple, context),
     ),
-    ...drawHouses(5, HOUSES.length),
+    ...NEAR_HOUSES.map((house) => drawTimberHouse(house, context)),
     ...[236, 318].flatMap((x) => drawStreetLamp(createPoint(x, 174), 26)),
     drawNordicFlag(createPoint(346, 98), 28, NORDIC_FLAGS.iceland, 1.1),
     drawSunVoyager(),
@@ -274,12 +291,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
           ),
           drawPuffin(),
         ]),
-    strokePath(
-      "M30 141v-4q-5-1-7-5 5 0 7 3 2-3 7-3-2 4-7 5",
-      "#22304A",
-      1.6,
-      ROUND_STROKE,
-    ),
+    drawSailboat(createPoint(104, 136), 0.7, "#D23A30"),
   ];
 }
 
@@ -289,19 +301,10 @@ export const reykjavikFace = defineCity({
   groundY: CHURCH_Y,
   hasSnow: true,
   hasAurora: true,
-  drawBackdrop: (context) => [
-    fillRect(
-      createRect(0, 124, 400, 46),
-      createVerticalGradient(createRect(0, 124, 1, 46), ["#6CAAD0", "#1E5E94"]),
-    ),
-    drawBrushMarks(createRect(0, 127, 60, 34), {
-      colour: "#FFFFFF50",
-      count: 9,
-      width: 0.5,
-      seed: 2,
-    }),
-    ...drawBackdrop(context),
+  drawBackdrop,
+  drawLandmarks: (context) => [
+    markFloodlit([drawHallgrimskirkja()]),
+    ...FAR_HOUSES.map((house) => drawTimberHouse(house, context)),
   ],
-  drawLandmarks: () => [markFloodlit([drawHallgrimskirkja()])],
   drawForeground,
 });

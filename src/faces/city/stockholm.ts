@@ -61,7 +61,7 @@ const STORTORGET_HOUSES: Townhouse[] = [
 ];
 
 function drawRiddarholmenChurch(): SceneNode[] {
-  const iron = "#2E3444";
+  const iron = "#46444E";
   const spire = "M187 32l6 58h-12Z";
   return [
     clipNodes(spire, [
@@ -74,6 +74,10 @@ function drawRiddarholmenChurch(): SceneNode[] {
       ),
     ]),
     strokePath(`${spire}V25m-2 3h4`, iron, 0.9),
+    markEmissive([
+      strokePath(spire, "#D9B078", 0.7),
+      fillPath(spire, "#D9B07850"),
+    ]),
     drawPinnacles([180.6, 193.4], 92, 2, 17, iron),
     markFloodlit([
       fillPath("M146 116l5-10h32v10Z", COPPER),
@@ -184,12 +188,14 @@ function drawBalloon(
   return translateNodes(
     position,
     [
-      fillPath(
-        "M-2 11C-16-2-8-11 0-11S16-2 2 11Z",
-        createRoundShading(colour, 0, 10),
-      ),
-      fillPath("M-1 11C-6-2-4-11 0-11S6-2 1 11Z", "#FDF4DC"),
-      strokePath("M-2 11l1 3h2l1-3M-1.4 15h2.8", "#5A4030", 0.9),
+      markFloodlit([
+        fillPath(
+          "M-2 11C-16-2-8-11 0-11S16-2 2 11Z",
+          createRoundShading(colour, 0, 10),
+        ),
+        fillPath("M-1 11C-6-2-4-11 0-11S6-2 1 11Z", "#FDF4DC"),
+        strokePath("M-2 11l1 3h2l1-3M-1.4 15h2.8", "#5A4030", 0.9),
+      ]),
     ],
     scale,
   );

@@ -13,7 +13,7 @@ import type { SceneNode } from "../scene";
 import { drawFlowerBorder } from "./parts/flowerBorder";
 import { createSteps } from "./parts/monuments";
 import { drawNordicFlag, NORDIC_FLAGS } from "./parts/nordicFlag";
-import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
+import { drawConifer, drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
 import { drawRoofscape } from "./parts/roofscape";
 import { createCornerShading, shadeColour } from "./parts/shading";
 import { drawStringLights } from "./parts/streetLife";
@@ -30,10 +30,6 @@ const BOATHOUSES: TimberHouse[] = [
   [338, 176, 1.05, "#E8A830", "#3A4254"],
   [372, 180, 1.3, "#B82E28", "#3A4254"],
 ];
-
-function getSnowLineY({ season }: ArtContext): number {
-  return { spring: 100, summer: 56, autumn: 74, winter: 150 }[season];
-}
 
 function drawBackdrop(context: ArtContext): SceneNode[] {
   return [
@@ -55,50 +51,72 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       ],
       {
         baseY: WATER_Y,
-        colour: "#7C90B8",
-        snowLineY: Math.max(100, getSnowLineY(context) + 12),
+        colour: "#4E6C9C",
+        footHaze: 0.08,
+        snowLineY: context.isSnowy ? 106 : 98,
       },
     ),
+    ...drawFjordPeaks(context),
+    fillPath("M226 143l30-78 30 78Z", "#2A4A80"),
   ];
 }
 
+/** The snow line stays above the cathedral, which needs dark rock behind its white gables. */
 function drawFjordPeaks(context: ArtContext): SceneNode[] {
-  const slopeColour =
-    context.season === "autumn" ? "#C8782E" : getGrassColour(context);
+  const snowLineY = { spring: 56, summer: 40, autumn: 48, winter: 64 }[
+    context.season
+  ];
+  const woodColour = {
+    spring: "#5E9A58",
+    summer: "#2F7650",
+    autumn: "#C06C2A",
+    winter: "#8CA4C8",
+  }[context.season];
   return [
     ...drawMountainRange(
       [
-        [186, 140],
-        [208, 104],
-        [228, 56],
-        [240, 66],
-        [262, 26],
-        [280, 52],
-        [294, 40],
-        [312, 66],
-        [322, 62],
-        [340, 104],
-        [372, 138],
+        [160, 138],
+        [196, 112],
+        [208, 84],
+        [222, 44],
+        [238, 58],
+        [256, 34],
+        [266, 42],
+        [286, 18],
+        [304, 48],
+        [316, 38],
+        [330, 72],
+        [344, 106],
+        [380, 130],
       ],
       {
         baseY: WATER_Y,
-        colour: "#4E5E88",
-        snowLineY: getSnowLineY(context),
-        footHaze: 0.1,
+        colour: "#44588A",
+        snowLineY,
         roughness: 1.6,
+        footHaze: 0.1,
       },
     ),
     drawHills(
       [
-        [170, 146],
-        [214, 118],
-        [270, 100],
-        [330, 116],
-        [400, 132],
+        [150, 146],
+        [200, 126],
+        [270, 96],
+        [350, 120],
+        [400, 130],
       ],
       WATER_Y,
-      shadeColour(slopeColour, context.isSnowy ? 0.3 : 0.2),
+      woodColour,
       0,
+    ),
+    ...[
+      [190, 16],
+      [198, 22],
+      [222, 26],
+      [358, 20],
+      [368, 15],
+    ].flatMap(([x, height]) =>
+      drawConifer(createPoint(x, 140), height, context),
     ),
   ];
 }
@@ -114,7 +132,7 @@ function drawArcticCathedral(): SceneNode {
     return [
       fillPath(
         formatPath`${edge}h6L${x + 6} ${-height - 5}Z`,
-        shadeColour(PANEL, 0.14),
+        shadeColour(PANEL, 0.06),
       ),
       fillPath(formatPath`${edge}H${x - 24}Z`, PANEL),
       strokePath(
@@ -124,34 +142,44 @@ function drawArcticCathedral(): SceneNode {
       ),
     ];
   });
-  return translateNodes(createPoint(264, 141), [
-    markFloodlit([
-      ...ribs.reverse().flat(),
-      fillPath("M-30 0 0-76 30 0Z", PANEL),
-    ]),
-    fillPath(
-      front,
-      createVerticalGradient(createRect(0, -66, 1, 66), ["#3C78B8", "#1C3460"]),
-    ),
-    markEmissive([
+  return translateNodes(
+    createPoint(256, 142.4),
+    [
+      // The clip excludes `front`, so that the glazing stays translucent in the silhouette.
+      clipNodes(`M-40-80V2H100V-80Z${front}`, [
+        markFloodlit([
+          ...ribs.reverse().flat(),
+          fillPath("M-30 0 0-76 30 0Z", PANEL),
+        ]),
+      ]),
       fillPath(
         front,
         createVerticalGradient(createRect(0, -66, 1, 66), [
-          "#E8702A",
-          "#FFC860",
+          "#2C78D070",
+          "#0C245870",
         ]),
       ),
-    ]),
-    clipNodes(front, [
-      strokePath("M-24.2-33H25", "#C8DAF0", 66, { dash: [0.4, 3.6] }),
-      strokePath("M-25-10h50M-25-22h50", "#C8DAF0", 0.4),
-    ]),
-    strokePath("M0-66V0M-11-40h22", PANEL, 2.4),
-    markEmissive([
-      strokePath("M0-66V0M-11-40h22M-27 0 0-71 27 0", "#F2FAFF", 2.4),
-    ]),
-    fillPath("M-36 0H84v3H-36Z", "#B4BCC8"),
-  ]);
+      markEmissive([
+        fillPath(
+          front,
+          createVerticalGradient(createRect(0, -66, 1, 66), [
+            "#E8702A",
+            "#FFC860",
+          ]),
+        ),
+      ]),
+      clipNodes(front, [
+        strokePath("M-24.2-33H25", "#C8DAF0", 66, { dash: [0.4, 3.6] }),
+        strokePath("M-25-10h50M-25-22h50", "#C8DAF0", 0.4),
+      ]),
+      strokePath("M0-66V0M-11-40h22", PANEL, 2.4),
+      markEmissive([
+        strokePath("M0-66V0M-11-40h22M-27 0 0-71 27 0", "#F2FAFF", 2.4),
+      ]),
+      fillPath("M-36 0H84v3H-36Z", "#B4BCC8"),
+    ],
+    1.14,
+  );
 }
 
 function drawBridge(): SceneNode[] {
@@ -181,7 +209,7 @@ function drawBridge(): SceneNode[] {
 }
 
 function drawCoastalShip(): SceneNode {
-  return translateNodes(createPoint(168, 170), [
+  return translateNodes(createPoint(170, 177), [
     fillPath("M-42 0h80l-4 6h-70Z", "#14284450"),
     markFloodlit([
       fillPath("M14-23l2-8h7l1 8Z", "#1C2030"),
@@ -261,8 +289,8 @@ function drawForeground(context: ArtContext): SceneNode[] {
       village,
       context,
     ),
-    ...[212, 222].flatMap((x) =>
-      drawTree(createPoint(x, 137), 22, FOLIAGE.ginkgo, context),
+    ...[212, 350].flatMap((x) =>
+      drawTree(createPoint(x, 146), 26, FOLIAGE.ginkgo, context),
     ),
     drawCoastalShip(),
     strokePath("M328 184h74", "#4A3A34", 14, { dash: [1.4, 5] }),
@@ -287,10 +315,6 @@ export const tromsoFace = defineCity({
   hasSnow: true,
   hasAurora: true,
   drawBackdrop,
-  drawLandmarks: (context) => [
-    ...drawFjordPeaks(context),
-    ...drawBridge(),
-    drawArcticCathedral(),
-  ],
+  drawLandmarks: () => [...drawBridge(), drawArcticCathedral()],
   drawForeground,
 });

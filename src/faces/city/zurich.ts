@@ -26,12 +26,7 @@ import {
   drawSquareTower,
   drawTowerClock,
 } from "./parts/monuments";
-import {
-  drawLeafMass,
-  drawTree,
-  FOLIAGE,
-  getGrassColour,
-} from "./parts/plants";
+import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
 import { applyHaze, shadeColour, SNOW } from "./parts/shading";
 import { drawSteamer } from "./parts/steamer";
 import { drawStringLights } from "./parts/streetLife";
@@ -56,7 +51,7 @@ const BRIDGE: ArchBridge = {
 };
 
 function drawBackdrop(context: ArtContext): SceneNode[] {
-  const snowLineY = { spring: 98, summer: 86, autumn: 92, winter: 116 }[
+  const snowLineY = { spring: 90, summer: 80, autumn: 86, winter: 96 }[
     context.season
   ];
   return [
@@ -79,7 +74,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
         [376, 72],
         [400, 62],
       ],
-      { baseY: 128, colour: "#7890C0", snowLineY },
+      { baseY: 128, colour: "#6480B8", footHaze: 0.35, snowLineY },
     ),
     drawHills(
       [
@@ -249,12 +244,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ].flatMap(([x, y]) =>
       drawTree(createPoint(x, y), 30, FOLIAGE.cherry, context),
     ),
-    ...drawLeafMass(
-      createPoint(268, 128),
-      9,
-      11,
-      FOLIAGE.cherry[context.season] ?? "#C4CEDC",
-    ),
+    ...drawTree(createPoint(270, 158), 38, FOLIAGE.cherry, context),
     drawSwissFlag(createPoint(346, 108)),
     drawTram(),
     ...drawFigures([70, 76, 134, 326], 155, 12, context),

@@ -93,6 +93,21 @@ export function drawSashWindows(
   ];
 }
 
+/** Draws `count` windows, 5 units apart, centred on a roof that is 20 units wide. */
+function drawAtticWindows(count: number, y: number): SceneNode[] {
+  const createPanePath = (width: number) =>
+    createRange(count)
+      .map(
+        (index) =>
+          formatPath`M${10 + 5 * (index - (count - 1) / 2) - width / 2} ${y}h${width}`,
+      )
+      .join("");
+  return [
+    strokePath(createPanePath(3), TRIM, 3.6),
+    strokePath(createPanePath(1.8), GLASS, 2.4),
+  ];
+}
+
 function drawRoof(
   { x, y, width }: Rect,
   [, , roof, colour]: Townhouse,
@@ -101,22 +116,11 @@ function drawRoof(
 ): SceneNode[] {
   const roofColour = isSnowy ? SNOW : style.roofColour;
   const unit = width / 20;
-  const drawAtticWindows = (top: number) => [
-    strokePath(`M${roof === "dormered" ? "3.5" : "5.7"} ${top}H17`, TRIM, 3.6, {
-      dash: roof === "dormered" ? [3, 2] : [3, 2.6, 3, 9],
-    }),
-    strokePath(
-      `M${roof === "dormered" ? "4.1" : "6.3"} ${top}H17`,
-      GLASS,
-      2.4,
-      { dash: roof === "dormered" ? [1.8, 3.2] : [1.8, 3.8, 1.8, 9] },
-    ),
-  ];
   const drawGable = (outline: string) => [
     fillPath("M0 0v-6h20v6Z", shadeColour(roofColour, 0.2)),
     fillPath(`${outline}v1H0Z`, colour),
     strokePath(outline, isSnowy ? SNOW : TRIM, isSnowy ? 1.5 : 0.8),
-    ...drawAtticWindows(-2.6),
+    ...drawAtticWindows(2, -2.6),
     strokePath("M10-7.6h.01", GLASS, 1.8, ROUND_STROKE),
   ];
   const drawers: Record<TownhouseRoof, () => SceneNode[]> = {
@@ -124,7 +128,7 @@ function drawRoof(
       strokePath("M4-12v4M16-11.5v4", "#8A5646", 1.8),
       fillPath("M-.4 0 1.4-9h17.2l1.8 9Z", roofColour),
       strokePath("M1-7h18M.6-5h18.8M.2-2.6h19.6", CAST_SHADOW, 0.25),
-      ...drawAtticWindows(-3.4),
+      ...drawAtticWindows(3, -3.4),
       strokePath("M-.4 0h20.8", TRIM, 0.9),
     ],
     gable: () => drawGable("M0 0 10-12.5 20 0"),
