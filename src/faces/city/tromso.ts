@@ -186,7 +186,7 @@ function drawBridge(): SceneNode[] {
   const concrete = "#EEF0F0";
   const getDeckY = (x: number) => 112 + 28 * ((x - 84) / 150) ** 2;
   const deck = createLinePath(
-    ...createSteps(-6, 234, 21).map((x) => createPoint(x, getDeckY(x))),
+    ...createSteps(-6, 226, 21).map((x) => createPoint(x, getDeckY(x))),
   );
   const piers = [4, 18, 34, 58, 110, 134, 150, 165, 179, 192, 204].map(
     (x) =>
