@@ -174,6 +174,8 @@ export interface SecondsText {
   colour: Colour;
   /** Android's TextClock can use system fonts only. */
   androidFamily: string;
+  /** iOS clips its timer text to two digits, so they must all have one width. */
+  iosFont: FontName;
 }
 
 export interface FallbackColours {

@@ -1,5 +1,6 @@
 /** A stage lets a face draw in fixed units of its own, scaled to fit any size and centred in it. */
 import type { FontName } from "../fonts";
+import { getTabularFont } from "../getTabularFont";
 import type {
   Colour,
   Layer,
@@ -195,6 +196,7 @@ export function createStage(size: Size, width: number, height: number): Stage {
       frame: toSceneRect(frame),
       size: roundCoordinate(style.size * scale),
       androidFamily: getAndroidFamily(style.font),
+      iosFont: getTabularFont(style.font),
     }),
   };
 }
