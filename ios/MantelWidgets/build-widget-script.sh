@@ -14,4 +14,6 @@ fi
 # Xcode's PATH lacks the directory of a version manager's node and npm.
 PATH="$(dirname "$NODE_BINARY"):$PATH"
 cd "$SRCROOT/.."
+# Recreating the directory drops stale scripts and updates its timestamp, so Xcode signs it again.
+rm -rf "$SCRIPT_OUTPUT_FILE_0"
 npm run build:widget -- --output-directory "$SCRIPT_OUTPUT_FILE_0"
