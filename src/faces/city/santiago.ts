@@ -1,0 +1,319 @@
+/** Santiago from a vineyard: the Gran Torre against the Andes, with San Cristóbal hill and its cable car. */
+import { mixColours, WHITE } from "../primitives/colours";
+import { createPoint, createRect, interpolate } from "../primitives/geometry";
+import { drawLightPool } from "../primitives/lighting";
+import type { StrokeOptions } from "../primitives/nodes";
+import {
+  clipNodes,
+  fillPath,
+  fillRect,
+  ROUND_STROKE,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import { formatPath } from "../primitives/paths";
+import type { SceneNode } from "../scene";
+import { drawOfficeBlock } from "./parts/architecture";
+import { drawCityLights } from "./parts/cityLights";
+import {
+  drawCurtainWall,
+  drawSkyline,
+  drawStripes,
+} from "./parts/curtainWalls";
+import { drawGondolaCabin } from "./parts/gondolaLift";
+import { drawCypress } from "./parts/mediterraneanTrees";
+import {
+  createSteps,
+  drawCornices,
+  drawLitArcade,
+  drawRoundTower,
+  drawSquareTower,
+} from "./parts/monuments";
+import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
+import { createCornerShading, shadeColour } from "./parts/shading";
+import { drawStringLights } from "./parts/streetLife";
+import { drawMountainRange } from "./parts/terrain";
+import type { ArtContext } from "./scene/CityArt";
+import { defineCity } from "./scene/defineCity";
+import { markEmissive, markFloodlit } from "./scene/grading";
+
+const GROUND_Y = 156;
+const VINE_COLOURS = {
+  spring: "#9CCC54",
+  summer: "#3F9244",
+  autumn: "#D8582A",
+  winter: "#7A5A44",
+};
+
+function drawGranTorre(): SceneNode {
+  const outline = "M-14 0Q-14.6-70-9-139l7 4v6h3v-6l8-5Q14.6-70 14 0Z";
+  const crown = "M-10.2-123-9-139l7 4v6h3v-6l8-5 1.2 17Z";
+  return translateNodes(createPoint(262, GROUND_Y - 6), [
+    ...drawCurtainWall(createRect(-15, -140, 30, 140), {
+      colour: "#4A9CBC",
+      outline,
+      cornerRatio: 0.5,
+      floorHeight: 2.6,
+    }),
+    fillPath("M-13.8-20Q-13-80-9.4-128L-4-90Q-8-60-8-8Z", "#FFFFFF38"),
+    fillPath(crown, createCornerShading("#D4ECF4", 0, 0.2)),
+    markEmissive([
+      drawLightPool(createPoint(0, -130), 22, "#BFE6FF", 0.5),
+      fillPath(crown, "#F0FAFF"),
+    ]),
+    clipNodes(crown, [
+      drawStripes(
+        createRect(-11, -140, 22, 18),
+        "vertical",
+        "#3A6A90",
+        0.4,
+        1.8,
+      ),
+      drawStripes(
+        createRect(-11, -140, 22, 18),
+        "horizontal",
+        "#3A6A90",
+        0.4,
+        3,
+      ),
+    ]),
+    strokePath("M-.5-129V0", "#1E3E66", 1.8),
+    strokePath("M-2-135-2.2 0M1.2-135 1.4 0", "#E4F4FA", 0.5),
+  ]);
+}
+
+function drawEntelTower(): SceneNode {
+  return translateNodes(createPoint(336, GROUND_Y), [
+    strokePath("M0-66v-14", "#D8452F", 0.8),
+    markFloodlit([
+      drawRoundTower(0, "3,-68 3,-50 3.6,0", "#E4DED2"),
+      drawRoundTower(0, "7,-58 8,-56 8,-50 3,-46", "#E4DED2"),
+      ...drawCornices(0, "6,-67 7.4,-62.5", "#E4DED2", 1.3),
+      strokePath("M-5-64.6H6M-6-60H7", "#FBF8F0", 2.2, {
+        cap: "round",
+        dash: [0.01, 3.4],
+      }),
+    ]),
+    strokePath("M-8-53.4H8", "#2A4A78", 3),
+    drawStringLights("M-7-53.4H8", 2, 1.6, "#58B4FF"),
+  ]);
+}
+
+function drawSanCristobal({ season }: ArtContext): SceneNode[] {
+  const slope = {
+    spring: "#5C9E54",
+    summer: "#7C9450",
+    autumn: "#94904C",
+    winter: "#4C8460",
+  }[season];
+  return [
+    fillPath("M60 156Q130 140 160 114q20-18 34-6q16 22 50 48Z", slope),
+    fillPath("M186 104q8 26-6 52h64q-34-26-50-48Z", shadeColour(slope, 0.22)),
+    ...[
+      [176, 114, 14],
+      [152, 132, 18],
+      [196, 128, 14],
+    ].flatMap(([x, y, radius]) =>
+      drawLeafMass(createPoint(x, y), radius, 5.5, shadeColour(slope, 0.12)),
+    ),
+    markEmissive([drawLightPool(createPoint(183, 92), 16, WHITE, 0.45)]),
+    markFloodlit([
+      drawSquareTower(183, "3,98 4,105", "#E8E2D4", 1),
+      fillPath(
+        "M180.4 98l.8-8-2.6 1.4-.4-1 3.4-3.4q-.6-3.6 1.4-3.6t1.4 3.6l3.4 3.4-.4 1-2.6-1.4.8 8Z",
+        WHITE,
+      ),
+    ]),
+  ];
+}
+
+function drawDowntown(): SceneNode[] {
+  return [
+    ...drawSkyline(createRect(0, 132, 400, 26), "#DCD8D4", 9),
+    ...drawCurtainWall(createRect(224, 96, 17, 60), {
+      colour: "#6A9CBC",
+      outline: "M224 156v-52q8-9 17-7v59Z",
+    }),
+    ...drawCurtainWall(createRect(282, 108, 15, 48), { colour: "#5AA4B0" }),
+    ...drawOfficeBlock(createRect(300, 120, 17, 36), "#E8D8BC"),
+    ...drawOfficeBlock(createRect(206, 126, 15, 30), "#E8D8BC"),
+  ];
+}
+
+function drawCondor(): SceneNode {
+  return translateNodes(
+    createPoint(206, 26),
+    [
+      fillPath(
+        "M0-1Q-8-6-17-5l-5-2 3 3-4-.6 4 2-3 .6 4 1Q-10 3-2 3l-1 4h6L2 3Q10 2 18-3l4-2h-3l3-3-4 1 2-3-4 3Q8-6 0-1Z",
+        "#1E2230",
+      ),
+      strokePath("M-14-1.6Q-8 1-3 1M3 .6Q9 0 14-3", "#E8ECF0", 1.1, {
+        dash: [1.2, 0.3],
+      }),
+      strokePath("M-1-1.6h2", WHITE, 1.6, ROUND_STROKE),
+      strokePath("M0-3.2h.01", "#B86A5A", 1.8, ROUND_STROKE),
+    ],
+    0.9,
+  );
+}
+
+function drawVineyard({ season }: ArtContext): SceneNode[] {
+  const colour = VINE_COLOURS[season];
+  const rows = createSteps(-130, 520, 15).map((footX) => [
+    interpolate(footX, 230, 0.42),
+    footX,
+  ]);
+  const createRowPath = (from: number, to: number, shift: number) =>
+    rows
+      .map(
+        ([headX, footX]) =>
+          formatPath`M${interpolate(headX, footX, from) + shift} ${interpolate(165, 192, from) + shift}L${interpolate(headX, footX, to) + shift} ${interpolate(165, 192, to) + shift}`,
+      )
+      .join("");
+  const bands = [
+    [0, 0.3, 4],
+    [0.3, 0.62, 6],
+    [0.62, 1.1, 8.5],
+  ];
+  return [
+    fillPath("M0 162H400v28H0Z", season === "winter" ? "#8CAC68" : "#D8AC74"),
+    ...bands.flatMap(([from, to, size]) => {
+      const width = season === "winter" ? size * 0.4 : size;
+      const options: StrokeOptions = {
+        cap: "round",
+        dash: [0.01, size * 0.62],
+      };
+      return [
+        strokePath(
+          createRowPath(from, to, 1),
+          shadeColour(colour, 0.42),
+          width * 1.1,
+          options,
+        ),
+        strokePath(createRowPath(from, to, 0), colour, width * 0.86, options),
+        strokePath(
+          createRowPath(from, to, -1),
+          mixColours(colour, "#FFF0A0", 0.36),
+          width * 0.4,
+          options,
+        ),
+      ];
+    }),
+  ];
+}
+
+function drawHacienda(): SceneNode {
+  return translateNodes(createPoint(334, 168), [
+    strokePath("M22-16v-26", "#E8ECF0", 0.7),
+    markFloodlit([
+      fillPath("M22-42h18v12H22Z", WHITE),
+      fillPath("M22-36h18v6H22Z", "#D8302A"),
+      fillPath("M22-42h6v6h-6Z", "#1F48A0"),
+      fillPath("M25-41l1.2 3.7-3.1-2.3h3.8l-3.1 2.3Z", WHITE),
+      fillPath("M-22-13H46V0H-22Z", "#FBF0DA"),
+    ]),
+    ...drawLitArcade(createRect(-21, -12, 66, 13), {
+      columns: 8,
+      shape: "round",
+      widthRatio: 0.7,
+      heightRatio: 0.8,
+      colour: "#7A4638",
+    }),
+    fillPath("M-25-12l7-8H42l7 8Z", "#CC6038"),
+    drawStripes(createRect(-18, -20, 61, 8), "vertical", "#8A3C2C70", 0.5, 2),
+  ]);
+}
+
+function drawForeground(context: ArtContext): SceneNode[] {
+  const poplar = {
+    spring: "#8CC45A",
+    summer: "#4A8E4A",
+    autumn: "#F0BE2E",
+    winter: "#8A8478",
+  }[context.season];
+  return [
+    strokePath("M0 96 172 107", "#2A3040", 0.45),
+    drawGondolaCabin(createPoint(44, 98.8), 1.35, "#DC3A2C"),
+    drawGondolaCabin(createPoint(98, 102.3), 0.95, "#2A9A68"),
+    drawGondolaCabin(createPoint(136, 104.7), 0.65, "#2278D0"),
+    ...createSteps(16, 386, 9).flatMap((x) =>
+      drawLeafMass(
+        createPoint(x, 159),
+        28,
+        6,
+        FOLIAGE.evergreen[context.season],
+      ),
+    ),
+    ...drawVineyard(context),
+    drawHacienda(),
+    ...[
+      [10, 44],
+      [21, 36],
+      [292, 38],
+      [302, 46],
+      [392, 54],
+    ].map(([x, height]) => drawCypress(createPoint(x, 167), height, poplar)),
+    ...drawTree(createPoint(212, 166), 30, FOLIAGE.cherry, context),
+    drawCondor(),
+  ];
+}
+
+function drawAndes({ season }: ArtContext): SceneNode[] {
+  const snowLineY = { spring: 88, summer: 62, autumn: 74, winter: 108 }[season];
+  return [
+    ...drawMountainRange(
+      [
+        [0, 96],
+        [26, 84],
+        [56, 96],
+        [96, 82],
+        [130, 92],
+        [164, 80],
+        [192, 58],
+        [206, 64],
+        [226, 44],
+        [256, 66],
+        [296, 42],
+        [308, 48],
+        [328, 28],
+        [356, 54],
+        [378, 42],
+        [400, 56],
+      ],
+      { baseY: 140, colour: "#7C80B4", snowLineY, roughness: 1.7 },
+    ),
+    ...drawMountainRange(
+      [
+        [0, 118],
+        [40, 108],
+        [90, 122],
+        [150, 110],
+        [230, 116],
+        [302, 92],
+        [330, 106],
+        [372, 86],
+        [400, 100],
+      ],
+      { baseY: 158, colour: "#8E7890" },
+    ),
+  ];
+}
+
+export const santiagoFace = defineCity({
+  focusX: 266,
+  horizonY: 100,
+  groundY: GROUND_Y,
+  drawBackdrop: (context) => [
+    ...drawAndes(context),
+    drawCityLights(createRect(0, 124, 400, 22), 240),
+    fillRect(createRect(0, 154, 400, 10), "#3F6A50"),
+  ],
+  drawLandmarks: (context) => [
+    ...drawSanCristobal(context),
+    drawGranTorre(),
+    drawEntelTower(),
+    ...drawDowntown(),
+  ],
+  drawForeground,
+});
