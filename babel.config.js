@@ -1,8 +1,8 @@
 module.exports = {
   presets: ["module:@react-native/babel-preset"],
-  plugins: [
-    // zod uses `export * as`, which must be lowered before the worklets plugin runs.
-    "@babel/plugin-transform-export-namespace-from",
-    "react-native-worklets/plugin",
-  ],
+  plugins: ["react-native-worklets/plugin"],
+  env: {
+    // Imports only the Paper components in use, since Metro does not tree-shake.
+    production: { plugins: ["react-native-paper/babel"] },
+  },
 };

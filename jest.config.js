@@ -14,7 +14,6 @@ const nodeProject = {
         configFile: false,
         plugins: [
           "@babel/plugin-transform-typescript",
-          "@babel/plugin-transform-export-namespace-from",
           "@babel/plugin-transform-modules-commonjs",
         ],
       },

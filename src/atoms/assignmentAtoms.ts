@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import * as v from "valibot";
 
 import { ASSIGNMENT_TABLE } from "../core/storage/assignmentTable";
 import { readRecords, writeRecord } from "../core/storage/table";
@@ -34,7 +35,7 @@ export const assignmentsAtom = atom((get) =>
   SURFACES.map((surface): SnapshotAssignment => {
     const stored = get(storedAssignmentsAtom).find(({ id }) => id === surface);
     return stored?.surface === surface && isUsable(stored, get(isProAtom))
-      ? snapshotAssignmentSchema.parse(stored)
+      ? v.parse(snapshotAssignmentSchema, stored)
       : createDefaultAssignment(surface, get(hour24Atom));
   }),
 );

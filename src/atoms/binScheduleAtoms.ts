@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import * as v from "valibot";
 
 import {
   BIN_SCHEDULE_TABLE,
@@ -29,7 +30,10 @@ export const saveBinScheduleAtom = atom(
   (get, set, schedule: BinSchedule) =>
     get(writeQueueAtom)(async (): Promise<"saved" | "limitReached"> => {
       const current = get(binSchedulesAtom);
-      const schedules = upsertById(current, binScheduleSchema.parse(schedule));
+      const schedules = upsertById(
+        current,
+        v.parse(binScheduleSchema, schedule),
+      );
       if (schedules.length > MAX_BIN_SCHEDULE_COUNT) {
         return "limitReached";
       }

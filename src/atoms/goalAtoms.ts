@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import * as v from "valibot";
 
 import { GOAL_TABLE } from "../core/storage/goalTable";
 import { deleteRecord, readRecords, writeRecord } from "../core/storage/table";
@@ -19,7 +20,7 @@ export const loadGoalsAtom = atom(null, async (get, set) => {
 
 export const saveGoalAtom = atom(null, (get, set, goal: Goal) =>
   get(writeQueueAtom)(async (): Promise<"saved" | "limitReached"> => {
-    const goals = upsertById(get(goalsAtom), goalSchema.parse(goal));
+    const goals = upsertById(get(goalsAtom), v.parse(goalSchema, goal));
     if (goals.length > MAX_GOAL_COUNT) {
       return "limitReached";
     }

@@ -1,24 +1,24 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 export const HOUR_FORMATS = ["system", "hour12", "hour24"] as const;
 
 /** A missing or invalid field takes its default without affecting the others. */
-const appPreferencesSchema = z.object({
-  theme: z.catch(z.enum(THEME_PREFERENCES), "system"),
-  hourFormat: z.catch(z.enum(HOUR_FORMATS), "system"),
-  isCalendarEnabled: z.catch(z.boolean(), false),
-  favouriteDesignIds: z.catch(z.array(z.string()), []),
+const appPreferencesSchema = v.object({
+  theme: v.fallback(v.picklist(THEME_PREFERENCES), "system"),
+  hourFormat: v.fallback(v.picklist(HOUR_FORMATS), "system"),
+  isCalendarEnabled: v.fallback(v.boolean(), false),
+  favouriteDesignIds: v.fallback(v.array(v.string()), []),
 });
 
-export type AppPreferences = z.infer<typeof appPreferencesSchema>;
+export type AppPreferences = v.InferOutput<typeof appPreferencesSchema>;
 
-export const DEFAULT_PREFERENCES = appPreferencesSchema.parse({});
+export const DEFAULT_PREFERENCES = v.parse(appPreferencesSchema, {});
 
 /** Returns the defaults when `json` is null or malformed. */
 export function parsePreferences(json: string | null): AppPreferences {
   try {
-    return appPreferencesSchema.parse(JSON.parse(json ?? "{}"));
+    return v.parse(appPreferencesSchema, JSON.parse(json ?? "{}"));
   } catch {
     return DEFAULT_PREFERENCES;
   }

@@ -1,10 +1,10 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
+import { calendarDateSchema, instantSchema } from "./dateSchemas";
 import {
   createIntegerSchema,
   createTextSchema,
   idSchema,
-  instantSchema,
   timeOfDaySchema,
 } from "./fieldSchemas";
 
@@ -15,32 +15,31 @@ export const MAX_BIN_LABEL_LENGTH = 20;
 export const EVERY_WEEKS_RANGE = { min: 1, max: 8 };
 export const DEFAULT_REMINDER_TIME = "19:00";
 
-export const binSchema = z.object({
+export const binSchema = v.object({
   id: idSchema,
   label: createTextSchema(MAX_BIN_LABEL_LENGTH),
   /** "#RRGGBB". */
-  colour: z.string().check(z.regex(/^#[0-9A-F]{6}$/i)),
+  colour: v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/i)),
   /** ISO weekday: 1 is Monday. */
   weekday: createIntegerSchema({ min: 1, max: 7 }),
   everyWeeks: createIntegerSchema(EVERY_WEEKS_RANGE),
   /** "YYYY-MM-DD". */
-  firstDate: z.iso.date(),
+  firstDate: calendarDateSchema,
 });
 
-export const binScheduleSchema = z.object({
+export const binScheduleSchema = v.object({
   id: idSchema,
   name: createTextSchema(MAX_BIN_SCHEDULE_NAME_LENGTH),
   /** In display order. */
-  bins: z
-    .array(binSchema)
-    .check(
-      z.minLength(1, { error: "required" }),
-      z.maxLength(MAX_BIN_COUNT, { error: "tooMany" }),
-    ),
+  bins: v.pipe(
+    v.array(binSchema),
+    v.minLength(1, "required"),
+    v.maxLength(MAX_BIN_COUNT, "tooMany"),
+  ),
   /** Time of the reminder on the day before a collection. Null for no reminder. */
-  reminderTime: z.nullable(timeOfDaySchema),
+  reminderTime: v.nullable(timeOfDaySchema),
   createdAt: instantSchema,
 });
 
-export type Bin = z.infer<typeof binSchema>;
-export type BinSchedule = z.infer<typeof binScheduleSchema>;
+export type Bin = v.InferOutput<typeof binSchema>;
+export type BinSchedule = v.InferOutput<typeof binScheduleSchema>;

@@ -1,26 +1,28 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { timeOfDaySchema } from "./fieldSchemas";
 
 export const DIM_LEVEL_RANGE = { min: 0.05, max: 1 };
 
-export const deskSettingsSchema = z.object({
+export const deskSettingsSchema = v.object({
   /** Screen brightness while the desk clock is dimmed. */
-  dimLevel: z
-    .number()
-    .check(z.gte(DIM_LEVEL_RANGE.min), z.lte(DIM_LEVEL_RANGE.max)),
-  redMode: z.boolean(),
+  dimLevel: v.pipe(
+    v.number(),
+    v.minValue(DIM_LEVEL_RANGE.min),
+    v.maxValue(DIM_LEVEL_RANGE.max),
+  ),
+  redMode: v.boolean(),
   /** Inclusive. Equal to `nightEnd` when there is no night window. */
   nightStart: timeOfDaySchema,
   /** Exclusive. */
   nightEnd: timeOfDaySchema,
   /** Applies `dimLevel` inside the night window. */
-  autoNight: z.boolean(),
+  autoNight: v.boolean(),
   /** Applies red mode inside the night window. */
-  autoRedMode: z.boolean(),
+  autoRedMode: v.boolean(),
 });
 
-export type DeskSettings = z.infer<typeof deskSettingsSchema>;
+export type DeskSettings = v.InferOutput<typeof deskSettingsSchema>;
 
 export const DEFAULT_DESK_SETTINGS: DeskSettings = {
   dimLevel: 0.2,

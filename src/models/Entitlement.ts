@@ -1,11 +1,13 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
-export const entitlementSchema = z.object({
-  pro: z.boolean(),
-  transactionId: z.optional(z.string()),
-  verifiedAt: z.optional(z.iso.datetime()),
+import { instantSchema } from "./dateSchemas";
+
+export const entitlementSchema = v.object({
+  pro: v.boolean(),
+  transactionId: v.optional(v.string()),
+  verifiedAt: v.optional(instantSchema),
   /** When the store first failed to list a purchase that is cached as owned. */
-  notOwnedSince: z.optional(z.iso.datetime()),
+  notOwnedSince: v.optional(instantSchema),
 });
 
-export type Entitlement = z.infer<typeof entitlementSchema>;
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { createIntegerSchema } from "./fieldSchemas";
 
@@ -16,14 +16,14 @@ export const POMODORO_RANGES = {
   roundsBeforeLong: { min: 1, max: 10 },
 };
 
-export const pomodoroPrefsSchema = z.object({
+export const pomodoroPrefsSchema = v.object({
   focusMin: createIntegerSchema(POMODORO_RANGES.focusMin),
   shortBreakMin: createIntegerSchema(POMODORO_RANGES.shortBreakMin),
   longBreakMin: createIntegerSchema(POMODORO_RANGES.longBreakMin),
   roundsBeforeLong: createIntegerSchema(POMODORO_RANGES.roundsBeforeLong),
 });
 
-export type PomodoroPrefs = z.infer<typeof pomodoroPrefsSchema>;
+export type PomodoroPrefs = v.InferOutput<typeof pomodoroPrefsSchema>;
 
 export const DEFAULT_POMODORO_PREFS: PomodoroPrefs = {
   focusMin: 25,

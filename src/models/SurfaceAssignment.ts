@@ -1,25 +1,26 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
+import { instantSchema } from "./dateSchemas";
 import type { Design } from "./Design";
 import type { Surface } from "./Surface";
 import { SURFACES } from "./Surface";
 import type { SnapshotAssignment } from "./WidgetSnapshot";
 
-export const surfaceAssignmentSchema = z.object({
+export const surfaceAssignmentSchema = v.object({
   /** Equals `surface`, since a surface has one assignment. */
-  id: z.string(),
-  surface: z.enum(SURFACES),
-  designId: z.string(),
-  showSeconds: z.boolean(),
-  hour24: z.boolean(),
-  showEvents: z.boolean(),
-  goalId: z.optional(z.string()),
-  binScheduleId: z.optional(z.string()),
-  cityId: z.optional(z.string()),
-  updatedAt: z.iso.datetime(),
+  id: v.string(),
+  surface: v.picklist(SURFACES),
+  designId: v.string(),
+  showSeconds: v.boolean(),
+  hour24: v.boolean(),
+  showEvents: v.boolean(),
+  goalId: v.optional(v.string()),
+  binScheduleId: v.optional(v.string()),
+  cityId: v.optional(v.string()),
+  updatedAt: instantSchema,
 });
 
-export type SurfaceAssignment = z.infer<typeof surfaceAssignmentSchema>;
+export type SurfaceAssignment = v.InferOutput<typeof surfaceAssignmentSchema>;
 
 export function isSurfaceLocked(
   design: Design,
@@ -41,7 +42,7 @@ export function toStoredAssignment(
 }
 
 /** Drops `id` and `updatedAt`. */
-export const snapshotAssignmentSchema = z.omit(surfaceAssignmentSchema, {
-  id: true,
-  updatedAt: true,
-});
+export const snapshotAssignmentSchema = v.omit(surfaceAssignmentSchema, [
+  "id",
+  "updatedAt",
+]);

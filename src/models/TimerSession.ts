@@ -1,7 +1,8 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { HOUR_MS, SECOND_MS } from "../core/time/constants";
-import { createIntegerSchema, idSchema, instantSchema } from "./fieldSchemas";
+import { instantSchema } from "./dateSchemas";
+import { createIntegerSchema, idSchema } from "./fieldSchemas";
 import { POMODORO_RANGES } from "./PomodoroPrefs";
 
 export const TIMER_KINDS = ["timer", "stopwatch", "pomodoro"] as const;
@@ -13,28 +14,28 @@ export const durationSchema = createIntegerSchema({
   min: SECOND_MS,
   max: MAX_DURATION_MS,
 });
-const elapsedSchema = z.int().check(z.gte(0));
+const elapsedSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 /** There is one session of each kind. The three start fields are null unless `state` is "running". */
-export const timerSessionSchema = z.object({
+export const timerSessionSchema = v.object({
   id: idSchema,
-  kind: z.enum(TIMER_KINDS),
-  state: z.enum(["idle", "running", "paused", "finished"]),
-  startedAt: z.nullable(instantSchema),
+  kind: v.picklist(TIMER_KINDS),
+  state: v.picklist(["idle", "running", "paused", "finished"]),
+  startedAt: v.nullable(instantSchema),
   /** The monotonic clock at `startedAt`. Valid only while the boot id equals `bootId`. */
-  startedMonotonicMs: z.nullable(z.number()),
-  bootId: z.nullable(z.string()),
+  startedMonotonicMs: v.nullable(v.pipe(v.number(), v.finite())),
+  bootId: v.nullable(v.string()),
   /** Time elapsed before `startedAt`; for a Pomodoro, within the current phase. */
   accumulatedMs: elapsedSchema,
   /** A Pomodoro phase fixes its length here when it begins, so edited lengths apply from the next phase. */
-  durationMs: z.nullable(durationSchema),
-  phase: z.nullable(z.enum(["focus", "short", "long"])),
+  durationMs: v.nullable(durationSchema),
+  phase: v.nullable(v.picklist(["focus", "short", "long"])),
   round: createIntegerSchema(POMODORO_RANGES.roundsBeforeLong),
   /** Total elapsed milliseconds at each lap, oldest first. */
-  laps: z.array(elapsedSchema).check(z.maxLength(MAX_LAP_COUNT)),
+  laps: v.pipe(v.array(elapsedSchema), v.maxLength(MAX_LAP_COUNT)),
 });
 
-export type TimerSession = z.infer<typeof timerSessionSchema>;
+export type TimerSession = v.InferOutput<typeof timerSessionSchema>;
 export type TimerKind = TimerSession["kind"];
 export type PomodoroPhase = NonNullable<TimerSession["phase"]>;
 

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { isSupportedTimeZone } from "../core/time/zonedTime";
 import {
@@ -10,12 +10,12 @@ import {
 export const MAX_WORLD_TIME_COUNT = 4;
 export const MAX_WORLD_TIME_LABEL_LENGTH = 30;
 
-export const worldTimeSchema = z.object({
+export const worldTimeSchema = v.object({
   id: idSchema,
   /** IANA zone name. */
-  tz: z.string().check(z.refine(isSupportedTimeZone)),
+  tz: v.pipe(v.string(), v.check(isSupportedTimeZone)),
   label: createTextSchema(MAX_WORLD_TIME_LABEL_LENGTH),
   position: createIntegerSchema({ min: 0, max: MAX_WORLD_TIME_COUNT - 1 }),
 });
 
-export type WorldTime = z.infer<typeof worldTimeSchema>;
+export type WorldTime = v.InferOutput<typeof worldTimeSchema>;

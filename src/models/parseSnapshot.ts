@@ -1,61 +1,61 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
+import { calendarDateSchema, instantSchema } from "./dateSchemas";
 import { getFreeDefaultDesign } from "./Design";
 import type { Surface } from "./Surface";
 import { SURFACES } from "./Surface";
 import type { SnapshotAssignment, WidgetSnapshot } from "./WidgetSnapshot";
 import { REPEATS, SNAPSHOT_VERSION } from "./WidgetSnapshot";
 
-const instantSchema = z.iso.datetime({ offset: true });
-const eventSchema = z.union([
-  z.object({
-    title: z.string(),
+const eventSchema = v.union([
+  v.object({
+    title: v.string(),
     start: instantSchema,
     end: instantSchema,
-    allDay: z.literal(false),
+    allDay: v.literal(false),
   }),
-  z.object({
-    title: z.string(),
-    start: z.iso.date(),
-    end: z.iso.date(),
-    allDay: z.literal(true),
+  v.object({
+    title: v.string(),
+    start: calendarDateSchema,
+    end: calendarDateSchema,
+    allDay: v.literal(true),
   }),
 ]);
-const eventsSchema = z.nullable(z.array(eventSchema));
-const binSchema = z.object({
-  id: z.string(),
-  label: z.string(),
-  colour: z.string().check(z.regex(/^#[0-9a-f]{6}$/i)),
-  weekday: z.int().check(z.gte(1), z.lte(7)),
-  everyWeeks: z.int().check(z.gte(1)),
-  firstDate: z.iso.date(),
+const eventsSchema = v.nullable(v.array(eventSchema));
+const binSchema = v.object({
+  id: v.string(),
+  label: v.string(),
+  colour: v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i)),
+  weekday: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(7)),
+  everyWeeks: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  firstDate: calendarDateSchema,
 });
-const snapshotSchema = z.object({
-  version: z.literal(SNAPSHOT_VERSION),
-  locale: z.string(),
-  assignments: z.array(
-    z.object({
-      surface: z.enum(SURFACES),
-      designId: z.string(),
-      showSeconds: z.boolean(),
-      hour24: z.boolean(),
-      showEvents: z.boolean(),
-      goalId: z.optional(z.string()),
-      binScheduleId: z.optional(z.string()),
-      cityId: z.optional(z.string()),
+const snapshotSchema = v.object({
+  version: v.literal(SNAPSHOT_VERSION),
+  locale: v.string(),
+  assignments: v.array(
+    v.object({
+      surface: v.picklist(SURFACES),
+      designId: v.string(),
+      showSeconds: v.boolean(),
+      hour24: v.boolean(),
+      showEvents: v.boolean(),
+      goalId: v.optional(v.string()),
+      binScheduleId: v.optional(v.string()),
+      cityId: v.optional(v.string()),
     }),
   ),
-  goals: z.array(
-    z.object({
-      id: z.string(),
-      title: z.string(),
+  goals: v.array(
+    v.object({
+      id: v.string(),
+      title: v.string(),
       targetAt: instantSchema,
-      repeat: z.enum(REPEATS),
+      repeat: v.picklist(REPEATS),
       createdAt: instantSchema,
     }),
   ),
-  binSchedules: z.array(
-    z.object({ id: z.string(), name: z.string(), bins: z.array(binSchema) }),
+  binSchedules: v.array(
+    v.object({ id: v.string(), name: v.string(), bins: v.array(binSchema) }),
   ),
   events: eventsSchema,
 });
@@ -93,12 +93,13 @@ function parseJson(json: string): unknown {
 
 /** Returns `EMPTY_SNAPSHOT` when `json` is missing, damaged or of another version. */
 export function parseSnapshot(json: string | null): WidgetSnapshot {
-  return (
-    snapshotSchema.safeParse(parseJson(json ?? "null")).data ?? EMPTY_SNAPSHOT
+  return v.parse(
+    v.fallback(snapshotSchema, EMPTY_SNAPSHOT),
+    parseJson(json ?? "null"),
   );
 }
 
 /** Returns null, which means "Calendar off", when `json` is "null" or damaged. */
 export function parseEvents(json: string): WidgetSnapshot["events"] {
-  return eventsSchema.safeParse(parseJson(json)).data ?? null;
+  return v.parse(v.fallback(eventsSchema, null), parseJson(json));
 }

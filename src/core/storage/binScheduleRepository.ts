@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import type { BinSchedule } from "../../models/BinSchedule";
 import { binScheduleSchema, binSchema } from "../../models/BinSchedule";
@@ -6,18 +6,19 @@ import type { SqlExecutor } from "../platform/types";
 import type { ReadResult, Table } from "./table";
 import { deleteRecord, readRecords, writeRecord } from "./table";
 
-const storedBinSchema = z.extend(binSchema, {
-  scheduleId: z.string(),
-  position: z.int(),
+const storedBinSchema = v.object({
+  ...binSchema.entries,
+  scheduleId: v.string(),
+  position: v.pipe(v.number(), v.integer()),
 });
 
 export const BIN_SCHEDULE_TABLE: Table<Omit<BinSchedule, "bins">> = {
   name: "bin_schedules",
-  schema: z.omit(binScheduleSchema, { bins: true }),
+  schema: v.omit(binScheduleSchema, ["bins"]),
   fields: { id: "text", name: "text", reminderTime: "text", createdAt: "text" },
 };
 
-const BIN_TABLE: Table<z.infer<typeof storedBinSchema>> = {
+const BIN_TABLE: Table<v.InferOutput<typeof storedBinSchema>> = {
   name: "bins",
   schema: storedBinSchema,
   orderBy: "position",

@@ -1,5 +1,5 @@
 /** Maps records to rows. A field `targetAt` is stored in the column `target_at`. */
-import type { ZodMiniType } from "zod/mini";
+import * as v from "valibot";
 
 import type { SqlExecutor, SqlRow, SqlValue } from "../platform/types";
 
@@ -7,7 +7,7 @@ type FieldType = "text" | "number" | "boolean" | "json";
 
 export interface Table<Item> {
   name: string;
-  schema: ZodMiniType<Item>;
+  schema: v.GenericSchema<Item>;
   fields: Record<keyof Item & string, FieldType>;
   /** Fields that are absent, rather than null, when their column is NULL. */
   optionalFields?: string[];
@@ -67,8 +67,8 @@ export function parseRows<Item>(
         candidate[fieldName] = decodeValue(value, type);
       }
     }
-    const result = table.schema.safeParse(candidate);
-    return result.success ? [result.data] : [];
+    const result = v.safeParse(table.schema, candidate);
+    return result.success ? [result.output] : [];
   });
   return { records, damagedCount: rows.length - records.length };
 }
@@ -89,7 +89,7 @@ export async function writeRecord<Item>(
   table: Table<Item>,
   record: Item,
 ): Promise<void> {
-  const validRecord = table.schema.parse(record);
+  const validRecord = v.parse(table.schema, record);
   const row: SqlRow = table.singletonId ? { id: table.singletonId } : {};
   for (const [fieldName, type] of Object.entries<FieldType>(table.fields)) {
     row[toColumnName(fieldName)] = encodeValue(

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { getUtcOffsetMinutes } from "../../../src/core/time/zonedTime";
 import timeZones from "../../../src/data/timeZones.json";
 import { searchZones } from "../../../src/features/deskClock/services/zoneSearch";
@@ -58,8 +60,6 @@ test("the engine accepts every zone", () => {
 test("every city name is a valid label", () => {
   const cities = timeZones.flatMap((zone) => zone.cities);
   expect(
-    cities.filter(
-      (city) => !worldTimeSchema.shape.label.safeParse(city).success,
-    ),
+    cities.filter((city) => !v.is(worldTimeSchema.entries.label, city)),
   ).toEqual([]);
 });

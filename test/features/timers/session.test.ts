@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import * as v from "valibot";
 
 import { advanceSession } from "../../../src/features/timers/services/advanceSession";
 import {
@@ -162,7 +163,8 @@ test("elapsed time equals running time under any order of pauses, restarts and t
                 : shiftSystemTime(sample, durationMs);
             session = isRunning ? runSession(session, sample) : session;
           }
-          session = timerSessionSchema.parse(
+          session = v.parse(
+            timerSessionSchema,
             JSON.parse(JSON.stringify(session)),
           );
           expect(getElapsedMs(session, sample)).toBe(expectedMs);

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { createSerialQueue } from "../../../core/async/createSerialQueue";
 import type { Services } from "../../../core/platform/types";
@@ -11,14 +11,14 @@ export interface AlertScheduler {
 
 /** Notifier cannot list what is pending, so each id and its `fireAt` are stored for the next launch. */
 const PENDING_ALERTS_KEY = "pendingAlerts";
-const pendingAlertsSchema = z.record(z.string(), z.number());
+const pendingAlertsSchema = v.record(v.string(), v.number());
 
 /** Absorbs the jitter between the monotonic clock and the system time. */
 const FIRE_AT_TOLERANCE_MS = 500;
 
 function parsePendingAlerts(json: string): Record<string, number> {
   try {
-    return pendingAlertsSchema.parse(JSON.parse(json));
+    return v.parse(pendingAlertsSchema, JSON.parse(json));
   } catch (error) {
     console.warn(`Discarding the invalid ${PENDING_ALERTS_KEY} value`, error);
     return {};

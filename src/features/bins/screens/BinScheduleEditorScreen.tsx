@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState } from "react";
 import { useFieldArray, useForm } from "react-hook-form";
@@ -52,7 +52,7 @@ export function BinScheduleEditorScreen({
   );
   const form = useForm<BinSchedule>({
     defaultValues,
-    resolver: zodResolver(binScheduleSchema),
+    resolver: standardSchemaResolver(binScheduleSchema),
   });
   const { control, formState } = form;
   const { append, remove } = useFieldArray({ control, name: "bins" });

@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
@@ -66,7 +66,7 @@ export function GoalEditorScreen({ route }: RootScreenProps<"GoalEditor">) {
   );
   const { control, formState, handleSubmit, setValue, watch } = useForm<Goal>({
     defaultValues,
-    resolver: zodResolver(
+    resolver: standardSchemaResolver(
       storedGoal ? goalSchema : createNewGoalSchema(() => clock.getNowMs()),
     ),
   });

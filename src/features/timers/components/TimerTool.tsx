@@ -1,6 +1,7 @@
 import { atom, useAtom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import * as v from "valibot";
 
 import { showProblem } from "../../../components/toasts";
 import { MINUTE_MS } from "../../../core/time/constants";
@@ -45,7 +46,7 @@ export function TimerTool() {
   }
 
   function startFor(lengthMs: number) {
-    if (durationSchema.safeParse(lengthMs).success) {
+    if (v.is(durationSchema, lengthMs)) {
       startWithAlerts((current, sample) =>
         startTimer(current, lengthMs, sample),
       );

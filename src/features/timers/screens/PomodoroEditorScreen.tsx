@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -22,7 +22,7 @@ export function PomodoroEditorScreen() {
   const savePrefs = useSetAtom(savePomodoroPrefsAtom);
   const { control, formState, handleSubmit } = useForm<PomodoroPrefs>({
     defaultValues: useAtomValue(pomodoroPrefsAtom),
-    resolver: zodResolver(pomodoroPrefsSchema),
+    resolver: standardSchemaResolver(pomodoroPrefsSchema),
   });
   const { discardDialog, closeScreen } = useDiscardGuard(formState.isDirty);
   const save = useAsyncAction(

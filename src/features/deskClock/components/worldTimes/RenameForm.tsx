@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useSetAtom } from "jotai";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -26,7 +26,7 @@ export function RenameForm({ worldTime, onClose }: RenameFormProps) {
   const renameWorldTime = useSetAtom(renameWorldTimeAtom);
   const { control, handleSubmit } = useForm<WorldTime>({
     defaultValues: worldTime,
-    resolver: zodResolver(worldTimeSchema),
+    resolver: standardSchemaResolver(worldTimeSchema),
   });
   const save = useAsyncAction(
     handleSubmit(({ id, label }) => renameWorldTime(id, label).then(onClose)),
