@@ -1,4 +1,5 @@
-/** Sydney from the Botanic Garden: the Opera House before the Harbour Bridge, with a ferry on the water. */
+/** Sydney from the Botanic Garden: the Opera House under the Harbour Bridge, with the city centre and a ferry. */
+import type { Season } from "../../core/astronomy/season";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -9,110 +10,186 @@ import {
 import { createLinearGradient } from "../primitives/gradients";
 import {
   clipNodes,
+  fillCircle,
   fillPath,
   fillRect,
   ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createLinePath, formatPath } from "../primitives/paths";
-import type { Point, SceneNode } from "../scene";
+import { createLinePath,formatPath } from "../primitives/paths";
+import type { Colour, Point, SceneNode } from "../scene";
 import {
   createOpeningPath,
-  createProfilePath,
-  drawOfficeBlock,
   drawStreetLamp,
   drawWindows,
   LAMPLIGHT,
 } from "./parts/architecture";
 import { drawSailboat } from "./parts/boats";
+import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
+import { drawFigures } from "./parts/figures";
+import { drawFirework } from "./parts/fireworks";
+import { drawMasonryTower, drawTowerRow } from "./parts/highRises";
+import {
+  drawCornices,
+  drawRoundTower,
+  drawSquareTower,
+} from "./parts/monuments";
 import {
   drawLeafMass,
   drawTree,
   FOLIAGE,
   getGrassColour,
 } from "./parts/plants";
+import { drawRoofscape } from "./parts/roofscape";
 import {
   applyHaze,
   createCornerShading,
   createRoundShading,
   shadeColour,
 } from "./parts/shading";
+import { drawBlossoms,drawStringLights } from "./parts/streetLife";
+import { drawHills } from "./parts/terrain";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive, markFloodlit } from "./scene/grading";
+import { markEmissive,markFloodlit } from "./scene/grading";
 
 /** A roof shell: the x of its foot, its tip, and the point where its ridge meets the next shell. */
 type Shell = [footX: number, tip: Point, heel: Point];
 
 const WATER_Y = 142;
 const PODIUM_Y = 129;
-const BRIDGE = { left: 226, right: 382, deckY: 108 };
-const STEEL = "#4A5A6B";
+const BRIDGE = { left: 201, right: 365, deckY: 92 };
+const STEEL = "#36424F";
 const SANDSTONE = "#D2A97C";
 
-function drawCityCentre(): SceneNode[] {
-  const towers: [x: number, top: number, width: number, colour: string][] = [
-    [-2, 100, 15, "#8FA9BF"],
-    [24, 92, 14, "#7F9DB8"],
-    [56, 98, 16, "#B7BFC6"],
-    [88, 90, 13, "#86A6C0"],
-    [118, 108, 14, "#A9B6C2"],
-    [10, 110, 18, "#D8CDBB"],
-    [38, 104, 15, "#6E93B3"],
-    [70, 113, 20, "#C9B79E"],
-    [100, 116, 17, "#E0D8C8"],
-    [130, 123, 20, "#C8AE8C"],
+/** Waratah, agapanthus, banksia and wattle. */
+const FLOWER_COLOURS: Record<Season, Colour> = {
+  spring: "#DC2A3C",
+  summer: "#8C9CF0",
+  autumn: "#F08A2C",
+  winter: "#FAD428",
+};
+
+function drawSydneyTower(): SceneNode[] {
+  return [
+    strokePath("M0-112v20", "#E4E4E0", 0.6),
+    strokePath("M-4-76 3-30M4-76-3-30", "#D8D8D8", 0.25),
+    strokePath("M0-76V0", createRoundShading("#B9B2A4", 0, 1.2), 2.4),
+    markFloodlit([
+      drawRoundTower(
+        0,
+        "1.8,-97 1.8,-90 5.6,-89.5 6,-84 4.6,-78 1.2,-75",
+        "#E6B840",
+      ),
+    ]),
+    strokePath("M-5.6-86.5H5.6M-5.4-83H5.4M-4.8-80h9.6", "#5E4A26", 0.8),
   ];
-  return towers.flatMap(([x, top, width, colour]) =>
-    drawOfficeBlock(
-      createRect(x, top, width, WATER_Y - top),
-      applyHaze(colour, 0.15),
+}
+
+function drawCityCentre(): SceneNode[] {
+  return [
+    ...drawSkyline(createRect(-2, 100, 160, 42), "#BCCADC", 9),
+    translateNodes(createPoint(170, WATER_Y), drawSydneyTower()),
+    ...drawCurtainWall(createRect(132, 80, 16, 62), {
+      colour: "#A4CCE4",
+      outline: "M132 142q-1-40 7-60l5-2q6 26 4 62Z",
+    }),
+    ...drawCurtainWall(createRect(14, 84, 18, 58), {
+      colour: "#6C94B8",
+      outline: "M14 142V96q4-7 12-8l1-7 1 7h4v54Z",
+    }),
+    ...drawCurtainWall(createRect(38, 92, 15, 50), {
+      colour: "#7C8C9C",
+      outline: "M38 142v-40h4v-5h4v-5h7v50Z",
+    }),
+    strokePath("M42 97V84M46 92V81M42 88l4 4", "#E4E8EE", 0.5),
+    ...drawCurtainWall(createRect(60, 86, 19, 56), {
+      colour: "#5C94B0",
+      outline:
+        "M62 142l-2-14 3-1-3-13 3-1-2-13 3-1-1-13h14l2 13-2 1 2 13-2 1 2 28Z",
+    }),
+    ...drawMasonryTower(
+      createRect(88, 90, 15, 52),
+      "M88 142V92q7.5-4 15 0v50Z",
+      "#F0EADC",
     ),
-  );
+    ...drawTowerRow(
+      [
+        [108, 94, 16, "#4C6C90"],
+        [0, 110, 14, "#8CB0C8"],
+      ],
+      WATER_Y,
+      "glass",
+    ),
+    ...drawTowerRow(
+      [
+        [28, 116, 22, "#D8B484"],
+        [76, 118, 20, "#C8946C"],
+        [118, 118, 24, "#DCC098"],
+      ],
+      WATER_Y,
+      "masonry",
+    ),
+  ];
 }
 
 function drawBackdrop(context: ArtContext): SceneNode[] {
   const woodColour = FOLIAGE.evergreen[context.season];
   return [
-    fillPath(
-      "M130 142V132q50-9 110-5t90-5q40-7 70-9V142Z",
-      applyHaze(woodColour, 0.62),
+    drawHills(
+      [
+        [130, 132],
+        [220, 122],
+        [300, 126],
+        [360, 114],
+        [400, 116],
+      ],
+      WATER_Y,
+      applyHaze(woodColour, 0.55),
     ),
-    ...[
-      [312, 119, 9],
-      [323, 114, 8],
-      [356, 117, 10],
-      [390, 104, 10],
-    ].flatMap(([x, top, width]) =>
-      drawOfficeBlock(createRect(x, top, width, 136 - top), "#C3D0DA"),
+    ...drawSkyline(createRect(322, 104, 80, 32), "#C3D0DA", 8),
+    ...drawRoofscape(
+      {
+        from: createPoint(316, 134),
+        to: createPoint(400, 128),
+        houseWidth: 8,
+        wallHeight: 12,
+        haze: 0.2,
+      },
+      {
+        wallColours: ["#F6ECD8", "#E8C8A0"],
+        roofColour: "#C8603C",
+        roofPitch: 0.35,
+      },
+      context,
     ),
-    ...drawLeafMass(createPoint(360, 138), 48, 7, applyHaze(woodColour, 0.35)),
+    ...drawLeafMass(createPoint(366, 139), 42, 4, applyHaze(woodColour, 0.2)),
     ...drawCityCentre(),
-    ...drawLeafMass(createPoint(70, 139), 80, 6, applyHaze(woodColour, 0.15)),
+    ...drawLeafMass(createPoint(70, 139), 80, 5, applyHaze(woodColour, 0.15)),
+    ...(context.season === "summer"
+      ? [
+          drawFirework(createPoint(222, 26), 16, "#FF7AB0"),
+          drawFirework(createPoint(346, 26), 18, "#FFD05A"),
+          drawFirework(createPoint(378, 44), 11, "#7CE0FF"),
+        ]
+      : []),
   ];
 }
 
 function drawPylon(x: number): SceneNode[] {
   return [
-    fillPath(
-      createProfilePath(x, [
-        [3.6, 83],
-        [3.6, 85],
-        [4.8, 85],
-        [4.8, 88],
-        [5.4, 88],
-        [6.2, 108],
-        [7.6, WATER_Y],
-      ]),
-      createCornerShading("#D8C6A6", x + 2.4),
+    drawSquareTower(
+      x,
+      "4,68 4,70 5.2,70 5.2,73 6,73 6.6,92 8,142",
+      "#DCC8A4",
+      2.8,
     ),
+    ...drawCornices(x, "6.6,74 7.2,93", "#DCC8A4"),
     fillPath(
-      createOpeningPath(createRect(x - 2.8, 98, 3.4, 9)) +
-        "M" +
-        (x - 3) +
-        " 90h4v1.2h-4Z",
-      "#7D705F",
+      createOpeningPath(createRect(x - 3.4, 82, 4, 10)) +
+        formatPath`M${x - 3.6} 77h4.4v1.6h-4.4Z`,
+      "#6E6254",
     ),
   ];
 }
@@ -127,10 +204,10 @@ function drawHarbourBridge(): SceneNode[] {
     );
   };
   const upperChord = createRange(panelCount + 1).map((index) =>
-    getChordPoint(index, 96, 50),
+    getChordPoint(index, 80, 42),
   );
   const lowerChord = createRange(panelCount + 1).map((index) =>
-    getChordPoint(index, 134, 61),
+    getChordPoint(index, 126, 52),
   );
   const posts = upperChord.map(
     (point, index) =>
@@ -143,21 +220,24 @@ function drawHarbourBridge(): SceneNode[] {
   );
   return [
     markFloodlit([
-      strokePath(posts.join("") + diagonals.join(""), STEEL, 0.55),
-      strokePath(createLinePath(...upperChord), STEEL, 1.5, ROUND_STROKE),
-      strokePath(createLinePath(...lowerChord), STEEL, 2.1, ROUND_STROKE),
+      strokePath(posts.join("") + diagonals.join(""), STEEL, 0.75),
+      strokePath(createLinePath(...upperChord), STEEL, 2, ROUND_STROKE),
+      strokePath(createLinePath(...lowerChord), STEEL, 2.6, ROUND_STROKE),
       fillRect(
-        createRect(190, BRIDGE.deckY, 210, 2.8),
+        createRect(142, BRIDGE.deckY, 258, 3.4),
         shadeColour(STEEL, 0.2),
       ),
-      strokePath("M301 50v-7M307 50v-7", STEEL, 0.4),
-      fillPath("M301 43h4v2.4h-4Z", "#24408E"),
-      fillPath("M307 43h4v2.4h-4Z", "#C2352B"),
+      strokePath("M279 42v-8M286 42v-8", STEEL, 0.4),
+      fillPath("M279 34h5v3h-5Z", "#24408E"),
+      fillPath("M286 34h5v3h-5Z", "#C2352B"),
       ...drawPylon(BRIDGE.left - 5),
       ...drawPylon(BRIDGE.right + 5),
     ]),
+    strokePath("M158 95v44M180 95v44M390 95v44", "#B8A88C", 2.4),
+    drawStringLights(createLinePath(...upperChord), 4, 0.9, "#D8F0FF"),
+    drawStringLights(createLinePath(...lowerChord), 4, 0.7, "#D8F0FF"),
     markEmissive([
-      strokePath(formatPath`M228 ${BRIDGE.deckY - 0.6}H380`, LAMPLIGHT, 1, {
+      strokePath(formatPath`M152 ${BRIDGE.deckY - 0.6}H400`, LAMPLIGHT, 1, {
         cap: "round",
         dash: [0.01, 5],
       }),
@@ -248,85 +328,100 @@ function drawOperaHouse(): SceneNode[] {
   ];
 }
 
-function drawSydneyTower(): SceneNode[] {
-  return [
-    strokePath("M165 52V120", "#7C7F86", 0.5),
-    strokePath("M165 74V130", createRoundShading("#B9B2A4", 165, 1), 2),
-    markFloodlit([
-      fillPath(
-        createProfilePath(165, [
-          [1.4, 60],
-          [1.4, 65],
-          [4.6, 65.5],
-          [4.8, 70],
-          [3.6, 75],
-          [1, 77],
-        ]),
-        createRoundShading("#DBB04E", 165, 4.8),
+function drawFerry(): SceneNode {
+  return translateNodes(
+    createPoint(330, 172),
+    [
+      strokePath(
+        "M-34 1h16M-28 3h40M20 .6h8",
+        withAlpha(WHITE, 0.65),
+        0.8,
+        ROUND_STROKE,
       ),
-    ]),
-    strokePath("M160.4 68h9.2M160.7 71h8.6", "#5E4A26", 0.7),
+      fillPath("M-3-16h5l.5 5h-6Z", "#1F6B45"),
+      fillPath(
+        "M-17-4v-4h3v-3.5h21v-2.5h6l1 6h3v4Z",
+        createCornerShading("#F6E2A4", 13, 0.12),
+      ),
+      ...drawWindows(createRect(-13, -11.2, 26, 6.8), {
+        columns: 10,
+        rows: 2,
+        widthRatio: 0.65,
+        colour: "#35505C",
+        litRatio: 1,
+      }),
+      fillPath("M-21-4.6q21 1.5 43-.6L19 1h-38Z", "#1F6B45"),
+      strokePath("M-20.5-3.2q21 1.4 41.6-.5", "#F2C94C", 0.5),
+    ],
+    1.25,
+  );
+}
+
+/** A sulphur-crested cockatoo, perched at the origin. */
+function drawCockatoo(): SceneNode[] {
+  return [
+    strokePath(
+      "M1-15q-3-4-6-3M1-15q-1-5-4-6M1.5-15q1-4-1-6.5",
+      "#FAD428",
+      1.1,
+      ROUND_STROKE,
+    ),
+    fillPath("M-7 6l3-10q0-6 3-8 0-4 3.5-3.5T5-11q1 8-4 11Z", "#FFFFFA"),
+    fillPath("M-6 3q1-10 5-12 3 5-5 12Z", "#D4D8E4"),
+    fillPath("M4.4-13.6q3 .6 1.4 3.6l-1.6-1Z", "#33303C"),
+    fillCircle(createPoint(3, -13.2), 0.5, "#22222A"),
   ];
 }
 
-function drawFerry(): SceneNode {
-  return translateNodes(createPoint(318, 160), [
-    strokePath(
-      "M-34 1h16M-28 3h40M20 .6h8",
-      withAlpha(WHITE, 0.65),
-      0.8,
-      ROUND_STROKE,
-    ),
-    fillPath("M-3-16h5l.5 5h-6Z", "#1F6B45"),
-    fillPath(
-      "M-17-4v-4h3v-3.5h21v-2.5h6l1 6h3v4Z",
-      createCornerShading("#F6E2A4", 13, 0.12),
-    ),
-    ...drawWindows(createRect(-13, -11.2, 26, 6.8), {
-      columns: 10,
-      rows: 2,
-      widthRatio: 0.65,
-      colour: "#35505C",
-      litRatio: 1,
-    }),
-    fillPath("M-21-4.6q21 1.5 43-.6L19 1h-38Z", "#1F6B45"),
-    strokePath("M-20.5-3.2q21 1.4 41.6-.5", "#F2C94C", 0.5),
-  ]);
-}
-
-function drawForeground(context: ArtContext): SceneNode[] {
-  const shore = "M0 194V160q60-2 104 10t92 24Z";
+function drawGardenShore(context: ArtContext): SceneNode[] {
+  const seaWall = "M0 162q60-2 104 9t84 19";
   return [
-    drawFerry(),
-    drawSailboat(createPoint(372, 172), 1.15, "#E2573F"),
-    drawSailboat(createPoint(128, 156), -0.7),
-    translateNodes(createPoint(0, -3), [
-      fillPath(shore, shadeColour(SANDSTONE, 0.12)),
-    ]),
-    fillPath(shore, getGrassColour(context)),
-    ...drawStreetLamp(createPoint(104, 176), 26),
-    ...drawTree(createPoint(26, 182), 72, FOLIAGE.jacaranda, context),
-    ...drawTree(createPoint(72, 180), 44, FOLIAGE.broadleaf, context),
+    fillPath(`${seaWall}H0Z`, "#E8D8B8"),
+    strokePath(seaWall, SANDSTONE, 4),
+    strokePath(seaWall, shadeColour(SANDSTONE, 0.35), 4, { dash: [0.4, 5] }),
+    fillPath("M0 171q56-2 92 8l34 11H0Z", getGrassColour(context)),
+    ...drawStreetLamp(createPoint(108, 178), 28),
+    ...drawFigures([120, 127], 184, 12, context),
+    ...drawTree(createPoint(22, 182), 68, FOLIAGE.broadleaf, context),
+    ...drawTree(createPoint(68, 182), 48, FOLIAGE.jacaranda, context),
     ...drawLeafMass(
-      createPoint(40, 189),
-      52,
-      10,
+      createPoint(44, 188),
+      54,
+      9,
       FOLIAGE.evergreen[context.season],
     ),
-    ...drawTree(createPoint(150, 192), 38, FOLIAGE.jacaranda, context),
+    ...drawBlossoms(
+      createRect(2, 181, 84, 9),
+      [FLOWER_COLOURS[context.season]],
+      2.2,
+    ),
+    fillPath("M340 190l8-7 22-2 8-5h22v14Z", SANDSTONE),
+    strokePath("M348 186h30M372 182h28", shadeColour(SANDSTONE), 0.7),
+    ...drawTree(createPoint(390, 182), 50, FOLIAGE.jacaranda, context),
+    ...drawLeafMass(
+      createPoint(388, 187),
+      20,
+      7,
+      FLOWER_COLOURS[context.season],
+    ),
+    translateNodes(createPoint(160, 180), drawCockatoo(), 0.9),
   ];
 }
 
 export const sydneyFace = defineCity({
-  focusX: 258,
+  focusX: 283,
   horizonY: 126,
   groundY: WATER_Y,
   waterColour: "#1F7FB2",
   drawBackdrop,
   drawLandmarks: () => [
-    ...drawSydneyTower(),
     ...drawHarbourBridge(),
-    ...drawOperaHouse(),
+    translateNodes(createPoint(24, 14), drawOperaHouse(), 0.98, 0.98),
   ],
-  drawForeground,
+  drawForeground: (context) => [
+    drawFerry(),
+    drawSailboat(createPoint(232, 184), 1.1, "#E2573F"),
+    drawSailboat(createPoint(122, 156), -0.7),
+    ...drawGardenShore(context),
+  ],
 });

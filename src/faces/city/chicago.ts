@@ -1,0 +1,370 @@
+/** Chicago from the river: an elevated train passes under the Willis and Hancock towers and Marina City. */
+import { WHITE } from "../primitives/colours";
+import { createPoint, createRange, createRect } from "../primitives/geometry";
+import { createVerticalGradient } from "../primitives/gradients";
+import { drawLightPool } from "../primitives/lighting";
+import {
+  clipNodes,
+  fillPath,
+  fillRect,
+  ROUND_STROKE,
+  strokePath,
+  translateNodes,
+} from "../primitives/nodes";
+import {
+  createEllipsePath,
+  createLinePath,
+  createPolygonPath,
+  formatPath,
+} from "../primitives/paths";
+import type { Point, SceneNode } from "../scene";
+import { drawLampGlow,drawWindows, LAMPLIGHT } from "./parts/architecture";
+import {
+  drawCurtainWall,
+  drawLitFloors,
+  drawSkyline,
+} from "./parts/curtainWalls";
+import { drawFigures } from "./parts/figures";
+import { drawMasonryTower, drawTowerRow } from "./parts/highRises";
+import {
+  CAST_SHADOW,
+  drawCornices,
+  drawPinnacles,
+  drawRoundTower,
+  drawSquareTower,
+  drawTowerClock,
+} from "./parts/monuments";
+import { drawTree,FOLIAGE } from "./parts/plants";
+import { createRoundShading,SNOW } from "./parts/shading";
+import type { ArtContext } from "./scene/CityArt";
+import { defineCity } from "./scene/defineCity";
+import { markEmissive,markFloodlit } from "./scene/grading";
+
+const WATER_Y = 160;
+const BRIDGE_RED = "#8A3430";
+
+function drawWillisTower(): SceneNode[] {
+  return [
+    strokePath("M-3.5-152v24M3-150v22", "#F4F6FA", 0.9),
+    strokePath("M-3.5-136v8M3-136v8", "#F4F6FA", 1.8),
+    ...drawCurtainWall(createRect(-16, -128, 32, 128), {
+      colour: "#2C3448",
+      outline: "M-16 0v-62h3v-44h6v-22H7v22h3v24h6V0Z",
+      cornerRatio: 0.62,
+    }),
+    strokePath("M-7-106V0M-13-62V0M3.5-128V0M10-82V0", "#8494B480", 0.5),
+    strokePath("M-7-124H7M-13-103h23M-13-79h29M-16-42h32", "#12162A", 2.4),
+    markEmissive([
+      strokePath("M-16-30v-32h3v-44h6v-22H7v22h3v24h6v50", "#8CA8E0A0", 0.6),
+      strokePath("M-3.5-152v24M3-150v22", "#8CD0FF", 1.2),
+      drawLightPool(createPoint(0, -138), 16, "#8CD0FF", 0.35),
+    ]),
+  ];
+}
+
+function drawHancockCenter(): SceneNode[] {
+  const getLevel = (index: number) => ({
+    y: -118 + index * 21,
+    left: -9 - index * 1.25,
+    corner: 4 + index * 0.8,
+    right: 9 + index * 1.25,
+  });
+  const bracing = createRange(5).map((index) => {
+    const top = getLevel(index);
+    const foot = getLevel(index + 1);
+    return formatPath`M${top.left} ${top.y}L${foot.corner} ${foot.y}L${top.right} ${top.y}M${foot.left} ${foot.y}L${top.corner} ${top.y}L${foot.right} ${foot.y}H${foot.left}M${top.corner} ${top.y}L${foot.corner} ${foot.y}`;
+  });
+  return [
+    strokePath("M-4.5-146v24M4.5-146v24", "#F4F6FA", 0.9),
+    strokePath("M-4.5-130v8M4.5-130v8", "#F4F6FA", 1.8),
+    fillPath("M-6.5-123h13v4h-13Z", "#222838"),
+    ...drawCurtainWall(createRect(-16, -120, 32, 120), {
+      colour: "#283044",
+      outline: "M-16 0-9-120H9L16 0Z",
+      cornerRatio: 0.68,
+    }),
+    strokePath(bracing.join(""), "#A4B0C8", 0.8),
+    strokePath("M-9-118H9", "#D8E0EC", 1.6),
+    markEmissive([
+      strokePath(bracing.join(""), "#8CA8E090", 0.6),
+      strokePath("M-9-118H9", WHITE, 2.4),
+      drawLightPool(createPoint(0, -118), 16, WHITE, 0.4),
+    ]),
+  ];
+}
+
+function drawMarinaTower(): SceneNode[] {
+  const balconies = createRange(22).map(
+    (index) =>
+      formatPath`M-10 ${-76 + index * 3.4}q1 1.6 3 0 2 2 4.5 0 2.5 2 5 0 2.5 2 4.5 0 2 1.6 3 0`,
+  );
+  return [
+    fillPath("M-3-83h6v8h-6Z", createRoundShading("#F0E8D8", 0, 3)),
+    fillPath("M-9-77H9V0H-9Z", "#566078"),
+    drawLitFloors(createRect(-9, -76, 18, 74), 3.4),
+    strokePath(
+      balconies.join("") + "M-7-76V0M-2.5-76V0M2.5-76V0M7-76V0",
+      createRoundShading("#F0E8D8", 0, 10),
+      1.1,
+    ),
+  ];
+}
+
+function drawWrigleyBuilding(): SceneNode[] {
+  return [
+    markFloodlit([
+      drawRoundTower(0, "0,-104 1.6,-97 1.6,-94 3.6,-92 3.6,-84", "#FAF6EA"),
+      drawSquareTower(0, "5.5,-84 5.5,-80 7,-80 7,-58", "#FAF6EA", 4.5),
+      ...drawMasonryTower(
+        createRect(-15, -58, 30, 58),
+        "M-15 0v-58h30V0Z",
+        "#FAF6EA",
+        0.75,
+      ),
+      drawPinnacles([-14, -9, 9, 14], -58, 1.8, 5, "#FAF6EA"),
+      ...drawCornices(0, "4.4,-91 7.8,-79 15.8,-57", "#FAF6EA"),
+      strokePath(
+        "M-2-90v5M0-90v5M2-90v5M-3.5-67v7M-1-67v7M1.5-67v7",
+        "#6A7490",
+        0.8,
+      ),
+    ]),
+    ...drawTowerClock(createPoint(-1, -73), 3.4, "#FAF6EA"),
+  ];
+}
+
+/** Projects a point `height` above the river at `x` onto the railway, which recedes to the left. */
+function getTrackPoint(x: number, height: number): Point {
+  return createPoint(x, WATER_Y - (height * (x + 130)) / 430);
+}
+
+function createTrackBandPath(
+  left: number,
+  right: number,
+  bottom: number,
+  top: number,
+): string {
+  return createPolygonPath([
+    getTrackPoint(left, bottom),
+    getTrackPoint(left, top),
+    getTrackPoint(right, top),
+    getTrackPoint(right, bottom),
+  ]);
+}
+
+function drawRailway(): SceneNode[] {
+  const getPostX = (index: number) => -4 + index * 5 + index ** 2 * 0.19;
+  const lattice = createRange(36).map((index) =>
+    createLinePath(
+      getTrackPoint(getPostX(index), 12),
+      getTrackPoint(getPostX(index), 22),
+      getTrackPoint(getPostX(index + 1), 12),
+      getTrackPoint(getPostX(index), 12),
+      getTrackPoint(getPostX(index + 1), 22),
+    ),
+  );
+  const piers = [60, 150, 252, 376].map(
+    (x) =>
+      formatPath`M${getTrackPoint(x - 12, 12)}Q${getTrackPoint(x - 2, 11)} ${x - 2} ${WATER_Y + 2}h4Q${getTrackPoint(x + 2, 11)} ${getTrackPoint(x + 12, 12)}Z`,
+  );
+  return [
+    fillPath(createTrackBandPath(0, 400, 12, 22), "#2A1C2CB0"),
+    markFloodlit([
+      strokePath(lattice.join(""), "#B8503E", 0.9),
+      fillPath(
+        createTrackBandPath(0, 400, 21, 24) +
+          createTrackBandPath(0, 400, 10.5, 13),
+        BRIDGE_RED,
+      ),
+      fillPath(piers.join(""), BRIDGE_RED),
+    ]),
+  ];
+}
+
+function drawTrainCar(left: number, right: number): SceneNode[] {
+  const step = (right - left) / 8;
+  const windows = createRange(8)
+    .map((index) =>
+      createTrackBandPath(
+        left + step * (index + 0.16),
+        left + step * (index + 0.84),
+        index % 4 === 1 ? 34 : 37,
+        44,
+      ),
+    )
+    .join("");
+  return [
+    fillPath(
+      [1, 6]
+        .map((index) =>
+          createTrackBandPath(
+            left + step * index - 2,
+            left + step * (index + 1) + 2,
+            24,
+            28,
+          ),
+        )
+        .join(""),
+      "#22242E",
+    ),
+    fillPath(createTrackBandPath(left, right, 27, 48), "#D4DAE2"),
+    fillPath(createTrackBandPath(left, right, 46.5, 49.5), "#98A2B4"),
+    fillPath(createTrackBandPath(left, right, 33.5, 35), "#2A6CC0"),
+    fillPath(createTrackBandPath(left, right, 32, 33.2), "#D8302E"),
+    fillPath(
+      createTrackBandPath(left, right, 28.5, 29) +
+        createTrackBandPath(left, right, 30, 30.5),
+      "#98A2B4",
+    ),
+    fillPath(windows, "#26384E"),
+    markEmissive([fillPath(windows, LAMPLIGHT)]),
+  ];
+}
+
+function drawTrainCab(): SceneNode[] {
+  return [
+    fillPath("M0-3v-22q11-3.5 22 0v22Z", "#B4BECE"),
+    fillPath("M3-3h16v3H3Z", "#22242E"),
+    ...drawWindows(createRect(1, -22, 20, 11), {
+      columns: 3,
+      widthRatio: 0.76,
+      heightRatio: 0.7,
+      colour: "#1E2E44",
+      litRatio: 1,
+    }),
+    strokePath("M0-10.4h22", "#2A6CC0", 1.5),
+    strokePath("M0-8.7h22", "#D8302E", 1.2),
+    strokePath("M8-22.5h6v19H8Z", "#77829A", 0.5),
+    strokePath("M8.5-24h5", "#F2A030", 1.6),
+    strokePath("M4-6h.01M18-6h.01", "#FFF8DC", 2.2, ROUND_STROKE),
+    drawLampGlow(createPoint(4, -6), 1.2),
+    drawLampGlow(createPoint(18, -6), 1.2),
+  ];
+}
+
+function drawCloudGate(): SceneNode[] {
+  const outline =
+    "M-30 0C-48-6-42-34-2-35 38-36 50-8 32 0 22 2 18-13 1-13S-20 2-30 0Z";
+  return [
+    fillPath(createEllipsePath(createPoint(2, 0), 40, 2.6), CAST_SHADOW),
+    fillPath("M-26-1q4-16 27-16T28-1q-26-7-54 0Z", "#4A5670"),
+    markFloodlit([
+      fillPath(
+        outline,
+        createVerticalGradient(createRect(0, -35, 0, 35), [
+          "#F2F8FF",
+          [0.3, "#8CBCE8"],
+          [0.62, "#DCEAF6"],
+          [0.66, "#8A90A0"],
+          "#D8D8DC",
+        ]),
+      ),
+      clipNodes(outline, [
+        fillPath(
+          "M-42-8l3-10 4 1 2-7 4 1v5l4-1 2-9h4v8h4v-5h5v4h4v-9h4v9h5v-6h5l1 7h4v-7l4 1 2 8 4-3 4 3 4 9Q0-24-42-8Z",
+          "#4E6690",
+        ),
+      ]),
+      strokePath("M-30-25q10-7 26-7.5", WHITE, 1.3, ROUND_STROKE),
+    ]),
+  ];
+}
+
+function drawBackdrop(): SceneNode[] {
+  return [
+    ...drawSkyline(createRect(150, 80, 252, 80), "#B8C6DA", 11),
+    ...drawSkyline(createRect(-2, 98, 156, 62), "#BCC8DA", 10),
+    ...drawTowerRow(
+      [
+        [16, 96, 18, "#7CA4C4"],
+        [118, 92, 17, "#6A9CB0"],
+        [146, 84, 16, "#8AB0D0"],
+        [312, 72, 13, "#8CB8D8"],
+        [380, 62, 18, "#6E9CC4"],
+      ],
+      WATER_Y,
+      "glass",
+    ),
+    ...drawTowerRow(
+      [
+        [40, 108, 26, "#D4B898"],
+        [90, 104, 22, "#B87C64"],
+        [206, 86, 17, "#C89C80"],
+        [362, 92, 22, "#D8C4A0"],
+      ],
+      WATER_Y,
+      "masonry",
+    ),
+    ...drawCurtainWall(createRect(68, 88, 18, 72), {
+      colour: "#E4E8EC",
+      outline: "M68 160V102l9-14 9 14v58Z",
+    }),
+    fillPath("M68 102l9-14 9 14-9 12Z", "#6A8CB8"),
+    strokePath("M77 88v26", WHITE, 0.7),
+  ];
+}
+
+function drawTourBoat(context: ArtContext): SceneNode[] {
+  return [
+    strokePath("M-40 1h72M-26 3.5h30", "#FFFFFFA0", 0.8, ROUND_STROKE),
+    ...drawFigures([-20, -15, -9, -3, 3, 8], -7, 8, context),
+    fillPath("M-26-3v-6h38v-4h8l3 10Z", "#FAF6EA"),
+    ...drawWindows(createRect(-25, -8.5, 44, 5), {
+      columns: 10,
+      widthRatio: 0.7,
+      colour: "#26384E",
+      litRatio: 1,
+    }),
+    fillPath("M-29-3.5 32-5l-5 6h-54Z", "#1E3560"),
+  ];
+}
+
+function drawForeground(context: ArtContext): SceneNode[] {
+  return [
+    ...(context.season === "spring"
+      ? [fillRect(createRect(0, WATER_Y, 400, 30), "#1CD05A70")]
+      : []),
+    ...(context.isSnowy
+      ? [
+          fillPath(
+            "M190 172l22-2 12 3-20 3ZM240 182l30-3 14 4-28 4ZM290 168l24-1 8 3-24 2ZM232 166l18-1 6 2-18 2Z",
+            "#EEF6FFE0",
+          ),
+        ]
+      : [translateNodes(createPoint(268, 179), drawTourBoat(context))]),
+    fillPath("M0 166h132l44 24H0Z", context.isSnowy ? SNOW : "#DCD0BC"),
+    strokePath("M0 166h132l44 24", "#A89C90", 1.4),
+    ...drawTree(createPoint(14, 172), 48, FOLIAGE.ginkgo, context),
+    translateNodes(createPoint(78, 180), drawCloudGate(), 1.05),
+    ...drawFigures([30, 74, 80, 128, 136], 185, 10, context),
+    fillPath("M330 190l20-14h50v14Z", context.isSnowy ? SNOW : "#CCC0AC"),
+    ...drawTree(createPoint(388, 186), 56, FOLIAGE.cherry, context),
+    ...drawTree(createPoint(358, 186), 36, FOLIAGE.maple, context),
+  ];
+}
+
+function drawLandmarks(): SceneNode[] {
+  return [
+    translateNodes(createPoint(188, WATER_Y), drawWrigleyBuilding()),
+    translateNodes(createPoint(240, WATER_Y), drawWillisTower()),
+    translateNodes(createPoint(342, WATER_Y), drawHancockCenter()),
+    translateNodes(createPoint(276, WATER_Y), drawMarinaTower(), 1.1),
+    translateNodes(createPoint(301, WATER_Y), drawMarinaTower(), 1.16),
+    ...drawRailway(),
+    ...drawTrainCar(132, 170),
+    ...drawTrainCar(172, 224),
+    ...drawTrainCar(226, 300),
+    translateNodes(createPoint(300, 136), drawTrainCab()),
+  ];
+}
+
+export const chicagoFace = defineCity({
+  focusX: 274,
+  horizonY: 116,
+  groundY: WATER_Y,
+  waterColour: "#1E8C94",
+  hasSnow: true,
+  drawBackdrop,
+  drawLandmarks,
+  drawForeground,
+});
