@@ -6,10 +6,11 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 
-import type { Plugin } from "esbuild";
+import type { OnLoadResult, Plugin } from "esbuild";
 import { build } from "esbuild";
 
 import { createRange } from "../../src/faces/primitives/geometry";
+import { CITIES } from "../../src/models/City";
 import type { Design } from "../../src/models/Design";
 import { getFreeDefaultDesign } from "../../src/models/Design";
 import { createRegistrySource, selectDesigns } from "./faceFiles";
@@ -17,22 +18,38 @@ import { createRegistrySource, selectDesigns } from "./faceFiles";
 /** Maps a design's id to the file name of its script. */
 export type ScriptIndex = Record<string, string>;
 
-const DESIGNS_PER_SCRIPT = 6;
+const DESIGNS_PER_SCRIPT = 3;
 
-function createRegistryPlugin(designs: Design[]): Plugin {
-  const registeredDesigns = new Set([
-    getFreeDefaultDesign("widget_s"),
-    getFreeDefaultDesign("lock"),
-    ...designs,
-  ]);
-  const contents = createRegistrySource([...registeredDesigns]);
+function createJsonModule(records: unknown[]): OnLoadResult {
+  return { contents: JSON.stringify(records), loader: "json" };
+}
+
+/** Narrows the face registry and the catalogue's data to `designs` and the free defaults. */
+function createCataloguePlugin(designs: Design[]): Plugin {
+  const includedDesigns = [
+    ...new Set([
+      getFreeDefaultDesign("widget_s"),
+      getFreeDefaultDesign("lock"),
+      ...designs,
+    ]),
+  ];
+  const includedCities = CITIES.filter(({ id }) =>
+    includedDesigns.some(({ cityId }) => cityId === id),
+  );
   return {
-    name: "partial-face-registry",
-    setup: (bundler) =>
+    name: "partial-catalogue",
+    setup: (bundler) => {
       bundler.onLoad({ filter: /faceRegistry\.ts$/ }, () => ({
-        contents,
+        contents: createRegistrySource(includedDesigns),
         loader: "ts",
-      })),
+      }));
+      bundler.onLoad({ filter: /designs\.json$/ }, () =>
+        createJsonModule(includedDesigns),
+      );
+      bundler.onLoad({ filter: /cities\.json$/ }, () =>
+        createJsonModule(includedCities),
+      );
+    },
   };
 }
 
@@ -57,7 +74,7 @@ export async function bundleWidgetScripts(
       format: "iife",
       globalName: "MantelWidget",
       target: "safari17",
-      plugins: [createRegistryPlugin(designs)],
+      plugins: [createCataloguePlugin(designs)],
     });
     for (const { id } of designs) {
       index[id] = fileName;

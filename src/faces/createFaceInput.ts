@@ -1,5 +1,6 @@
 import { getAstronomy } from "../core/astronomy/getAstronomy";
 import { getMoonAgeDays } from "../core/astronomy/moon";
+import { memoizeLatest } from "../core/cache/memoizeLatest";
 import { getBinCollections } from "../core/time/binCollections";
 import { countDaysBetween, parseIsoDate } from "../core/time/calendarDate";
 import { MINUTE_MS } from "../core/time/constants";
@@ -26,16 +27,24 @@ import type {
 import { clamp } from "./primitives/geometry";
 import { selectFaceEvents } from "./selectFaceEvents";
 
+const getLocalSunTimes = memoizeLatest(
+  (sunriseMs: number | null, sunsetMs: number | null, timeZone: string) => {
+    const toNearestMinute = (instantMs: number | null) =>
+      instantMs === null
+        ? null
+        : toLocalDateTime(instantMs + MINUTE_MS / 2, timeZone);
+    return {
+      sunrise: toNearestMinute(sunriseMs),
+      sunset: toNearestMinute(sunsetMs),
+    };
+  },
+);
+
 function createAstronomy(city: City, input: FaceInput): FaceAstronomy {
   const astronomy = getAstronomy(city, input.nowMs, input.localDateTime);
-  const toNearestMinute = (instantMs: number | null) =>
-    instantMs === null
-      ? null
-      : toLocalDateTime(instantMs + MINUTE_MS / 2, city.tz);
   return {
     ...astronomy,
-    sunrise: toNearestMinute(astronomy.sunriseMs),
-    sunset: toNearestMinute(astronomy.sunsetMs),
+    ...getLocalSunTimes(astronomy.sunriseMs, astronomy.sunsetMs, city.tz),
   };
 }
 

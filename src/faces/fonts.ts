@@ -6,6 +6,8 @@ export type FontName = keyof typeof fontMetrics;
 export const FONT_NAMES = Object.keys(fontMetrics) as FontName[];
 
 const FIRST_MEASURED_CODE_POINT = 0x20;
+const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
+const ZERO_INDEX = 0x30 - FIRST_MEASURED_CODE_POINT;
 const DEFAULT_ADVANCE = 600;
 
 /** Returns the height of capitals and digits at `size`. */
@@ -26,17 +28,22 @@ export function measureText(
 ): number {
   const { advances } = fontMetrics[font];
   let width = 0;
-  for (const character of text) {
-    width +=
-      advances[character.charCodeAt(0) - FIRST_MEASURED_CODE_POINT] ??
-      DEFAULT_ADVANCE;
+  // A string iterator would allocate an object for each character.
+  for (let index = 0; index < text.length; index++) {
+    const codePoint = text.codePointAt(index) ?? 0;
+    width += advances[codePoint - FIRST_MEASURED_CODE_POINT] ?? DEFAULT_ADVANCE;
+    if (codePoint > MAX_SINGLE_UNIT_CODE_POINT) {
+      index++;
+    }
   }
   return (width * size) / 1000;
 }
 
 /** Returns the width of the widest digit at `size`. */
 export function getDigitWidth(font: FontName, size: number): number {
-  return Math.max(
-    ...[..."0123456789"].map((digit) => measureText(digit, font, size)),
+  const advances = fontMetrics[font].advances.slice(
+    ZERO_INDEX,
+    ZERO_INDEX + 10,
   );
+  return (Math.max(...advances) * size) / 1000;
 }

@@ -1,6 +1,7 @@
 import { getPosition, getTimes } from "suncalc";
 
 import type { City } from "../../models/City";
+import { memoizeLatest } from "../cache/memoizeLatest";
 import { DAY_MS, MINUTE_MS } from "../time/constants";
 import type { LocalDateTime } from "../time/zonedTime";
 import { getMoonAgeDays } from "./moon";
@@ -21,14 +22,23 @@ export interface Astronomy {
   season: Season;
 }
 
+function getSunTimes(city: City, instantMs: number) {
+  return getTimes(new Date(instantMs), city.lat, city.lon);
+}
+
+// One cache each, as the two days differ between civil and solar midnight.
+const getCivilDayTimes = memoizeLatest(getSunTimes);
+const getSolarDayTimes = memoizeLatest(getSunTimes);
+
+/** `solarNoonMs` is any solar noon within a few days of `nowMs`. */
 function getSunTrack(
   city: City,
   nowMs: number,
+  solarNoonMs: number,
 ): Pick<Astronomy, "isSunUp" | "sunProgress" | "solarDayFraction"> {
-  const { sunrise, sunset, solarNoon, alwaysUp } = getTimes(
-    new Date(nowMs),
-    city.lat,
-    city.lon,
+  const { sunrise, sunset, solarNoon, alwaysUp } = getSolarDayTimes(
+    city,
+    solarNoonMs + Math.round((nowMs - solarNoonMs) / DAY_MS) * DAY_MS,
   );
   const solarDayFraction = 0.5 + (nowMs - solarNoon.getTime()) / DAY_MS;
   if (!sunrise || !sunset) {
@@ -55,13 +65,9 @@ export function getAstronomy(
 ): Astronomy {
   const now = new Date(nowMs);
   const minutesToNoon = 12 * 60 - (local.hour * 60 + local.minute);
-  const today = getTimes(
-    new Date(nowMs + minutesToNoon * MINUTE_MS),
-    city.lat,
-    city.lon,
-  );
+  const today = getCivilDayTimes(city, nowMs + minutesToNoon * MINUTE_MS);
   return {
-    ...getSunTrack(city, nowMs),
+    ...getSunTrack(city, nowMs, today.solarNoon.getTime()),
     sunriseMs: today.sunrise?.getTime() ?? null,
     sunsetMs: today.sunset?.getTime() ?? null,
     sunAltitudeDegrees: getPosition(now, city.lat, city.lon).altitude,

@@ -32,10 +32,12 @@ import { layOutGlyphs } from "../primitives/timeNumerals";
 import type { Colour, Layer, Point, Rect, SceneNode } from "../scene";
 import {
   BOLD_DIGITS,
+  countTextColumns,
   createBitmapNumerals,
   createTextBitmap,
   LARGE_DIGITS,
   parseBitmap,
+  SMALL_GLYPH_ROW_COUNT,
   SMALL_GLYPHS,
 } from "./parts/bitmapFonts";
 import { composeNumeralLock } from "./parts/lockLayout";
@@ -161,21 +163,24 @@ function createTextLamps(
   if (!text) {
     return [];
   }
-  const { pixels, columnCount, rowCount } = createTextBitmap(
-    text,
-    SMALL_GLYPHS,
-  );
+  const columnCount = countTextColumns(text, SMALL_GLYPHS);
   const frame = createRect(
     Math.round(anchor.x - alignX * columnCount) * pitch,
     anchor.y * pitch,
     columnCount * pitch,
-    rowCount * pitch,
+    SMALL_GLYPH_ROW_COUNT * pitch,
   );
   return [
     stage.createSprite(
       `text-${text}`,
       frame,
-      () => drawLitLamps(pixels, ORIGIN, pitch, "#E8650C"),
+      () =>
+        drawLitLamps(
+          createTextBitmap(text, SMALL_GLYPHS).pixels,
+          ORIGIN,
+          pitch,
+          "#E8650C",
+        ),
       { padding: 1.5 * pitch },
     ),
   ];

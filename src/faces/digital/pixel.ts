@@ -26,9 +26,11 @@ import { createTimeLayers } from "../primitives/timeNumerals";
 import type { Layer, Point, Rect, SceneNode } from "../scene";
 import {
   BOLD_DIGITS,
+  countTextColumns,
   createBitmapNumerals,
   createPixelPath,
   createTextBitmap,
+  SMALL_GLYPH_ROW_COUNT,
   SMALL_GLYPHS,
 } from "./parts/bitmapFonts";
 import { composeNumeralLock } from "./parts/lockLayout";
@@ -68,18 +70,27 @@ function createPixelText(
   if (!text) {
     return [];
   }
-  const { pixels, columnCount } = createTextBitmap(text, SMALL_GLYPHS);
+  const columnCount = countTextColumns(text, SMALL_GLYPHS);
   const frame = createRect(
     anchor.x - alignX * columnCount * PITCH,
     anchor.y,
     columnCount * PITCH,
-    5 * PITCH,
+    SMALL_GLYPH_ROW_COUNT * PITCH,
   );
   return [
     stage.createSprite(
       `text-${text}`,
       frame,
-      () => [fillPath(createPixelPath(pixels, ORIGIN, PITCH), SHADES[3])],
+      () => [
+        fillPath(
+          createPixelPath(
+            createTextBitmap(text, SMALL_GLYPHS).pixels,
+            ORIGIN,
+            PITCH,
+          ),
+          SHADES[3],
+        ),
+      ],
       { padding: 1 },
     ),
   ];

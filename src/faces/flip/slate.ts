@@ -1,4 +1,5 @@
 /** Slate: chalk numerals on school slates, in an oak frame with counting beads. */
+import { memoizeLatest } from "../../core/cache/memoizeLatest";
 import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import {
   darkenColour,
@@ -166,17 +167,23 @@ function drawBackground(stage: ClockStage): SceneNode[] {
   ];
 }
 
+/** The same on every card. */
+const drawChalkGrain = memoizeLatest(
+  (x: number, y: number, width: number, height: number) =>
+    drawSpeckles(createRect(x, y, width, height), {
+      colour: withAlpha(STONE, 0.7),
+      count: 700,
+      width: height / 110,
+      seed: 9,
+    }),
+);
+
 function drawCard(card: Rect, { digits, index }: CardContent): SceneNode[] {
   const writing = insetRect(card, card.width * 0.06, card.height * 0.16);
   return [
     drawStone(card, index + 1),
     ...drawChalkDigits(writing, digits, index === 0 ? CHALK : "#FFE9A0"),
-    drawSpeckles(writing, {
-      colour: withAlpha(STONE, 0.7),
-      count: 700,
-      width: writing.height / 110,
-      seed: 9,
-    }),
+    drawChalkGrain(writing.x, writing.y, writing.width, writing.height),
     drawFlapShading(createOutline(card), card, "#0C0E10", 0.12),
   ];
 }

@@ -1,4 +1,5 @@
 /** Terrazzo: arches of polished stone chips, with numerals inlaid in brass. */
+import { memoizeLatest } from "../../core/cache/memoizeLatest";
 import { getCaptionBand } from "../primitives/clockCaption";
 import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import { WHITE, withAlpha } from "../primitives/colours";
@@ -70,14 +71,17 @@ function createOutline(card: Rect): string {
   return createRectPath(card, [card.width / 2, card.width / 2, 1.5, 1.5]);
 }
 
-function drawTerrazzo(
-  outline: string,
-  area: Rect,
-  { cement, chips }: Mix,
+function createChipPaths(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  colourCount: number,
   chipSize: number,
-): SceneNode {
+): string[] {
+  const area = createRect(x, y, width, height);
   const random = createRandom(chipSize * 10);
-  const paths = chips.map(() => "");
+  const chipsByColour = createRange(colourCount).map((): string[] => []);
   [chipSize * 0.28, chipSize].forEach((size) => {
     const pitch = size * 1.6 + 7.5;
     listGridPoints(area, pitch, pitch, pitch / 2).forEach((point) => {
@@ -96,9 +100,31 @@ function drawTerrazzo(
           start + (index * 360) / cornerCount + random(-24, 24),
         ),
       );
-      paths[Math.floor(random(0, chips.length))] += createPolygonPath(corners);
+      chipsByColour[Math.floor(random(0, colourCount))].push(
+        createPolygonPath(corners),
+      );
     });
   });
+  return chipsByColour.map((chips) => chips.join(""));
+}
+
+/** Every card is cut from the same slab. */
+const getChipPaths = memoizeLatest(createChipPaths);
+
+function drawTerrazzo(
+  outline: string,
+  area: Rect,
+  { cement, chips }: Mix,
+  chipSize: number,
+): SceneNode {
+  const paths = getChipPaths(
+    area.x,
+    area.y,
+    area.width,
+    area.height,
+    chips.length,
+    chipSize,
+  );
   return clipNodes(outline, [
     fillRect(area, cement),
     ...paths.map((path, index) => fillPath(path, chips[index])),

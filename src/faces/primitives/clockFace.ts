@@ -56,8 +56,19 @@ const LOCK_STAGE_SIZES: StageSizes = {
   tall: [76, 76],
 };
 
-function toComposition(part: CompositionPart): Composition {
-  return "layers" in part ? part : { layers: [part].flat() };
+function mergeParts(parts: CompositionPart[]): Composition {
+  const merged: Composition = { layers: [] };
+  for (const part of parts) {
+    if (Array.isArray(part)) {
+      merged.layers.push(...part);
+    } else if ("layers" in part) {
+      merged.layers.push(...part.layers);
+      merged.seconds ??= part.seconds;
+    } else {
+      merged.layers.push(part);
+    }
+  }
+  return merged;
 }
 
 function composeOnStage(
@@ -69,18 +80,15 @@ function composeOnStage(
   const sizeLayout = selectLayout(size);
   const layout = sizeLayout === "large" ? "small" : sizeLayout;
   const isDetailed = isSpacious(size);
-  const compositions = compose({
+  const parts = compose({
     ...getTimeParts(input.localDateTime, input.hour24),
     input,
     stage: createStage(size, ...stageSizes[layout]),
     layout,
     isDetailed,
     captionSize: isDetailed ? 8 : 10.5,
-  }).map(toComposition);
-  return {
-    layers: compositions.flatMap(({ layers }) => layers),
-    seconds: compositions.find(({ seconds }) => seconds)?.seconds,
-  };
+  });
+  return mergeParts(parts);
 }
 
 export function defineClockFace({

@@ -1,4 +1,5 @@
 /** Positions the parts of a clock that shows its hours and its minutes on two panels of equal size. */
+import { memoizeLatest } from "../../core/cache/memoizeLatest";
 import type { Composition, Rect, SceneNode, Size } from "../scene";
 import { createRect } from "./geometry";
 import { selectLayout } from "./layout";
@@ -51,7 +52,7 @@ function selectShape(size: Size): ClockShape {
   return layout === "wide" || layout === "tall" ? layout : "square";
 }
 
-export function createClockStage(plans: ClockPlans, size: Size): ClockStage {
+function buildClockStage(plans: ClockPlans, size: Size): ClockStage {
   const shape = selectShape(size);
   const { hours, minutes, caption, accessory = caption } = plans[shape];
   const panels = [
@@ -68,6 +69,8 @@ export function createClockStage(plans: ClockPlans, size: Size): ClockStage {
     accessory: createRect(...accessory),
   };
 }
+
+export const createClockStage = memoizeLatest(buildClockStage);
 
 /** `drawPicture` fills `bounds`, which contain the box from (0, 0) to (200, 420). */
 export function composeStillPicture(

@@ -14,23 +14,35 @@ export function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
+/** Shared by all calls of `formatPath`: growing a new array for each would allocate more than its result. */
+const pathParts: (number | string)[] = [];
+
 /** A template tag that rounds the numbers in path data. */
 export function formatPath(
   literals: TemplateStringsArray,
   ...values: (number | string | Point)[]
 ): string {
-  // Joining makes one flat string. Concatenating would leave the widget's engine a tree of fragments.
-  const parts: (number | string)[] = [literals[0]];
+  pathParts.length = 0;
+  pathParts.push(literals[0]);
   for (let index = 0; index < values.length; index++) {
     const value = values[index];
     if (typeof value === "object") {
-      parts.push(roundCoordinate(value.x), " ", roundCoordinate(value.y));
+      pathParts.push(roundCoordinate(value.x), " ", roundCoordinate(value.y));
     } else {
-      parts.push(typeof value === "number" ? roundCoordinate(value) : value);
+      pathParts.push(
+        typeof value === "number" ? roundCoordinate(value) : value,
+      );
     }
-    parts.push(literals[index + 1]);
+    pathParts.push(literals[index + 1]);
   }
-  return parts.join("");
+  // Joining makes one flat string. Concatenating would leave the widget's engine a tree of fragments.
+  return pathParts.join("");
+}
+
+function createCornerArc(radius: number, endX: number, endY: number): string {
+  return radius > 0
+    ? formatPath`A${radius} ${radius} 0 0 1 ${endX} ${endY}`
+    : "";
 }
 
 export function createRectPath(
@@ -43,21 +55,23 @@ export function createRectPath(
   if (radius === 0) {
     return formatPath`M${x} ${y}H${right}V${bottom}H${x}Z`;
   }
-  const maxRadius = Math.min(rect.width, rect.height) / 2;
   const [topLeft, topRight, bottomRight, bottomLeft] =
     typeof radius === "number"
-      ? createRange(4).map(() => Math.min(radius, maxRadius))
+      ? new Array<number>(4).fill(
+          Math.min(radius, rect.width / 2, rect.height / 2),
+        )
       : radius;
-  const createCorner = (cornerRadius: number, endX: number, endY: number) =>
-    cornerRadius > 0
-      ? formatPath`A${cornerRadius} ${cornerRadius} 0 0 1 ${endX} ${endY}`
-      : "";
-  return (
-    formatPath`M${x + topLeft} ${y}H${right - topRight}${createCorner(topRight, right, y + topRight)}` +
-    formatPath`V${bottom - bottomRight}${createCorner(bottomRight, right - bottomRight, bottom)}` +
-    formatPath`H${x + bottomLeft}${createCorner(bottomLeft, x, bottom - bottomLeft)}` +
-    formatPath`V${y + topLeft}${createCorner(topLeft, x + topLeft, y)}Z`
-  );
+  return [
+    formatPath`M${x + topLeft} ${y}H${right - topRight}`,
+    createCornerArc(topRight, right, y + topRight),
+    formatPath`V${bottom - bottomRight}`,
+    createCornerArc(bottomRight, right - bottomRight, bottom),
+    formatPath`H${x + bottomLeft}`,
+    createCornerArc(bottomLeft, x, bottom - bottomLeft),
+    formatPath`V${y + topLeft}`,
+    createCornerArc(topLeft, x + topLeft, y),
+    "Z",
+  ].join("");
 }
 
 export function createEllipsePath(
@@ -153,10 +167,7 @@ export function createTickPath(
     .filter((index) => !skipEvery || index % skipEvery !== 0)
     .map((index) => {
       const degrees = startDegrees + index * stepDegrees;
-      return createLinePath(
-        getPolarPoint(center, innerRadius, degrees),
-        getPolarPoint(center, outerRadius, degrees),
-      );
+      return formatPath`M${getPolarPoint(center, innerRadius, degrees)}L${getPolarPoint(center, outerRadius, degrees)}`;
     })
     .join("");
 }

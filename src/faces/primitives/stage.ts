@@ -1,4 +1,5 @@
 /** A stage lets a face draw in fixed units of its own, scaled to fit any size and centred in it. */
+import { memoizeLatest } from "../../core/cache/memoizeLatest";
 import type { FontName } from "../fonts";
 import { getTabularFont } from "../getTabularFont";
 import type {
@@ -73,6 +74,8 @@ const ANDROID_FAMILIES: [pattern: RegExp, family: string][] = [
   [/Light$/, "sans-serif-light"],
 ];
 
+const NO_OPTIONS: SpriteOptions = {};
+
 function getAndroidFamily(font: FontName): string {
   return (
     ANDROID_FAMILIES.find(([pattern]) => pattern.test(font))?.[1] ??
@@ -103,7 +106,7 @@ function cropToSize(rect: Rect, size: Size): Rect {
   );
 }
 
-export function createStage(size: Size, width: number, height: number): Stage {
+function buildStage(size: Size, width: number, height: number): Stage {
   const scale = Math.min(size.width / width, size.height / height);
   const origin = createPoint(
     (size.width - width * scale) / 2,
@@ -125,10 +128,9 @@ export function createStage(size: Size, width: number, height: number): Stage {
   }
 
   function toSceneRect(rect: Rect): Rect {
-    const { x, y } = toScenePoint(rect);
     return createRect(
-      x,
-      y,
+      roundCoordinate(origin.x + rect.x * scale),
+      roundCoordinate(origin.y + rect.y * scale),
       roundCoordinate(rect.width * scale),
       roundCoordinate(rect.height * scale),
     );
@@ -144,10 +146,21 @@ export function createStage(size: Size, width: number, height: number): Stage {
   ): Layer {
     const { rotation, clip } = options;
     return {
-      ...options,
-      key: `${key}@${stageKey}:${frame.width}x${frame.height}:${drawingOrigin.x},${drawingOrigin.y}`,
+      key: [
+        key,
+        stageKey,
+        frame.width,
+        frame.height,
+        drawingOrigin.x,
+        drawingOrigin.y,
+      ].join("@"),
       frame,
       draw: () => [translateNodes(drawingOrigin, draw(), scale)],
+      opaque: options.opaque,
+      rasterScale: options.rasterScale,
+      motion: options.motion,
+      opacity: options.opacity,
+      blendMode: options.blendMode,
       rotation: rotation && {
         degrees: roundCoordinate(rotation.degrees),
         pivot: toScenePoint(rotation.pivot),
@@ -160,7 +173,7 @@ export function createStage(size: Size, width: number, height: number): Stage {
     key: string,
     frame: Rect,
     draw: () => SceneNode[],
-    options: LayerOptions = {},
+    options: LayerOptions = NO_OPTIONS,
   ): Layer {
     const snappedFrame = snapOutwards(toSceneRect(frame));
     const sceneFrame = options.rotation
@@ -180,7 +193,8 @@ export function createStage(size: Size, width: number, height: number): Stage {
     createLayer,
     createBackground: (key, draw, options) =>
       createLayer(key, bounds, draw, { ...options, opaque: true }),
-    createSprite: (key, frame, draw, { padding = 0, ...options } = {}) => {
+    createSprite: (key, frame, draw, options = NO_OPTIONS) => {
+      const { padding = 0 } = options;
       const inset = roundCoordinate(padding * scale);
       const drawLocally = () => draw({ ...frame, ...ORIGIN });
       return assembleLayer(
@@ -200,3 +214,5 @@ export function createStage(size: Size, width: number, height: number): Stage {
     }),
   };
 }
+
+export const createStage = memoizeLatest(buildStage);

@@ -1,9 +1,9 @@
 /** A sub-stage lets a part use coordinates of its own, at any position and scale on its parent stage. */
 import type { Point, Rect, SceneNode } from "../scene";
 import type { ClockContext } from "./clockFace";
-import { offsetPoint, ORIGIN } from "./geometry";
+import { createRect, offsetPoint, ORIGIN } from "./geometry";
 import { translateNodes } from "./nodes";
-import type { LayerOptions, Stage } from "./stage";
+import type { SpriteOptions, Stage } from "./stage";
 
 export interface SubStageOrigin extends Point {
   /** Parent units per sub-stage unit. Default 1. */
@@ -18,43 +18,59 @@ export function drawAtOrigin(
   return translateNodes(origin, nodes, origin.scale);
 }
 
+function toParentRect(origin: SubStageOrigin, rect: Rect): Rect {
+  const { scale = 1 } = origin;
+  return createRect(
+    origin.x + rect.x * scale,
+    origin.y + rect.y * scale,
+    rect.width * scale,
+    rect.height * scale,
+  );
+}
+
+function toParentOptions(
+  origin: SubStageOrigin,
+  options: SpriteOptions,
+): SpriteOptions {
+  const { scale = 1 } = origin;
+  const { padding = 0, clip, rotation } = options;
+  return {
+    ...options,
+    padding: padding * scale,
+    clip: clip && toParentRect(origin, clip),
+    rotation: rotation && {
+      degrees: rotation.degrees,
+      pivot: offsetPoint(
+        origin,
+        rotation.pivot.x * scale,
+        rotation.pivot.y * scale,
+      ),
+    },
+  };
+}
+
 /** `frame`, `bounds` and `createBackground` stay in the parent's coordinates. */
 export function createSubStage(stage: Stage, origin: SubStageOrigin): Stage {
   const { scale = 1 } = origin;
-  const toParentPoint = ({ x, y }: Point) =>
-    offsetPoint(origin, x * scale, y * scale);
-  const toParentRect = (rect: Rect) => ({
-    ...toParentPoint(rect),
-    width: rect.width * scale,
-    height: rect.height * scale,
-  });
-  const toParentOptions = (options: LayerOptions) => ({
-    ...options,
-    clip: options.clip && toParentRect(options.clip),
-    rotation: options.rotation && {
-      ...options.rotation,
-      pivot: toParentPoint(options.rotation.pivot),
-    },
-  });
   return {
     ...stage,
     scale: stage.scale * scale,
-    createLayer: (key, frame, draw, options = {}) =>
+    createLayer: (key, frame, draw, options) =>
       stage.createLayer(
         key,
-        toParentRect(frame),
+        toParentRect(origin, frame),
         () => [drawAtOrigin(origin, draw())],
-        toParentOptions(options),
+        options && toParentOptions(origin, options),
       ),
-    createSprite: (key, frame, draw, { padding = 0, ...options } = {}) =>
+    createSprite: (key, frame, draw, options) =>
       stage.createSprite(
         key,
-        toParentRect(frame),
+        toParentRect(origin, frame),
         () => [translateNodes(ORIGIN, draw({ ...frame, ...ORIGIN }), scale)],
-        { ...toParentOptions(options), padding: padding * scale },
+        options && toParentOptions(origin, options),
       ),
     createSeconds: (frame, style) =>
-      stage.createSeconds(toParentRect(frame), {
+      stage.createSeconds(toParentRect(origin, frame), {
         ...style,
         size: style.size * scale,
       }),

@@ -56,24 +56,26 @@ export function layOutGlyphs(
     frame.width / blockWidthRatio,
   );
   const top = frame.y + (frame.height - height * blockHeightRatio) / 2;
-  const getGlyphWidth = (glyph: string) =>
-    height * (glyph === ":" ? colonAspect : digitAspect);
-  const measureRow = (text: string) =>
-    [...text].reduce((sum, glyph) => sum + getGlyphWidth(glyph), 0);
-  return rows.flatMap((row, rowIndex) =>
-    [...row].map((glyph, index) => ({
-      glyph,
-      id: `${rowIndex}-${row.length - index}`,
-      cell: createRect(
-        frame.x +
-          (frame.width - measureRow(row)) * alignX +
-          measureRow(row.slice(0, index)),
-        top + rowIndex * height * (blockHeightRatio - 1),
-        getGlyphWidth(glyph),
-        height,
-      ),
-    })),
-  );
+  const digitWidth = height * digitAspect;
+  const colonWidth = height * colonAspect;
+  const cells: GlyphCell[] = [];
+  rows.forEach((row, rowIndex) => {
+    const rowWidth = isStacked
+      ? row.length * digitWidth
+      : (row.length - 1) * digitWidth + colonWidth;
+    const y = top + rowIndex * height * (blockHeightRatio - 1);
+    let x = frame.x + (frame.width - rowWidth) * alignX;
+    row.split("").forEach((glyph, index) => {
+      const width = glyph === ":" ? colonWidth : digitWidth;
+      cells.push({
+        glyph,
+        id: `${rowIndex}-${row.length - index}`,
+        cell: createRect(x, y, width, height),
+      });
+      x += width;
+    });
+  });
+  return cells;
 }
 
 export function createTimeLayers(

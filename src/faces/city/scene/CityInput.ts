@@ -3,10 +3,13 @@ import type { FaceInput } from "../../FaceInput";
 export type CityInput = FaceInput &
   Required<Pick<FaceInput, "city" | "astronomy">>;
 
+function isCityInput(input: FaceInput): input is CityInput {
+  return input.city !== undefined && input.astronomy !== undefined;
+}
+
 export function toCityInput(input: FaceInput): CityInput {
-  const { city, astronomy } = input;
-  if (!city || !astronomy) {
+  if (!isCityInput(input)) {
     throw new Error(`FaceInput of designId "${input.designId}" has no city`);
   }
-  return { ...input, city, astronomy };
+  return input;
 }

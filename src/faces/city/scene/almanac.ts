@@ -1,5 +1,9 @@
+import type { Season } from "../../../core/astronomy/season";
+import { memoizeLatest } from "../../../core/cache/memoizeLatest";
 import { formatTime } from "../../../core/time/formatting";
 import type { LocalDateTime } from "../../../core/time/zonedTime";
+import type { Hemisphere } from "../../../models/City";
+import type { FaceAstronomy } from "../../FaceInput";
 import { measureText } from "../../fonts";
 import { WHITE, withAlpha } from "../../primitives/colours";
 import {
@@ -42,10 +46,57 @@ function drawSunIcon(isRising: boolean): SceneNode[] {
   ];
 }
 
+/** What the line shows. */
+export interface Almanac extends Pick<
+  FaceAstronomy,
+  "sunrise" | "sunset" | "isSunUp" | "season"
+> {
+  /** Rounded to whole days. */
+  moonAgeDays: number;
+  hemisphere: Hemisphere;
+  hour24: boolean;
+}
+
+const createAlmanac = memoizeLatest(
+  (
+    sunrise: LocalDateTime | null,
+    sunset: LocalDateTime | null,
+    isSunUp: boolean,
+    season: Season,
+    moonAgeDays: number,
+    hemisphere: Hemisphere,
+    hour24: boolean,
+  ): Almanac => ({
+    sunrise,
+    sunset,
+    isSunUp,
+    season,
+    moonAgeDays,
+    hemisphere,
+    hour24,
+  }),
+);
+
+/** Returns the same object for as long as its values stay the same. */
+export function getAlmanac({ astronomy, city, hour24 }: CityInput): Almanac {
+  const { sunrise, sunset, isSunUp, season, moonAgeDays } = astronomy;
+  return createAlmanac(
+    sunrise,
+    sunset,
+    isSunUp,
+    season,
+    Math.round(moonAgeDays),
+    city.hemisphere,
+    hour24,
+  );
+}
+
 function listSunItems({
-  astronomy: { sunrise, sunset, isSunUp },
+  sunrise,
+  sunset,
+  isSunUp,
   hour24,
-}: CityInput): AlmanacItem[] {
+}: Almanac): AlmanacItem[] {
   if (!sunrise || !sunset) {
     return [
       {
@@ -65,20 +116,19 @@ function listSunItems({
 /** One line with sunrise, sunset, the moon's phase and the season. */
 export function createAlmanacLayer(
   stage: Stage,
-  input: CityInput,
+  almanac: Almanac,
   anchor: Point,
   { size, align }: CaptionStyle,
 ): Layer {
-  const { season } = input.astronomy;
-  const moonAgeDays = Math.round(input.astronomy.moonAgeDays);
+  const { season, moonAgeDays, hemisphere } = almanac;
   const items = [
-    ...listSunItems(input),
+    ...listSunItems(almanac),
     {
       text: season[0].toUpperCase() + season.slice(1),
       drawIcon: () => [
         fillCircle(ORIGIN, 4, withAlpha(WHITE, 0.3)),
         fillPath(
-          createMoonPhasePath(ORIGIN, 4, moonAgeDays, input.city.hemisphere),
+          createMoonPhasePath(ORIGIN, 4, moonAgeDays, hemisphere),
           WHITE,
         ),
       ],

@@ -38,28 +38,29 @@ export function createTimeLayers(
     shadows: hasShadow ? TEXT_SHADOWS : undefined,
   } as const;
   const height = getCapHeight(FONT, size);
-  const cells = [...hours, ":", ...minutes].map((text) => ({
-    text,
-    width:
-      text === ":"
-        ? COLON_WIDTH_EM * size
-        : getDigitWidth(FONT, size) * DIGIT_PITCH_RATIO,
-  }));
-  const totalWidth = cells.reduce(
-    (sum, { width }) => sum + width,
-    period ? PERIOD_WIDTH_EM * size : 0,
-  );
+  const digitWidth = getDigitWidth(FONT, size) * DIGIT_PITCH_RATIO;
+  const colonWidth = COLON_WIDTH_EM * size;
+  const glyphs = `${hours}:${minutes}`.split("");
+  const totalWidth =
+    (glyphs.length - 1) * digitWidth +
+    colonWidth +
+    (period ? PERIOD_WIDTH_EM * size : 0);
   let x = align === "center" ? anchor.x - totalWidth / 2 : anchor.x;
-  const digitLayers = cells.map(({ text, width }, index) => {
-    const frame = createRect(x, anchor.y, width, height);
-    x += width;
+  const digitLayers = glyphs.map((glyph, index) => {
+    const frame = createRect(
+      x,
+      anchor.y,
+      glyph === ":" ? colonWidth : digitWidth,
+      height,
+    );
+    x += frame.width;
     return stage.createSprite(
-      `time-${text}`,
+      `time-${glyph}`,
       frame,
-      (cell) => [drawLabel(text, getCenter(cell), style)],
+      (cell) => [drawLabel(glyph, getCenter(cell), style)],
       {
         padding: 4,
-        motion: { type: "fade", id: `time-${cells.length - index}` },
+        motion: { type: "fade", id: `time-${glyphs.length - index}` },
       },
     );
   });
@@ -81,7 +82,7 @@ export function createTimeLayers(
 /** The city's name, as on a travel poster. */
 export function createNameLayer(
   stage: Stage,
-  input: CityInput,
+  cityName: string,
   anchor: Point,
   width: number,
   { size, align, hasShadow }: CaptionStyle,
@@ -93,7 +94,7 @@ export function createNameLayer(
     size * 0.7,
   );
   return stage.createLayer("name", insetRect(frame, -5), () => [
-    drawText(input.city.name.toUpperCase(), frame, {
+    drawText(cityName.toUpperCase(), frame, {
       font: "Jost-Bold",
       size,
       align,

@@ -1,17 +1,7 @@
 import type { Face } from "../../defineFace";
 import { defineFace } from "../../defineFace";
-import { WHITE, withAlpha } from "../../primitives/colours";
-import {
-  clamp,
-  createPoint,
-  createRect,
-  getRight,
-  offsetPoint,
-} from "../../primitives/geometry";
-import {
-  createHorizontalGradient,
-  createVerticalGradient,
-} from "../../primitives/gradients";
+import { WHITE } from "../../primitives/colours";
+import { createPoint, createRect, getRight } from "../../primitives/geometry";
 import { selectLayout } from "../../primitives/layout";
 import {
   clipNodes,
@@ -22,94 +12,16 @@ import {
 import { createRectPath } from "../../primitives/paths";
 import type { Stage } from "../../primitives/stage";
 import { createStage } from "../../primitives/stage";
-import type { Composition, Layer, Paint, Rect, Size } from "../../scene";
-import { createAlmanacLayer } from "./almanac";
+import type { Composition, Layer, Rect, Size } from "../../scene";
 import { createNameLayer, createTimeLayers } from "./caption";
 import type { CityArt } from "./CityArt";
 import type { CityInput } from "./CityInput";
 import { toCityInput } from "./CityInput";
 import { toSilhouette } from "./grading";
 import { createArtContext } from "./land";
+import { createCaptionLayers, INK } from "./posterCaption";
 import { createSceneryLayers } from "./sceneryLayers";
-import type { Viewport } from "./viewport";
 import { getViewport } from "./viewport";
-
-const INK = "#101A3A";
-
-/** Darkens the foreground under the small widget's caption, or covers the area left of the panorama. */
-function createScrimLayers(
-  stage: Stage,
-  { frame, captionStyle }: Viewport,
-): Layer[] {
-  const createScrim = (area: Rect, createPaint: () => Paint) => [
-    stage.createLayer("scrim", area, () => [fillRect(area, createPaint())], {
-      rasterScale: 0.3,
-    }),
-  ];
-  if (captionStyle === "banner") {
-    const area = createRect(0, frame.height - 72, frame.width, 72);
-    return createScrim(area, () =>
-      createVerticalGradient(area, [
-        withAlpha(INK, 0),
-        [0.2, withAlpha(INK, 0.16)],
-        [0.42, withAlpha(INK, 0.7)],
-        withAlpha(INK, 0.88),
-      ]),
-    );
-  }
-  if (frame.x < -0.5) {
-    const area = createRect(0, 0, 70 - frame.x, frame.height);
-    return createScrim(area, () =>
-      createHorizontalGradient(area, [
-        INK,
-        [(1 - frame.x) / area.width, INK],
-        withAlpha(INK, 0),
-      ]),
-    );
-  }
-  return [];
-}
-
-function createCaptionLayers(
-  stage: Stage,
-  input: CityInput,
-  { frame, captionAnchor, captionStyle, captionScale: scale }: Viewport,
-): Layer[] {
-  const anchor = offsetPoint(captionAnchor, -frame.x, -frame.y);
-  const style = {
-    align: captionStyle === "centered" ? "center" : "left",
-    hasShadow: true,
-  } as const;
-  const nameWidth = captionStyle === "corner" ? 140 * scale : frame.width - 30;
-  const timeStyle = { ...style, size: 38 * scale };
-  if (captionStyle === "banner") {
-    return [
-      ...createTimeLayers(stage, input, anchor, timeStyle),
-      createNameLayer(stage, input, offsetPoint(anchor, 1, 30), nameWidth, {
-        ...style,
-        size: 11,
-      }),
-    ];
-  }
-  // Aims for 10 pt, within what the caption has room for.
-  const almanacSize = clamp(10 / stage.scale, 8 * scale, 9.8 * scale);
-  return [
-    createNameLayer(stage, input, anchor, nameWidth, {
-      ...style,
-      size: 11 * scale,
-    }),
-    ...createTimeLayers(
-      stage,
-      input,
-      offsetPoint(anchor, 0, 15 * scale),
-      timeStyle,
-    ),
-    createAlmanacLayer(stage, input, offsetPoint(anchor, 0, 47.5 * scale), {
-      ...style,
-      size: almanacSize,
-    }),
-  ];
-}
 
 function composePoster(
   art: CityArt,
@@ -122,11 +34,7 @@ function composePoster(
   const scenery = createSceneryLayers(stage, input, art, viewport);
   return {
     layers: hasCaption
-      ? [
-          ...scenery,
-          ...createScrimLayers(stage, viewport),
-          ...createCaptionLayers(stage, input, viewport),
-        ]
+      ? scenery.concat(createCaptionLayers(stage, input, viewport))
       : scenery,
   };
 }
@@ -189,7 +97,7 @@ function composeLock(art: CityArt, input: CityInput, size: Size): Composition {
         ...style,
         size: input.hour24 ? 27 : 23,
       }),
-      createNameLayer(stage, input, createPoint(4, 65), 164, {
+      createNameLayer(stage, input.city.name, createPoint(4, 65), 164, {
         ...style,
         size: 10.5,
       }),

@@ -1,7 +1,14 @@
 /** Recolours daylight art for the hour and the season. */
 import type { Season } from "../../../core/astronomy/season";
 import { formatColour, parseColour, WHITE } from "../../primitives/colours";
-import type { Colour, GroupNode, Paint, SceneNode } from "../../scene";
+import type {
+  Colour,
+  GroupNode,
+  NodeStyle,
+  Paint,
+  SceneNode,
+  Shadow,
+} from "../../scene";
 
 /** There are only three, because each is a large image in a widget's timeline. */
 export type Lighting = "day" | "golden" | "night";
@@ -85,11 +92,34 @@ function mapPaint(paint: Paint, mapColour: ColourMap): Paint {
     ? mapColour(paint)
     : {
         ...paint,
-        stops: paint.stops.map(([offset, colour]) => [
-          offset,
-          mapColour(colour),
-        ]),
+        stops: paint.stops.map((stop) => [stop[0], mapColour(stop[1])]),
       };
+}
+
+function mapShadows(shadows: Shadow[], mapColour: ColourMap): Shadow[] {
+  return shadows.map((shadow) => ({
+    ...shadow,
+    colour: mapColour(shadow.colour),
+  }));
+}
+
+function mapStyle<Node extends NodeStyle>(
+  node: Node,
+  mapColour: ColourMap,
+): Node {
+  const { fill, stroke, shadows } = node;
+  // Overwriting only the properties that exist keeps the copy as small as the original.
+  const copy = { ...node };
+  if (fill) {
+    copy.fill = mapPaint(fill, mapColour);
+  }
+  if (stroke) {
+    copy.stroke = { ...stroke, paint: mapPaint(stroke.paint, mapColour) };
+  }
+  if (shadows) {
+    copy.shadows = mapShadows(shadows, mapColour);
+  }
+  return copy;
 }
 
 /** `mapGroup` gives the children of each group that has a light role. */
@@ -105,18 +135,7 @@ function mapColours(
         ? mapGroup(lightRole, children)
         : { ...node, children: mapColours(children, mapColour, mapGroup) };
     }
-    return {
-      ...node,
-      fill: node.fill && mapPaint(node.fill, mapColour),
-      stroke: node.stroke && {
-        ...node.stroke,
-        paint: mapPaint(node.stroke.paint, mapColour),
-      },
-      shadows: node.shadows?.map((shadow) => ({
-        ...shadow,
-        colour: mapColour(shadow.colour),
-      })),
-    };
+    return mapStyle(node, mapColour);
   });
 }
 

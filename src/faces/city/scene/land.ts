@@ -1,4 +1,5 @@
 import type { Season } from "../../../core/astronomy/season";
+import { memoizeLatest } from "../../../core/cache/memoizeLatest";
 import {
   darkenColour,
   lightenColour,
@@ -7,8 +8,7 @@ import {
 } from "../../primitives/colours";
 import { createRange, createRect } from "../../primitives/geometry";
 import { createVerticalGradient } from "../../primitives/gradients";
-import { fillRect, groupNodes } from "../../primitives/nodes";
-import { strokePath } from "../../primitives/nodes";
+import { fillRect, groupNodes, strokePath } from "../../primitives/nodes";
 import { createRectPath, formatPath } from "../../primitives/paths";
 import { createRandom } from "../../primitives/random";
 import { drawSpeckles } from "../../primitives/textures";
@@ -18,22 +18,15 @@ import { PANORAMA } from "./CityArt";
 import type { Lighting } from "./grading";
 import { gradeNodes } from "./grading";
 
-interface DaylightArt {
-  art: CityArt;
-  season: Season;
-  backdrop: SceneNode[];
-  landmarks: SceneNode[];
-  foreground: SceneNode[];
-  weather: SceneNode[];
-}
-
-let latestDaylightArt: DaylightArt | undefined;
-
 /** Reflections are foreshortened by this factor. */
 const REFLECTION_SCALE = 0.55;
 
 export function createArtContext(art: CityArt, season: Season): ArtContext {
   return { season, isSnowy: season === "winter" && art.hasSnow === true };
+}
+
+function getWaterRect(groundY: number): Rect {
+  return createRect(0, groundY, PANORAMA.width, PANORAMA.height - groundY);
 }
 
 function createWaterPaint(water: Rect, colour: Colour, alpha = 1) {
@@ -59,6 +52,11 @@ function createRipplePath(water: Rect, count: number, seed: number): string {
     .join("");
 }
 
+const getRipplePaths = memoizeLatest((groundY: number) => {
+  const water = getWaterRect(groundY);
+  return [createRipplePath(water, 260, 1), createRipplePath(water, 46, 2)];
+});
+
 function drawWater(
   art: CityArt,
   colour: Colour,
@@ -66,12 +64,8 @@ function drawWater(
   lighting: Lighting,
   season: Season,
 ): SceneNode[] {
-  const water = createRect(
-    0,
-    art.groundY,
-    PANORAMA.width,
-    PANORAMA.height - art.groundY,
-  );
+  const water = getWaterRect(art.groundY);
+  const [darkRipples, lightRipples] = getRipplePaths(art.groundY);
   const reflection = groupNodes(landmarks, {
     transform: [
       1,
@@ -98,13 +92,10 @@ function drawWater(
         ]
       : [];
   const ripples = [
-    strokePath(
-      createRipplePath(water, 260, 1),
-      createWaterPaint(water, colour, 0.6),
-      0.7,
-      { cap: "round" },
-    ),
-    strokePath(createRipplePath(water, 46, 2), withAlpha(WHITE, 0.4), 0.45, {
+    strokePath(darkRipples, createWaterPaint(water, colour, 0.6), 0.7, {
+      cap: "round",
+    }),
+    strokePath(lightRipples, withAlpha(WHITE, 0.4), 0.45, {
       cap: "round",
     }),
   ];
@@ -137,21 +128,16 @@ function drawSnowfall(): SceneNode[] {
   ];
 }
 
-/** A timeline grades the same art up to three times, so the latest drawing is kept. */
-function getDaylightArt(art: CityArt, season: Season): DaylightArt {
-  if (latestDaylightArt?.art !== art || latestDaylightArt.season !== season) {
-    const context = createArtContext(art, season);
-    latestDaylightArt = {
-      art,
-      season,
-      backdrop: art.drawBackdrop(context),
-      landmarks: art.drawLandmarks(context),
-      foreground: art.drawForeground(context),
-      weather: context.isSnowy ? drawSnowfall() : [],
-    };
-  }
-  return latestDaylightArt;
-}
+/** A timeline grades the same art up to three times. */
+const getDaylightArt = memoizeLatest((art: CityArt, season: Season) => {
+  const context = createArtContext(art, season);
+  return {
+    backdrop: art.drawBackdrop(context),
+    landmarks: art.drawLandmarks(context),
+    foreground: art.drawForeground(context),
+    weather: context.isSnowy ? drawSnowfall() : [],
+  };
+});
 
 export function drawLand(
   art: CityArt,

@@ -1,3 +1,6 @@
+import type { Season } from "../../../core/astronomy/season";
+import { memoizeLatest } from "../../../core/cache/memoizeLatest";
+import type { City } from "../../../models/City";
 import {
   clamp,
   createCenteredRect,
@@ -15,6 +18,7 @@ import type { Layer, Rect, SceneNode } from "../../scene";
 import type { CityArt } from "./CityArt";
 import { PANORAMA } from "./CityArt";
 import type { CityInput } from "./CityInput";
+import type { Lighting } from "./grading";
 import { getLighting } from "./grading";
 import { drawLand } from "./land";
 import {
@@ -78,16 +82,16 @@ function getLuminary(
   };
 }
 
-/** Returns the sky, stars, clouds, sun or moon, and land. `stage` spans `viewport.frame`. */
-export function createSceneryLayers(
+/** Returns the layers that change in steps of several minutes. */
+function createSteppedLayers(
   stage: Stage,
-  input: CityInput,
   art: CityArt,
   { frame, skyArea }: Viewport,
-): Layer[] {
-  const { sunAltitudeDegrees, season } = input.astronomy;
-  const lighting = getLighting(sunAltitudeDegrees);
-  const skyStep = getSkyStep(sunAltitudeDegrees);
+  city: City,
+  season: Season,
+  lighting: Lighting,
+  skyStep: number,
+): { skyLayers: Layer[]; landLayer: Layer } {
   const toStageRect = (rect: Rect) => offsetRect(rect, -frame.x, -frame.y);
   const shiftToStage = (draw: () => SceneNode[]) => () => [
     translateNodes(createPoint(-frame.x, -frame.y), draw()),
@@ -124,10 +128,9 @@ export function createSceneryLayers(
         ]
       : []),
   ];
-  const luminary = getLuminary(input, art, skyArea);
-  const cloudSeed = Math.round(input.city.lat * input.city.lon);
+  const cloudSeed = Math.round(city.lat * city.lon);
 
-  return [
+  const skyLayers = [
     stage.createBackground(
       `sky-${skyStep}-${season}`,
       shiftToStage(() => drawSky(frame, art.horizonY, skyStep, season)),
@@ -140,15 +143,41 @@ export function createSceneryLayers(
       shiftToStage(() => drawClouds(skyArea, lighting, season, cloudSeed)),
       { rasterScale: 0.75 },
     ),
-    stage.createSprite(
-      luminary.key,
-      toStageRect(luminary.frame),
-      luminary.draw,
-    ),
-    stage.createLayer(
-      `land-${lighting}-${season}`,
-      toStageRect(PANORAMA),
-      shiftToStage(() => drawLand(art, lighting, season)),
-    ),
   ];
+  const landLayer = stage.createLayer(
+    `land-${lighting}-${season}`,
+    toStageRect(PANORAMA),
+    shiftToStage(() => drawLand(art, lighting, season)),
+  );
+  return { skyLayers, landLayer };
+}
+
+const getSteppedLayers = memoizeLatest(createSteppedLayers);
+
+/** Returns the sky, stars, clouds, sun or moon, and land. `stage` spans `viewport.frame`. */
+export function createSceneryLayers(
+  stage: Stage,
+  input: CityInput,
+  art: CityArt,
+  viewport: Viewport,
+): Layer[] {
+  const { sunAltitudeDegrees, season } = input.astronomy;
+  const { skyLayers, landLayer } = getSteppedLayers(
+    stage,
+    art,
+    viewport,
+    input.city,
+    season,
+    getLighting(sunAltitudeDegrees),
+    getSkyStep(sunAltitudeDegrees),
+  );
+  const { key, frame, draw } = getLuminary(input, art, viewport.skyArea);
+  return skyLayers.concat(
+    stage.createSprite(
+      key,
+      offsetRect(frame, -viewport.frame.x, -viewport.frame.y),
+      draw,
+    ),
+    landLayer,
+  );
 }

@@ -1,3 +1,4 @@
+import { memoizeLatest } from "../../../core/cache/memoizeLatest";
 import { clamp, createPoint, createRect } from "../../primitives/geometry";
 import { selectLayout } from "../../primitives/layout";
 import type { Point, Rect, Size } from "../../scene";
@@ -55,7 +56,7 @@ function getWideViewport(size: Size): Viewport {
   };
 }
 
-export function getViewport(size: Size, focusX: number): Viewport {
+function computeViewport(size: Size, focusX: number): Viewport {
   const layout = selectLayout(size);
   const aspectRatio = size.width / size.height;
   if (layout === "wide" || (layout === "large" && aspectRatio > 1.15)) {
@@ -93,3 +94,5 @@ export function getViewport(size: Size, focusX: number): Viewport {
     captionScale,
   };
 }
+
+export const getViewport = memoizeLatest(computeViewport);

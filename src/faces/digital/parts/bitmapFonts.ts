@@ -34,6 +34,8 @@ export const BOLD_DIGITS: BitmapFont = {
   ":": ".. .. ## ## .. .. ## ## ..",
 };
 
+export const SMALL_GLYPH_ROW_COUNT = 5;
+
 /** The digits, and the capitals of the English names of weekdays and months. */
 export const SMALL_GLYPHS: BitmapFont = {
   "0": "### #.# #.# #.# ###",
@@ -90,6 +92,13 @@ export function parseBitmap(source: string): Bitmap {
   };
 }
 
+/** Returns the number of columns in `createTextBitmap(text, font)`. */
+export function countTextColumns(text: string, font: BitmapFont): number {
+  return text
+    .split("")
+    .reduce((sum, character) => sum + font[character].indexOf(" ") + 1, -1);
+}
+
 /** Sets `text` with one empty column between glyphs. `font` must have every character. */
 export function createTextBitmap(text: string, font: BitmapFont): Bitmap {
   const glyphs = [...text].map((character) => font[character].split(" "));
@@ -119,11 +128,11 @@ export function createBitmapNumerals(
   font: BitmapFont,
   drawPixels: (pixels: Point[], origin: Point, pitch: number) => SceneNode[],
 ): Numerals {
-  const { columnCount, rowCount } = parseBitmap(font["0"]);
+  const rowCount = font["0"].split(" ").length;
   return {
     name: "time",
-    digitAspect: (columnCount + 1) / rowCount,
-    colonAspect: (font[":"].indexOf(" ") + 1) / rowCount,
+    digitAspect: (countTextColumns("0", font) + 1) / rowCount,
+    colonAspect: (countTextColumns(":", font) + 1) / rowCount,
     drawGlyph: (glyph, cell) => {
       const pitch = cell.height / rowCount;
       return drawPixels(

@@ -159,13 +159,14 @@ export function createNeedle({
 }: NeedleOptions): Hand {
   const bounds = createRect(-width / 2, -length, width, length + tailLength);
   const path = formatPath`M${-width / 2} ${tailLength}L${-width * 0.16} ${-length}H${width * 0.16}L${width / 2} ${tailLength}Z`;
-  const facets = createHorizontalGradient(bounds, [
-    [0.48, colour],
-    [0.52, darkenColour(colour, 0.18)],
-  ]);
+  const createFacets = () =>
+    createHorizontalGradient(bounds, [
+      [0.48, colour],
+      [0.52, darkenColour(colour, 0.18)],
+    ]);
   return {
     bounds,
-    draw: () => [fillPath(path, elevation ? facets : colour)],
+    draw: () => [fillPath(path, elevation ? createFacets() : colour)],
     shadow: elevation ? { path, elevation, alpha: 0.5 } : undefined,
   };
 }
