@@ -124,7 +124,7 @@ function drawHarbourBridge(): SceneNode[] {
 
 function drawRangitoto(): SceneNode[] {
   const outline =
-    "M240 146Q300 134 320 114l6-4 6 1 5-6h10l5 6 6-1 6 4Q378 128 400 134v12Z";
+    "M250 146Q306 136 326 119l5-2 6 .6 4-4.6h9l4 4.6 6-.6 5 2Q380 130 400 134v12Z";
   return [
     fillPath(
       outline,
@@ -132,12 +132,12 @@ function drawRangitoto(): SceneNode[] {
     ),
     clipNodes(outline, [
       fillPath(
-        "M344 104q2 22 22 42h40V104ZM329 110q-4 18-26 34q26-8 31-33Z",
+        "M347 112q2 18 22 34h40V112ZM334 118q-4 14-26 26q26-6 30-25Z",
         "#24405E38",
       ),
       drawSpeckles(createRect(260, 118, 140, 28), {
         colour: "#2C605850",
-        count: 90,
+        count: 40,
         width: 2,
         seed: 4,
       }),
@@ -153,7 +153,7 @@ function drawRacingYacht(spinnakerColour: Colour): SceneNode {
     return formatPath`M${12 - index * 1.1 + index * index * 0.06} ${-22 - index * 3.2}m${-length} ${-length * 0.4}l${length} ${length * 0.4}l${length * 0.8} ${-length * 0.8}`;
   });
   return translateNodes(
-    createPoint(304, 176),
+    createPoint(300, 178),
     [
       fillPath("M-26 2H26L8 14H-8Z", "#10284830"),
       markFloodlit([
@@ -241,10 +241,9 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
       ROUND_STROKE,
     ),
     ...[
-      [388, 34, 26, 18],
-      [348, 38, 24, 12],
-      [376, 58, 24, 11],
-      [384, 84, 18, 8],
+      [384, 38, 28, 24],
+      [346, 40, 25, 13],
+      [384, 82, 19, 8],
       [376, 184, 26, 10],
     ].flatMap(([x, y, radiusX, radiusY]) =>
       drawFloweringShrub(

@@ -40,7 +40,7 @@ import {
 } from "./parts/monuments";
 import { drawTree, getGrassColour } from "./parts/plants";
 import { createCornerShading, shadeColour } from "./parts/shading";
-import { drawStringLights } from "./parts/streetLife";
+import { drawBlossoms, drawStringLights } from "./parts/streetLife";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -192,7 +192,7 @@ function drawLaBoca(): SceneNode[] {
 function drawTangoCouple(): SceneNode {
   const skin = "#E8B48C";
   return translateNodes(
-    createPoint(284, 185),
+    createPoint(268, 186),
     [
       fillPath(createEllipsePath(ORIGIN, 21, 1.8), CAST_SHADOW),
       markEmissive([
@@ -246,6 +246,32 @@ function drawTaxi(position: Point, scale: number): SceneNode {
   );
 }
 
+/** A colectivo with painted scrollwork. */
+function drawBus(): SceneNode {
+  const windows = createRect(-29, -20, 49, 8);
+  return translateNodes(createPoint(112, 185), [
+    fillPath("M-30 0H34l5 2H-24Z", CAST_SHADOW),
+    fillPath("M-31-12v-7q0-6 8-6H15q6 0 7 5l1 8Z", "#FBF6EA"),
+    fillPath("M-31-12H23l8 1q3 1 3 4v4H-31Z", "#D8302E"),
+    strokePath("M-30-21.4H21M-31-4H34", "#2256A8", 1.4),
+    strokePath(
+      "M-11-8c-3-3-5 2-2 1.6q3-3 9-1.6q6-1.4 9 1.6c3 .4 1-4.6-2-1.6M-31-11.6H23",
+      "#F9D85A",
+      0.7,
+    ),
+    ...drawWindows(windows, {
+      columns: 7,
+      widthRatio: 0.76,
+      heightRatio: 0.8,
+      colour: "#35566E",
+      litRatio: 1,
+    }),
+    strokePath("M-20-3h.01M24-3h.01", "#14161E", 7.4, ROUND_STROKE),
+    strokePath("M-20-3h.01M24-3h.01", "#E8ECF0", 3.4, ROUND_STROKE),
+    drawLampGlow(createPoint(33.6, -8), 1.1),
+  ]);
+}
+
 function drawForeground(context: ArtContext): SceneNode[] {
   // Jacarandas flower again in late summer, and lapachos turn pink at the end of winter.
   const foliage = {
@@ -265,33 +291,40 @@ function drawForeground(context: ArtContext): SceneNode[] {
       "M0 150H400v40H0Z",
       createVerticalGradient(createRect(0, 150, 0, 40), ["#A4A0AC", "#6E6C80"]),
     ),
+    fillPath("M0 149H216v6Q110 164 0 178Z", getGrassColour(context)),
+    strokePath("M216 155Q110 164 0 178", "#E8DCC8", 2),
     strokePath(
-      "M214 153 0 172M222 154 40 190M230 155 130 190M240 156 204 190",
+      "M226 158Q120 170 10 188M240 160Q170 172 100 190M256 161Q214 174 176 190",
       "#F4F0E4",
       0.8,
       { dash: [7, 6] },
+    ),
+    ...drawBlossoms(
+      createRect(0, 156, 110, 8),
+      context.season === "winter" ? [] : [foliage[context.season]],
+      1.4,
     ),
     fillPath(
       createEllipsePath(createPoint(244, 151), 34, 4),
       getGrassColour(context),
     ),
-    fillPath("M226 190Q262 172 298 164l102 6v20Z", "#D8B898"),
-    strokePath("M226 190Q262 172 298 164", "#F4E8D4", 1.6),
+    fillPath("M216 190Q250 168 298 162l102 8v20Z", "#D8B898"),
+    strokePath("M216 190Q250 168 298 162", "#F4E8D4", 1.6),
     strokePath("M216 151V104", "#E8ECF0", 0.7),
     markFloodlit([
       fillPath("M216 104q4-2 8 0t8 0v11q-4 2-8 0t-8 0Z", FLAG_BLUE),
       strokePath("M216 109.5q4-2 8 0t8 0", WHITE, 3.6),
       fillCircle(createPoint(224, 109.5), 1.3, "#F4B82A"),
     ]),
-    ...drawTree(createPoint(274, 156), 32, lapacho, context),
-    ...drawTree(createPoint(200, 155), 34, foliage, context),
+    ...drawTree(createPoint(290, 154), 40, lapacho, context),
+    ...drawTree(createPoint(200, 154), 34, foliage, context),
     ...drawTree(createPoint(166, 158), 44, lapacho, context),
-    ...drawTree(createPoint(128, 162), 48, foliage, context),
-    ...drawTree(createPoint(22, 174), 76, foliage, context),
+    ...drawTree(createPoint(132, 160), 46, foliage, context),
+    ...drawTree(createPoint(20, 172), 72, foliage, context),
+
     markFloodlit(drawLaBoca()),
     drawStringLights("M298 118q11 8 22-8q22 12 44-6q18 10 36 0", 4, 1.4),
-    drawTaxi(createPoint(196, 170), 0.85),
-    drawTaxi(createPoint(110, 183), 1.25),
+    markFloodlit([drawTaxi(createPoint(196, 170), 0.85), drawBus()]),
     ...drawStreetLamp(createPoint(312, 178), 44),
     drawTangoCouple(),
     ...drawFigures([350, 360], 184, 22, context),

@@ -12,7 +12,7 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { formatPath } from "../primitives/paths";
+import { createTickPath, formatPath } from "../primitives/paths";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Colour, Point, SceneNode } from "../scene";
 import { createDomePath } from "./parts/architecture";
@@ -63,7 +63,7 @@ function drawPyramid(
   return [
     fillPath(
       outline,
-      createVerticalGradient(frame, [lightenColour(colour, 0.16), colour]),
+      createVerticalGradient(frame, [colour, lightenColour(colour, 0.3)]),
     ),
     clipNodes(outline, [
       drawStripes(frame, "horizontal", "#9A5E3048", 0.5, 2.6),
@@ -90,15 +90,17 @@ function drawPyramid(
 }
 
 function drawSphinx(): SceneNode {
-  const stone = "#DDA260";
+  const stone = "#CC8850";
   const headdress = "M-6-42q6-3 12 0q5 4 9 17l-8 2v7H-7v-7l-8-2q4-13 9-17Z";
   return translateNodes(createPoint(204, 147), [
-    fillPath("M6-19q18 2 32 1q12 0 14 12l1 6H6Z", shadeColour(stone, 0.24)),
+    fillPath("M6-19q18 3 30 1q14-1 16 12l1 6H6Z", shadeColour(stone, 0.16)),
+    fillPath("M30 0q0-4 6-4q-2-10 7-10t10 10V0Z", stone),
+    strokePath("M30 0q0-4 6-4q-2-10 7-10", "#7A442C", 0.6),
     fillPath("M-11-21H11l3 21H-14Z", createCornerShading(stone, 7, 0.18)),
     strokePath("M-11-15H12l28 1M-12-11H13l34 1M14-6h22", "#8A543460", 0.7),
     fillPath(
       "M-31 0q0-6 6-6l16-2v8ZM-12 1.5q0-6 6-6L12-8V0L0 1.5Z",
-      lightenColour(stone, 0.25),
+      lightenColour(stone, 0.1),
     ),
     strokePath("M-28 0v-3m3 3v-3M-9 1.5v-3m3 3v-3M-13-1l4-4", "#8A5434", 0.5),
     fillPath(headdress, createCornerShading(stone, 4)),
@@ -242,6 +244,40 @@ function drawFelucca(position: Point, scale: number): SceneNode {
   );
 }
 
+function drawPapyrus(): SceneNode[] {
+  const heads = [
+    [6, 158],
+    [16, 166],
+    [25, 155],
+    [34, 168],
+    [45, 163],
+    [56, 174],
+    [68, 178],
+  ].map(([x, y]) => createPoint(x, y));
+  const rays = heads
+    .map((head) =>
+      createTickPath(head, 0, 7.4, {
+        count: 11,
+        startDegrees: -58,
+        stepDegrees: 13,
+      }),
+    )
+    .join("");
+  return [
+    strokePath(
+      heads
+        .map(
+          (head) =>
+            formatPath`M${head.x * 0.7} 190Q${head.x * 0.8} 176 ${head}`,
+        )
+        .join(""),
+      "#2E6A3E",
+      0.9,
+    ),
+    strokePath(rays, "#A8D45E", 0.6, ROUND_STROKE),
+  ];
+}
+
 function drawForeground(context: ArtContext): SceneNode[] {
   const { season } = context;
   const fruitColour = season === "autumn" ? "#D8452A" : undefined;
@@ -273,17 +309,8 @@ function drawForeground(context: ArtContext): SceneNode[] {
     drawCamel(createPoint(150, 144), 0.5, "#1F7A78"),
     drawFelucca(createPoint(116, 166), 0.42),
     drawFelucca(createPoint(294, 176), 1),
-    fillPath("M0 172q36-2 74 18H0Z", "#4A7A44"),
-    ...[
-      [10, 22],
-      [26, 17],
-      [44, 14],
-    ].flatMap(([x, height]) =>
-      drawFeatherPalm(createPoint(x, 188), height, {
-        frondLength: 15,
-        colour: "#7FB04A",
-      }),
-    ),
+    fillPath("M0 180q36-2 74 10H0Z", "#4A7A44"),
+    ...drawPapyrus(),
     drawBirds(createRect(176, 52, 44, 18), season === "winter" ? 9 : 3, WHITE),
   ];
 }
@@ -306,17 +333,19 @@ export const cairoFace = defineCity({
       0,
     ),
     fillPath("M0 134Q120 126 400 132v18H0Z", "#F2CE8E"),
-    fillPath("M0 142q70-9 130-4t200 0v12H0Z", "#E4B472"),
-    strokePath("M0 149H400", "#5E9448", 2.6),
   ],
   drawLandmarks: () => [
     markFloodlit([
       ...drawPyramid(createPoint(72, 102), "#E8C490"),
       ...drawPyramid(createPoint(166, 72), "#EEC688"),
       ...drawPyramid(createPoint(252, 40), LIMESTONE, true),
-      drawSphinx(),
-      ...drawMosque(),
     ]),
+    fillPath(
+      "M0 150V142q40-11 90-8t110-1t200 1v16Z",
+      createVerticalGradient(createRect(0, 132, 0, 18), ["#F4D294", "#DEAA68"]),
+    ),
+    strokePath("M0 149H400", "#5E9448", 2.6),
+    markFloodlit([drawSphinx(), ...drawMosque()]),
   ],
   drawForeground,
 });

@@ -1,11 +1,11 @@
 /** Cape Town from a Bo-Kaap street: painted houses below Devil's Peak, Table Mountain and Lion's Head. */
-import { WHITE } from "../primitives/colours";
 import { createPoint, createRect } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
 import {
   clipNodes,
   fillPath,
   fillRect,
+  ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
@@ -20,7 +20,6 @@ import { drawFigures } from "./parts/figures";
 import { drawFloweringShrub } from "./parts/floweringShrub";
 import { drawGondolaCabin } from "./parts/gondolaLift";
 import {
-  createSteps,
   drawCornices,
   drawLitArcade,
   drawSquareTower,
@@ -32,6 +31,7 @@ import {
   shadeColour,
 } from "./parts/shading";
 import { drawHills } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -50,17 +50,16 @@ function drawTableMountain({ season }: ArtContext): SceneNode[] {
   const outline =
     "M0 146V132Q80 124 128 100L160 80l9-12 7-7 5-1 6 8 12 8 8-3 3-13 4-6 40-1.4 3 4 3-4L322 52l5 2 2 10 4 8Q344 96 400 122v24Z";
   const random = createRandom(11);
-  const gullies = createSteps(216, 322, 15).map((x) => {
-    const drift = (x - 268) * 0.09;
-    return formatPath`M${x + random(-2, 2)} ${random(55, 62)}l${drift * 0.3 - 1} 9l1 4l${drift} ${random(12, 22)}l${random(3, 6)} -6l-2.4-11l.4-6Z`;
-  });
-  const talus = createSteps(204, 330, 8).map(
-    (x) => formatPath`L${x} ${random(88, 96)}L${x + 9} ${random(76, 84)}`,
+  const gullies = [214, 224, 230, 242, 268, 275, 288, 299, 305, 316].map(
+    (x) => {
+      const drift = (x - 268) * 0.09;
+      return formatPath`M${x + random(-2, 2)} ${random(55, 62)}l${drift * 0.3 - 1} 9l1 4l${drift} ${random(12, 22)}l${random(3, 6)} -6l-2.4-11l.4-6Z`;
+    },
   );
-  const ravines = createSteps(204, 330, 8).map(
-    (x) =>
-      formatPath`M${x + 9} 84q${(x - 268) * 0.1} 20 ${(x - 250) * 0.3} 44q4-22 ${9 - (x - 250) * 0.3} -36Z`,
-  );
+  const talus =
+    "l12 5 7-4 9 6 10-1 9-8 5 6 9 5 12-3 6 2 11-7 7 6 12 2 8-5 9 5 12-2";
+  const ravines =
+    "M215 85q-2 18-20 40q24-14 29-34ZM243 82q2 22-12 46q20-16 26-35ZM286 85q8 22 4 42q14-16 15-34ZM313 88q10 16 12 34l20-30Z";
   return [
     markFloodlit([
       fillPath(
@@ -85,14 +84,14 @@ function drawTableMountain({ season }: ArtContext): SceneNode[] {
     ]),
     clipNodes(outline, [
       fillPath(
-        `M0 146V90H150l14-10 5 4 8-8 9 10 10-4${talus.join("")}L400 100v46Z`,
+        `M0 146V90H150l14-10 5 4 8-8 9 10 10-4${talus}L400 100v46Z`,
         createVerticalGradient(createRect(0, 76, 0, 64), [
           shadeColour(fynbos, 0.16),
           applyHaze(fynbos, 0.3),
         ]),
       ),
       fillPath(
-        `${ravines.join("")}M177 77q-4 24-30 48q30-12 39-39ZM150 90q-16 24-56 42q44-8 56-42Z`,
+        `${ravines}M177 77q-4 24-30 48q30-12 39-39ZM150 90q-16 24-56 42q44-8 56-42Z`,
         "#28485838",
       ),
     ]),
@@ -121,13 +120,21 @@ function drawLionsHead({ season }: ArtContext): SceneNode[] {
 
 /** The cloud that the summer south-easter spills over the plateau. */
 function drawTableclothCloud(): SceneNode[] {
+  const paint = createVerticalGradient(createRect(0, 49, 0, 22), [
+    [0.2, "#FFFFFFF0"],
+    [0.5, "#F4F8FF80"],
+    "#F4F8FF00",
+  ]);
   return [
     fillPath(
-      "M194 66q4-14 18-16q14-8 32-4q16-4 32 0q14 0 22 6q-8 1-10 8q-3 5-5-1q-3 13-8 1q-4-3-7 6q-4 7-6-3q-4-4-8 4q-4 9-7-1q-4-6-8 2q-5 8-8-1q-4-4-8 4q-5 7-8 0q-6 6-12 1q-6 2-9-6Z",
-      createVerticalGradient(createRect(0, 46, 0, 30), [
-        [0.4, WHITE],
-        "#DCE6F4A0",
-      ]),
+      "M206 56q4-6 14-5q8-3 18-1q10-3 20-.6q12-2 22 0q12-1 20 2q-8 4-10 20h-9q0-10-4-12q-4 4-5 12H246q2-10-2-12q-5 4-7 12H204q4-8 2-15.4Z",
+      paint,
+    ),
+    strokePath(
+      "M196 58h22M226 53.6h34M270 52.4h38",
+      "#FFFFFFB0",
+      1.8,
+      ROUND_STROKE,
     ),
   ];
 }
@@ -158,15 +165,20 @@ function drawHouse(
         0.5,
       ),
       fillPath("M0-5H16V16H0ZM28-5H44V16H28Z", shadeColour(colour, 0.16)),
-      strokePath("M0-5H16M28-5H44M17-3H27M17-.6H27M17 1.8H27", TRIM, 1.1),
+      strokePath(
+        "M0-5H16M28-5H44M17-3H27M17-.6H27M17 1.8H27M17 4.2H27",
+        TRIM,
+        1.1,
+      ),
     ],
     scale,
+    scale * 1.1,
   );
 }
 
 function drawMosque(): SceneNode {
   const mint = "#9CE0C0";
-  return translateNodes(createPoint(196, 150), [
+  return translateNodes(createPoint(212, 146), [
     markFloodlit([
       drawSquareTower(0, "4,-46 4,-32 6,-32 6,0", mint, 2),
       fillPath(
@@ -211,7 +223,7 @@ function drawStreet(): SceneNode[] {
     const scale = 0.74 + index * 0.075;
     const x = 44 * (0.74 * index + 0.0375 * index * (index - 1)) - 4;
     return drawHouse(
-      createPoint(x, 171 + index * 0.8),
+      createPoint(x, 170 + index * 0.4),
       scale,
       colour,
       parapets[index % parapets.length],
@@ -269,9 +281,9 @@ function drawForeground(context: ArtContext): SceneNode[] {
   return [
     ...(season === "summer" ? drawTableclothCloud() : []),
     ...[
-      [150, 142],
-      [236, 136],
-      [318, 132],
+      [150, 134],
+      [246, 126],
+      [330, 120],
     ].flatMap(([x, y]) =>
       drawFloweringShrub(createPoint(x, y), 17, 9, blossomColour),
     ),
@@ -286,7 +298,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
 }
 
 export const capeTownFace = defineCity({
-  focusX: 282,
+  focusX: 286,
   horizonY: 122,
   groundY: GROUND_Y,
   drawBackdrop: () => [
@@ -305,6 +317,8 @@ export const capeTownFace = defineCity({
   drawLandmarks: (context) => [
     ...drawTableMountain(context),
     ...drawLionsHead(context),
+    ...drawTreeLine(createRect(150, 116, 170, 9), 4.4, "#5A8E68"),
+    ...drawTreeLine(createRect(160, 129, 240, 6), 6, "#44805A"),
     drawCityLights(createRect(130, 116, 260, 22), 160),
     ...drawSkyline(createRect(0, 118, 186, 32), "#D8DCE0", 10),
   ],

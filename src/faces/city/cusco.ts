@@ -25,6 +25,7 @@ import { drawCityLights } from "./parts/cityLights";
 import { drawStripes } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
 import { drawFloweringShrub } from "./parts/floweringShrub";
+import { drawHazeVeil } from "./parts/hazeVeil";
 import {
   CAST_SHADOW,
   drawColumns,
@@ -61,7 +62,7 @@ const WEAVE_COLOURS = [
 const SLOPE_COLOURS = {
   spring: "#98B058",
   summer: "#4E9E4E",
-  autumn: "#A8A648",
+  autumn: "#8EA848",
   winter: "#C8A25E",
 };
 
@@ -171,20 +172,22 @@ function drawCathedral(): SceneNode {
 
 function drawTerraces({ season }: ArtContext): SceneNode[] {
   const colour = SLOPE_COLOURS[season];
-  return createRange(10).flatMap((level) => {
-    const [x, y] = [352 - level * 10, 46 + level * 9];
-    const edge = formatPath`M${x} ${y + 2}Q${x + 16} ${y + 9} 402 ${y - 3}`;
-    return [
-      fillPath(
-        formatPath`M${x} ${y + 2}q2-4 13-5L402 ${y - 14}V160H${x}Z`,
-        level % 2 ? colour : lightenColour(colour, 0.14),
-      ),
-      translateNodes(createPoint(0, 2), [
-        strokePath(edge, "#6E6468", 4),
-        strokePath(edge, "#A09490", 2, { dash: [2.4, 1, 1.4, 1] }),
-      ]),
-    ];
-  });
+  return createRange(11)
+    .reverse()
+    .flatMap((level) => {
+      const [x, y] = [376 - level * 10, 42 + level * 10.4];
+      const edge = formatPath`M${x} ${y}Q${x + 14} ${y + 6} 404 ${y - 2}`;
+      return [
+        fillPath(
+          formatPath`${edge}V${y - 13}L${x + 12} ${y - 7}Q${x + 1} ${y - 4} ${x} ${y}Z`,
+          level % 2 ? colour : lightenColour(colour, 0.16),
+        ),
+        translateNodes(createPoint(0, 1.6), [
+          strokePath(edge, "#6E6468", 4),
+          strokePath(edge, "#A0948E", 1.8, { dash: [2.4, 0.9, 1.4, 0.9] }),
+        ]),
+      ];
+    });
 }
 
 function drawArcade(): SceneNode[] {
@@ -220,7 +223,7 @@ function drawArcade(): SceneNode[] {
 function drawLlama(): SceneNode {
   const wool = "#FDF6E6";
   return translateNodes(
-    createPoint(334, 174),
+    createPoint(340, 174),
     [
       markFloodlit([
         strokePath(
@@ -270,7 +273,7 @@ function drawLlama(): SceneNode {
 /** A woman in a brimmed hat, a woven shawl and a full skirt. */
 function drawWeaver(): SceneNode {
   return translateNodes(
-    createPoint(381, 174),
+    createPoint(385, 174),
     [
       strokePath("M-2-6v6M2-6v6", "#8A5434", 1.5),
       fillPath("M-4-21H4q6 8 6 16H-10q0-8 6-16Z", "#22243A"),
@@ -345,6 +348,22 @@ function drawForeground(context: ArtContext): SceneNode[] {
   ];
 }
 
+function drawAndes({ season }: ArtContext): SceneNode[] {
+  return drawMountainRange(
+    [
+      [120, 100],
+      [176, 62],
+      [198, 66],
+      [236, 40],
+      [268, 58],
+      [306, 36],
+      [350, 60],
+      [400, 44],
+    ],
+    { baseY: 130, colour: "#7C88B4", snowLineY: season === "winter" ? 64 : 52 },
+  );
+}
+
 function drawBackdrop(context: ArtContext): SceneNode[] {
   const style = {
     wallColours: ["#FBF4E4", "#E8CCA4"],
@@ -352,23 +371,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
     roofPitch: 0.3,
   };
   return [
-    ...drawMountainRange(
-      [
-        [120, 100],
-        [176, 62],
-        [198, 66],
-        [236, 40],
-        [268, 58],
-        [306, 36],
-        [350, 60],
-        [400, 44],
-      ],
-      {
-        baseY: 130,
-        colour: "#7C88B4",
-        snowLineY: context.season === "winter" ? 64 : 52,
-      },
-    ),
+    ...drawAndes(context),
     ...drawMountainRange(
       [
         [0, 92],
@@ -385,7 +388,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
         footHaze: 0.2,
       },
     ),
-    ...drawTerraces(context),
+    fillRect(createRect(300, 140, 100, 16), SLOPE_COLOURS[context.season]),
     ...[108, 117].flatMap((y) =>
       drawRoofscape(
         {
@@ -408,6 +411,11 @@ export const cuscoFace = defineCity({
   horizonY: 96,
   groundY: GROUND_Y,
   drawBackdrop,
-  drawLandmarks: () => [...drawArcade(), markFloodlit([drawCathedral()])],
+  drawLandmarks: (context) => [
+    ...drawHazeVeil(drawAndes(context), 36, 96),
+    ...drawTerraces(context),
+    ...drawArcade(),
+    markFloodlit([drawCathedral()]),
+  ],
   drawForeground,
 });

@@ -1,11 +1,17 @@
 /** Dubai from the dunes: a caravan passes the Burj Khalifa, with the Burj Al Arab on its island. */
 import { lightenColour, WHITE } from "../primitives/colours";
-import { createPoint, createRange, createRect } from "../primitives/geometry";
+import {
+  createPoint,
+  createRange,
+  createRect,
+  ORIGIN,
+} from "../primitives/geometry";
 import {
   createHorizontalGradient,
   createLinearGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { drawLightPool } from "../primitives/lighting";
 import {
   clipNodes,
   fillPath,
@@ -244,10 +250,21 @@ function drawForeground(context: ArtContext): SceneNode[] {
           drawSailboat(createPoint(348, 166), 0.9, "#E2573F"),
         ]
       : []),
+    strokePath("M0 142H298", "#E8DCC0", 1.6),
     ...drawDunes(context),
-    drawCamel(createPoint(132, 160), 0.78, "#1F7A78"),
-    drawCamel(createPoint(166, 162), 0.88, "#C8302E", true),
-    drawCamel(createPoint(206, 166), 1.05, "#C8302E", true),
+    markEmissive([
+      translateNodes(
+        createPoint(128, 176),
+        [drawLightPool(ORIGIN, 90, "#FFA850", 0.5)],
+        1,
+        0.2,
+      ),
+    ]),
+    markFloodlit([
+      drawCamel(createPoint(76, 176), 0.85, "#1F7A78"),
+      drawCamel(createPoint(112, 178), 0.95, "#C8302E", true),
+      drawCamel(createPoint(152, 181), 1.1, "#C8302E", true),
+    ]),
     ...drawFeatherPalm(createPoint(22, 178), 56, { lean: 5 }),
     ...drawFeatherPalm(createPoint(388, 186), 72, {
       lean: -6,
@@ -255,6 +272,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     }),
     ...drawFloweringShrub(createPoint(366, 183), 36, 11, blossomColour),
     ...drawFloweringShrub(createPoint(22, 178), 18, 7, blossomColour),
+    ...drawFloweringShrub(createPoint(280, 138), 15, 4.6, blossomColour),
     ...(season === "winter"
       ? [
           drawHotAirBalloon(createPoint(200, 48), 0.9, "#D8452F"),

@@ -14,6 +14,7 @@ import { drawStripes } from "./parts/curtainWalls";
 import { drawFeatherPalm } from "./parts/featherPalm";
 import { drawFigures } from "./parts/figures";
 import { drawFloweringShrub } from "./parts/floweringShrub";
+import { drawHazeVeil } from "./parts/hazeVeil";
 import { drawLanternString } from "./parts/lanterns";
 import {
   CAST_SHADOW,
@@ -191,28 +192,32 @@ function drawSouk(): SceneNode[] {
   ];
 }
 
-function drawBackdrop({ season }: ArtContext): SceneNode[] {
+function drawAtlas({ season }: ArtContext): SceneNode[] {
   const snowLineY = { spring: 88, summer: undefined, autumn: 72, winter: 100 }[
     season
   ];
+  return drawMountainRange(
+    [
+      [0, 98],
+      [34, 86],
+      [66, 98],
+      [112, 83],
+      [150, 92],
+      [200, 64],
+      [236, 80],
+      [290, 62],
+      [308, 68],
+      [334, 52],
+      [372, 74],
+      [400, 64],
+    ],
+    { baseY: 136, colour: "#8A88B8", snowLineY },
+  );
+}
+
+function drawBackdrop(context: ArtContext): SceneNode[] {
   return [
-    ...drawMountainRange(
-      [
-        [0, 98],
-        [34, 86],
-        [66, 98],
-        [112, 83],
-        [150, 92],
-        [200, 64],
-        [236, 80],
-        [290, 62],
-        [308, 68],
-        [334, 52],
-        [372, 74],
-        [400, 64],
-      ],
-      { baseY: 136, colour: "#8A88B8", snowLineY },
-    ),
+    ...drawAtlas(context),
     drawHills(
       [
         [0, 116],
@@ -244,6 +249,11 @@ function drawBackdrop({ season }: ArtContext): SceneNode[] {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   const { season } = context;
+  // The stalls keep their awnings through the mild winter.
+  const stallContext: ArtContext = {
+    ...context,
+    season: season === "winter" ? "autumn" : season,
+  };
   const blossomColour = {
     spring: "#F48AAE",
     summer: "#D82A84",
@@ -255,21 +265,18 @@ function drawForeground(context: ArtContext): SceneNode[] {
       "M0 160H400v30H0Z",
       createVerticalGradient(createRect(0, 160, 0, 30), ["#EEC49A", "#D89C74"]),
     ),
-    ...[
-      [186, 17],
-      [282, 13],
-      [366, 15],
-    ].flatMap(([x, radius]) =>
-      drawFloweringShrub(createPoint(x, 138), radius, 9, blossomColour),
-    ),
-    ...drawFloweringShrub(createPoint(240, 154), 26, 7, blossomColour),
+    ...[186, 232, 284, 362].flatMap((x) => [
+      strokePath(`M${x} 160v-22`, "#54382A", 1.4),
+      drawRoundTower(x, "4,157 4.6,160 3,165", "#2A48B8"),
+      ...drawFloweringShrub(createPoint(x, 135), 12, 11, blossomColour),
+    ]),
     ...drawFeatherPalm(createPoint(206, 168), 82, {
       lean: 6,
       frondLength: 25,
       fruitColour: season === "autumn" ? "#EE8A22" : undefined,
     }),
     ...[20, 56, 92].map((x) =>
-      drawMarketStall(createPoint(x, 182), 1.55, context),
+      drawMarketStall(createPoint(x, 182), 1.55, stallContext),
     ),
     ...drawLanternString(
       { from: createPoint(0, 142), to: createPoint(206, 140), sag: 8 },
@@ -289,6 +296,9 @@ export const marrakeshFace = defineCity({
   horizonY: 104,
   groundY: GROUND_Y,
   drawBackdrop,
-  drawLandmarks: () => [markFloodlit([drawKoutoubia(), ...drawRamparts()])],
+  drawLandmarks: (context) => [
+    ...drawHazeVeil(drawAtlas(context), 52, 112),
+    markFloodlit([drawKoutoubia(), ...drawRamparts()]),
+  ],
   drawForeground,
 });

@@ -40,8 +40,7 @@ import {
   drawTowerClock,
 } from "./parts/monuments";
 import { drawTree, FOLIAGE } from "./parts/plants";
-import { createCornerShading } from "./parts/shading";
-import { drawMarketStall } from "./parts/streetLife";
+import { createCornerShading, shadeColour } from "./parts/shading";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -187,7 +186,13 @@ function drawArtsSpire(): SceneNode {
     strokePath(outline, paint, 0.8),
   ];
   return translateNodes(createPoint(204, 142), [
-    drawRoundTower(0, "25,-24 25,18", "#8A8E9C"),
+    drawRoundTower(0, "20,-26 20,-14 27,-14 27,18", "#B89C88"),
+    ...drawLitArcade(createRect(-26, -12, 52, 26), {
+      columns: 9,
+      rows: 2,
+      shape: "round",
+      colour: GLAZING,
+    }),
     ...drawFrame(
       createVerticalGradient(createRect(0, -60, 0, 26), [WHITE, "#F9DC8A"]),
     ),
@@ -202,6 +207,57 @@ function drawArtsSpire(): SceneNode {
       ),
     ),
   ]);
+}
+
+function drawCathedral(): SceneNode[] {
+  const sandstone = "#D8A878";
+  return [
+    drawSquareTower(
+      84,
+      "24,126 27,134 27,160",
+      shadeColour(sandstone, 0.14),
+      24,
+    ),
+    ...[
+      [84, 80, 7],
+      [64, 102, 5],
+      [104, 102, 5],
+    ].flatMap(([x, topY, halfWidth]) => {
+      const belfryY = topY + halfWidth * 4.4;
+      return [
+        drawSquareTower(
+          x,
+          `0,${topY} ${halfWidth - 1.4},${belfryY} ${halfWidth},${belfryY} ${halfWidth},160`,
+          sandstone,
+          0.8,
+        ),
+        drawPinnacles(
+          [x - halfWidth + 0.8, x + halfWidth - 0.8],
+          belfryY,
+          1.8,
+          8,
+          sandstone,
+        ),
+        ...drawLitArcade(
+          createRect(x - halfWidth + 1, belfryY + 1, 2 * halfWidth - 2, 26),
+          {
+            columns: 2,
+            rows: 2,
+            shape: "pointed",
+            heightRatio: 0.76,
+            colour: GLAZING,
+          },
+        ),
+      ];
+    }),
+    ...drawLitArcade(createRect(78, 140, 12, 22), {
+      columns: 1,
+      shape: "pointed",
+      widthRatio: 0.7,
+      heightRatio: 0.8,
+      colour: GLAZING,
+    }),
+  ];
 }
 
 function drawSouthbank(): SceneNode[] {
@@ -281,12 +337,12 @@ function drawForeground(context: ArtContext): SceneNode[] {
       "#D8DAE0",
       0.7,
     ),
-    ...drawTree(createPoint(24, 164), 70, FOLIAGE.broadleaf, context),
-    ...drawTree(createPoint(112, 163), 46, FOLIAGE.broadleaf, context),
+    ...drawTree(createPoint(22, 164), 64, FOLIAGE.broadleaf, context),
+    ...drawTree(createPoint(128, 163), 40, FOLIAGE.broadleaf, context),
     ...drawTree(createPoint(238, 163), 44, wattle, context),
     ...drawTree(createPoint(356, 164), 38, FOLIAGE.broadleaf, context),
-    drawMarketStall(createPoint(68, 165), 1.2, context),
-    strokePath("M0 129Q130 134 252 128M92 165V124M252 165V124", "#22283A", 0.6),
+
+    strokePath("M116 165V127q68 8 136 0v38", "#22283A", 0.5),
     drawTram(),
     ...drawFigures([46, 272, 284, 306, 314, 336], 168, 14, context),
     drawBicycle(createPoint(380, 186), "#DC3A2C", 1),
@@ -307,6 +363,7 @@ export const melbourneFace = defineCity({
   drawLandmarks: () => [
     drawArtsSpire(),
     markFloodlit([
+      ...drawCathedral(),
       ...drawClockTower(),
       ...drawStationWing(createRect(216, 122, 42, 38), 4),
       ...drawStationWing(createRect(326, 114, 76, 46), 8),

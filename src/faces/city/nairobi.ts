@@ -36,10 +36,10 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
-import { drawLeafMass } from "./parts/plants";
 import { createRoundShading, shadeColour } from "./parts/shading";
 import { drawStringLights } from "./parts/streetLife";
 import { drawHills } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markFloodlit } from "./scene/grading";
@@ -95,24 +95,24 @@ function drawConferenceCentre(): SceneNode {
 
 function drawTowers(): SceneNode[] {
   return [
-    ...drawCurtainWall(createRect(168, 66, 20, 74), {
+    ...drawCurtainWall(createRect(164, 66, 20, 74), {
       colour: "#7FA8C8",
-      outline: "M168 140l3-60 7-12 7 12 3 60Z",
+      outline: "M164 140l3-60 7-12 7 12 3 60Z",
     }),
-    fillPath("M178 68l-10 72h20Z", "#E4F0F860"),
-    strokePath("M178 68V52", "#E8ECF0", 0.8),
-    ...drawCurtainWall(createRect(270, 62, 19, 78), {
+    fillPath("M174 68l-10 72h20Z", "#E4F0F860"),
+    strokePath("M174 68V52", "#E8ECF0", 0.8),
+    ...drawCurtainWall(createRect(192, 62, 19, 78), {
       colour: "#C4CAD0",
-      outline: "M270 140V76h3v-7h4v-6h5v6h4v7h3v64Z",
+      outline: "M192 140V76h3v-7h4v-6h5v6h4v7h3v64Z",
     }),
-    strokePath("M279.5 72v68", "#3F78A8", 4),
+    strokePath("M201.5 72v68", "#3F78A8", 4),
     ...drawCurtainWall(createRect(126, 90, 17, 50), {
       colour: "#4F94B0",
       outline: "M126 140v-38q3-9 8-11v-9h1v9q5 2 8 11v38Z",
     }),
-    ...drawOfficeBlock(createRect(148, 104, 16, 36), "#E8DCC4"),
+    ...drawOfficeBlock(createRect(146, 104, 15, 36), "#E8DCC4"),
     ...drawOfficeBlock(createRect(98, 108, 20, 32), "#D8B494"),
-    ...drawOfficeBlock(createRect(292, 100, 18, 40), "#E8DCC4"),
+    ...drawOfficeBlock(createRect(266, 112, 16, 28), "#E8DCC4"),
   ];
 }
 
@@ -177,28 +177,46 @@ function drawGiraffe(position: Point, scale: number): SceneNode {
 }
 
 function drawAcacia(base: Point, scale: number, colour: Colour): SceneNode {
-  const pads = [
-    [-26, -69, 22],
-    [24, -72, 24],
-    [-2, -80, 32],
-  ];
+  const createPadPath = (rise: number, lobeRadius: number) =>
+    [
+      [-48, -68, 7],
+      [2, -72, 8],
+      [-32, -79, 11],
+    ]
+      .map(
+        ([x, y, lobeCount]) =>
+          `M${x} ${y - rise}l3-2${createRange(lobeCount - 1)
+            .map(
+              (index) =>
+                formatPath`a${lobeRadius} 2.6 0 0 1 6 ${(index - lobeCount / 2 + 1) * 0.42}`,
+            )
+            .join("")}l3 2${"q-3 2.4-6 0".repeat(lobeCount)}Z`,
+      )
+      .join("");
   return translateNodes(
     base,
     [
       fillPath("M-3 0Q0-20-3-34l3-1 3-3Q2-18 4 0Z", "#54382A"),
       strokePath(
-        "M-1-32Q-8-50-28-66M1-34Q10-50 26-69M-1-34Q-3-56-8-78M10-49q-1 -14 3-28M-14-53q-14-4-26-14M17-59q12-3 22-12",
+        "M-1-32Q-8-50-28-68M1-34Q10-50 26-71M-1-34Q-3-56-8-78",
         "#54382A",
         1.9,
         ROUND_STROKE,
       ),
-      ...pads.flatMap(([x, y, radius]) => [
-        fillPath(
-          createEllipsePath(createPoint(x, y + 1.4), radius, 3),
-          shadeColour(colour, 0.42),
-        ),
-        ...drawLeafMass(createPoint(x, y - 1), radius, 4.6, colour),
-      ]),
+      strokePath(
+        "M10-49q-1-14 5-30M-14-53q-14-4-26-15M17-59q14-3 24-13M-18-58l2-11M-5-62q-8-10-16-16M-6-66l7-13",
+        "#54382A",
+        0.9,
+        ROUND_STROKE,
+      ),
+      fillPath(createPadPath(0, 3.4), shadeColour(colour, 0.42)),
+      fillPath(createPadPath(1.8, 3.4), colour),
+      strokePath(
+        "M-40-74h22M12-78.4h26M-20-85.4h30",
+        mixColours(colour, "#FFF8D8", 0.3),
+        1.3,
+        { cap: "round", dash: [3, 3] },
+      ),
     ],
     scale,
   );
@@ -223,68 +241,16 @@ function drawZebra(position: Point, scale: number): SceneNode {
 function createGrassPath(area: Rect, tuftCount: number): string {
   const random = createRandom(area.y);
   return createRange(tuftCount)
-    .map(
-      () =>
-        formatPath`M${getRectPoint(area, random(), random())}l-2.4-4 3 3 .4-6 1 6 3-4-2 5Z`,
-    )
+    .map(() => {
+      const { x, y } = getRectPoint(area, random(), random());
+      return `M${Math.round(x)} ${Math.round(y)}l-2-4 3 3v-6l1 6 3-4-2 5Z`;
+    })
     .join("");
 }
 
-function drawForeground({ season }: ArtContext): SceneNode[] {
+function drawBackdrop({ season }: ArtContext): SceneNode[] {
   const grass = SAVANNA_COLOURS[season];
-  const leafColour = season === "winter" ? "#8A9448" : "#54923E";
-  const blossomColour = {
-    spring: "#9D7FDB",
-    summer: "#E5602E",
-    autumn: "#4A9A50",
-    winter: "#8A9A58",
-  }[season];
   return [
-    ...createSteps(14, 388, 11).flatMap((x, index) =>
-      drawLeafMass(
-        createPoint(x, 138 + (index % 2) * 2),
-        22,
-        6,
-        index % 2 ? blossomColour : "#3F7A50",
-      ),
-    ),
-    fillPath(
-      "M0 143q100-3 200 1t200-2v48H0Z",
-      createVerticalGradient(createRect(0, 142, 0, 48), [
-        lightenColour(grass, 0.25),
-        grass,
-      ]),
-    ),
-    fillPath(
-      "M0 168q90-12 190-2t210-6v30H0Z",
-      mixColours(grass, "#A8642A", 0.2),
-    ),
-    fillPath("M120 190q50-16 44-26t46-19q-30 9-26 18t-6 27Z", "#C4683E"),
-    drawAcacia(createPoint(48, 160), 0.72, leafColour),
-    drawAcacia(createPoint(366, 178), 1.56, leafColour),
-    drawZebra(createPoint(92, 176), 1.15),
-    drawZebra(createPoint(128, 166), -0.9),
-    markFloodlit([
-      drawGiraffe(createPoint(284, 180), 0.62),
-      drawGiraffe(createPoint(326, 184), 1.16),
-    ]),
-    fillPath(
-      createGrassPath(createRect(0, 164, 400, 22), 50),
-      lightenColour(grass, 0.35),
-    ),
-    fillPath(
-      createGrassPath(createRect(0, 183, 400, 9), 70),
-      shadeColour(grass, 0.34),
-    ),
-    drawBirds(createRect(186, 40, 36, 20), 4, WHITE),
-  ];
-}
-
-export const nairobiFace = defineCity({
-  focusX: 278,
-  horizonY: 122,
-  groundY: GROUND_Y,
-  drawBackdrop: () => [
     drawHills(
       [
         [0, 116],
@@ -300,8 +266,67 @@ export const nairobiFace = defineCity({
       146,
       "#7FA0B4",
     ),
-    ...drawSkyline(createRect(70, 108, 280, 34), "#B8C4D0", 11),
-  ],
-  drawLandmarks: () => [...drawTowers(), drawConferenceCentre()],
+    ...drawSkyline(createRect(76, 110, 220, 32), "#B8C4D0", 11),
+    fillPath(
+      "M0 139H400v51H0Z",
+      createVerticalGradient(createRect(0, 142, 0, 48), [
+        lightenColour(grass, 0.25),
+        grass,
+      ]),
+    ),
+    fillPath(
+      "M0 168q90-12 190-2t210-6v30H0Z",
+      mixColours(grass, "#A8642A", 0.2),
+    ),
+    fillPath("M120 190q50-16 44-26t46-21q-30 11-26 20t-6 27Z", "#C4683E"),
+  ];
+}
+
+function drawLandmarks({ season }: ArtContext): SceneNode[] {
+  const leafColour = season === "winter" ? "#8A9448" : "#54923E";
+  const blossomColour = {
+    spring: "#9D7FDB",
+    summer: "#E5602E",
+    autumn: "#F2C83A",
+    winter: "#8A9A58",
+  }[season];
+  return [
+    ...drawTowers(),
+    drawConferenceCentre(),
+    ...drawTreeLine(createRect(0, 137, 400, 4), 6, "#3F7A50"),
+    ...[96, 172, 252].flatMap((x) =>
+      drawTreeLine(createRect(x, 133, 20, 6), 5, blossomColour),
+    ),
+    drawAcacia(createPoint(48, 160), 0.72, leafColour),
+    drawAcacia(createPoint(372, 172), 1.62, leafColour),
+    markFloodlit([drawGiraffe(createPoint(324, 180), 1.14)]),
+  ];
+}
+
+function drawForeground({ season }: ArtContext): SceneNode[] {
+  const grass = SAVANNA_COLOURS[season];
+  return [
+    drawZebra(createPoint(92, 176), 1.15),
+    drawZebra(createPoint(128, 166), -0.9),
+    drawZebra(createPoint(214, 164), -0.8),
+    markFloodlit([drawGiraffe(createPoint(280, 182), 0.6)]),
+    fillPath(
+      createGrassPath(createRect(0, 164, 400, 22), 44),
+      lightenColour(grass, 0.35),
+    ),
+    fillPath(
+      createGrassPath(createRect(0, 183, 400, 9), 64),
+      shadeColour(grass, 0.34),
+    ),
+    drawBirds(createRect(186, 36, 36, 16), 4, WHITE),
+  ];
+}
+
+export const nairobiFace = defineCity({
+  focusX: 278,
+  horizonY: 122,
+  groundY: GROUND_Y,
+  drawBackdrop,
+  drawLandmarks,
   drawForeground,
 });

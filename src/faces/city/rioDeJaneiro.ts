@@ -27,6 +27,7 @@ import { drawRoofscape } from "./parts/roofscape";
 import { applyHaze, createCornerShading, shadeColour } from "./parts/shading";
 import { drawStringLights } from "./parts/streetLife";
 import { drawHills } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -140,19 +141,7 @@ function drawCorcovado(forest: Colour): SceneNode[] {
       "M274 190Q296 150 312 132q8-18 8-42l10-3q12 6 22 22q20 18 48 24v57Z",
       shadeColour(forest, 0.3),
     ),
-    ...[
-      [332, 98, 12],
-      [338, 115, 21],
-      [372, 130, 28],
-      [326, 136, 22],
-    ].flatMap(([x, y, radius]) =>
-      drawLeafMass(
-        createPoint(x, y),
-        radius,
-        radius * 0.5,
-        shadeColour(forest, 0.1),
-      ),
-    ),
+
     strokePath("M305 87h27", "#E4E0D4", 2),
   ];
 }
@@ -170,16 +159,15 @@ function drawBotafogo(context: ArtContext): SceneNode[] {
     drawStringLights(shore, 4, 1.1),
     ...drawSkyline(createRect(-2, 130, 50, 22), "#F4EEE2", 8),
     ...[
-      [252, 156, 144],
-      [236, 168, 154],
-      [222, 180, 166],
-      [206, 190, 178],
+      [256, 158, 144],
+      [236, 171, 157],
+      [210, 185, 172],
     ].flatMap(([x, leftY, rightY]) =>
       drawRoofscape(
         {
           from: createPoint(x, leftY),
           to: createPoint(330, rightY),
-          houseWidth: 10,
+          houseWidth: 11,
           wallHeight: 16,
         },
         style,
@@ -238,6 +226,21 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ].map(([x, y]) =>
       drawSailboat(createPoint(x, y), (y - 120) / 56, "#F9CE2A"),
     ),
+    ...[
+      [322, 91, 14],
+      [321, 99, 24],
+      [319, 108, 33],
+      [316, 117, 48],
+      [313, 126, 74],
+      [304, 136, 98],
+    ].flatMap(([x, y, width]) =>
+      drawTreeLine(createRect(x, y, width, 5), 6.4, FOREST[season]),
+    ),
+    ...drawTreeLine(
+      createRect(142, 125, 130, 4),
+      3.6,
+      applyHaze(FOREST[season], 0.16),
+    ),
     ...drawBotafogo(context),
     ...drawPromenade(),
     ...parasols.flatMap(([x, y]) => [
@@ -248,11 +251,11 @@ function drawForeground(context: ArtContext): SceneNode[] {
       ),
     ]),
     ...drawFeatherPalm(createPoint(20, 180), 66, { lean: 9 }),
-    ...drawLeafMass(createPoint(372, 164), 46, 30, FOREST[season]),
-    ...drawFloweringShrub(createPoint(334, 126), 13, 7, blossomColour),
+    ...drawLeafMass(createPoint(372, 170), 52, 30, FOREST[season]),
+    ...drawFloweringShrub(createPoint(336, 120), 15, 8, blossomColour),
     ...drawFloweringShrub(createPoint(330, 178), 28, 16, blossomColour),
     drawToucan(),
-    drawBirds(createRect(176, 40, 40, 16), 3),
+    drawBirds(createRect(176, 40, 40, 16), 3, WHITE),
   ];
 }
 

@@ -1,8 +1,8 @@
 /** Santiago from a vineyard: the Gran Torre against the Andes, with San Cristóbal hill and its cable car. */
-import { mixColours, WHITE } from "../primitives/colours";
+import { WHITE } from "../primitives/colours";
 import { createPoint, createRect, interpolate } from "../primitives/geometry";
+import { createVerticalGradient } from "../primitives/gradients";
 import { drawLightPool } from "../primitives/lighting";
-import type { StrokeOptions } from "../primitives/nodes";
 import {
   clipNodes,
   fillPath,
@@ -11,8 +11,9 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { formatPath } from "../primitives/paths";
-import type { SceneNode } from "../scene";
+import { createLinePath, formatPath } from "../primitives/paths";
+import { createRandom } from "../primitives/random";
+import type { Point, SceneNode } from "../scene";
 import { drawOfficeBlock } from "./parts/architecture";
 import { drawCityLights } from "./parts/cityLights";
 import {
@@ -21,6 +22,7 @@ import {
   drawStripes,
 } from "./parts/curtainWalls";
 import { drawGondolaCabin } from "./parts/gondolaLift";
+import { drawHazeVeil } from "./parts/hazeVeil";
 import { drawCypress } from "./parts/mediterraneanTrees";
 import {
   createSteps,
@@ -29,10 +31,11 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
-import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import { createCornerShading, shadeColour } from "./parts/shading";
 import { drawStringLights } from "./parts/streetLife";
 import { drawMountainRange } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -41,7 +44,7 @@ const GROUND_Y = 156;
 const VINE_COLOURS = {
   spring: "#9CCC54",
   summer: "#3F9244",
-  autumn: "#D8582A",
+  autumn: "#D8782E",
   winter: "#7A5A44",
 };
 
@@ -59,6 +62,13 @@ function drawGranTorre(): SceneNode {
     fillPath(crown, createCornerShading("#D4ECF4", 0, 0.2)),
     markEmissive([
       drawLightPool(createPoint(0, -130), 22, "#BFE6FF", 0.5),
+      fillPath(
+        outline,
+        createVerticalGradient(createRect(0, -124, 0, 110), [
+          "#7AD0FFB0",
+          "#3A78E020",
+        ]),
+      ),
       fillPath(crown, "#F0FAFF"),
     ]),
     clipNodes(crown, [
@@ -110,11 +120,12 @@ function drawSanCristobal({ season }: ArtContext): SceneNode[] {
     fillPath("M60 156Q130 140 160 114q20-18 34-6q16 22 50 48Z", slope),
     fillPath("M186 104q8 26-6 52h64q-34-26-50-48Z", shadeColour(slope, 0.22)),
     ...[
-      [176, 114, 14],
-      [152, 132, 18],
-      [196, 128, 14],
-    ].flatMap(([x, y, radius]) =>
-      drawLeafMass(createPoint(x, y), radius, 5.5, shadeColour(slope, 0.12)),
+      [172, 110, 16],
+      [154, 123, 22],
+      [136, 134, 30],
+      [188, 126, 16],
+    ].flatMap(([x, y, width]) =>
+      drawTreeLine(createRect(x, y, width, 4), 3, "#4E8458"),
     ),
     markEmissive([drawLightPool(createPoint(183, 92), 16, WHITE, 0.45)]),
     markFloodlit([
@@ -160,45 +171,68 @@ function drawCondor(): SceneNode {
 
 function drawVineyard({ season }: ArtContext): SceneNode[] {
   const colour = VINE_COLOURS[season];
-  const rows = createSteps(-130, 520, 15).map((footX) => [
-    interpolate(footX, 230, 0.42),
-    footX,
-  ]);
-  const createRowPath = (from: number, to: number, shift: number) =>
-    rows
-      .map(
-        ([headX, footX]) =>
-          formatPath`M${interpolate(headX, footX, from) + shift} ${interpolate(165, 192, from) + shift}L${interpolate(headX, footX, to) + shift} ${interpolate(165, 192, to) + shift}`,
+  const random = createRandom(5);
+  const footPositions = createSteps(-260, 540, 21);
+  const getRowPoint = (footX: number, depth: number) =>
+    createPoint(
+      interpolate(interpolate(footX, 230, 0.48), footX, depth),
+      interpolate(166, 193, depth),
+    );
+  const listVines = (depths: number[]) =>
+    footPositions
+      .flatMap((footX) =>
+        depths.map((depth) => getRowPoint(footX, depth + random(-0.02, 0.02))),
       )
+      .filter(({ x }) => x > -6 && x < 406);
+  const createVinePath = (vines: Point[], mark: string) =>
+    vines
+      .map(({ x, y }) => `M${Math.round(x)} ${Math.round(y)}${mark}`)
       .join("");
-  const bands = [
-    [0, 0.3, 4],
-    [0.3, 0.62, 6],
-    [0.62, 1.1, 8.5],
+  const bands: [depths: number[], size: number][] = [
+    [[0.04, 0.14, 0.25], 1.9],
+    [[0.38, 0.53], 2.7],
+    [[0.7, 0.9], 3.6],
   ];
   return [
-    fillPath("M0 162H400v28H0Z", season === "winter" ? "#8CAC68" : "#D8AC74"),
-    ...bands.flatMap(([from, to, size]) => {
-      const width = season === "winter" ? size * 0.4 : size;
-      const options: StrokeOptions = {
-        cap: "round",
-        dash: [0.01, size * 0.62],
-      };
-      return [
-        strokePath(
-          createRowPath(from, to, 1),
-          shadeColour(colour, 0.42),
-          width * 1.1,
-          options,
+    fillPath("M0 162H400v28H0Z", season === "winter" ? "#8CAC68" : "#E0BC84"),
+    strokePath(
+      footPositions
+        .map((footX) =>
+          createLinePath(getRowPoint(footX, 0), getRowPoint(footX, 1)),
+        )
+        .join(""),
+      "#6A483860",
+      2.6,
+    ),
+    ...bands.flatMap(([depths, size]) => {
+      const vines = listVines(depths);
+      const leaves = formatPath`m${-size} ${-size * 1.2}h${size * 2}m${-size * 1.4} ${-size * 0.6}h${size * 0.7}`;
+      const trunks = strokePath(
+        createVinePath(
+          vines,
+          formatPath`v${-size * 1.4}m${-size} ${-size * 0.3}l${size} ${size * 0.4}l${size} ${-size * 0.4}`,
         ),
-        strokePath(createRowPath(from, to, 0), colour, width * 0.86, options),
-        strokePath(
-          createRowPath(from, to, -1),
-          mixColours(colour, "#FFF0A0", 0.36),
-          width * 0.4,
-          options,
-        ),
-      ];
+        "#54382A",
+        size * 0.28,
+      );
+      const foliage = createVinePath(vines, leaves);
+      return season === "winter"
+        ? [trunks]
+        : [
+            trunks,
+            strokePath(
+              foliage,
+              shadeColour(colour, 0.3),
+              size * 1.1,
+              ROUND_STROKE,
+            ),
+            translateNodes(createPoint(-0.5, -0.7), [
+              strokePath(foliage, colour, size * 0.85, {
+                cap: "round",
+                dash: [0.01, size * 0.8],
+              }),
+            ]),
+          ];
     }),
   ];
 }
@@ -233,17 +267,14 @@ function drawForeground(context: ArtContext): SceneNode[] {
     winter: "#8A8478",
   }[context.season];
   return [
-    strokePath("M0 96 172 107", "#2A3040", 0.45),
-    drawGondolaCabin(createPoint(44, 98.8), 1.35, "#DC3A2C"),
-    drawGondolaCabin(createPoint(98, 102.3), 0.95, "#2A9A68"),
-    drawGondolaCabin(createPoint(136, 104.7), 0.65, "#2278D0"),
-    ...createSteps(16, 386, 9).flatMap((x) =>
-      drawLeafMass(
-        createPoint(x, 159),
-        28,
-        6,
-        FOLIAGE.evergreen[context.season],
-      ),
+    strokePath("M0 96 178 112", "#2A3040", 0.45),
+    drawGondolaCabin(createPoint(44, 100), 1.35, "#DC3A2C"),
+    drawGondolaCabin(createPoint(98, 104.8), 0.95, "#2A9A68"),
+    drawGondolaCabin(createPoint(136, 108.2), 0.65, "#2278D0"),
+    ...drawTreeLine(
+      createRect(0, 156, 400, 5),
+      6,
+      FOLIAGE.evergreen[context.season],
     ),
     ...drawVineyard(context),
     drawHacienda(),
@@ -260,29 +291,33 @@ function drawForeground(context: ArtContext): SceneNode[] {
 }
 
 function drawAndes({ season }: ArtContext): SceneNode[] {
-  const snowLineY = { spring: 88, summer: 62, autumn: 74, winter: 108 }[season];
+  const snowLineY = { spring: 80, summer: 62, autumn: 72, winter: 98 }[season];
+  return drawMountainRange(
+    [
+      [0, 96],
+      [26, 84],
+      [56, 96],
+      [96, 82],
+      [130, 92],
+      [164, 80],
+      [192, 58],
+      [206, 64],
+      [226, 44],
+      [256, 66],
+      [296, 42],
+      [308, 48],
+      [328, 28],
+      [356, 54],
+      [378, 42],
+      [400, 56],
+    ],
+    { baseY: 140, colour: "#7C80B4", snowLineY, roughness: 1.7 },
+  );
+}
+
+function drawBackdrop(context: ArtContext): SceneNode[] {
   return [
-    ...drawMountainRange(
-      [
-        [0, 96],
-        [26, 84],
-        [56, 96],
-        [96, 82],
-        [130, 92],
-        [164, 80],
-        [192, 58],
-        [206, 64],
-        [226, 44],
-        [256, 66],
-        [296, 42],
-        [308, 48],
-        [328, 28],
-        [356, 54],
-        [378, 42],
-        [400, 56],
-      ],
-      { baseY: 140, colour: "#7C80B4", snowLineY, roughness: 1.7 },
-    ),
+    ...drawAndes(context),
     ...drawMountainRange(
       [
         [0, 118],
@@ -297,20 +332,19 @@ function drawAndes({ season }: ArtContext): SceneNode[] {
       ],
       { baseY: 158, colour: "#8E7890" },
     ),
+    drawCityLights(createRect(0, 124, 400, 22), 160),
+    fillRect(createRect(0, 154, 400, 10), "#3F6A50"),
   ];
 }
 
 export const santiagoFace = defineCity({
-  focusX: 266,
+  focusX: 270,
   horizonY: 100,
   groundY: GROUND_Y,
-  drawBackdrop: (context) => [
-    ...drawAndes(context),
-    drawCityLights(createRect(0, 124, 400, 22), 240),
-    fillRect(createRect(0, 154, 400, 10), "#3F6A50"),
-  ],
+  drawBackdrop,
   drawLandmarks: (context) => [
-    ...drawSanCristobal(context),
+    ...drawHazeVeil(drawAndes(context), 28, 120),
+    translateNodes(createPoint(6, 6), drawSanCristobal(context)),
     drawGranTorre(),
     drawEntelTower(),
     ...drawDowntown(),

@@ -25,6 +25,7 @@ import { drawSkyline } from "./parts/curtainWalls";
 import { drawFeatherPalm } from "./parts/featherPalm";
 import { drawBirds } from "./parts/figures";
 import { drawFloweringShrub } from "./parts/floweringShrub";
+import { drawHazeVeil } from "./parts/hazeVeil";
 import {
   createSteps,
   drawColumns,
@@ -33,11 +34,12 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
-import { drawLeafMass, FOLIAGE, getGrassColour } from "./parts/plants";
+import { FOLIAGE, getGrassColour } from "./parts/plants";
 import { drawRoofscape } from "./parts/roofscape";
 import { createRoundShading, shadeColour } from "./parts/shading";
 import { drawStringLights } from "./parts/streetLife";
 import { drawHills, drawMountainRange } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -179,27 +181,31 @@ function drawWindTurbine(x: number, y: number): SceneNode {
   );
 }
 
+function drawRanges({ season }: ArtContext): SceneNode[] {
+  return drawMountainRange(
+    [
+      [0, 94],
+      [36, 84],
+      [80, 92],
+      [124, 82],
+      [160, 88],
+      [196, 70],
+      [236, 78],
+      [274, 62],
+      [320, 74],
+      [400, 60],
+    ],
+    {
+      baseY: WATER_Y,
+      colour: "#7C98BC",
+      snowLineY: season === "winter" ? 76 : undefined,
+    },
+  );
+}
+
 function drawBackdrop(context: ArtContext): SceneNode[] {
   return [
-    ...drawMountainRange(
-      [
-        [0, 94],
-        [36, 84],
-        [80, 92],
-        [124, 82],
-        [160, 88],
-        [196, 70],
-        [236, 78],
-        [274, 62],
-        [320, 74],
-        [400, 60],
-      ],
-      {
-        baseY: WATER_Y,
-        colour: "#7C98BC",
-        snowLineY: context.season === "winter" ? 76 : undefined,
-      },
-    ),
+    ...drawRanges(context),
     drawHills(
       [
         [0, 104],
@@ -226,9 +232,6 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       width: 0.5,
       seed: 3,
     }),
-    ...drawMountVictoria(context),
-    fillPath("M0 160H240V126H400v64H0Z", "#2E6448"),
-    ...drawTrack(context),
   ];
 }
 
@@ -248,7 +251,7 @@ function drawMountVictoria(context: ArtContext): SceneNode[] {
     drawWindTurbine(338, 58),
     drawWindTurbine(362, 47),
     fillPath(
-      "M240 126Q290 92 320 66t80-22v96H240Z",
+      "M236 164V130Q290 92 320 66t80-22v120Z",
       shadeColour(FOLIAGE.evergreen[context.season], 0.1),
     ),
     ...rows.flatMap(([x, leftY, rightY]) => [
@@ -296,16 +299,12 @@ function drawForeground(context: ArtContext): SceneNode[] {
   return [
     drawFerry(),
     drawSailboat(createPoint(140, 122), 0.6, "#E2573F"),
-    ...drawSkyline(createRect(-2, 130, 112, 36), "#DCE0E4", 12),
-    ...drawParliamentHouse(),
-    ...[
-      [30, 170, 40],
-      [104, 170, 42],
-      [176, 168, 36],
-    ].flatMap(([x, y, radius]) =>
-      drawLeafMass(createPoint(x, y), radius, 12, FOLIAGE.evergreen[season]),
-    ),
-    ...drawFloweringShrub(createPoint(254, 148), 15, 12, blossomColour),
+    fillPath("M0 162H250l14-36H400v64H0Z", "#2E6448"),
+    ...drawTreeLine(createRect(0, 162, 250, 14), 9, FOLIAGE.evergreen[season]),
+    ...drawTrack(context),
+
+    ...drawFloweringShrub(createPoint(258, 134), 14, 13, blossomColour),
+    drawCableCar(),
     ...drawFloweringShrub(createPoint(84, 184), 36, 11, blossomColour),
     ...drawFeatherPalm(createPoint(24, 192), 44, { ...fern, lean: 4 }),
     ...drawFloweringShrub(createPoint(326, 181), 38, 13, blossomColour),
@@ -315,10 +314,15 @@ function drawForeground(context: ArtContext): SceneNode[] {
 }
 
 export const wellingtonFace = defineCity({
-  focusX: 270,
+  focusX: 268,
   horizonY: 92,
   groundY: 162,
   drawBackdrop,
-  drawLandmarks: () => [markFloodlit([drawBeehive()]), drawCableCar()],
+  drawLandmarks: (context) => [
+    ...drawHazeVeil(drawRanges(context), 60, 108),
+    ...drawMountVictoria(context),
+    ...drawSkyline(createRect(-2, 130, 112, 36), "#DCE0E4", 12),
+    markFloodlit([...drawParliamentHouse(), drawBeehive()]),
+  ],
   drawForeground,
 });
