@@ -254,16 +254,16 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...drawDunes(context),
     markEmissive([
       translateNodes(
-        createPoint(128, 176),
+        createPoint(160, 176),
         [drawLightPool(ORIGIN, 90, "#FFA850", 0.5)],
         1,
         0.2,
       ),
     ]),
     markFloodlit([
-      drawCamel(createPoint(76, 176), 0.85, "#1F7A78"),
-      drawCamel(createPoint(112, 178), 0.95, "#C8302E", true),
-      drawCamel(createPoint(152, 181), 1.1, "#C8302E", true),
+      drawCamel(createPoint(122, 175), 0.85, "#1F7A78"),
+      drawCamel(createPoint(160, 178), 0.95, "#C8302E", true),
+      drawCamel(createPoint(202, 182), 1.1, "#C8302E", true),
     ]),
     ...drawFeatherPalm(createPoint(22, 178), 56, { lean: 5 }),
     ...drawFeatherPalm(createPoint(388, 186), 72, {

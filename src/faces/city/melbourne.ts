@@ -281,9 +281,9 @@ function drawSouthbank(): SceneNode[] {
 function drawTram(): SceneNode {
   const glass =
     "M-48-25h5v10h-6ZM-40-25h7v10h-7ZM-31-25h7v10h-7ZM-22-25h7v10h-7ZM-3-25h6v10h-6ZM15-25h7v10h-7ZM24-25h7v10h-7ZM33-25h7v10h-7ZM43-25h5l1 10h-6Z";
-  return translateNodes(createPoint(186, 182), [
+  return translateNodes(createPoint(200, 182), [
     fillPath("M-52 0H52l8 3H-44Z", CAST_SHADOW),
-    strokePath("M-8-33-38-51", "#22283A", 0.8),
+    strokePath("M-8-33-38-51.4", "#22283A", 0.8),
     strokePath(
       "M-36-3h.01M-25-3h.01M25-3h.01M36-3h.01",
       "#1C1E28",

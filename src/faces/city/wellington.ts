@@ -62,7 +62,7 @@ function drawBeehive(): SceneNode {
     return [
       strokePath(createRingPath(radius - 1.4, y - 3), "#34384A", 6),
       markEmissive([
-        strokePath(createRingPath(radius - 1.4, y - 3), "#E8902A", 6),
+        strokePath(createRingPath(radius - 1.4, y - 3), "#A84E1E", 6),
       ]),
       strokePath(fins.join(""), createRoundShading(CONCRETE, 0, radius), 0.8),
       strokePath(

@@ -17,7 +17,7 @@ export function drawCamel(
   blanketColour: Colour,
   hasRider = false,
 ): SceneNode {
-  const coat = "#9A6238";
+  const coat = "#7E4A2A";
   const rider = [
     fillPath(
       "M-4.6-23q0-7 2.6-8q2.4.4 2.6 4l3 2-2.4.6L1-17h-2l-.6-5Z",
