@@ -6,7 +6,7 @@ import type { PermissionStatus } from "../../core/platform/types";
 import { pomodoroPrefsAtom, SESSION_ATOMS } from "../timers/atoms";
 import { sampleClock } from "../timers/services/session";
 import type { AlertSources } from "./services/alertPlan";
-import { planAlerts } from "./services/alertPlan";
+import { isAlertWithdrawn, planAlerts } from "./services/alertPlan";
 import { createAlertScheduler } from "./services/alertScheduler";
 
 const alertSchedulerAtom = atom((get) =>
@@ -25,13 +25,15 @@ export const alertSourcesAtom = atom((get): AlertSources => ({
 export const syncAlertsAtom = atom(null, async (get, set) => {
   const { clock, notifier } = get(servicesAtom);
   set(alertPermissionAtom, await notifier.permission());
-  await get(alertSchedulerAtom).reconcile(() =>
-    get(alertPermissionAtom) === "granted"
-      ? planAlerts(get(alertSourcesAtom), {
-          sample: sampleClock(clock),
-          timeZone: clock.getTimeZone(),
-        })
-      : [],
+  await get(alertSchedulerAtom).reconcile(
+    () =>
+      get(alertPermissionAtom) === "granted"
+        ? planAlerts(get(alertSourcesAtom), {
+            sample: sampleClock(clock),
+            timeZone: clock.getTimeZone(),
+          })
+        : [],
+    (id) => isAlertWithdrawn(id, get(alertSourcesAtom)),
   );
 });
 

@@ -376,3 +376,13 @@ describe("Pomodoro", () => {
     }
   });
 });
+
+test.each(["Pause", "Cancel"])(
+  "%s in the last half second removes the alert",
+  async (action) => {
+    await startPreset("1 min");
+    await advanceTimers(MINUTE - 200);
+    await press(action);
+    expect(phone.device.getState().notifications).toEqual({});
+  },
+);

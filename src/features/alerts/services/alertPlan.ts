@@ -144,3 +144,14 @@ export function planAlerts(
     ...planBinReminders(sources.binSchedules, maxReminderCount, context),
   ];
 }
+
+/** Returns true if `id` belongs to a timer or Pomodoro that the user has paused or reset. */
+export function isAlertWithdrawn(
+  id: string,
+  { timer, pomodoro }: AlertSources,
+): boolean {
+  return [timer, pomodoro].some(
+    ({ kind, state }) =>
+      id.startsWith(kind) && (state === "paused" || state === "idle"),
+  );
+}

@@ -5,8 +5,14 @@ import type { Services } from "../../../core/platform/types";
 import type { Alert } from "./alertPlan";
 
 export interface AlertScheduler {
-  /** Makes the pending notifications equal the plan. Calls run one at a time, and each creates its plan when its turn comes. */
-  reconcile(createPlan: () => Alert[]): Promise<void>;
+  /**
+   * Makes the pending notifications equal the plan. Calls run one at a time, and each creates its plan when its turn comes.
+   * An unplanned alert that is due is cancelled only if `isWithdrawn` returns true for its id.
+   */
+  reconcile(
+    createPlan: () => Alert[],
+    isWithdrawn?: (id: string) => boolean,
+  ): Promise<void>;
 }
 
 /** Notifier cannot list what is pending, so each id and its `fireAt` are stored for the next launch. */
@@ -43,7 +49,10 @@ export function createAlertScheduler({
   const scheduledAlerts = new Map<string, Alert>();
   const enqueue = createSerialQueue();
 
-  async function applyPlan(createPlan: () => Alert[]): Promise<void> {
+  async function applyPlan(
+    createPlan: () => Alert[],
+    isWithdrawn?: (id: string) => boolean,
+  ): Promise<void> {
     const pendingJson = (await preferences.getItem(PENDING_ALERTS_KEY)) ?? "{}";
     const pendingAlerts = parsePendingAlerts(pendingJson);
     const plan = createPlan();
@@ -57,7 +66,8 @@ export function createAlertScheduler({
       }
       scheduledAlerts.delete(id);
       // An alert that is due stays, so that a finish in the foreground still sounds.
-      if (fireAt > clock.getNowMs() + FIRE_AT_TOLERANCE_MS) {
+      const isDue = fireAt <= clock.getNowMs() + FIRE_AT_TOLERANCE_MS;
+      if (!isDue || isWithdrawn?.(id)) {
         await notifier.cancel(id);
       }
     }
@@ -74,5 +84,8 @@ export function createAlertScheduler({
     }
   }
 
-  return { reconcile: (createPlan) => enqueue(() => applyPlan(createPlan)) };
+  return {
+    reconcile: (createPlan, isWithdrawn) =>
+      enqueue(() => applyPlan(createPlan, isWithdrawn)),
+  };
 }
