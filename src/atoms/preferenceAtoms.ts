@@ -26,6 +26,9 @@ export const isCalendarEnabledAtom = atom(
 export const favouriteDesignIdsAtom = atom(
   (get) => get(preferencesAtom).favouriteDesignIds,
 );
+export const pendingAssignmentsAtom = atom(
+  (get) => get(preferencesAtom).pendingAssignments,
+);
 
 /** The default for new assignments, and the format of the app's own times. */
 export const hour24Atom = atom((get) => {

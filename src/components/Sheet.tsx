@@ -4,8 +4,8 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { useSetAtom } from "jotai";
-import type { PropsWithChildren } from "react";
-import { useEffect } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   BackHandler,
@@ -22,12 +22,17 @@ import { radius, spacing } from "../app/spacing";
 import { openSheetCountAtom } from "../atoms/sheetAtoms";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { SheetFooter, SheetFooterContext } from "./SheetFooter";
 
 const MAX_SHEET_WIDTH = 520;
+/** With larger text a pinned footer would fill the sheet, so it scrolls with the content. */
+const MAX_PINNED_FONT_SCALE = 1.3;
 const EXIT_ANIMATION = FadeOut.duration(160);
 
 interface SheetProps extends PropsWithChildren {
   title: string;
+  /** The main actions, which stay in view while `children` scroll. */
+  footer: ReactNode;
   onClose(): void;
 }
 
@@ -43,11 +48,12 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 /** Open for as long as it is mounted. Its content renders outside the navigator. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, footer, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
   const setOpenSheetCount = useSetAtom(openSheetCountAtom);
 
   useEffect(() => {
@@ -69,6 +75,24 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     return () => subscription.remove();
   }, [onClose]);
 
+  const backgroundColor = dark ? colors.surface : colors.background;
+  const isFooterPinned = fontScale <= MAX_PINNED_FONT_SCALE;
+  const footerView = (
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[
+        styles.footer,
+        {
+          backgroundColor,
+          borderColor: colors.outlineVariant,
+          paddingBottom: Math.max(insets.bottom, spacing.page),
+        },
+      ]}
+    >
+      {footer}
+    </View>
+  );
+
   return (
     <Portal>
       <Animated.View
@@ -79,45 +103,53 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          enablePanDownToClose
-          topInset={insets.top + spacing.md}
-          backdropComponent={Backdrop}
-          handleComponent={null}
-          backgroundComponent={null}
-          style={[
-            styles.sheet,
-            {
-              backgroundColor: dark ? colors.surface : colors.background,
-              boxShadow: `0 0 0 1px ${colors.outlineVariant}`,
-              marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2),
-            },
-          ]}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <View
-              style={[
-                styles.content,
-                { paddingBottom: insets.bottom + spacing.page },
-              ]}
-            >
-              <View style={styles.header}>
-                <AppText
-                  role="heading"
-                  variant="headlineMedium"
-                  style={styles.title}
-                >
-                  {title}
-                </AppText>
-                <IconButton label={t("close")} icon="close" onPress={onClose} />
+        <SheetFooterContext.Provider value={footerView}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole="none"
+            enablePanDownToClose
+            topInset={insets.top + spacing.md}
+            backdropComponent={Backdrop}
+            footerComponent={isFooterPinned ? SheetFooter : undefined}
+            handleComponent={null}
+            backgroundComponent={null}
+            style={[
+              styles.sheet,
+              {
+                backgroundColor,
+                boxShadow: `0 0 0 1px ${colors.outlineVariant}`,
+                marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2),
+              },
+            ]}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView>
+              <View style={styles.content}>
+                <View style={styles.header}>
+                  <AppText
+                    role="heading"
+                    variant="headlineMedium"
+                    maxFontSizeMultiplier={1.4}
+                    style={styles.title}
+                  >
+                    {title}
+                  </AppText>
+                  <IconButton
+                    label={t("close")}
+                    icon="close"
+                    onPress={onClose}
+                  />
+                </View>
+                {children}
               </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+              {isFooterPinned ? (
+                <View style={{ height: footerHeight }} />
+              ) : (
+                footerView
+              )}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SheetFooterContext.Provider>
       </Animated.View>
     </Portal>
   );
@@ -128,7 +160,16 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.face,
     borderTopRightRadius: radius.face,
   },
-  content: { gap: spacing.page, padding: spacing.page },
+  content: {
+    gap: spacing.page,
+    padding: spacing.page,
+  },
+  footer: {
+    borderTopWidth: 1,
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.page,
+  },
   header: {
     flexDirection: "row",
     alignItems: "center",

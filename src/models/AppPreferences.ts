@@ -1,5 +1,7 @@
 import * as v from "valibot";
 
+import { surfaceAssignmentSchema } from "./SurfaceAssignment";
+
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 export const HOUR_FORMATS = ["system", "hour12", "hour24"] as const;
 
@@ -9,6 +11,8 @@ const appPreferencesSchema = v.object({
   hourFormat: v.fallback(v.picklist(HOUR_FORMATS), "system"),
   isCalendarEnabled: v.fallback(v.boolean(), false),
   favouriteDesignIds: v.fallback(v.array(v.string()), []),
+  /** The choice that led to a purchase which awaits approval. */
+  pendingAssignments: v.fallback(v.array(surfaceAssignmentSchema), []),
 });
 
 export type AppPreferences = v.InferOutput<typeof appPreferencesSchema>;

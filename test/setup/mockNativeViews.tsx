@@ -19,6 +19,13 @@ jest.mock("../../src/rendering/LiveFace", () => ({
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+  default: ({ children, footerComponent: Footer }) => (
+    <>
+      {children}
+      {Footer && <Footer />}
+    </>
+  ),
+  BottomSheetFooter: ({ children }) => children,
 }));
 
 setUpTests();

@@ -100,3 +100,47 @@ test("an older Android phone is told about the lock screen before paying", async
     screen.getByText(/can’t show widgets on its lock screen/),
   ).toBeOnTheScreen();
 });
+
+describe("a purchase that is approved after the sheet closed", () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createFakePhone({ storeOutcome: "pending" });
+    await openProSheet(phone);
+    await press(BUY);
+    await press("Close");
+  });
+
+  async function approvePurchase() {
+    act(() => phone.device.update({ purchase: "owned" }));
+    await advanceTimers();
+    await advanceTimers();
+  }
+
+  test("applies the choice", async () => {
+    await approvePurchase();
+    expect(readAssignment(phone, "widget_l").designId).toBe("gauge-redline");
+  });
+
+  test("applies the choice at the next launch", async () => {
+    screen.unmount();
+    phone.device.update({ purchase: "owned" });
+    await renderApp({ phone });
+    await advanceTimers();
+    expect(readAssignment(phone, "widget_l").designId).toBe("gauge-redline");
+  });
+
+  test("keeps a design that was chosen in the meantime", async () => {
+    screen.unmount();
+    await renderApp({
+      phone,
+      path: "design/gauge-grand-tourer?surface=widget_l",
+    });
+    await press("Use for…");
+    await press("Use Grand Tourer");
+    await approvePurchase();
+    expect(readAssignment(phone, "widget_l").designId).toBe(
+      "gauge-grand-tourer",
+    );
+  });
+});

@@ -61,6 +61,7 @@ export function DesignActions({
         <ProSheet
           design={design}
           onUnlocked={flow.applyChoice}
+          onAwaitingApproval={flow.deferChoice}
           onClose={flow.closeSheet}
         />
       )}

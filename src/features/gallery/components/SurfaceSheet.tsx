@@ -47,7 +47,20 @@ export function SurfaceSheet({
   }
 
   return (
-    <Sheet title={t("use.title")} onClose={onClose}>
+    <Sheet
+      title={t("use.title")}
+      footer={
+        <Button
+          label={t("use.confirm", { name: design.name })}
+          variant="filled"
+          icon={surfaces.some(isLocked) ? "lock-outline" : undefined}
+          isDisabled={surfaces.length === 0}
+          isPending={isPending}
+          onPress={onConfirm}
+        />
+      }
+      onClose={onClose}
+    >
       {needsSample(design, snapshot) && (
         <Banner icon="information-outline" message={t("use.sampleWarning")} />
       )}
@@ -67,14 +80,6 @@ export function SurfaceSheet({
             />
           ))}
       </ListSection>
-      <Button
-        label={t("use.confirm", { name: design.name })}
-        variant="filled"
-        icon={surfaces.some(isLocked) ? "lock-outline" : undefined}
-        isDisabled={surfaces.length === 0}
-        isPending={isPending}
-        onPress={onConfirm}
-      />
     </Sheet>
   );
 }

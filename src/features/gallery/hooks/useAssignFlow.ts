@@ -8,6 +8,7 @@ import { showNotice } from "../../../components/toasts";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import type { Design } from "../../../models/Design";
 import type { Surface } from "../../../models/Surface";
+import { deferAssignmentsAtom } from "../../pro/pendingAssignmentAtoms";
 import type { DesignDraft } from "../services/designDraft";
 import { createAssignment } from "../services/designDraft";
 import { isDesignFree } from "../services/designFilter";
@@ -20,14 +21,20 @@ export function useAssignFlow(
 ) {
   const { t } = useTranslation("gallery");
   const assignDesign = useSetAtom(assignDesignAtom);
+  const deferAssignments = useSetAtom(deferAssignmentsAtom);
   const isLocked = !useAtomValue(isProAtom) && !isDesignFree(design);
   const [openSheet, setOpenSheet] = useState<"surfaces" | "pro">();
   const [surfaces, setSurfaces] = useState<Surface[]>([]);
 
+  const assignments = surfaces.map((surface) =>
+    createAssignment(design, surface, draft),
+  );
+  const { run: deferChoice } = useAsyncAction(() =>
+    deferAssignments(assignments),
+  );
+
   const { run: applyChoice, isPending } = useAsyncAction(async () => {
-    const result = await assignDesign(
-      surfaces.map((surface) => createAssignment(design, surface, draft)),
-    ).catch((error) => {
+    const result = await assignDesign(assignments).catch((error) => {
       // The Pro sheet may be open, and only this one can retry.
       setOpenSheet("surfaces");
       throw error;
@@ -51,6 +58,7 @@ export function useAssignFlow(
     setSurfaces,
     startFlow,
     applyChoice,
+    deferChoice,
     closeSheet: () => setOpenSheet(undefined),
   };
 }

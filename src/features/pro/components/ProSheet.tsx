@@ -3,7 +3,6 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../../app/spacing";
 import { isProAtom } from "../../../atoms/entitlementAtoms";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
@@ -23,16 +22,24 @@ interface ProSheetProps {
   design?: Design;
   /** Called once, whether Pro arrives by purchase, restore or a later approval. */
   onUnlocked(): void;
+  /** Called even if the sheet has closed by the time that the store answers. */
+  onAwaitingApproval?(): void;
   onClose(): void;
 }
 
-export function ProSheet({ design, onUnlocked, onClose }: ProSheetProps) {
+export function ProSheet({
+  design,
+  onUnlocked,
+  onAwaitingApproval,
+  onClose,
+}: ProSheetProps) {
   const { t } = useTranslation("pro");
   const { platform } = useServices().widgetBridge.getCapabilities();
   const context = usePreviewContext();
   const isPro = useAtomValue(isProAtom);
   const { price, reloadPrice } = usePrice();
-  const { runAction, pendingAction, outcome } = useStoreActions();
+  const { runAction, pendingAction, outcome } =
+    useStoreActions(onAwaitingApproval);
   const hasUnlockedRef = useRef(false);
 
   useEffect(() => {
@@ -62,22 +69,28 @@ export function ProSheet({ design, onUnlocked, onClose }: ProSheetProps) {
     price.status === "unavailable" && !pendingAction
       ? "unavailable"
       : undefined;
+  const footer = (
+    <>
+      <StoreOutcomeBanner outcome={outcome ?? priceOutcome} />
+
+      <Button
+        label={getBuyLabel()}
+        variant="filled"
+        isPending={price.status === "loading" || pendingAction === "buy"}
+        isDisabled={
+          price.status === "loading" || outcome === "awaitingApproval"
+        }
+        onPress={buyPro}
+      />
+    </>
+  );
+
   return (
-    <Sheet title={t("title")} onClose={onClose}>
+    <Sheet title={t("title")} footer={footer} onClose={onClose}>
       <ProShowcase design={design} context={context} />
       <ProBenefits />
       <LockSupportNotice />
-      <StoreOutcomeBanner outcome={outcome ?? priceOutcome} />
-      <View style={styles.actions}>
-        <Button
-          label={getBuyLabel()}
-          variant="filled"
-          isPending={price.status === "loading" || pendingAction === "buy"}
-          isDisabled={
-            price.status === "loading" || outcome === "awaitingApproval"
-          }
-          onPress={buyPro}
-        />
+      <View>
         <Button
           label={t("restore")}
           variant="text"
@@ -92,7 +105,4 @@ export function ProSheet({ design, onUnlocked, onClose }: ProSheetProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { gap: spacing.xs },
-  note: { textAlign: "center" },
-});
+const styles = StyleSheet.create({ note: { textAlign: "center" } });

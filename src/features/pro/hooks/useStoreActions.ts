@@ -31,7 +31,7 @@ function getOutcome(
 }
 
 /** Runs one purchase or restore at a time. A cancelled purchase has no outcome. */
-export function useStoreActions() {
+export function useStoreActions(onAwaitingApproval?: () => void) {
   const { billing } = useServices();
   const applyStoreAnswer = useSetAtom(applyStoreAnswerAtom);
   const [lastAction, setLastAction] = useState<StoreAction>();
@@ -45,6 +45,9 @@ export function useStoreActions() {
     }));
     if (answer.status === "cancelled") {
       return;
+    }
+    if (answer.status === "pending") {
+      onAwaitingApproval?.();
     }
     try {
       await applyStoreAnswer(answer);
