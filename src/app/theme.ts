@@ -1,7 +1,8 @@
 import type { Theme as NavigationTheme } from "@react-navigation/native";
 import { DefaultTheme } from "@react-navigation/native";
 import type { MD3Theme } from "react-native-paper";
-import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing that bundles every component.
+import { DefaultTheme as PaperTheme } from "react-native-paper";
 
 import { typography } from "./typography";
 
@@ -20,12 +21,12 @@ export interface Palette {
 }
 
 export function createTheme(palette: Palette, isDark: boolean): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...PaperTheme,
+    dark: isDark,
     fonts: typography,
     colors: {
-      ...base.colors,
+      ...PaperTheme.colors,
       primary: palette.brass,
       onPrimary: palette.onBrass,
       primaryContainer: palette.brassTint,
@@ -115,7 +116,7 @@ export const redNightTheme = createTheme(
     card: "#100000",
     recess: "#240000",
     text: "#FF0000",
-    secondaryText: "#F00000",
+    secondaryText: "#FC0000",
     hairline: "#520000",
     brass: "#FF0000",
     onBrass: "#000000",

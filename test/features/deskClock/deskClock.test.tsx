@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions, StyleSheet } from "react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
 
 import { updateDeskSettingsAtom } from "../../../src/atoms/deskSettingsAtoms";
 import { addWorldTimeAtom } from "../../../src/atoms/worldTimeAtoms";
@@ -26,6 +27,11 @@ jest.mock("../../../src/rendering/LiveFace", () => ({
 const NIGHT = { now: "2027-01-15T23:00:00Z" };
 const TOKYO = [addWorldTimeAtom, "Asia/Tokyo", "Tokyo"];
 const PARIS = [addWorldTimeAtom, "Europe/Paris", "Paris"];
+const MINUTE_TIMER = [
+  updateSessionAtom,
+  "timer",
+  (session, sample) => startTimer(session, 60_000, sample),
+];
 const PORTRAIT = Dimensions.get("window");
 
 let phone;
@@ -117,11 +123,17 @@ describe("display", () => {
     [900, 1],
   ])(
     "a drag to x = %i of 200 sets brightness %d",
-    async (locationX, expected) => {
+    async (offsetX, expected) => {
       await openDeskClock();
       const slider = screen.getByLabelText("Dimmed brightness");
       fireEvent(slider, "layout", { nativeEvent: { layout: { width: 200 } } });
-      fireEvent(slider, "responderMove", { nativeEvent: { locationX } });
+      fireEvent(slider, "responderGrant", {
+        nativeEvent: { locationX: 10, pageX: 70 },
+      });
+      // Android reports `locationX` within whichever view the finger has moved onto.
+      fireEvent(slider, "responderMove", {
+        nativeEvent: { locationX: 3, pageX: 60 + offsetX },
+      });
       await advanceTimers();
       expect(getDeviceState().brightness).toBe(expected);
     },
@@ -130,7 +142,7 @@ describe("display", () => {
   test("a screen reader can step the dim level", async () => {
     await openDeskClock();
     fireEvent(
-      screen.getByLabelText("Dimmed brightness"),
+      screen.getByRole("adjustable", { name: "Dimmed brightness" }),
       "accessibilityAction",
       { nativeEvent: { actionName: "decrement" } },
     );
@@ -146,6 +158,19 @@ describe("controls", () => {
     expect(screen.queryByText("Red mode")).toBeNull();
     await press("Show controls");
     expect(screen.getByText("Red mode")).toBeVisible();
+  });
+
+  test("leave the clock only the height that their panel does not cover", async () => {
+    await openDeskClock();
+    fireEvent(screen.getByTestId("desk-panel"), "layout", {
+      nativeEvent: { layout: { height: 300 } },
+    });
+    await advanceTimers(1000);
+    const [{ translateY }, { scale }] = getAnimatedStyle(
+      screen.getByTestId("controls-inset"),
+    ).transform;
+    const contentBottom = (PORTRAIT.height * (1 + scale)) / 2 + translateY;
+    expect(contentBottom).toBeLessThan(PORTRAIT.height - 300);
   });
 
   test("stay when a screen reader opened them", async () => {
@@ -183,13 +208,24 @@ describe("face", () => {
     expect(getTransform()).not.toEqual(before);
   });
 
+  test("is not rendered again by a running timer", async () => {
+    await openDeskClock([MINUTE_TIMER]);
+    await press("Hide controls");
+    LiveFace.mockClear();
+    await advanceTimers(10_000);
+    expect(screen.getByText("00:50")).toBeVisible();
+    expect(LiveFace).not.toHaveBeenCalled();
+  });
+
+  test("says so when a timer ends", async () => {
+    await openDeskClock([MINUTE_TIMER]);
+    await advanceTimers(61_000);
+    expect(screen.getByText("Time’s up")).toBeVisible();
+  });
+
   test("shows a running timer and Pomodoro", async () => {
     await openDeskClock([
-      [
-        updateSessionAtom,
-        "timer",
-        (session, sample) => startTimer(session, 60_000, sample),
-      ],
+      MINUTE_TIMER,
       [
         updateSessionAtom,
         "pomodoro",

@@ -4,20 +4,29 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-/** The heights, in points, that the controls cover. */
-const COVERED_HEIGHTS = {
-  wide: { top: 0, bottom: 92 },
-  tall: { top: 40, bottom: 140 },
-};
+import { spacing } from "../../../app/spacing";
+
+/** The close button's height in portrait. In landscape it is beside the content. */
+const CLOSE_BUTTON_HEIGHT = 44;
+
+interface ControlsInsetProps extends PropsWithChildren {
+  isActive: boolean;
+  /** The measured height of the control panel, which grows with the text size. */
+  panelHeight: number;
+}
 
 /** Scales its children clear of the controls while they show. A transform spares the face a new layout and repaint. */
 export function ControlsInset({
   isActive,
+  panelHeight,
   children,
-}: PropsWithChildren<{ isActive: boolean }>) {
+}: ControlsInsetProps) {
   const { width, height } = useWindowDimensions();
-  const { top, bottom } = COVERED_HEIGHTS[width > height ? "wide" : "tall"];
+  const insets = useSafeAreaInsets();
+  const top = width > height ? 0 : insets.top + CLOSE_BUTTON_HEIGHT;
+  const bottom = insets.bottom + spacing.md + panelHeight;
   const inset = useAnimatedStyle(() => ({
     transform: [
       { translateY: withTiming(isActive ? (top - bottom) / 2 : 0) },
@@ -25,7 +34,9 @@ export function ControlsInset({
     ],
   }));
   return (
-    <Animated.View style={[styles.container, inset]}>{children}</Animated.View>
+    <Animated.View testID="controls-inset" style={[styles.container, inset]}>
+      {children}
+    </Animated.View>
   );
 }
 

@@ -5,9 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "../../../app/spacing";
 import { worldTimesAtom } from "../../../atoms/worldTimeAtoms";
 import type { ClockReading } from "../../../core/platform/createMinuteTicker";
-import { SESSION_ATOMS } from "../../timers/atoms";
-import { isActiveSession } from "../../timers/services/session";
 import { useDeskInput } from "../hooks/useDeskInput";
+import { useDeskSessions } from "../hooks/useDeskSessions";
 import { getDriftOffset, MAX_DRIFT } from "../services/burnInDrift";
 import { DeskFace } from "./DeskFace";
 import { SessionBadge } from "./SessionBadge";
@@ -27,9 +26,7 @@ export function DeskContent({
   const insets = useSafeAreaInsets();
   const input = useDeskInput(reading);
   const worldTimes = useAtomValue(worldTimesAtom);
-  const timer = useAtomValue(SESSION_ATOMS.timer);
-  const pomodoro = useAtomValue(SESSION_ATOMS.pomodoro);
-  const sessions = [timer, pomodoro].filter(isActiveSession);
+  const sessions = useDeskSessions();
   const drift = getDriftOffset(reading.nowMs);
   const isWide = width > height;
 

@@ -26,6 +26,7 @@ interface DeskControlsProps {
   nightMode: NightMode;
   onInteract(): void;
   onOpenWorldTimes(): void;
+  onPanelLayout(height: number): void;
 }
 
 function ControlTile({ icon, label, isOn, onPress }: ControlTileProps) {
@@ -47,7 +48,7 @@ function ControlTile({ icon, label, isOn, onPress }: ControlTileProps) {
       <Icon name={icon} tone={isOn ? "accent" : "secondary"} />
       <AppText
         variant="bodySmall"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.25}
         style={styles.tileLabel}
       >
         {label}
@@ -60,6 +61,7 @@ export function DeskControls({
   nightMode,
   onInteract,
   onOpenWorldTimes,
+  onPanelLayout,
 }: DeskControlsProps) {
   const { t } = useTranslation("deskClock");
   const navigation = useNavigation();
@@ -106,7 +108,11 @@ export function DeskControls({
           onPress={navigation.goBack}
         />
       </Card>
-      <Card style={[styles.panel, isWide && styles.widePanel]}>
+      <Card
+        testID="desk-panel"
+        onLayout={({ nativeEvent }) => onPanelLayout(nativeEvent.layout.height)}
+        style={[styles.panel, isWide && styles.widePanel]}
+      >
         <View style={isWide && styles.wideLadder}>
           <DimLevelLadder
             dimLevel={nightMode.dimLevel}

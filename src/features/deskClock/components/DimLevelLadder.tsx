@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { GestureResponderEvent } from "react-native";
 import { StyleSheet, View } from "react-native";
@@ -26,6 +26,7 @@ export function DimLevelLadder({
   const { t } = useTranslation("deskClock");
   const { colors } = useTheme();
   const [width, setWidth] = useState(1);
+  const originXRef = useRef(0);
   const currentStep = Math.round(dimLevel * STEP_COUNT);
   const litColour = isActive ? colors.primary : colors.outline;
 
@@ -36,8 +37,15 @@ export function DimLevelLadder({
     }
   }
 
+  // On Android, `locationX` of a move is relative to whichever view is under the finger, so a drag uses `pageX`.
   function selectTouchedStep({ nativeEvent }: GestureResponderEvent) {
-    selectStep(Math.ceil((nativeEvent.locationX / width) * STEP_COUNT));
+    const offsetX = nativeEvent.pageX - originXRef.current;
+    selectStep(Math.ceil((offsetX / width) * STEP_COUNT));
+  }
+
+  function startDrag(event: GestureResponderEvent) {
+    originXRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    selectTouchedStep(event);
   }
 
   return (
@@ -50,7 +58,8 @@ export function DimLevelLadder({
       />
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t("dimLevel")}
         aria-valuemin={0}
         aria-valuemax={100}
@@ -63,7 +72,7 @@ export function DimLevelLadder({
         }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
-        onResponderGrant={selectTouchedStep}
+        onResponderGrant={startDrag}
         onResponderMove={selectTouchedStep}
         style={styles.ladder}
       >

@@ -10,6 +10,13 @@ import { useSteppedElapsedMs } from "../../timers/hooks/useElapsedTime";
 import { describeDuration } from "../../timers/services/describeDuration";
 import { formatDuration } from "../../timers/services/duration";
 
+const STATE_ICONS = {
+  idle: "timer-sand",
+  running: "timer-sand",
+  paused: "pause",
+  finished: "bell-ring-outline",
+} as const;
+
 /** The time left on a timer or a Pomodoro phase. */
 export function SessionBadge({ session }: { session: TimerSession }) {
   const { t } = useTranslation("timers");
@@ -19,7 +26,9 @@ export function SessionBadge({ session }: { session: TimerSession }) {
     0,
     (durationMs ?? 0) - useSteppedElapsedMs(session),
   );
-  const name = t(phase ? `pomodoro.phases.${phase}` : "kinds.timer");
+  const activeName = t(phase ? `pomodoro.phases.${phase}` : "kinds.timer");
+  const finishedName = t(phase ? "pomodoro.finished" : "timer.finished");
+  const name = state === "finished" ? finishedName : activeName;
   const label = [
     name,
     t("timeLeft", { duration: describeDuration(remainingMs) }),
@@ -33,11 +42,7 @@ export function SessionBadge({ session }: { session: TimerSession }) {
       aria-label={label}
       style={[styles.badge, { borderColor: colors.outlineVariant }]}
     >
-      <Icon
-        name={state === "paused" ? "pause" : "timer-sand"}
-        size={16}
-        tone="accent"
-      />
+      <Icon name={STATE_ICONS[state]} size={16} tone="accent" />
       <AppText variant="labelSmall" tone="accent" maxFontSizeMultiplier={1.3}>
         {name}
       </AppText>

@@ -31,6 +31,7 @@ export function DeskClockScreen() {
   const nightMode = useNightMode(reading);
   const controls = useControlsVisibility();
   const [isEditingWorldTimes, setIsEditingWorldTimes] = useState(false);
+  const [panelHeight, setPanelHeight] = useState(0);
   const { isDimmed, isRed, dimLevel } = nightMode;
   useDeskDisplay(isDimmed ? dimLevel : null);
 
@@ -52,7 +53,10 @@ export function DeskClockScreen() {
               onPress={controls.toggle}
               style={StyleSheet.absoluteFill}
             />
-            <ControlsInset isActive={controls.isVisible}>
+            <ControlsInset
+              isActive={controls.isVisible}
+              panelHeight={panelHeight}
+            >
               <DeskContent reading={reading} isRed={isRed} />
             </ControlsInset>
             <DimmingOverlay dimLevel={isDimmed ? dimLevel : 1} />
@@ -60,6 +64,7 @@ export function DeskClockScreen() {
               <DeskControls
                 nightMode={nightMode}
                 onInteract={controls.restartTimeout}
+                onPanelLayout={setPanelHeight}
                 onOpenWorldTimes={() => setIsEditingWorldTimes(true)}
               />
             )}

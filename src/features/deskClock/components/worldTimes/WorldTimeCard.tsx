@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.md,
   },
-  name: { flexGrow: 1, flexBasis: 120 },
+  name: { flexGrow: 1, flexBasis: 100 },
   actions: { flexDirection: "row", marginHorizontal: -spacing.md },
   spacer: { flex: 1 },
 });
