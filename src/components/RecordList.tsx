@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +8,8 @@ import { useContentPadding } from "../hooks/useContentPadding";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
+import { ListRow } from "./ListRow";
+import { ListSection } from "./ListSection";
 import { ScrollContent } from "./ScrollContent";
 
 interface RecordListProps<Item> {
@@ -18,6 +21,8 @@ interface RecordListProps<Item> {
   /** Replaces the add button at `maxCount`. */
   limitMessage: string;
   onAdd(): void;
+  /** Leads from the records to a design that shows them. */
+  designLink: { designId: string; title: string; description: string };
 }
 
 /** A virtualised list of cards with an add button and an empty state. */
@@ -29,8 +34,10 @@ export function RecordList<Item extends { id: string }>({
   maxCount,
   limitMessage,
   onAdd,
+  designLink: { designId, ...designLinkText },
 }: RecordListProps<Item>) {
   const padding = useContentPadding();
+  const navigation = useNavigation();
   if (records.length === 0) {
     return (
       <ScrollContent>
@@ -57,10 +64,24 @@ export function RecordList<Item extends { id: string }>({
           <Banner icon="information-outline" message={limitMessage} />
         )
       }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <ListSection>
+            <ListRow
+              icon="widgets-outline"
+              {...designLinkText}
+              onPress={() => navigation.navigate("DesignDetail", { designId })}
+            />
+          </ListSection>
+        </View>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
     />
   );
 }
 
-const styles = StyleSheet.create({ record: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  record: { paddingTop: spacing.md },
+  footer: { paddingTop: spacing.lg },
+});

@@ -186,3 +186,14 @@ describe("editor", () => {
     },
   );
 });
+
+test("the list leads to a design that shows a countdown", async () => {
+  await renderApp({ path: "goals" });
+  await press("Add a countdown");
+  await enterText("Title", "Trip");
+  await press("Save");
+  await press(/^Show it on a widget/);
+  expect(
+    screen.getByRole("button", { name: "Countdown, Trip" }),
+  ).toBeOnTheScreen();
+});

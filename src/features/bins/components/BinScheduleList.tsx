@@ -36,6 +36,11 @@ export function BinScheduleList() {
         title: t("empty.title"),
         message: t("empty.message"),
       }}
+      designLink={{
+        designId: "goal-bin-day",
+        title: t("designLink.title"),
+        description: t("designLink.description"),
+      }}
       addLabel={t("add")}
       maxCount={MAX_BIN_SCHEDULE_COUNT}
       limitMessage={t("limitReached", { limit: MAX_BIN_SCHEDULE_COUNT })}

@@ -36,6 +36,11 @@ export function GoalList() {
         title: t("empty.title"),
         message: t("empty.message"),
       }}
+      designLink={{
+        designId: "goal-days-to-go",
+        title: t("designLink.title"),
+        description: t("designLink.description"),
+      }}
       addLabel={t("add")}
       maxCount={MAX_GOAL_COUNT}
       limitMessage={t("limitReached", { limit: MAX_GOAL_COUNT })}
