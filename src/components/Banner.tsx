@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { radius, spacing } from "../app/spacing";
@@ -15,6 +16,14 @@ interface BannerProps {
 
 export function Banner({ icon, message, action }: BannerProps) {
   const { colors } = useTheme();
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   return (
     <View
       role="alert"

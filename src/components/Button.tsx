@@ -24,6 +24,8 @@ interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isPending?: boolean;
+  /** Limits the label where the button shares a row that cannot wrap. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
@@ -35,6 +37,7 @@ export function Button({
   icon,
   isDisabled,
   isPending,
+  maxFontSizeMultiplier,
   style,
   onPress,
 }: ButtonProps) {
@@ -68,7 +71,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}
-      <AppText variant="labelLarge" tone={tone} style={styles.label}>
+      <AppText
+        variant="labelLarge"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        tone={tone}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

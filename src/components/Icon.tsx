@@ -1,5 +1,5 @@
-import type { MaterialDesignIconsIconName } from "@react-native-vector-icons/material-design-icons";
-import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons";
+import type { MaterialDesignIconsIconName } from "@react-native-vector-icons/material-design-icons/static";
+import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons/static";
 
 import type { Tone } from "./AppText";
 import { useToneColour } from "./AppText";

@@ -8,6 +8,8 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { IconButton } from "./IconButton";
 
+const MAX_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps extends PropsWithChildren {
   title: string;
   isSaving?: boolean;
@@ -35,7 +37,7 @@ export function ScreenHeader({
         role="heading"
         variant="headlineSmall"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.title}
       >
         {title}
@@ -46,6 +48,7 @@ export function ScreenHeader({
           label={t("save")}
           variant="filled"
           isPending={isSaving}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onPress={onSave}
           style={styles.saveButton}
         />

@@ -4,6 +4,7 @@ import { useTheme } from "react-native-paper";
 
 import { MIN_TOUCH_SIZE, radius, spacing } from "../app/spacing";
 import { FONT_FAMILIES } from "../app/typography";
+import { useInputColours } from "../hooks/useInputColours";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 
@@ -15,7 +16,8 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
-  const { colors, dark } = useTheme();
+  const { colors } = useTheme();
+  const inputColours = useInputColours();
   return (
     <View style={[styles.field, { backgroundColor: colors.surfaceVariant }]}>
       <Icon name="magnify" size={20} />
@@ -23,12 +25,11 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.onSurfaceVariant}
-        selectionColor={colors.primary}
-        keyboardAppearance={dark ? "dark" : "light"}
+        {...inputColours}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        disableFullscreenUI
         value={value}
         onChangeText={onChangeText}
         style={[styles.input, { color: colors.onSurface }]}

@@ -10,7 +10,8 @@ export function SheetHost({ children }: PropsWithChildren) {
   const isCovered = useAtomValue(openSheetCountAtom) > 0;
   return (
     <Portal.Host>
-      <View aria-hidden={isCovered} style={styles.content}>
+      {/* Fabric would flatten this view while it is not hidden, and so reparent every screen for each sheet. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.content}>
         {children}
       </View>
     </Portal.Host>

@@ -6,6 +6,7 @@ import { useTheme } from "react-native-paper";
 
 import { radius, spacing } from "../app/spacing";
 import { FONT_FAMILIES } from "../app/typography";
+import { useInputColours } from "../hooks/useInputColours";
 import { AppText } from "./AppText";
 import { FieldError } from "./FieldError";
 
@@ -19,7 +20,8 @@ interface TextFieldProps extends Omit<
 }
 
 export function TextField({ label, error, ...inputProps }: TextFieldProps) {
-  const { colors, dark } = useTheme();
+  const { colors } = useTheme();
+  const inputColours = useInputColours();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColour = isFocused ? colors.primary : colors.outlineVariant;
   return (
@@ -29,9 +31,7 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps) {
       </AppText>
       <TextInput
         aria-label={label}
-        keyboardAppearance={dark ? "dark" : "light"}
-        placeholderTextColor={colors.onSurfaceVariant}
-        selectionColor={colors.primary}
+        {...inputColours}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

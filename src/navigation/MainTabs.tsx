@@ -12,6 +12,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 export function MainTabs() {
   return (
     <Tabs.Navigator
+      backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: "top" }}
     >

@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
+import { Keyboard } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { createNavigationTheme } from "../app/theme";
@@ -31,6 +32,7 @@ export function RootNavigator() {
       linking={linking}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
+      onStateChange={Keyboard.dismiss}
     >
       <Stack.Navigator
         screenOptions={{
@@ -39,7 +41,12 @@ export function RootNavigator() {
         }}
       >
         <Stack.Screen name="Tabs" component={MainTabs} />
-        <Stack.Screen name="DesignDetail" component={DesignDetailScreen} />
+        <Stack.Screen
+          name="DesignDetail"
+          component={DesignDetailScreen}
+          // iOS 26 swipes back from anywhere by default, which competes with the carousel and the slider.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="CityPicker" component={CityPickerScreen} />
         <Stack.Screen name="RecordPicker" component={RecordPickerScreen} />
         <Stack.Screen name="Wallpaper" component={WallpaperScreen} />

@@ -13,10 +13,19 @@ import { AppText } from "../components/AppText";
 import { Touchable } from "../components/Touchable";
 import type { TabParamList } from "./routes";
 
+/** The four tabs fill this width at the default text size. Labels grow only as far as all four stay in view. */
+const UNSCALED_TABS_WIDTH = 320;
+const MAX_FONT_SCALE = 1.5;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isWide = useWindowDimensions().width >= MAX_READING_WIDTH;
+  const { width } = useWindowDimensions();
+  const isWide = width >= MAX_READING_WIDTH;
+  const maxFontScale = Math.min(
+    MAX_FONT_SCALE,
+    Math.max(1, width / UNSCALED_TABS_WIDTH),
+  );
 
   return (
     <View
@@ -32,7 +41,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       ]}
     >
       {isWide && (
-        <AppText variant="headlineSmall" style={styles.wordmark}>
+        <AppText
+          variant="headlineSmall"
+          maxFontSizeMultiplier={1.2}
+          style={styles.wordmark}
+        >
           {t("appName")}
         </AppText>
       )}
@@ -52,13 +65,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               label={label}
               aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={() => navigation.navigate(route.name, route.params)}
               style={[styles.tab, isWide ? styles.wideTab : styles.narrowTab]}
             >
               <AppText
                 variant="titleMedium"
                 tone={isSelected ? "primary" : "secondary"}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {label}
               </AppText>

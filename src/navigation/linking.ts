@@ -1,4 +1,5 @@
 import type { LinkingOptions } from "@react-navigation/native";
+import { Linking } from "react-native";
 
 import { SURFACES } from "../models/Surface";
 import type { RootStackParamList } from "./routes";
@@ -10,6 +11,8 @@ const parse = {
 /** Widgets open mantel://design/<designId>?surface=<surface>, mantel://goals and mantel://bins. */
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ["mantel://"],
+  // The default gives up after 150 ms, which a cold start can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: "Tabs",
     screens: {

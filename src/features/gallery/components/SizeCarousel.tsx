@@ -85,7 +85,12 @@ export function SizeCarousel({
         onChangeSurface(design.surfaces[index]);
       }}
       renderItem={({ item, index }) => (
-        <View aria-hidden={item !== surface} style={styles.page}>
+        // Fabric would flatten the current page, and so reparent its canvas on each swipe.
+        <View
+          collapsable={false}
+          aria-hidden={item !== surface}
+          style={styles.page}
+        >
           {Math.abs(index - currentIndex) <= 1 && (
             <DesignPreview
               design={design}

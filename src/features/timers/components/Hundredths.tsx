@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -5,7 +6,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { AppText } from "../../../components/AppText";
 
 const LINE_HEIGHT = 22;
-const DIGIT_COLUMN = [..."0123456789"].join("\n");
+const DIGITS = [..."0123456789"];
 
 function DigitText({ text }: { text: string }) {
   return (
@@ -33,13 +34,20 @@ function SlidingDigit({
   });
   return (
     <Animated.View style={[styles.column, offset]}>
-      <DigitText text={DIGIT_COLUMN} />
+      {/* One text for each digit: Android rounds each line of a paragraph up to a pixel, and the error adds up. */}
+      {DIGITS.map((digit) => (
+        <DigitText key={digit} text={digit} />
+      ))}
     </Animated.View>
   );
 }
 
 /** Each digit is a clipped column of 0 to 9 that slides on the UI thread, so it changes without a React render. */
-export function Hundredths({ elapsedMs }: { elapsedMs: SharedValue<number> }) {
+export const Hundredths = memo(function Hundredths({
+  elapsedMs,
+}: {
+  elapsedMs: SharedValue<number>;
+}) {
   return (
     <View aria-hidden style={styles.window}>
       <DigitText text="." />
@@ -47,10 +55,15 @@ export function Hundredths({ elapsedMs }: { elapsedMs: SharedValue<number> }) {
       <SlidingDigit elapsedMs={elapsedMs} unitMs={10} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   window: { flexDirection: "row", height: LINE_HEIGHT, overflow: "hidden" },
   column: { height: 10 * LINE_HEIGHT },
-  text: { fontSize: 20, lineHeight: LINE_HEIGHT, letterSpacing: 0 },
+  text: {
+    height: LINE_HEIGHT,
+    fontSize: 20,
+    lineHeight: LINE_HEIGHT,
+    letterSpacing: 0,
+  },
 });

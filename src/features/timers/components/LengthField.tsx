@@ -9,6 +9,7 @@ import { FONT_FAMILIES } from "../../../app/typography";
 import { FieldError } from "../../../components/FieldError";
 import { LabelledField } from "../../../components/LabelledField";
 import { Stepper } from "../../../components/Stepper";
+import { useInputColours } from "../../../hooks/useInputColours";
 import type { PomodoroPrefs } from "../../../models/PomodoroPrefs";
 import { POMODORO_RANGES } from "../../../models/PomodoroPrefs";
 import { parseWholeNumber } from "../services/parseWholeNumber";
@@ -20,7 +21,8 @@ interface LengthFieldProps {
 
 export function LengthField({ control, name }: LengthFieldProps) {
   const { t } = useTranslation("timers", { keyPrefix: "pomodoro" });
-  const { colors, dark } = useTheme();
+  const { colors } = useTheme();
+  const inputColours = useInputColours();
   const { field, fieldState } = useController({ control, name });
   // The form holds the parsed number, and this holds what was typed.
   const [text, setText] = useState(String(field.value));
@@ -47,8 +49,7 @@ export function LengthField({ control, name }: LengthFieldProps) {
           aria-label={label}
           inputMode="numeric"
           selectTextOnFocus
-          keyboardAppearance={dark ? "dark" : "light"}
-          selectionColor={colors.primary}
+          {...inputColours}
           value={text}
           onChangeText={changeText}
           style={[styles.input, { color: colors.onSurface }]}
