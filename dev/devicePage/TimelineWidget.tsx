@@ -11,7 +11,7 @@ import type {
 import { parseSnapshot } from "../../src/models/parseSnapshot";
 import type { Surface } from "../../src/models/Surface";
 import { SURFACE_SIZES } from "../../src/models/Surface";
-import { toDataUri } from "../../src/rendering/createRenderer";
+import { toDataUri } from "../../src/rendering/encodeImage";
 import { useRenderer } from "../../src/rendering/RendererContext";
 
 const RELOAD_INTERVAL_MS = 60 * MINUTE_MS;

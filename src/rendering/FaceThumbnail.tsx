@@ -1,16 +1,11 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { Image, PixelRatio, View } from "react-native";
 
 import { createScene } from "../faces/createScene";
 import type { FaceInput } from "../faces/FaceInput";
 import type { Size, Variant } from "../faces/scene";
-import { useRenderer } from "./RendererContext";
-import {
-  createThumbnail,
-  findThumbnailUri,
-  queueThumbnail,
-} from "./thumbnails";
-import { useErrorBoundary } from "./useErrorBoundary";
+import { createThumbnail } from "./thumbnails";
+import { useThumbnailUri } from "./useThumbnailUri";
 
 interface FaceThumbnailProps {
   input: FaceInput;
@@ -27,9 +22,6 @@ export function FaceThumbnail({
   variant,
   displayWidth,
 }: FaceThumbnailProps) {
-  const renderer = useRenderer();
-  const showError = useErrorBoundary();
-  const [drawn, setDrawn] = useState<{ designId: string; uri: string }>();
   const displayScale = displayWidth / width;
 
   const thumbnail = useMemo(() => {
@@ -48,24 +40,8 @@ export function FaceThumbnail({
       nowMs: input.nowMs,
     });
   }, [input, width, height, variant, displayScale]);
-  const cachedUri = useMemo(() => findThumbnailUri(thumbnail), [thumbnail]);
-  const { designId } = input;
+  const uri = useThumbnailUri(thumbnail);
 
-  useEffect(() => {
-    const controller = new AbortController();
-    queueThumbnail(renderer, thumbnail, controller.signal).then((uri) => {
-      if (uri && !controller.signal.aborted) {
-        setDrawn((current) =>
-          current?.uri === uri ? current : { designId, uri },
-        );
-      }
-    }, showError);
-    return () => controller.abort();
-  }, [renderer, thumbnail, designId, showError]);
-
-  // A recycled list cell must not show the design that it held before.
-  const uri =
-    cachedUri ?? (drawn?.designId === designId ? drawn.uri : undefined);
   const frameStyle = { width: displayWidth, height: height * displayScale };
   const placeholderColour =
     variant === "lock" ? undefined : thumbnail.scene.fallbackColours.background;

@@ -19,6 +19,11 @@ function releaseEntry(entry: CacheEntry): void {
   }
 }
 
+function leaseEntry(entry: CacheEntry): ImageLease {
+  entry.referenceCount += 1;
+  return { image: entry.image, release: () => releaseEntry(entry) };
+}
+
 /** A bounded cache that disposes of an image once it is evicted and no longer on screen. */
 export class ImageCache {
   private readonly entries: LRUCache<string, CacheEntry>;
@@ -36,16 +41,16 @@ export class ImageCache {
     return this.entries.calculatedSize;
   }
 
-  async acquireImage(
-    key: string,
-    createImage: () => Promise<SkImage>,
-  ): Promise<ImageLease> {
-    const entry = this.entries.get(key) ?? {
-      image: await createImage(),
-      referenceCount: 1,
-    };
-    entry.referenceCount += 1;
+  acquireImage(key: string): ImageLease | undefined {
+    const entry = this.entries.get(key);
+    return entry && leaseEntry(entry);
+  }
+
+  /** Takes ownership of `image`. */
+  addImage(key: string, image: SkImage): ImageLease {
+    const entry = { image, referenceCount: 1 };
+    const lease = leaseEntry(entry);
     this.entries.set(key, entry);
-    return { image: entry.image, release: () => releaseEntry(entry) };
+    return lease;
   }
 }

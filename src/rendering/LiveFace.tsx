@@ -1,14 +1,15 @@
 import { Canvas, Picture } from "@shopify/react-native-skia";
 import { useMemo } from "react";
 import { PixelRatio, View } from "react-native";
-import { useDerivedValue, useReducedMotion } from "react-native-reanimated";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { createScene } from "../faces/createScene";
 import type { FaceInput } from "../faces/FaceInput";
+import { TRANSPARENT } from "../faces/primitives/colours";
 import type { Size, Variant } from "../faces/scene";
-import { getFrameTimeMs, recordLiveFrame } from "./recordLiveFrame";
 import { createRedModeMatrix } from "./redMode";
 import { getCacheScope } from "./renderScene";
+import { useLivePicture } from "./useLivePicture";
 import { useLiveScene } from "./useLiveScene";
 
 interface LiveFaceProps {
@@ -44,9 +45,14 @@ export function LiveFace({
     () => createScene(input, { width, height }, variant),
     [input, width, height, variant],
   );
-  const colourMatrix = useMemo(
-    () => (isRedMode ? createRedModeMatrix(scene.fallbackColours) : null),
-    [isRedMode, scene.fallbackColours],
+  const { background } = scene.fallbackColours;
+  const pictureStyle = useMemo(
+    () => ({
+      displayScale,
+      colourMatrix: isRedMode ? createRedModeMatrix(background) : null,
+      placeholderColour: variant === "lock" ? TRANSPARENT : background,
+    }),
+    [displayScale, isRedMode, variant, background],
   );
   const { liveScene, clockMs } = useLiveScene(scene, {
     cacheScope: getCacheScope(input.designId, { width, height }, variant),
@@ -58,17 +64,9 @@ export function LiveFace({
     isMotionReduced: useReducedMotion(),
     clockOffsetMs,
   });
-  const frameTimeMs = useDerivedValue(() =>
-    getFrameTimeMs(liveScene.value, clockMs.value),
-  );
-  const picture = useDerivedValue(() =>
-    recordLiveFrame(
-      liveScene.value,
-      frameTimeMs.value,
-      displayScale,
-      colourMatrix,
-    ),
-  );
+  const picture = useLivePicture(liveScene, clockMs, pictureStyle);
+  // Canvas has its own React root, which commits whenever its children are new.
+  const content = useMemo(() => <Picture picture={picture} />, [picture]);
 
   const frameStyle = { width: displayWidth, height: height * displayScale };
   return (
@@ -79,9 +77,7 @@ export function LiveFace({
       pointerEvents="none"
       style={frameStyle}
     >
-      <Canvas style={frameStyle}>
-        <Picture picture={picture} />
-      </Canvas>
+      <Canvas style={frameStyle}>{content}</Canvas>
     </View>
   );
 }

@@ -4,6 +4,13 @@ import { Skia } from "@shopify/react-native-skia";
 import { drawPaintedScene } from "./drawPaintedScene";
 import type { LiveScene } from "./useLiveScene";
 
+export interface FrameStyle {
+  displayScale: number;
+  colourMatrix: number[] | null;
+  /** Fills the frame until the first scene is painted. */
+  placeholderColour: string;
+}
+
 /** Quantises the clock after a transition, so that the picture is recorded only when it would change. */
 export function getFrameTimeMs(
   scene: LiveScene | null,
@@ -32,24 +39,25 @@ function beginFilteredLayer(canvas: SkCanvas, colourMatrix: number[]): void {
 export function recordLiveFrame(
   scene: LiveScene | null,
   nowMs: number,
-  displayScale: number,
-  colourMatrix: number[] | null,
+  { displayScale, colourMatrix, placeholderColour }: FrameStyle,
 ): SkPicture {
   "worklet";
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording();
+  const saveCount = canvas.save();
+  if (colourMatrix) {
+    beginFilteredLayer(canvas, colourMatrix);
+  }
   if (scene) {
-    const saveCount = canvas.save();
-    if (colourMatrix) {
-      beginFilteredLayer(canvas, colourMatrix);
-    }
     canvas.scale(displayScale, displayScale);
     drawPaintedScene(Skia, canvas, scene.paintedScene, nowMs, {
       previousLayers: scene.previousLayers,
       elapsedMs: nowMs - scene.startMs,
     });
-    canvas.restoreToCount(saveCount);
+  } else {
+    canvas.drawColor(Skia.Color(placeholderColour));
   }
+  canvas.restoreToCount(saveCount);
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;

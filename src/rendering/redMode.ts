@@ -1,5 +1,4 @@
 import { isLightColour } from "../faces/primitives/colours";
-import type { FallbackColours } from "../faces/scene";
 
 const ZERO_ROW = [0, 0, 0, 0, 0];
 const ALPHA_ROW = [0, 0, 0, 1, 0];
@@ -8,7 +7,7 @@ const BRIGHTNESS_ROW = [0.55, 0.45, 0.15, 0, -0.05];
 const INVERTED_BRIGHTNESS_ROW = [-0.35, -0.6, -0.15, 0, 0.95];
 
 /** Returns a colour matrix that leaves no green or blue. A light face is inverted, so that it is red on black too. */
-export function createRedModeMatrix({ background }: FallbackColours): number[] {
+export function createRedModeMatrix(background: string): number[] {
   const redRow = isLightColour(background)
     ? INVERTED_BRIGHTNESS_ROW
     : BRIGHTNESS_ROW;

@@ -3,6 +3,7 @@ import type { SkImage } from "@shopify/react-native-skia";
 import type { Scene, Size, Variant } from "../faces/scene";
 import type { Renderer } from "./createRenderer";
 import { drawPaintedScene } from "./drawPaintedScene";
+import { PAINT_PRIORITIES } from "./paintQueue";
 
 export interface SceneRequest {
   designId: string;
@@ -22,13 +23,13 @@ export function getCacheScope(
 }
 
 /** Draws `scene` as one still image. The caller disposes of it. */
-export async function renderScene(
+export function* renderSceneInSteps(
   renderer: Renderer,
   scene: Scene,
   request: SceneRequest,
-): Promise<SkImage> {
+): Generator<void, SkImage> {
   const { designId, size, variant, pixelScale, nowMs } = request;
-  const lease = await renderer.paintScene(
+  const lease = yield* renderer.paintSceneInSteps(
     scene,
     getCacheScope(designId, size, variant),
     pixelScale,
@@ -36,6 +37,7 @@ export async function renderScene(
   const pixelWidth = Math.round(size.width * pixelScale);
   const pixelHeight = Math.round(size.height * pixelScale);
   try {
+    yield;
     return renderer.createImage(pixelWidth, pixelHeight, (canvas) => {
       canvas.scale(pixelWidth / size.width, pixelHeight / size.height);
       drawPaintedScene(renderer.skia, canvas, lease.paintedScene, nowMs);
@@ -43,4 +45,20 @@ export async function renderScene(
   } finally {
     lease.release();
   }
+}
+
+/** Runs `renderSceneInSteps` ahead of any thumbnails. */
+export function renderScene(
+  renderer: Renderer,
+  scene: Scene,
+  request: SceneRequest,
+): Promise<SkImage> {
+  return new Promise((resolve, reject) =>
+    renderer.paintQueue.enqueueJob({
+      steps: renderSceneInSteps(renderer, scene, request),
+      priority: PAINT_PRIORITIES.foreground,
+      onResult: resolve,
+      onError: reject,
+    }),
+  );
 }

@@ -2,7 +2,7 @@ import { createScene } from "../faces/createScene";
 import type { FaceInput } from "../faces/FaceInput";
 import type { Size } from "../faces/scene";
 import type { Renderer } from "./createRenderer";
-import { encodeImage, toDataUri } from "./createRenderer";
+import { encodeImage, toDataUri } from "./encodeImage";
 import { renderScene } from "./renderScene";
 
 /** Returns a JPEG data URI of `size` × `pixelScale` pixels. */

@@ -2,25 +2,38 @@ import { LRUCache } from "lru-cache";
 
 import type { Scene } from "../faces/scene";
 import type { Renderer } from "./createRenderer";
-import { encodeImage, toDataUri } from "./createRenderer";
+import { encodeImage, toDataUri } from "./encodeImage";
 import type { SceneRequest } from "./renderScene";
-import { getCacheScope, renderScene } from "./renderScene";
-import { yieldToEventLoop } from "./scheduling";
+import { getCacheScope, renderSceneInSteps } from "./renderScene";
 
 export interface Thumbnail {
-  /** Equal keys mean equal pixels, so a face that has not changed is not drawn again. */
+  /** Identifies the design, size, variant and resolution. */
   key: string;
+  /** Under one key, equal signatures mean equal pixels. */
+  signature: string;
   scene: Scene;
   request: SceneRequest;
 }
 
-const MAX_CACHED_CHARACTERS = 12_000_000;
+export interface ThumbnailImage {
+  key: string;
+  signature: string;
+  uri: string;
+}
 
-const dataUris = new LRUCache<string, string>({
-  maxSize: MAX_CACHED_CHARACTERS,
-  sizeCalculation: (uri) => uri.length,
-});
-let queueTail: Promise<unknown> = Promise.resolve();
+/** Holds the latest image of each key, which can stand in while a newer one is drawn. */
+export type ThumbnailCache = LRUCache<string, ThumbnailImage>;
+
+/** Enough for the whole Gallery at 3×. */
+const MAX_CACHED_CHARACTERS = 20_000_000;
+const JPEG_QUALITY = 85;
+
+export function createThumbnailCache(): ThumbnailCache {
+  return new LRUCache({
+    maxSize: MAX_CACHED_CHARACTERS,
+    sizeCalculation: ({ signature, uri }) => signature.length + uri.length,
+  });
+}
 
 export function createThumbnail(
   scene: Scene,
@@ -28,38 +41,22 @@ export function createThumbnail(
 ): Thumbnail {
   const scope = getCacheScope(request.designId, request.size, request.variant);
   return {
-    key: `${scope}|${request.pixelScale}|${JSON.stringify(scene.layers)}`,
+    key: `${scope}|${request.pixelScale}`,
+    signature: JSON.stringify(scene.layers),
     scene,
     request,
   };
 }
 
-export function findThumbnailUri(thumbnail: Thumbnail): string | undefined {
-  return dataUris.get(thumbnail.key);
-}
-
-async function drawThumbnail(
+/** Draws `thumbnail` and stores it in the renderer's thumbnail cache. */
+export function* drawThumbnailInSteps(
   renderer: Renderer,
-  { key, scene, request }: Thumbnail,
-): Promise<string> {
-  const image = await renderScene(renderer, scene, request);
-  const uri = toDataUri(encodeImage(image, scene.layers[0].opaque === true));
-  dataUris.set(key, uri);
-  return uri;
-}
-
-/** Draws thumbnails one at a time, yielding between them. Resolves undefined if `signal` aborts before its turn. */
-export function queueThumbnail(
-  renderer: Renderer,
-  thumbnail: Thumbnail,
-  signal: AbortSignal,
-): Promise<string | undefined> {
-  const result = queueTail.then(() =>
-    signal.aborted
-      ? undefined
-      : (findThumbnailUri(thumbnail) ?? drawThumbnail(renderer, thumbnail)),
-  );
-  const finishTurn = () => (signal.aborted ? undefined : yieldToEventLoop());
-  queueTail = result.then(finishTurn, finishTurn);
-  return result;
+  { key, signature, scene, request }: Thumbnail,
+): Generator<void, ThumbnailImage> {
+  const image = yield* renderSceneInSteps(renderer, scene, request);
+  const isOpaque = scene.layers[0].opaque === true;
+  const uri = toDataUri(encodeImage(image, isOpaque, JPEG_QUALITY));
+  const thumbnailImage = { key, signature, uri };
+  renderer.thumbnailCache.set(key, thumbnailImage);
+  return thumbnailImage;
 }

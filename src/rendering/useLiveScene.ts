@@ -12,6 +12,7 @@ import { MINUTE_MS, SECOND_MS } from "../core/time/constants";
 import type { Scene } from "../faces/scene";
 import { getMotionEndMs } from "./motion";
 import type { PaintedLayer, PaintedScene, SceneLease } from "./PaintedScene";
+import { PAINT_PRIORITIES } from "./paintQueue";
 import { useRenderer } from "./RendererContext";
 import { useErrorBoundary } from "./useErrorBoundary";
 
@@ -35,7 +36,7 @@ export interface LiveSceneOptions {
 /** The next minute's scene restarts the clock, so this only has to outlast a late one. */
 const CLOCK_RUN_MS = 2 * MINUTE_MS;
 /** The UI thread may still be drawing a scene when JavaScript replaces it. */
-const RELEASE_DELAY_MS = 500;
+export const RELEASE_DELAY_MS = 500;
 const SWEEP_INTERVAL_MS = 1000 / 30;
 
 function releaseLater(leases: SceneLease[]): void {
@@ -85,8 +86,6 @@ export function useLiveScene(
   const shown = useRef({ cacheScope, leases: [] as SceneLease[] });
 
   useEffect(() => {
-    let isCancelled = false;
-
     function showScene(lease: SceneLease): void {
       const [previous, ...expired] = shown.current.leases;
       const canTransition =
@@ -126,15 +125,17 @@ export function useLiveScene(
       releaseLater(expired);
     }
 
-    renderer
-      .paintScene(scene, cacheScope, pixelScale)
-      .then(
-        (lease) => (isCancelled ? lease.release() : showScene(lease)),
-        showError,
-      );
-    return () => {
-      isCancelled = true;
-    };
+    if (!isRunning) {
+      cancelAnimation(clockMs);
+    }
+    return renderer.paintQueue.enqueueJob({
+      steps: renderer.paintSceneInSteps(scene, cacheScope, pixelScale),
+      priority: isRunning
+        ? PAINT_PRIORITIES.foreground
+        : PAINT_PRIORITIES.hiddenFace,
+      onResult: showScene,
+      onError: showError,
+    });
   }, [
     renderer,
     scene,

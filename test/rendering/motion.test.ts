@@ -3,6 +3,7 @@ import { createRect } from "../../src/faces/primitives/geometry";
 import { fillRect } from "../../src/faces/primitives/nodes";
 import { drawPaintedScene } from "../../src/rendering/drawPaintedScene";
 import { getRotationDegrees } from "../../src/rendering/motion";
+import { runToCompletion } from "../../src/rendering/paintQueue";
 import {
   getDifferenceRatio,
   getInkBounds,
@@ -26,8 +27,12 @@ function createLayer(colour, motion, frame = FRAME) {
   };
 }
 
-async function drawFrame(scene, nowMs, transition) {
-  const { paintedScene } = await renderer.paintScene(scene, "motion", 1);
+function paintScene(scene) {
+  return runToCompletion(renderer.paintSceneInSteps(scene, "motion", 1));
+}
+
+function drawFrame(scene, nowMs, transition) {
+  const { paintedScene } = paintScene(scene);
   return readPixels(
     renderer.createImage(100, 100, (canvas) =>
       drawPaintedScene(renderer.skia, canvas, paintedScene, nowMs, transition),
@@ -35,12 +40,8 @@ async function drawFrame(scene, nowMs, transition) {
   );
 }
 
-async function drawTransition(previous, next, elapsedMs) {
-  const { paintedScene } = await renderer.paintScene(
-    { layers: [previous] },
-    "motion",
-    1,
-  );
+function drawTransition(previous, next, elapsedMs) {
+  const { paintedScene } = paintScene({ layers: [previous] });
   return drawFrame({ layers: [next] }, 0, {
     previousLayers: paintedScene.layers,
     elapsedMs,
@@ -55,43 +56,40 @@ describe("flip", () => {
       elapsedMs,
     );
 
-  test("shows the new top over the old bottom while the card falls", async () => {
-    const { getPixel } = await drawFlip(310);
+  test("shows the new top over the old bottom while the card falls", () => {
+    const { getPixel } = drawFlip(310);
     expect([getPixel(50, 25)[0], getPixel(50, 75)[2]]).toEqual([0, 0]);
   });
 
-  test("widens the falling card in perspective", async () => {
-    expect(getInkBounds(await drawFlip(260)).left).toBeLessThan(FRAME.x - 1);
+  test("widens the falling card in perspective", () => {
+    expect(getInkBounds(drawFlip(260)).left).toBeLessThan(FRAME.x - 1);
   });
 
-  test("ends on the new card", async () => {
-    expect((await drawFlip(700)).getPixel(50, 75)).toEqual([0, 0, 255, 255]);
+  test("ends on the new card", () => {
+    expect(drawFlip(700).getPixel(50, 75)).toEqual([0, 0, 255, 255]);
   });
 
-  test("turns the unchanged half of a card whose value has changed", async () => {
+  test("turns the unchanged half of a card whose value has changed", () => {
     const createHalf = (value) =>
       createLayer(RED, { type: "flip", half: { side: "left", value } });
     expect(
-      getInkBounds(
-        await drawTransition(createHalf("10"), createHalf("11"), 260),
-      ).left,
+      getInkBounds(drawTransition(createHalf("10"), createHalf("11"), 260))
+        .left,
     ).toBeLessThan(FRAME.x - 1);
   });
 });
 
-test("a fade mixes both images halfway", async () => {
-  const [red, , blue] = (
-    await drawTransition(
-      createLayer(RED, { type: "fade" }),
-      createLayer(BLUE, { type: "fade" }),
-      210,
-    )
+test("a fade mixes both images halfway", () => {
+  const [red, , blue] = drawTransition(
+    createLayer(RED, { type: "fade" }),
+    createLayer(BLUE, { type: "fade" }),
+    210,
   ).getPixel(50, 50);
   expect(Math.min(red, blue)).toBeGreaterThan(40);
 });
 
-test("a slide passes the midpoint halfway", async () => {
-  const pixels = await drawTransition(
+test("a slide passes the midpoint halfway", () => {
+  const pixels = drawTransition(
     createLayer(RED, { type: "slide" }, { ...FRAME, x: 0 }),
     createLayer(RED, { type: "slide" }),
     325,
@@ -124,14 +122,14 @@ test.each([
   },
 );
 
-test("seconds text changes on the second", async () => {
+test("seconds text changes on the second", () => {
   const scene = {
     layers: [],
     seconds: { frame: FRAME, font: "Inter-Bold", size: 40, colour: RED },
   };
-  const reference = await drawFrame(scene, 7000);
-  expect(getDifferenceRatio(reference, await drawFrame(scene, 7999))).toBe(0);
-  expect(
-    getDifferenceRatio(reference, await drawFrame(scene, 8000)),
-  ).toBeGreaterThan(0);
+  const reference = drawFrame(scene, 7000);
+  expect(getDifferenceRatio(reference, drawFrame(scene, 7999))).toBe(0);
+  expect(getDifferenceRatio(reference, drawFrame(scene, 8000))).toBeGreaterThan(
+    0,
+  );
 });

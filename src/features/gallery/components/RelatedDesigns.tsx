@@ -1,3 +1,4 @@
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -36,6 +37,13 @@ export function RelatedDesigns({
   onSelect,
 }: RelatedDesignsProps) {
   const { t } = useTranslation("gallery");
+  // The thumbnails keep the time at which they opened, so only the stage redraws each minute.
+  const [{ nowMs, draft }] = useState(context);
+  const { snapshot, timeZone } = context;
+  const stillContext = useMemo(
+    () => ({ snapshot, timeZone, nowMs, draft }),
+    [snapshot, timeZone, nowMs, draft],
+  );
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="titleLarge">
@@ -59,7 +67,7 @@ export function RelatedDesigns({
             <DesignPreview
               design={related}
               surface={related.surfaces[0]}
-              context={context}
+              context={stillContext}
               bounds={THUMBNAIL_BOUNDS}
             />
             <AppText variant="bodySmall" tone="secondary" style={styles.name}>
