@@ -18,6 +18,7 @@ export interface LocalDateTime extends CalendarDate, TimeOfDay {
 }
 
 const ALIASES: Record<string, string[] | undefined> = timeZoneAliases;
+const MAX_CACHED_OFFSET_COUNT = 4000;
 const acceptedZoneNames = new Map<string, string | undefined>();
 
 /** Returns `timeZone` or the alias of it that this engine accepts: iOS has rejected "Asia/Kolkata". */
@@ -36,6 +37,22 @@ export function isSupportedTimeZone(timeZone: string): boolean {
   return findAcceptedZoneName(timeZone) !== undefined;
 }
 
+/** Holds the offsets at UTC midnights, because each `tzOffset` call formats a date with Intl. */
+const midnightOffsets = new Map<string, number>();
+
+function getMidnightOffset(epochDay: number, zoneName: string): number {
+  const key = `${zoneName} ${epochDay}`;
+  let offset = midnightOffsets.get(key);
+  if (offset === undefined) {
+    if (midnightOffsets.size >= MAX_CACHED_OFFSET_COUNT) {
+      midnightOffsets.clear();
+    }
+    offset = tzOffset(zoneName, new Date(epochDay * DAY_MS));
+    midnightOffsets.set(key, offset);
+  }
+  return offset;
+}
+
 /** Returns minutes east of UTC. Throws a RangeError for a zone that the engine does not know. */
 export function getUtcOffsetMinutes(
   instantMs: number,
@@ -45,7 +62,12 @@ export function getUtcOffsetMinutes(
   if (acceptedName === undefined) {
     throw new RangeError(`Unsupported timeZone "${timeZone}"`);
   }
-  return tzOffset(acceptedName, new Date(instantMs));
+  const epochDay = Math.floor(instantMs / DAY_MS);
+  const offset = getMidnightOffset(epochDay, acceptedName);
+  // No zone changes its offset twice in one day.
+  return offset === getMidnightOffset(epochDay + 1, acceptedName)
+    ? offset
+    : tzOffset(acceptedName, new Date(instantMs));
 }
 
 export function toLocalDateTime(
