@@ -11,19 +11,15 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  createEllipsePath,
-  createLinePath,
-  createPolygonPath,
-  formatPath,
-} from "../primitives/paths";
-import type { Point, SceneNode } from "../scene";
-import { drawLampGlow,drawWindows, LAMPLIGHT } from "./parts/architecture";
+import { createEllipsePath,formatPath } from "../primitives/paths";
+import type { SceneNode } from "../scene";
+import { drawWindows } from "./parts/architecture";
 import {
   drawCurtainWall,
   drawLitFloors,
   drawSkyline,
 } from "./parts/curtainWalls";
+import { drawElevatedTrain,RIVER_Y } from "./parts/elevatedTrain";
 import { drawFigures } from "./parts/figures";
 import { drawMasonryTower, drawTowerRow } from "./parts/highRises";
 import {
@@ -39,9 +35,6 @@ import { createRoundShading,SNOW } from "./parts/shading";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive,markFloodlit } from "./scene/grading";
-
-const WATER_Y = 160;
-const BRIDGE_RED = "#8A3430";
 
 function drawWillisTower(): SceneNode[] {
   return [
@@ -133,115 +126,6 @@ function drawWrigleyBuilding(): SceneNode[] {
   ];
 }
 
-/** Projects a point `height` above the river at `x` onto the railway, which recedes to the left. */
-function getTrackPoint(x: number, height: number): Point {
-  return createPoint(x, WATER_Y - (height * (x + 130)) / 430);
-}
-
-function createTrackBandPath(
-  left: number,
-  right: number,
-  bottom: number,
-  top: number,
-): string {
-  return createPolygonPath([
-    getTrackPoint(left, bottom),
-    getTrackPoint(left, top),
-    getTrackPoint(right, top),
-    getTrackPoint(right, bottom),
-  ]);
-}
-
-function drawRailway(): SceneNode[] {
-  const getPostX = (index: number) => -4 + index * 5 + index ** 2 * 0.19;
-  const lattice = createRange(36).map((index) =>
-    createLinePath(
-      getTrackPoint(getPostX(index), 12),
-      getTrackPoint(getPostX(index), 22),
-      getTrackPoint(getPostX(index + 1), 12),
-      getTrackPoint(getPostX(index), 12),
-      getTrackPoint(getPostX(index + 1), 22),
-    ),
-  );
-  const piers = [60, 150, 252, 376].map(
-    (x) =>
-      formatPath`M${getTrackPoint(x - 12, 12)}Q${getTrackPoint(x - 2, 11)} ${x - 2} ${WATER_Y + 2}h4Q${getTrackPoint(x + 2, 11)} ${getTrackPoint(x + 12, 12)}Z`,
-  );
-  return [
-    fillPath(createTrackBandPath(0, 400, 12, 22), "#2A1C2CB0"),
-    markFloodlit([
-      strokePath(lattice.join(""), "#B8503E", 0.9),
-      fillPath(
-        createTrackBandPath(0, 400, 21, 24) +
-          createTrackBandPath(0, 400, 10.5, 13),
-        BRIDGE_RED,
-      ),
-      fillPath(piers.join(""), BRIDGE_RED),
-    ]),
-  ];
-}
-
-function drawTrainCar(left: number, right: number): SceneNode[] {
-  const step = (right - left) / 8;
-  const windows = createRange(8)
-    .map((index) =>
-      createTrackBandPath(
-        left + step * (index + 0.16),
-        left + step * (index + 0.84),
-        index % 4 === 1 ? 34 : 37,
-        44,
-      ),
-    )
-    .join("");
-  return [
-    fillPath(
-      [1, 6]
-        .map((index) =>
-          createTrackBandPath(
-            left + step * index - 2,
-            left + step * (index + 1) + 2,
-            24,
-            28,
-          ),
-        )
-        .join(""),
-      "#22242E",
-    ),
-    fillPath(createTrackBandPath(left, right, 27, 48), "#D4DAE2"),
-    fillPath(createTrackBandPath(left, right, 46.5, 49.5), "#98A2B4"),
-    fillPath(createTrackBandPath(left, right, 33.5, 35), "#2A6CC0"),
-    fillPath(createTrackBandPath(left, right, 32, 33.2), "#D8302E"),
-    fillPath(
-      createTrackBandPath(left, right, 28.5, 29) +
-        createTrackBandPath(left, right, 30, 30.5),
-      "#98A2B4",
-    ),
-    fillPath(windows, "#26384E"),
-    markEmissive([fillPath(windows, LAMPLIGHT)]),
-  ];
-}
-
-function drawTrainCab(): SceneNode[] {
-  return [
-    fillPath("M0-3v-22q11-3.5 22 0v22Z", "#B4BECE"),
-    fillPath("M3-3h16v3H3Z", "#22242E"),
-    ...drawWindows(createRect(1, -22, 20, 11), {
-      columns: 3,
-      widthRatio: 0.76,
-      heightRatio: 0.7,
-      colour: "#1E2E44",
-      litRatio: 1,
-    }),
-    strokePath("M0-10.4h22", "#2A6CC0", 1.5),
-    strokePath("M0-8.7h22", "#D8302E", 1.2),
-    strokePath("M8-22.5h6v19H8Z", "#77829A", 0.5),
-    strokePath("M8.5-24h5", "#F2A030", 1.6),
-    strokePath("M4-6h.01M18-6h.01", "#FFF8DC", 2.2, ROUND_STROKE),
-    drawLampGlow(createPoint(4, -6), 1.2),
-    drawLampGlow(createPoint(18, -6), 1.2),
-  ];
-}
-
 function drawCloudGate(): SceneNode[] {
   const outline =
     "M-30 0C-48-6-42-34-2-35 38-36 50-8 32 0 22 2 18-13 1-13S-20 2-30 0Z";
@@ -282,7 +166,7 @@ function drawBackdrop(): SceneNode[] {
         [312, 72, 13, "#8CB8D8"],
         [380, 62, 18, "#6E9CC4"],
       ],
-      WATER_Y,
+      RIVER_Y,
       "glass",
     ),
     ...drawTowerRow(
@@ -292,7 +176,7 @@ function drawBackdrop(): SceneNode[] {
         [206, 86, 17, "#C89C80"],
         [362, 92, 22, "#D8C4A0"],
       ],
-      WATER_Y,
+      RIVER_Y,
       "masonry",
     ),
     ...drawCurtainWall(createRect(68, 88, 18, 72), {
@@ -322,7 +206,7 @@ function drawTourBoat(context: ArtContext): SceneNode[] {
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
     ...(context.season === "spring"
-      ? [fillRect(createRect(0, WATER_Y, 400, 30), "#1CD05A70")]
+      ? [fillRect(createRect(0, RIVER_Y, 400, 30), "#1CD05A70")]
       : []),
     ...(context.isSnowy
       ? [
@@ -336,7 +220,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     strokePath("M0 166h132l44 24", "#A89C90", 1.4),
     ...drawTree(createPoint(14, 172), 48, FOLIAGE.ginkgo, context),
     translateNodes(createPoint(78, 180), drawCloudGate(), 1.05),
-    ...drawFigures([30, 74, 80, 128, 136], 185, 10, context),
+    ...drawFigures([30, 76, 128, 136], 185, 10, context),
     fillPath("M330 190l20-14h50v14Z", context.isSnowy ? SNOW : "#CCC0AC"),
     ...drawTree(createPoint(388, 186), 56, FOLIAGE.cherry, context),
     ...drawTree(createPoint(358, 186), 36, FOLIAGE.maple, context),
@@ -345,23 +229,19 @@ function drawForeground(context: ArtContext): SceneNode[] {
 
 function drawLandmarks(): SceneNode[] {
   return [
-    translateNodes(createPoint(188, WATER_Y), drawWrigleyBuilding()),
-    translateNodes(createPoint(240, WATER_Y), drawWillisTower()),
-    translateNodes(createPoint(342, WATER_Y), drawHancockCenter()),
-    translateNodes(createPoint(276, WATER_Y), drawMarinaTower(), 1.1),
-    translateNodes(createPoint(301, WATER_Y), drawMarinaTower(), 1.16),
-    ...drawRailway(),
-    ...drawTrainCar(132, 170),
-    ...drawTrainCar(172, 224),
-    ...drawTrainCar(226, 300),
-    translateNodes(createPoint(300, 136), drawTrainCab()),
+    translateNodes(createPoint(188, RIVER_Y), drawWrigleyBuilding()),
+    translateNodes(createPoint(240, RIVER_Y), drawWillisTower()),
+    translateNodes(createPoint(342, RIVER_Y), drawHancockCenter()),
+    translateNodes(createPoint(276, RIVER_Y), drawMarinaTower(), 1.1),
+    translateNodes(createPoint(301, RIVER_Y), drawMarinaTower(), 1.16),
+    ...drawElevatedTrain(),
   ];
 }
 
 export const chicagoFace = defineCity({
   focusX: 274,
   horizonY: 116,
-  groundY: WATER_Y,
+  groundY: RIVER_Y,
   waterColour: "#1E8C94",
   hasSnow: true,
   drawBackdrop,

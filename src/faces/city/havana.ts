@@ -282,7 +282,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ].flatMap(([x, y, height]) => drawStreetLamp(createPoint(x, y), height)),
     ...drawFigures([66, 74], 180, 14, context),
     ...drawTree(createPoint(204, 148), 34, FOLIAGE.flameTree, context),
-    drawNationalFlag("cuba", createPoint(332, 50), 20, 1.5),
+    drawNationalFlag("cuba", createPoint(326, 56), 27, 1.5),
     ...drawFeatherPalm(createPoint(392, 186), 134, {
       lean: -6,
       frondLength: 31,

@@ -1,6 +1,6 @@
 /** Honolulu from Waikiki: an outrigger and a surfer ride the break below Diamond Head. */
 import type { Season } from "../../core/astronomy/season";
-import { mixColours,WHITE, withAlpha } from "../primitives/colours";
+import { mixColours,withAlpha } from "../primitives/colours";
 import {
   createPoint,
   createRange,
@@ -15,7 +15,6 @@ import {
 } from "../primitives/gradients";
 import {
   clipNodes,
-  fillCircle,
   fillPath,
   ROUND_STROKE,
   strokePath,
@@ -42,13 +41,13 @@ import { drawLitArcade,drawSquareTower } from "./parts/monuments";
 import { drawLeafMass, drawPalm,drawTree } from "./parts/plants";
 import { createCornerShading } from "./parts/shading";
 import { drawStringLights } from "./parts/streetLife";
+import { drawOutrigger, drawSurfBreak } from "./parts/surfCraft";
 import { drawMountainRange } from "./parts/terrain";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive,markFloodlit } from "./scene/grading";
 
 const WATER_Y = 126;
-const SKIN = "#A8663C";
 
 /** The crater is green after the winter rains and brown by autumn. */
 const CRATER_COLOURS: Record<Season, Colour> = {
@@ -117,12 +116,6 @@ function drawDiamondHead({ season }: ArtContext): SceneNode[] {
           "#B8C4F000",
         ]),
       ),
-      drawSpeckles(createRect(160, 108, 196, 10), {
-        colour: LAMPLIGHT,
-        count: 70,
-        width: 0.8,
-        seed: 4,
-      }),
     ]),
   ];
 }
@@ -197,7 +190,7 @@ function drawWaikiki(context: ArtContext): SceneNode[] {
   ];
 }
 
-function drawShore(context: ArtContext): SceneNode[] {
+function drawShore(): SceneNode[] {
   return [
     ...drawTowerRow(
       [
@@ -211,10 +204,7 @@ function drawShore(context: ArtContext): SceneNode[] {
     ),
     ...drawLeafMass(createPoint(270, 122), 124, 4.5, "#2C7C50"),
     translateNodes(createPoint(122, WATER_Y - 1), drawPinkHotel()),
-    ...[210, 250, 286].flatMap((x) =>
-      drawTree(createPoint(x, WATER_Y + 1), 16, SHOWER_TREE, context),
-    ),
-    ...[88, 154, 164, 228, 236, 268, 340].flatMap((x, index) =>
+    ...[88, 220, 340].flatMap((x, index) =>
       drawPalm(
         createPoint(x, WATER_Y),
         15 + (index % 3) * 3,
@@ -230,96 +220,6 @@ function drawShore(context: ArtContext): SceneNode[] {
     ),
     strokePath("M0 125.5H400", "#F8E8C0", 1.6),
     drawStringLights("M4 124H390", 7, 0.9, "#FFB85A"),
-  ];
-}
-
-function drawOutrigger(): SceneNode[] {
-  const paddlers = [-24, -11, 2, 24];
-  const createCrewPath = (createPath: (x: number) => string) =>
-    paddlers.map(createPath).join("");
-  const sail = "M12-8Q-8-34-6-66q12 16 36 8Q30-30 12-8Z";
-  return [
-    strokePath("M-46 1q12 2 24 0t30 1 44-2", "#FFFFFFC0", 1.3, ROUND_STROKE),
-    markFloodlit([
-      fillPath(sail, "#FBEED0"),
-      clipNodes(sail, [
-        strokePath("M-10-50q20 12 44 4", "#E0482E", 5),
-        strokePath("M-10-41q20 11 44 4", "#F2B030", 2.6),
-      ]),
-      strokePath(
-        "M12-5Q-9-34-6-69M12-5Q31-30 30.5-61",
-        "#6A4028",
-        1.1,
-        ROUND_STROKE,
-      ),
-      strokePath(
-        createCrewPath((x) => formatPath`M${x} -5l-1.5-6`),
-        SKIN,
-        3.4,
-        ROUND_STROKE,
-      ),
-      strokePath(
-        createCrewPath((x) => formatPath`M${x - 2.4} -15h.01`),
-        "#33282C",
-        3.2,
-        ROUND_STROKE,
-      ),
-      fillPath(
-        "M-44-12q6 6 16 6h56q10 0 15-7-1 13-15 13h-54q-14 0-18-12Z",
-        "#F6BC2C",
-      ),
-      strokePath("M-44-12q6 6 16 6h56q10 0 15-7", "#C8382A", 1.5, ROUND_STROKE),
-      strokePath(
-        createCrewPath((x) => formatPath`M${x - 1} -11l-5 1-1 9`),
-        "#7A4A2A",
-        1,
-        ROUND_STROKE,
-      ),
-      strokePath("M-17-6q-5-1-7 12M17-6q-5-1-7 12", "#6A4028", 1.3),
-      strokePath("M-36 4q4 3 10 3h46", "#C8382A", 2.4, ROUND_STROKE),
-    ]),
-  ];
-}
-
-function drawSurfBreak(): SceneNode[] {
-  return [
-    fillPath(
-      "M-84 8Q-40 4-20-16-4-32 14-24q10 6 6 15-4-8-11-4Q0-4 18 4q12 4 34 4-60 10-136 0Z",
-      createVerticalGradient(createRect(0, -28, 0, 40), [
-        "#2CC8C8",
-        [0.3, "#0C7CA8"],
-        [0.7, "#0A6494"],
-        "#0A649400",
-      ]),
-    ),
-    strokePath(
-      "M-56 4Q-24-2-10-18M-36 6Q-14 0-2-16M-14 7Q-4 0 2-10",
-      "#D8FCF470",
-      0.8,
-      ROUND_STROKE,
-    ),
-    fillPath(
-      "M-26-11Q-8-34 12-28q6 0 8 5 6 3 4 9 2 4-3 8 0-6-4-5-1-5-6-4-2-4-7-3-3-4-8-2-6-2-10 3-6 0-12 6Z",
-      WHITE,
-    ),
-    drawSpeckles(createRect(8, -31, 22, 24), {
-      colour: WHITE,
-      count: 22,
-      width: 1.1,
-      seed: 3,
-    }),
-    strokePath("M8 6q8 3 16 1t24 1", WHITE, 1.6, ROUND_STROKE),
-    translateNodes(createPoint(32, 2), [
-      strokePath("M-11-2 12 2", "#F2502E", 2.2, ROUND_STROKE),
-      strokePath(
-        "M-4-2l3-4 1-3 4 4v5M0-10l2-6M-6-17l8 1 7 3",
-        SKIN,
-        1.9,
-        ROUND_STROKE,
-      ),
-      strokePath("M-1-7l1-3 2.5 3", "#FAD030", 2.8, ROUND_STROKE),
-      fillCircle(createPoint(3, -19.5), 1.8, "#33282C"),
-    ]),
   ];
 }
 
@@ -353,6 +253,17 @@ function drawHibiscus(center: Point, colour: Colour): SceneNode[] {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
+    markEmissive([
+      drawSpeckles(createRect(160, 114, 196, 10), {
+        colour: LAMPLIGHT,
+        count: 60,
+        width: 1.1,
+        seed: 4,
+      }),
+    ]),
+    ...[206, 232, 322].flatMap((x) =>
+      drawTree(createPoint(x, WATER_Y), 16, SHOWER_TREE, context),
+    ),
     strokePath(
       "M10 136q30 3 60 0t70 1M210 134q40 3 80 0t96 1M120 146q24 3 50 0",
       "#FFFFFFB0",
@@ -365,13 +276,13 @@ function drawForeground(context: ArtContext): SceneNode[] {
       context.season === "summer" ? 1.2 : 1,
     ),
     strokePath(
-      "M250 164q20-8 40-4t44-3M274 175q18-5 40-2",
+      "M256 166q20-6 40-3t44-3M274 175q18-5 40-2",
       "#FFFFFF90",
       1.2,
       ROUND_STROKE,
     ),
-    translateNodes(createPoint(306, 170), drawSeaTurtle()),
-    translateNodes(createPoint(270, 142), drawOutrigger(), 0.92),
+    translateNodes(createPoint(312, 173), drawSeaTurtle()),
+    translateNodes(createPoint(272, 148), drawOutrigger(), 0.92),
     fillPath("M0 158q40 0 70 14t90 18H0Z", "#FFFFFFB0"),
     fillPath("M0 162q38 0 66 13t70 15H0ZM310 190q40-14 90-16v16Z", "#F8E2B0"),
     ...["#F2502E", "#FAD030", "#2CB4C8"].map((colour, index) =>
@@ -414,9 +325,6 @@ export const honoluluFace = defineCity({
   groundY: WATER_Y,
   waterColour: "#14B4C4",
   drawBackdrop: drawWaikiki,
-  drawLandmarks: (context) => [
-    ...drawDiamondHead(context),
-    ...drawShore(context),
-  ],
+  drawLandmarks: (context) => [...drawDiamondHead(context), ...drawShore()],
   drawForeground,
 });

@@ -250,7 +250,6 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ),
     strokePath("M60 187q76-1 114-13t226-6", "#F6CE54", 0.6, { dash: [5, 4] }),
     translateNodes(createPoint(276, 169), drawConvertible(), 1.1),
-    ...drawLeafMass(createPoint(120, 157), 24, 8, "#4E7C4C"),
     ...drawLeafMass(createPoint(250, 189), 60, 9, "#3E7048"),
     ...drawBlossoms(
       createRect(204, 182, 96, 8),
@@ -258,7 +257,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       2,
     ),
     ...drawTree(createPoint(346, 160), 40, FOLIAGE.jacaranda, context),
-    ...drawTree(createPoint(146, 162), 32, FOLIAGE.jacaranda, context),
+    ...drawTree(createPoint(140, 164), 28, FOLIAGE.jacaranda, context),
     ...drawLeafMass(
       createPoint(372, 184),
       38,
@@ -266,10 +265,9 @@ function drawForeground(context: ArtContext): SceneNode[] {
       FLOWER_COLOURS[context.season],
     ),
     ...drawFanPalm(createPoint(22, 180), 84, -3),
-    ...drawFanPalm(createPoint(48, 180), 68, 3, 10),
     ...drawFanPalm(createPoint(76, 178), 80, 2, 10),
     ...drawFanPalm(createPoint(186, 163), 129, -4, 12),
-    ...drawFanPalm(createPoint(196, 160), 104, 2, 10),
+    ...drawFanPalm(createPoint(168, 166), 98, 3, 10),
     ...drawFanPalm(createPoint(372, 180), 156, 5, 13),
     ...drawFanPalm(createPoint(390, 180), 128, 2, 12),
   ];
@@ -283,7 +281,6 @@ export const losAngelesFace = defineCity({
   drawLandmarks: () => [
     ...drawDowntown(),
     translateNodes(createPoint(245, LAWN_Y), drawObservatory(), 1.04, 1.12),
-    ...drawFanPalm(createPoint(150, 152), 60, -3, 9),
     ...drawFanPalm(createPoint(112, 158), 68, 2, 9),
   ],
   drawForeground,

@@ -14,8 +14,7 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { createTickPath,formatPath } from "../primitives/paths";
-import { drawLabel } from "../primitives/text";
-import type { Colour, SceneNode } from "../scene";
+import type { SceneNode } from "../scene";
 import { drawLampGlow,drawWindows, LAMPLIGHT } from "./parts/architecture";
 import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
 import { drawBirds,drawFigures } from "./parts/figures";
@@ -199,28 +198,23 @@ function drawFerry(): SceneNode[] {
 }
 
 function drawMarketSign(context: ArtContext): SceneNode[] {
-  const drawLettering = (colour: Colour) =>
-    ["PUBLIC", "MARKET"].map((word, index) =>
-      drawLabel(word, createPoint(42, 130 + index * 13), {
-        font: "Inter-SemiBold",
-        size: 13,
-        fill: colour,
-      }),
-    );
+  const lettering =
+    "M20 135v-10h3a2.8 2.8 0 0 1 0 5.6h-3M29 125v7a3 3 0 0 0 6 0v-7M38.5 130h3a2.5 2.5 0 0 1 0 5h-3v-10h2.6a2.5 2.5 0 0 1 0 5M47.5 125v10h5M56 125v10M66 127c-2-4-6.5-2-6.5 3s4.5 7 6.5 3" +
+    "M17 148v-10l3.5 7 3.5-7v10M27 148l3.2-10 3.2 10M28 145h4.4M36.5 148v-10h3a2.7 2.7 0 0 1 0 5.4h-3m2.5 0 3.4 4.6M45.5 138v10m5.5-10-5.5 5.6m1.8-1.6 4 6M59.5 138h-5v10h5m-5-5h4.4M62.5 138h7m-3.5 0v10";
   return [
     translateNodes(createPoint(0, -30), [
       strokePath(
         createSteps(18, 98, 5)
           .map((x) => formatPath`M${x} 122v68`)
           .join("") +
-          "M14 124h88M14 136.5h88M14 149h88M18 188l20-39 20 39 20-39 20 39",
+          "M14 123h88M14 136.5h88M14 150h88M18 188l20-39 20 39 20-39 20 39",
         "#34404A",
         0.5,
       ),
-      ...drawLettering(NEON_RED),
+      strokePath(lettering, NEON_RED, 1.7, ROUND_STROKE),
       markEmissive([
         drawLightPool(createPoint(46, 137), 44, NEON_RED, 0.4),
-        ...drawLettering("#FF7A66"),
+        strokePath(lettering, "#FF8A76", 1.5, ROUND_STROKE),
       ]),
       fillCircle(createPoint(85, 136), 11, NEON_RED),
       fillCircle(createPoint(85, 136), 9.4, "#FBF6E8"),

@@ -7,9 +7,7 @@ import {
   createRect,
   interpolate,
 } from "../primitives/geometry";
-import { createLinearGradient } from "../primitives/gradients";
 import {
-  clipNodes,
   fillCircle,
   fillPath,
   fillRect,
@@ -18,7 +16,7 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { createLinePath,formatPath } from "../primitives/paths";
-import type { Colour, Point, SceneNode } from "../scene";
+import type { Colour, SceneNode } from "../scene";
 import {
   createOpeningPath,
   drawStreetLamp,
@@ -35,6 +33,7 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
+import { drawOperaHouse,SANDSTONE } from "./parts/operaHouse";
 import {
   drawLeafMass,
   drawTree,
@@ -50,18 +49,14 @@ import {
 } from "./parts/shading";
 import { drawBlossoms,drawStringLights } from "./parts/streetLife";
 import { drawHills } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive,markFloodlit } from "./scene/grading";
 
-/** A roof shell: the x of its foot, its tip, and the point where its ridge meets the next shell. */
-type Shell = [footX: number, tip: Point, heel: Point];
-
 const WATER_Y = 142;
-const PODIUM_Y = 129;
 const BRIDGE = { left: 201, right: 365, deckY: 92 };
 const STEEL = "#36424F";
-const SANDSTONE = "#D2A97C";
 
 /** Waratah, agapanthus, banksia and wattle. */
 const FLOWER_COLOURS: Record<Season, Colour> = {
@@ -164,7 +159,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       },
       context,
     ),
-    ...drawLeafMass(createPoint(366, 139), 42, 4, applyHaze(woodColour, 0.2)),
+    ...drawTreeLine(createRect(322, 137, 78, 3), 5, applyHaze(woodColour, 0.2)),
     ...drawCityCentre(),
     ...drawLeafMass(createPoint(70, 139), 80, 5, applyHaze(woodColour, 0.15)),
     ...(context.season === "summer"
@@ -245,92 +240,9 @@ function drawHarbourBridge(): SceneNode[] {
   ];
 }
 
-function drawShell([footX, tip, heel]: Shell): SceneNode[] {
-  const foot = createPoint(footX, PODIUM_Y);
-  const ridgeControl = createPoint(
-    interpolate(tip.x, heel.x, 0.68),
-    interpolate(tip.y, heel.y, 0.08),
-  );
-  const lipControl = createPoint(
-    interpolate(tip.x, footX, 0.25),
-    interpolate(tip.y, PODIUM_Y, 0.55),
-  );
-  const outline = formatPath`M${foot}Q${lipControl} ${tip}Q${ridgeControl} ${heel}Z`;
-  const glassFootX = tip.x + (tip.x - footX) * 0.1;
-  const glass = formatPath`M${foot}L${interpolate(tip.x, footX, 0.1)} ${interpolate(tip.y, PODIUM_Y, 0.14)}Q${lipControl.x} ${PODIUM_Y - 8} ${glassFootX} ${PODIUM_Y}Z`;
-  const ribs = createRange(7).map((index) =>
-    createLinePath(
-      foot,
-      createPoint(
-        interpolate(tip.x, heel.x, (index + 1) / 6),
-        interpolate(tip.y - 8, heel.y - 12, index / 7),
-      ),
-    ),
-  );
-  return [
-    fillPath(glass, "#4A3B36"),
-    markEmissive([fillPath(glass, "#F5A94A")]),
-    fillPath(formatPath`M${foot}L${heel}V${PODIUM_Y}Z`, "#B9B6BC"),
-    fillPath(
-      outline,
-      createLinearGradient(ridgeControl, foot, [
-        "#FFFFFA",
-        [0.5, "#F8F1E0"],
-        "#CFC8C4",
-      ]),
-    ),
-    clipNodes(outline, [strokePath(ribs.join(""), "#B8AE9C70", 0.3)]),
-    strokePath(outline, "#9C98A4", 0.3, ROUND_STROKE),
-  ];
-}
-
-function drawOperaHouse(): SceneNode[] {
-  const shells: Shell[] = [
-    [252, createPoint(263, 66), createPoint(217, 108)],
-    [203, createPoint(187, 84), createPoint(225, 108)],
-    [273, createPoint(288, 82), createPoint(247, 112)],
-    [291, createPoint(310, 99), createPoint(270, 118)],
-    [238, createPoint(247, 85), createPoint(211, 117)],
-    [258, createPoint(271, 100), createPoint(236, 121)],
-    [199, createPoint(185, 101), createPoint(216, 117)],
-    [175, createPoint(163, 111), createPoint(190, 123)],
-  ];
-  const backToFront = [
-    shells[3],
-    shells[2],
-    shells[0],
-    shells[1],
-    shells[5],
-    shells[4],
-    shells[6],
-    shells[7],
-  ];
-  return [
-    markFloodlit([
-      ...backToFront.flatMap(drawShell),
-      fillPath(
-        formatPath`M148 ${WATER_Y}l16-13H314l5 4v9Z`,
-        createCornerShading(SANDSTONE, 300, 0.2),
-      ),
-      strokePath(
-        "M176 132.6H316M200 136H296",
-        shadeColour(SANDSTONE, 0.6),
-        1.1,
-      ),
-      fillRect(createRect(140, 139, 186, 3), shadeColour(SANDSTONE, 0.25)),
-    ]),
-    markEmissive([
-      strokePath("M142 138.4H326", LAMPLIGHT, 1.1, {
-        cap: "round",
-        dash: [0.01, 6],
-      }),
-    ]),
-  ];
-}
-
 function drawFerry(): SceneNode {
   return translateNodes(
-    createPoint(330, 172),
+    createPoint(312, 172),
     [
       strokePath(
         "M-34 1h16M-28 3h40M20 .6h8",
@@ -384,10 +296,9 @@ function drawGardenShore(context: ArtContext): SceneNode[] {
     ...drawFigures([120, 127], 184, 12, context),
     ...drawTree(createPoint(22, 182), 68, FOLIAGE.broadleaf, context),
     ...drawTree(createPoint(68, 182), 48, FOLIAGE.jacaranda, context),
-    ...drawLeafMass(
-      createPoint(44, 188),
-      54,
-      9,
+    ...drawTreeLine(
+      createRect(0, 185, 90, 5),
+      10,
       FOLIAGE.evergreen[context.season],
     ),
     ...drawBlossoms(
@@ -398,13 +309,12 @@ function drawGardenShore(context: ArtContext): SceneNode[] {
     fillPath("M340 190l8-7 22-2 8-5h22v14Z", SANDSTONE),
     strokePath("M348 186h30M372 182h28", shadeColour(SANDSTONE), 0.7),
     ...drawTree(createPoint(390, 182), 50, FOLIAGE.jacaranda, context),
-    ...drawLeafMass(
-      createPoint(388, 187),
-      20,
-      7,
-      FLOWER_COLOURS[context.season],
+    ...drawBlossoms(
+      createRect(372, 183, 28, 7),
+      [FLOWER_COLOURS[context.season]],
+      2,
     ),
-    translateNodes(createPoint(160, 180), drawCockatoo(), 0.9),
+    translateNodes(createPoint(354, 180), drawCockatoo(), 0.8),
   ];
 }
 

@@ -22,18 +22,14 @@ import { drawMasonryTower, drawTowerRow } from "./parts/highRises";
 import { drawRoundTower } from "./parts/monuments";
 import { drawNationalFlag } from "./parts/nationalFlags";
 import { drawFir } from "./parts/pacificTrees";
-import {
-  drawLeafMass,
-  drawTree,
-  FOLIAGE,
-  getGrassColour,
-} from "./parts/plants";
+import { drawTree,FOLIAGE, getGrassColour } from "./parts/plants";
 import {
   createCornerShading,
   createRoundShading,
   shadeColour,
   SNOW,
 } from "./parts/shading";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive } from "./scene/grading";
@@ -184,18 +180,6 @@ function drawLandmarks(context: ArtContext): SceneNode[] {
     ...drawBankTowers(),
     translateNodes(createPoint(218, WATER_Y), drawStadium(context)),
     translateNodes(createPoint(262, WATER_Y), drawCnTower(context), 1.15, 1),
-    ...[
-      [50, 56],
-      [140, 34],
-      [346, 58],
-    ].flatMap(([x, radius]) =>
-      drawLeafMass(
-        createPoint(x, 141),
-        radius,
-        4.5,
-        FOLIAGE.maple[context.season] ?? SNOW,
-      ),
-    ),
     fillRect(createRect(0, 142.5, 400, 1.5), "#C8C4BC"),
   ];
 }
@@ -255,6 +239,9 @@ function drawCanoe(): SceneNode[] {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
+    ...[createRect(0, 139, 172, 2), createRect(296, 139, 104, 2)].flatMap(
+      (area) => drawTreeLine(area, 5, FOLIAGE.maple[context.season] ?? SNOW),
+    ),
     ...(context.isSnowy
       ? [
           fillPath("M0 168q80-8 170-2t230-6v30H0Z", "#D4E6F4"),
@@ -273,7 +260,6 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ),
     drawFir(createPoint(12, 180), 76, context),
     ...drawTree(createPoint(44, 184), 56, FOLIAGE.maple, context),
-    ...drawTree(createPoint(78, 188), 32, FOLIAGE.ginkgo, context),
     translateNodes(createPoint(306, 187), drawMuskokaChair("#E03430")),
     translateNodes(createPoint(326, 185), drawMuskokaChair("#E03430")),
     ...drawTree(createPoint(386, 186), 60, FOLIAGE.maple, context),

@@ -15,7 +15,6 @@ import {
   createDomePath,
   drawLampGlow,
   drawStreetLamp,
-  drawWindows,
 } from "./parts/architecture";
 import type { BoughGrowth } from "./parts/boughs";
 import { drawBough } from "./parts/boughs";
@@ -32,14 +31,11 @@ import {
   drawSquareTower,
 } from "./parts/monuments";
 import { drawNationalFlag } from "./parts/nationalFlags";
-import {
-  drawLeafMass,
-  drawTree,
-  FOLIAGE,
-  getGrassColour,
-} from "./parts/plants";
+import { drawTree,FOLIAGE, getGrassColour } from "./parts/plants";
 import { applyHaze, createRoundShading,SNOW } from "./parts/shading";
 import { drawFestiveTree } from "./parts/streetLife";
+import { drawHills } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive,markFloodlit } from "./scene/grading";
@@ -139,13 +135,8 @@ function drawCapitol({ isSnowy }: ArtContext): SceneNode[] {
     fillPath("M-84-28h168V0H-84Z", "#E8E4DE"),
     fillPath("M-42-33h84V0h-84ZM-86-31h32V0h-32ZM54-31h32V0H54Z", MARBLE),
     fillPath("M42-28h5V0h-5ZM-54-28h4V0h-4Z", CAST_SHADOW),
-    ...drawWindows(createRect(-84, -27, 168, 26), {
-      columns: 35,
-      rows: 3,
-      widthRatio: 0.36,
-      heightRatio: 0.56,
-      colour: RECESS,
-      litRatio: 0.3,
+    strokePath("M-83-23H84M-83-14H84M-83-5H84", RECESS, 4.8, {
+      dash: [1.7, 3.1],
     }),
     ...drawCornices(0, "42.5,-32 86,-9", isSnowy ? SNOW : MARBLE),
     ...drawPortico(20, -28, 18, 8),
@@ -165,7 +156,7 @@ function drawObelisk(): SceneNode[] {
       strokePath("M-2.6-119h1M-.6-119h1", "#50546C", 1),
     ]),
     drawLampGlow(createPoint(-1, -121), 0.6, "#FF3A2A"),
-    ...[-15, -10, 9, 14].map((x) =>
+    ...[-13, 10].map((x) =>
       drawNationalFlag("unitedStates", createPoint(x, -11), 30, 0.36),
     ),
   ];
@@ -196,17 +187,25 @@ function drawPaddleBoat(): SceneNode[] {
 
 function drawBackdrop(context: ArtContext): SceneNode[] {
   return [
-    ...drawLeafMass(
-      createPoint(90, 134),
-      100,
-      12,
-      applyHaze(FOLIAGE.evergreen[context.season], 0.5),
+    drawHills(
+      [
+        [0, 126],
+        [30, 118],
+        [70, 130],
+        [130, 120],
+        [170, 130],
+        [230, 124],
+        [340, 128],
+        [380, 116],
+        [400, 122],
+      ],
+      WATER_Y,
+      applyHaze(FOLIAGE.evergreen[context.season], 0.55),
     ),
-    ...drawLeafMass(
-      createPoint(300, 132),
-      110,
-      12,
-      applyHaze(FOLIAGE.evergreen[context.season], 0.45),
+    ...drawTreeLine(
+      createRect(0, 130, 400, 7),
+      8,
+      applyHaze(FOLIAGE.cherry[context.season] ?? "#8C8490", 0.3),
     ),
     fillRect(createRect(0, 138, 400, 12), getGrassColour(context)),
     ...(context.season === "summer"
@@ -231,22 +230,20 @@ function drawLandmarks(context: ArtContext): SceneNode[] {
       translateNodes(createPoint(76, 146), drawJeffersonMemorial(), 1.05),
     ]),
     drawNationalFlag("unitedStates", createPoint(362, 94), 16, 0.6),
-    ...[
-      [14, 36],
-      [130, 30],
-      [158, 26],
-      [214, 22],
-      [246, 17],
-      [338, 17],
-      [386, 32],
-    ].flatMap(([x, height]) =>
-      drawTree(createPoint(x, 149), height, FOLIAGE.cherry, context),
-    ),
   ];
 }
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
+    ...[
+      [24, 28],
+      [130, 30],
+      [160, 25],
+      [214, 22],
+      [340, 18],
+    ].flatMap(([x, height]) =>
+      drawTree(createPoint(x, 149), height, FOLIAGE.cherry, context),
+    ),
     ...(context.isSnowy
       ? [drawFestiveTree(266, 149, 0.6)]
       : [
