@@ -15,7 +15,7 @@ import type {
 } from "./timeline";
 import { toTimelineLayer } from "./toTimelineLayer";
 
-export const TIMELINE_ENTRY_COUNT = 120;
+const TIMELINE_ENTRY_COUNT = 120;
 export const MAX_ENCODED_BYTES = 2_000_000;
 
 /** Above this area in square points, widgets are painted at 2× to stay inside the extension's memory limit. */

@@ -1,7 +1,11 @@
 /** Bedside: slanted red light-emitting digits behind smoked plastic, in an alarm clock on a dark nightstand. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createSegmentNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { TRANSPARENT, WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -37,10 +41,6 @@ import {
 import { createRectPath, formatPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import { drawWoodGrain } from "../primitives/textures";
-import {
-  createSegmentNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Rect, SceneNode } from "../scene";
 import { composeNumeralLock } from "./parts/lockLayout";
 import { drawRecess } from "./parts/patterns";

@@ -2,9 +2,14 @@
 import {
   createCaptionRow,
   createTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+  drawFontGlyph,
+} from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import { createDigitSprites } from "../primitives/digits";
 import {
@@ -19,11 +24,6 @@ import { drawLitGround } from "../primitives/lighting";
 import { fillCircle, fillRect, strokeCircle } from "../primitives/nodes";
 import { createRandom } from "../primitives/random";
 import { drawLabel } from "../primitives/text";
-import {
-  createFontNumerals,
-  createTimeLayers,
-  drawFontGlyph,
-} from "../primitives/timeNumerals";
 import type { Layer, Point, Rect, SceneNode } from "../scene";
 import {
   CREAM,

@@ -1,10 +1,14 @@
 /** Didone: a fashion magazine's cover. The weekday is its masthead and the time its headline, beside a sitter in a wide hat. */
 import { formatDayAndMonth, getWeekdayName } from "../../core/time/formatting";
+import type { CaptionStyle } from "../composition/captionLayers";
+import { createCaption, createTimeSuffix } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { getSizeForCapHeight, measureText } from "../fonts";
-import type { CaptionStyle } from "../primitives/captionLayers";
-import { createCaption, createTimeSuffix } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
 import { WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -34,10 +38,6 @@ import {
 import { createEllipsePath } from "../primitives/paths";
 import { drawAtOrigin } from "../primitives/subStage";
 import { drawLabel } from "../primitives/text";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Layer, Rect, SceneNode } from "../scene";
 import { composeNumeralLock } from "./parts/lockLayout";
 import { drawBarcode } from "./parts/patterns";

@@ -1,7 +1,11 @@
 /** E-Paper: a dithered mountain landscape and the time on a matte grey panel, in a thin white bezel. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   clamp,
@@ -27,10 +31,6 @@ import {
   formatPath,
 } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Point, Rect, SceneNode } from "../scene";
 import { composeNumeralLock } from "./parts/lockLayout";
 import { drawDotGrid, drawRecess, listMultiples } from "./parts/patterns";

@@ -1,12 +1,16 @@
 /** Horizon: thin numerals over a calm sea, under a sky whose colours and sun follow the hour. */
-import type { CaptionStyle } from "../primitives/captionLayers";
+import type { CaptionStyle } from "../composition/captionLayers";
 import {
   createCaptionRow,
   createDateCaption,
   createTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import {
   darkenColour,
   lightenColour,
@@ -37,10 +41,6 @@ import {
 import { createSectorPath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import { drawBrushMarks, drawSpeckles } from "../primitives/textures";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 
 const FONT = "Jost-Light";

@@ -1,7 +1,9 @@
 /** Isometric: numerals built from extruded blocks, which cast long shadows across a mint floor. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import type { Numerals, TimeArea } from "../composition/timeNumerals";
+import { createTimeLayers, layOutGlyphs } from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -17,8 +19,6 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import { formatPath } from "../primitives/paths";
-import type { Numerals, TimeArea } from "../primitives/timeNumerals";
-import { createTimeLayers, layOutGlyphs } from "../primitives/timeNumerals";
 import type { Layer, Point, Rect, SceneNode } from "../scene";
 import {
   createBitmapNumerals,

@@ -2,9 +2,13 @@
 import {
   createTimeSuffix,
   formatCaptionDate,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -16,10 +20,6 @@ import {
 } from "../primitives/geometry";
 import { fillPath, rotateNodes } from "../primitives/nodes";
 import type { Stage } from "../primitives/stage";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Colour, Layer, Rect, SceneNode } from "../scene";
 import {
   createTapePath,

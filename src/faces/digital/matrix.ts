@@ -1,8 +1,10 @@
 /** Matrix: round amber lamps on a full grid of unlit ones, as on a platform indicator. */
 import { getMonthName, getWeekdayName } from "../../core/time/formatting";
-import { createSecondsCaption } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createSecondsCaption } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import type { TimeArea } from "../composition/timeNumerals";
+import { layOutGlyphs } from "../composition/timeNumerals";
 import {
   BLACK,
   lightenColour,
@@ -19,16 +21,15 @@ import {
   ORIGIN,
 } from "../primitives/geometry";
 import { createDiagonalGradient } from "../primitives/gradients";
+import { createDotsPath } from "../primitives/grids";
 import {
   createShadow,
   drawInnerShadow,
   drawLitGround,
 } from "../primitives/lighting";
 import { ROUND_STROKE, strokePath } from "../primitives/nodes";
-import { createRectPath, formatPath } from "../primitives/paths";
+import { createRectPath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
-import type { TimeArea } from "../primitives/timeNumerals";
-import { layOutGlyphs } from "../primitives/timeNumerals";
 import type { Colour, Layer, Point, Rect, SceneNode } from "../scene";
 import {
   BOLD_DIGITS,
@@ -70,12 +71,11 @@ const PLANS = {
 };
 
 function createLampPath(pixels: Point[], origin: Point, pitch: number): string {
-  return pixels
-    .map(
-      ({ x, y }) =>
-        formatPath`M${offsetPoint(origin, (x + 0.5) * pitch, (y + 0.5) * pitch)}h.01`,
-    )
-    .join("");
+  return createDotsPath(
+    pixels.map(({ x, y }) =>
+      offsetPoint(origin, (x + 0.5) * pitch, (y + 0.5) * pitch),
+    ),
+  );
 }
 
 function drawLitLamps(

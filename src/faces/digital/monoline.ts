@@ -1,6 +1,6 @@
 /** Monoline: rounded numerals, each drawn with one stroke of even weight. */
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
 import { WHITE } from "../primitives/colours";
 import { createPoint } from "../primitives/geometry";
 import {

@@ -1,13 +1,15 @@
 /** Neon Script: slanted numerals bent from glass tube, glowing pink on a brick wall above a blue flourish. */
 import { formatDayAndMonth, getWeekdayName } from "../../core/time/formatting";
-import type { CaptionStyle } from "../primitives/captionLayers";
+import type { CaptionStyle } from "../composition/captionLayers";
 import {
   createCaption,
   createTimeSuffix,
   hasTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import type { Numerals } from "../composition/timeNumerals";
+import { createTimeLayers } from "../composition/timeNumerals";
 import { lightenColour, WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -33,8 +35,6 @@ import { createRectPath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import { drawAtOrigin } from "../primitives/subStage";
 import { drawSpeckles } from "../primitives/textures";
-import type { Numerals } from "../primitives/timeNumerals";
-import { createTimeLayers } from "../primitives/timeNumerals";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 import { composeNumeralLock } from "./parts/lockLayout";
 import { listMultiples } from "./parts/patterns";

@@ -3,9 +3,9 @@ import {
   createCaptionRow,
   createTimeSuffix,
   hasTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,

@@ -1,13 +1,14 @@
 /** Outline: numerals built from concentric inline strokes, like the lanes of a running track. */
 import { getMonthName, getWeekdayName } from "../../core/time/formatting";
-import type { CaptionStyle } from "../primitives/captionLayers";
+import type { CaptionStyle } from "../composition/captionLayers";
 import {
   createCaption,
   createCaptionRow,
   createTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import { createTimeLayers } from "../composition/timeNumerals";
 import { WHITE } from "../primitives/colours";
 import { createPoint, createRect } from "../primitives/geometry";
 import {
@@ -16,7 +17,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createTimeLayers } from "../primitives/timeNumerals";
 import type { Colour, Rect, SceneNode } from "../scene";
 import { composeNumeralLock } from "./parts/lockLayout";
 import {

@@ -1,8 +1,9 @@
 /** Pixel: a handheld game's four-shade screen. A walker crosses its landscape once an hour. */
 import { getWeekdayName } from "../../core/time/formatting";
-import { createSecondsCaption } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createSecondsCaption } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import { createTimeLayers } from "../composition/timeNumerals";
 import { WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -22,7 +23,6 @@ import {
 } from "../primitives/nodes";
 import { formatPath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
-import { createTimeLayers } from "../primitives/timeNumerals";
 import type { Layer, Point, Rect, SceneNode } from "../scene";
 import {
   BOLD_DIGITS,

@@ -3,9 +3,14 @@ import {
   createCaptionRow,
   createTimeSuffix,
   hasTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import type { Numerals, TimeArea } from "../composition/timeNumerals";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -24,11 +29,6 @@ import { fillRect, strokePath, translateNodes } from "../primitives/nodes";
 import { formatPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
-import type { Numerals, TimeArea } from "../primitives/timeNumerals";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Colour, Rect, SceneNode } from "../scene";
 
 const FONT = "Anton-Regular";

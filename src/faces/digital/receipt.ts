@@ -1,7 +1,11 @@
 /** Receipt: the time as the total of a thermal till roll, torn off and left on a green café counter. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -11,10 +15,6 @@ import {
 } from "../primitives/geometry";
 import { fillPath, rotateNodes } from "../primitives/nodes";
 import { drawLabel } from "../primitives/text";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Rect, SceneNode } from "../scene";
 import { composeNumeralLock } from "./parts/lockLayout";
 import { drawBarcode } from "./parts/patterns";

@@ -1,12 +1,16 @@
 /** Ruler: a steel scale, one graduation a minute, that slides under a fixed cursor on a cutting mat. */
-import type { CaptionStyle } from "../primitives/captionLayers";
+import type { CaptionStyle } from "../composition/captionLayers";
 import {
   createCaptionRow,
   createDateCaption,
   createTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -19,10 +23,6 @@ import {
 } from "../primitives/geometry";
 import { fillPath, rotateNodes } from "../primitives/nodes";
 import { formatPath } from "../primitives/paths";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Colour, Layer, Rect, SceneNode } from "../scene";
 import {
   drawGraduations,

@@ -1,9 +1,14 @@
 /** Segment: a grey-green liquid-crystal display with unlit segments and weekday flags, in a black resin case. */
 import { getMonthName, getWeekdayName } from "../../core/time/formatting";
-import type { CaptionStyle } from "../primitives/captionLayers";
-import { createCaption, createTimeSuffix } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import type { CaptionStyle } from "../composition/captionLayers";
+import { createCaption, createTimeSuffix } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createSegmentNumerals,
+  createTimeLayers,
+  drawFontGlyph,
+} from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -28,11 +33,6 @@ import { fillPath, fillRect, strokePath } from "../primitives/nodes";
 import { formatPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
-import {
-  createSegmentNumerals,
-  createTimeLayers,
-  drawFontGlyph,
-} from "../primitives/timeNumerals";
 import type { Rect, SceneNode } from "../scene";
 import { composeNumeralLock } from "./parts/lockLayout";
 import { drawRecess } from "./parts/patterns";

@@ -1,13 +1,13 @@
 /** Sentence: the time written out in an italic serif, blocked in gold on oxblood bookcloth. */
-import type { FaceInput } from "../FaceInput";
-import { measureText } from "../fonts";
-import type { CaptionStyle } from "../primitives/captionLayers";
+import type { CaptionStyle } from "../composition/captionLayers";
 import {
   createCaptionRow,
   createSecondsCaption,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import type { FaceInput } from "../FaceInput";
+import { measureText } from "../fonts";
 import { WHITE } from "../primitives/colours";
 import {
   createPoint,

@@ -2,9 +2,11 @@
 import {
   createCaptionRow,
   createTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import type { Numerals } from "../composition/timeNumerals";
+import { drawFontGlyph } from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import { createDigitSprites } from "../primitives/digits";
 import {
@@ -25,8 +27,6 @@ import {
 import { createCirclePath, createRectPath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
 import { drawSpeckles } from "../primitives/textures";
-import type { Numerals } from "../primitives/timeNumerals";
-import { drawFontGlyph } from "../primitives/timeNumerals";
 import type {
   BlendMode,
   Colour,

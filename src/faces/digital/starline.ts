@@ -1,7 +1,8 @@
 /** Starline: numerals as constellations, joined by fine gold lines on a star chart. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import { createTimeLayers } from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -23,7 +24,6 @@ import {
   formatPath,
 } from "../primitives/paths";
 import { drawSpeckles } from "../primitives/textures";
-import { createTimeLayers } from "../primitives/timeNumerals";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 import { composeNumeralLock } from "./parts/lockLayout";
 import type { StrokeFont } from "./parts/strokeNumerals";

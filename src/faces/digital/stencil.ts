@@ -1,14 +1,14 @@
 /** Stencil: the time sprayed in black through a stencil, on the pine boards of a shipping crate. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import { createTimeLayers } from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import { createPoint } from "../primitives/geometry";
 import { createShadow } from "../primitives/lighting";
 import { translateNodes } from "../primitives/nodes";
 import { drawAtOrigin } from "../primitives/subStage";
 import { drawLabel } from "../primitives/text";
-import { createTimeLayers } from "../primitives/timeNumerals";
 import { composeNumeralLock } from "./parts/lockLayout";
 import {
   drawCrate,

@@ -1,7 +1,11 @@
 /** Still: light numerals on warm white paper, over a hairline along which a red dot crosses the hour. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -21,10 +25,6 @@ import {
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { drawSpeckles } from "../primitives/textures";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Colour, Layer, Rect, SceneNode } from "../scene";
 
 const INK = "#26221D";

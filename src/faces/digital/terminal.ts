@@ -1,7 +1,9 @@
 /** Terminal: a prompt in green phosphor, with scan lines, on the curved glass of a beige monitor. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import type { Numerals } from "../composition/timeNumerals";
+import { createTimeLayers } from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -38,8 +40,6 @@ import { formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
-import type { Numerals } from "../primitives/timeNumerals";
-import { createTimeLayers } from "../primitives/timeNumerals";
 import type { Colour, Point, Rect, SceneNode, Shadow } from "../scene";
 import { createBitmapNumerals, LARGE_DIGITS } from "./parts/bitmapFonts";
 import { composeNumeralLock } from "./parts/lockLayout";

@@ -1,13 +1,13 @@
 /** Words: a tray of letter tiles. Those that spell the time are lit, and up to four dots add the odd minutes. */
 import { getWeekdayName } from "../../core/time/formatting";
-import type { CaptionStyle } from "../primitives/captionLayers";
+import type { CaptionStyle } from "../composition/captionLayers";
 import {
   createCaption,
   createTimeSuffix,
   formatCaptionDate,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,

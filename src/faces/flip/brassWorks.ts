@@ -1,7 +1,8 @@
 /** Brass Works: ivory cards in an open brass frame, beside the gear train that drives them. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createCenteredRect,
   createPoint,
   createRect,
@@ -10,6 +11,7 @@ import {
   getRectPoint,
   getRight,
   insetRect,
+  listCorners,
   offsetPoint,
   offsetRect,
 } from "../primitives/geometry";
@@ -28,7 +30,6 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import { createCirclePath, createRectPath } from "../primitives/paths";
-import { createBand, listCorners } from "../primitives/surfaceLayout";
 import { drawTimber } from "../primitives/timber";
 import type { Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
@@ -46,7 +47,7 @@ import { drawLockNumerals, drawNumerals } from "./parts/numerals";
 const FONT = "Fraunces-SemiBold";
 
 /** `accessory` is the gear train. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [18, 64, 64, 64],
     minutes: [88, 64],
@@ -121,7 +122,7 @@ function drawGround(bounds: Rect): SceneNode {
   return drawLitGround(bounds, "#5A1A1E", "#170608");
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, accessory, display, panels, caption, shape } = stage;
   const base = createBand(bounds, shape === "banner" ? 122 : caption.y - 6);
   const plate = insetRect(caption, -6, -2);

@@ -1,8 +1,9 @@
 /** Carbon: chamfered cards of woven fibre on a red anodised axle, against machined titanium. */
-import { getCaptionBand } from "../primitives/clockCaption";
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import { getCaptionBand } from "../composition/panelCaption";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createCenteredRect,
   createPoint,
   createRange,
@@ -18,6 +19,11 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import {
+  createRulingPath,
+  drawDots,
+  listGridPoints,
+} from "../primitives/grids";
 import { createDropShadows, createShadow } from "../primitives/lighting";
 import type { Metal } from "../primitives/metals";
 import {
@@ -30,12 +36,6 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { formatPath } from "../primitives/paths";
-import {
-  createBand,
-  createRulingPath,
-  drawDots,
-  listGridPoints,
-} from "../primitives/surfaceLayout";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
@@ -54,7 +54,7 @@ const ANODISED: Metal = {
   shade: "#650510",
 };
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [27, 10, 116, 62],
     minutes: [27, 79],
@@ -166,7 +166,7 @@ function drawLockNut(center: Point, scale = 1): SceneNode {
   );
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, panels, shape } = stage;
   const isBanner = shape === "banner";
   const band = getCaptionBand(stage, 4);

@@ -1,5 +1,5 @@
 /** Classic: two charcoal cards with white grotesque numerals, on steel axle pins. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { BLACK, mixColours, WHITE, withAlpha } from "../primitives/colours";
 import {
   clamp,
@@ -44,7 +44,7 @@ const FONT = "Inter-SemiBold";
 const CAPTION_COLOUR = "#B4B3AE";
 const SPLIT_COLOUR = "#050506";
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [9, 22, 73, 92],
     minutes: [88, 22],
@@ -84,7 +84,7 @@ function drawCase(bounds: Rect): SceneNode[] {
 }
 
 /** The cards hang in a well, and the date has a window of its own where there is room. */
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, panels, caption, shape } = stage;
   const dateWindow = insetRect(caption, -8, -2);
   const wells = [

@@ -1,7 +1,8 @@
 /** Deco: black lacquer cards in a stepped gilt frame, under a fan. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createPoint,
   createRange,
   getBottom,
@@ -17,6 +18,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { listGridPoints } from "../primitives/grids";
 import { createDropShadows } from "../primitives/lighting";
 import type { Metal } from "../primitives/metals";
 import { createPolishedGradient } from "../primitives/metals";
@@ -29,7 +31,6 @@ import {
   createTickPath,
   formatPath,
 } from "../primitives/paths";
-import { createBand, listGridPoints } from "../primitives/surfaceLayout";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
@@ -40,7 +41,7 @@ const FONT = "BodoniModa-ExtraBold";
 const GOLD: Metal = { highlight: "#FFF0BE", base: "#D8AE58", shade: "#87621F" };
 
 /** `accessory` is the fan. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [20, 59, 63, 72],
     minutes: [87, 59],
@@ -173,7 +174,7 @@ function drawWings(
   });
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, display, accessory, panels, caption, shape } = stage;
   const frame = insetRect(offsetRect(display, 0, 1), -8, -9);
   const isHorizontal = shape === "wide" || shape === "banner";

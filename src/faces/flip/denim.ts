@@ -1,7 +1,8 @@
 /** Denim: embroidered patch pockets with copper rivets, and a leather label. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { BLACK, TRANSPARENT, WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createPoint,
   createRange,
   createRect,
@@ -18,6 +19,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createRulingPath, drawDots } from "../primitives/grids";
 import { createDropShadows, createShadow } from "../primitives/lighting";
 import { createTurnedGradient, METALS } from "../primitives/metals";
 import {
@@ -35,11 +37,6 @@ import {
   createRectPath,
   formatPath,
 } from "../primitives/paths";
-import {
-  createBand,
-  createRulingPath,
-  drawDots,
-} from "../primitives/surfaceLayout";
 import { drawText } from "../primitives/text";
 import { drawBrushMarks, drawSpeckles } from "../primitives/textures";
 import type { Colour, Paint, Point, Rect, SceneNode } from "../scene";
@@ -49,7 +46,7 @@ import { drawLockNumerals, drawNumerals } from "./parts/numerals";
 const FONT = "Fraunces-Black";
 const THREAD = "#E9A23B";
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [9, 37, 74, 88],
     minutes: [87, 37],
@@ -199,7 +196,7 @@ function drawLeatherLabel(label: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground({ bounds, panels, caption }: ClockStage): SceneNode[] {
+function drawBackground({ bounds, panels, caption }: PanelStage): SceneNode[] {
   const band = createBand(bounds, bounds.y, panels[0].y - 12);
   const loops = [0.14, 0.86].map((fractionX) =>
     createRect(

@@ -1,16 +1,15 @@
 /** Departure: a station board with one flap a character, and the date in yellow. */
 import { formatDate, getTimeParts } from "../../core/time/formatting";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
+import { createPanelStage } from "../composition/panelStage";
+import { composeWallpaper } from "../composition/wallpaper";
 import { defineFace } from "../defineFace";
 import type { FaceInput } from "../FaceInput";
 import { getSizeForCapHeight } from "../fonts";
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
-import {
-  composeStillPicture,
-  createClockStage,
-} from "../primitives/clockStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import { createDigitSprites, getTimeDigits } from "../primitives/digits";
 import {
+  createBand,
   createCenteredRect,
   createRect,
   getBottom,
@@ -24,6 +23,7 @@ import {
   splitIntoRows,
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
+import { drawDots } from "../primitives/grids";
 import {
   createDropShadows,
   createShadow,
@@ -37,7 +37,6 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { createRectPath } from "../primitives/paths";
-import { createBand, drawDots } from "../primitives/surfaceLayout";
 import { drawLabel, drawText } from "../primitives/text";
 import { drawBrushMarks } from "../primitives/textures";
 import type {
@@ -57,7 +56,7 @@ const YELLOW = "#FFCE1F";
 const DATE_FLAP_COUNT = 10;
 
 /** `accessory` is the sign above the flaps. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [10, 46, 71, 70],
     minutes: [89, 46],
@@ -108,7 +107,7 @@ function drawFlap(flap: Rect, character: string, colour: Colour): SceneNode[] {
 }
 
 /** One flap for each character of "THU 15 JUL". The wide board sets each word on a row of its own. */
-function listDateFlaps({ caption, shape }: ClockStage): Rect[] {
+function listDateFlaps({ caption, shape }: PanelStage): Rect[] {
   return shape === "wide"
     ? splitIntoRows(caption, 3, 3).flatMap((row) =>
         splitIntoColumns(row, 3, 1.6),
@@ -139,7 +138,7 @@ function drawBoard(bounds: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, panels, display, caption, shape, accessory: sign } = stage;
   const header = createBand(bounds, bounds.y, getBottom(sign) + 3);
   const colon =
@@ -171,7 +170,7 @@ function drawBackground(stage: ClockStage): SceneNode[] {
   ];
 }
 
-function createDateFlaps(input: FaceInput, stage: ClockStage): Layer[] {
+function createDateFlaps(input: FaceInput, stage: PanelStage): Layer[] {
   const words = formatDate(input.localDateTime, input.locale, "short")
     .toUpperCase()
     .split(/,? /);
@@ -202,7 +201,7 @@ function createDateFlaps(input: FaceInput, stage: ClockStage): Layer[] {
 }
 
 function composeColour(input: FaceInput, size: Size): Composition {
-  const stage = createClockStage(PLANS, size);
+  const stage = createPanelStage(PLANS, size);
   const sign = stage.accessory;
   const flaps = stage.panels.flatMap((panel) =>
     splitIntoColumns(panel, 2, 2.4),
@@ -292,5 +291,5 @@ export const departureFace = defineFace({
   composeColour,
   composeLock: (input, size) =>
     composeCardLock(input, size, FONT, drawLockCard),
-  composeWallpaper: (_input, size) => composeStillPicture(size, drawWallpaper),
+  composeWallpaper: (_input, size) => composeWallpaper(size, drawWallpaper),
 });

@@ -1,13 +1,14 @@
 /** Flip Dot: a matrix of two-sided discs that turn in a wave. */
 import { getTimeParts } from "../../core/time/formatting";
+import {
+  composePanelCaption,
+  getCaptionBand,
+} from "../composition/panelCaption";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
+import { createPanelStage } from "../composition/panelStage";
+import { composeWallpaper } from "../composition/wallpaper";
 import { defineFace } from "../defineFace";
 import type { FaceInput } from "../FaceInput";
-import { composeCaption, getCaptionBand } from "../primitives/clockCaption";
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
-import {
-  composeStillPicture,
-  createClockStage,
-} from "../primitives/clockStage";
 import { BLACK, darkenColour, WHITE, withAlpha } from "../primitives/colours";
 import { getTimeDigits } from "../primitives/digits";
 import {
@@ -21,9 +22,9 @@ import {
   splitIntoRows,
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
+import { drawDots, listGridPoints } from "../primitives/grids";
 import { createShadow } from "../primitives/lighting";
 import { fillRect } from "../primitives/nodes";
-import { drawDots, listGridPoints } from "../primitives/surfaceLayout";
 import { drawBrushMarks } from "../primitives/textures";
 import type {
   Colour,
@@ -59,7 +60,7 @@ const GLYPHS = [
 ];
 
 /** Both panels lie on one grid of discs. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [26.5, 9, 117, 63],
     minutes: [26.5, 81],
@@ -148,7 +149,7 @@ function listBoardCenters(bounds: Rect, anchor: Point, pitch: number): Point[] {
   );
 }
 
-function drawBoard(stage: ClockStage): SceneNode[] {
+function drawBoard(stage: PanelStage): SceneNode[] {
   const { bounds, panels, display, shape } = stage;
   const pitch = panels[0].height / GLYPH_ROW_COUNT;
   const colon =
@@ -177,7 +178,7 @@ function drawBoard(stage: ClockStage): SceneNode[] {
 }
 
 /** A row of discs is one sprite. The desk clock has no layer budget, so there each digit turns alone. */
-function createStrips(input: FaceInput, stage: ClockStage): Layer[] {
+function createStrips(input: FaceInput, stage: PanelStage): Layer[] {
   const digits = getTimeDigits(input);
   const groupSize = input.canAnimate ? 1 : 2;
   const pitch = stage.panels[0].width / PANEL_COLUMN_COUNT;
@@ -216,8 +217,8 @@ function createStrips(input: FaceInput, stage: ClockStage): Layer[] {
 }
 
 function composeColour(input: FaceInput, size: Size): Composition {
-  const stage = createClockStage(PLANS, size);
-  const caption = composeCaption(
+  const stage = createPanelStage(PLANS, size);
+  const caption = composePanelCaption(
     input,
     stage,
     { font: FONT, size: 11, colour: "#101214", letterSpacing: 0.6 },
@@ -271,5 +272,5 @@ export const flipDotFace = defineFace({
   composeColour,
   composeLock: (input, size) =>
     composeCardLock(input, size, FONT, drawLockCard),
-  composeWallpaper: (_input, size) => composeStillPicture(size, drawWallpaper),
+  composeWallpaper: (_input, size) => composeWallpaper(size, drawWallpaper),
 });

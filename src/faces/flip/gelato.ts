@@ -1,5 +1,5 @@
 /** Gelato: thick pastel cards on a parlour counter, under a striped awning. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import {
   lightenColour,
   mixColours,
@@ -7,6 +7,7 @@ import {
   withAlpha,
 } from "../primitives/colours";
 import {
+  createBand,
   createPoint,
   createRect,
   getRight,
@@ -21,6 +22,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createGridPath } from "../primitives/grids";
 import {
   createDropShadows,
   createShadow,
@@ -37,7 +39,6 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { createArcPath, createRectPath } from "../primitives/paths";
-import { createBand, createGridPath } from "../primitives/surfaceLayout";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
@@ -48,7 +49,7 @@ const FONT = "Nunito-Black";
 const COCOA = "#4A2418";
 const FLAVOURS = ["#FFB7C5", "#BFE3A6", "#FFEBA8", "#9A6248"];
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [10, 49, 72, 74],
     minutes: [88, 49],
@@ -189,7 +190,7 @@ function drawCounter(counter: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, panels, caption, shape } = stage;
   const counter = createBand(bounds, shape === "banner" ? 122 : caption.y - 9);
   const coneXs =

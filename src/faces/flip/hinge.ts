@@ -1,11 +1,12 @@
 /** Hinge: outlined cards joined by a barrel hinge, for the lock screen. */
 import { getTimeParts } from "../../core/time/formatting";
+import { composeLockMargin, createLockStage } from "../composition/lockStage";
+import { composeWallpaper } from "../composition/wallpaper";
 import { defineFace } from "../defineFace";
 import type { FaceInput } from "../FaceInput";
-import { composeLockMargin } from "../primitives/clockCaption";
-import { composeStillPicture } from "../primitives/clockStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createCenteredRect,
   createRect,
   getCenter,
@@ -19,13 +20,12 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { drawDots } from "../primitives/grids";
 import { selectLayout } from "../primitives/layout";
 import { createDropShadows, drawLitGround } from "../primitives/lighting";
 import { drawScrew, METALS } from "../primitives/metals";
 import { fillPath, fillRect, strokePath } from "../primitives/nodes";
 import { createRectPath } from "../primitives/paths";
-import { createStage } from "../primitives/stage";
-import { createBand, drawDots } from "../primitives/surfaceLayout";
 import { drawText } from "../primitives/text";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Composition, Rect, SceneNode, Size } from "../scene";
@@ -97,7 +97,7 @@ function drawBarrel(barrel: Rect): SceneNode[] {
 
 function composeLock(input: FaceInput, size: Size): Composition {
   const isWide = selectLayout(size) === "wide";
-  const stage = createStage(size, isWide ? 172 : 76, 76);
+  const stage = createLockStage(size);
   const { hours, minutes, period } = getTimeParts(
     input.localDateTime,
     input.hour24,
@@ -113,7 +113,8 @@ function composeLock(input: FaceInput, size: Size): Composition {
     row.height * 0.66,
   );
   const periodLayers = isWide
-    ? composeLockMargin({ ...input, showSeconds: false }, stage, FONT).layers
+    ? (composeLockMargin({ ...input, showSeconds: false }, stage, FONT)
+        ?.layers ?? [])
     : [
         stage.createSprite(
           `period-${period}`,
@@ -192,5 +193,5 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 export const hingeFace = defineFace({
   fallbackColours: { background: "#1A222D", foreground: WHITE },
   composeLock,
-  composeWallpaper: (_input, size) => composeStillPicture(size, drawWallpaper),
+  composeWallpaper: (_input, size) => composeWallpaper(size, drawWallpaper),
 });

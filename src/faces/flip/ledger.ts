@@ -1,5 +1,5 @@
 /** Ledger: typewritten index cards on two brass rings, over a cloth-bound account book. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -17,6 +17,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createRulingPath, drawDots } from "../primitives/grids";
 import {
   createDropShadows,
   createShadow,
@@ -35,7 +36,6 @@ import {
   createRectPath,
   formatPath,
 } from "../primitives/paths";
-import { createRulingPath, drawDots } from "../primitives/surfaceLayout";
 import { drawLabel, drawText } from "../primitives/text";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
@@ -46,7 +46,7 @@ import { drawLockNumerals, drawNumerals } from "./parts/numerals";
 const FONT = "SpecialElite-Regular";
 const INK = "#1D1A1C";
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [20, 10, 134, 60],
     minutes: [20, 78],

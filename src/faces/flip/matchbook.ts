@@ -1,7 +1,8 @@
 /** Matchbook: labels printed in two inks with a halftone, under a comb of matches and over a striker. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createPoint,
   createRange,
   createRect,
@@ -33,7 +34,6 @@ import {
   formatPath,
 } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import { createBand } from "../primitives/surfaceLayout";
 import { drawLabel } from "../primitives/text";
 import { drawBrushMarks, drawSpeckles } from "../primitives/textures";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
@@ -48,7 +48,7 @@ const NAVY = "#17294D";
 const PAPER = "#F6E9C9";
 
 /** `accessory` is the comb of matches. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [10, 44, 73, 80],
     minutes: [87, 44],
@@ -172,7 +172,7 @@ function drawCover(bounds: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, accessory, panels, caption, shape } = stage;
   const fold = createBand(bounds, shape === "banner" ? 40 : panels[0].y + 22);
   const strip = createBand(bounds, getBottom(caption) + 4);

@@ -1,10 +1,12 @@
 /** Motel: a walnut-veneer clock radio with a tuning scale and an amber pilot lamp. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createPoint,
   createRect,
   getBottom,
+  getBoundingRect,
   getCenter,
   getRectPoint,
   getRight,
@@ -12,15 +14,11 @@ import {
   offsetPoint,
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
+import { createRulingPath } from "../primitives/grids";
 import { createDropShadows, drawBevel } from "../primitives/lighting";
 import { createPolishedGradient, METALS } from "../primitives/metals";
 import { fillPath, fillRect, strokePath } from "../primitives/nodes";
 import { createRectPath } from "../primitives/paths";
-import {
-  createBand,
-  createRulingPath,
-  getBoundingRect,
-} from "../primitives/surfaceLayout";
 import { drawTimber, TIMBERS } from "../primitives/timber";
 import type { Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
@@ -42,7 +40,7 @@ import {
 const FONT = "Jost-Medium";
 
 /** `accessory` is the tuning scale. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [20, 29, 63, 58],
     minutes: [87, 29],
@@ -73,7 +71,7 @@ function createOutline(card: Rect): string {
   return createRectPath(card, 3);
 }
 
-function drawControls({ shape, accessory: scale }: ClockStage): SceneNode[] {
+function drawControls({ shape, accessory: scale }: PanelStage): SceneNode[] {
   if (shape === "square" || shape === "tall") {
     const knobCenter = offsetPoint(getRectPoint(scale, 1, 0.5), 22, 0);
     return [
@@ -101,7 +99,7 @@ function drawControls({ shape, accessory: scale }: ClockStage): SceneNode[] {
   ];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, display, caption, panels } = stage;
   const fascia = insetRect(getBoundingRect([display, caption]), -7, -6);
   const fasciaOutline = createRectPath(fascia, 7);

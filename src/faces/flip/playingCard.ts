@@ -1,6 +1,6 @@
 /** Playing Card: two cards dealt on green baize. The suit changes each quarter hour. */
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import type { FaceInput } from "../FaceInput";
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import { darkenColour, WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -11,6 +11,7 @@ import {
   insetRect,
   offsetPoint,
 } from "../primitives/geometry";
+import { createGridPath } from "../primitives/grids";
 import {
   createDropShadows,
   createShadow,
@@ -28,7 +29,6 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { createCirclePath, createRectPath } from "../primitives/paths";
-import { createGridPath } from "../primitives/surfaceLayout";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
@@ -48,7 +48,7 @@ const SUIT_PATHS = [
 ];
 
 /** `accessory` is where the chips lie. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [9, 19, 72, 108],
     minutes: [89, 22],
@@ -143,7 +143,7 @@ function drawCardBack(card: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, panels, accessory, shape } = stage;
   const deck =
     shape === "wide"

@@ -1,11 +1,13 @@
 /** Porcelain: glazed tiles with cobalt serif numerals and a painted border. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createCenteredRect,
   createPoint,
   getRectPoint,
   insetRect,
+  listCorners,
   offsetRect,
   ORIGIN,
 } from "../primitives/geometry";
@@ -13,6 +15,7 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { drawDots, listGridPoints } from "../primitives/grids";
 import {
   createDropShadows,
   createShadow,
@@ -28,12 +31,6 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
-import {
-  createBand,
-  drawDots,
-  listCorners,
-  listGridPoints,
-} from "../primitives/surfaceLayout";
 import type { Colour, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
@@ -43,7 +40,7 @@ import { drawLockNumerals, drawNumerals } from "./parts/numerals";
 const FONT = "EBGaramond-Bold";
 const COBALT = "#16318C";
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [9, 26, 74, 88],
     minutes: [87, 26],
@@ -107,7 +104,7 @@ function drawWall(area: Rect, tileSize: number, ink: Colour): SceneNode[] {
   );
 }
 
-function drawBackground({ bounds, panels, caption }: ClockStage): SceneNode[] {
+function drawBackground({ bounds, panels, caption }: PanelStage): SceneNode[] {
   const plaque = insetRect(caption, -11, -2);
   return [
     drawLitGround(bounds, "#2447B0", "#0E1F63"),

@@ -1,5 +1,5 @@
 /** Primary: the hours on a red disc and the minutes on a blue square, with a yellow bar between. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { darkenColour, WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -9,6 +9,7 @@ import {
   getRight,
   offsetRect,
 } from "../primitives/geometry";
+import { createRulingPath } from "../primitives/grids";
 import { createDropShadows, drawLitGround } from "../primitives/lighting";
 import {
   fillCircle,
@@ -22,7 +23,6 @@ import {
   createRectPath,
   formatPath,
 } from "../primitives/paths";
-import { createRulingPath } from "../primitives/surfaceLayout";
 import { drawSpeckles } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
@@ -38,7 +38,7 @@ const INK = "#16140F";
 const PAPER = "#F4EEDF";
 
 /** `accessory` is the yellow bar, which the square layout replaces with a diagonal one. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [8, 8, 80, 80],
     minutes: [80, 80],
@@ -87,7 +87,7 @@ function drawRules({
   bounds,
   panels,
   caption,
-}: ClockStage): SceneNode[] {
+}: PanelStage): SceneNode[] {
   if (shape === "square") {
     return [
       strokePath(
@@ -132,7 +132,7 @@ function drawRules({
   ];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, accessory, panels, shape } = stage;
   return [
     ...drawPaper(bounds),

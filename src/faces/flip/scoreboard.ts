@@ -1,8 +1,9 @@
 /** Scoreboard: painted tin plates on hooks, against the green boards of a cricket pavilion. */
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { getSizeForCapHeight } from "../fonts";
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import { mixColours, WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createRect,
   getBottom,
   getRectPoint,
@@ -31,7 +32,6 @@ import {
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import { createBand } from "../primitives/surfaceLayout";
 import { drawLabel } from "../primitives/text";
 import {
   drawBrushMarks,
@@ -48,7 +48,7 @@ const NUMERAL_FONT = "Oswald-Medium";
 const PAINT = "#F5F0DF";
 const PLATE_GAP = 2.5;
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [8, 46, 71, 76],
     minutes: [91, 46],
@@ -175,7 +175,7 @@ function drawPlateShadow(plate: Rect): SceneNode {
   return fillRect(plate, "#111110", 2.5, createDropShadows(3, 0.6));
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, panels, caption, shape } = stage;
   const rail =
     shape === "banner"

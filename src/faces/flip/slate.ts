@@ -1,6 +1,6 @@
 /** Slate: chalk numerals on school slates, in an oak frame with counting beads. */
 import { memoizeLatest } from "../../core/cache/memoizeLatest";
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import {
   darkenColour,
   lightenColour,
@@ -8,6 +8,7 @@ import {
   withAlpha,
 } from "../primitives/colours";
 import {
+  createBand,
   createPoint,
   createRange,
   createRect,
@@ -38,7 +39,6 @@ import {
   createRectPath,
 } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import { createBand } from "../primitives/surfaceLayout";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles, drawWoodGrain } from "../primitives/textures";
 import { drawTimber, TIMBERS } from "../primitives/timber";
@@ -53,7 +53,7 @@ const CHALK = "#F4F2E9";
 const STONE = "#30373C";
 
 /** `accessory` is the opening for the beads. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [13, 42, 69, 78],
     minutes: [88, 42],
@@ -150,7 +150,7 @@ function drawBeads(opening: Rect, beadSize = 11): SceneNode[] {
   });
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, panels, caption, accessory } = stage;
   const strip = insetRect(caption, -5, -1.5);
   return [

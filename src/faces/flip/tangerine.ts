@@ -1,7 +1,8 @@
 /** Tangerine: a glossy orange barrel on a white tulip foot. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { TRANSPARENT, WHITE } from "../primitives/colours";
 import {
+  createBand,
   createCenteredRect,
   createPoint,
   createRect,
@@ -31,7 +32,6 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import { createArcPath, createRectPath, formatPath } from "../primitives/paths";
-import { createBand } from "../primitives/surfaceLayout";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
@@ -41,7 +41,7 @@ import { drawLockNumerals, drawNumerals } from "./parts/numerals";
 const FONT = "Jost-Bold";
 
 /** `accessory` is the barrel. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [25, 35, 58, 60],
     minutes: [87, 35],
@@ -158,7 +158,7 @@ function drawBarrel(barrel: Rect, radius: number): SceneNode[] {
   ];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, accessory: barrel, display, panels, caption, shape } = stage;
   const floor = shape === "banner" ? 124 : caption.y - 6;
   const table = createBand(bounds, floor - 8);

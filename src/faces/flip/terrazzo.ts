@@ -1,7 +1,7 @@
 /** Terrazzo: arches of polished stone chips, with numerals inlaid in brass. */
 import { memoizeLatest } from "../../core/cache/memoizeLatest";
-import { getCaptionBand } from "../primitives/clockCaption";
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import { getCaptionBand } from "../composition/panelCaption";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createRange,
@@ -16,12 +16,12 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { listGridPoints } from "../primitives/grids";
 import { createShadow } from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
 import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
 import { createPolygonPath, createRectPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import { listGridPoints } from "../primitives/surfaceLayout";
 import type { Colour, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace } from "./parts/defineFlipFace";
@@ -44,7 +44,7 @@ const CARD_MIXES: Mix[] = [
   { cement: "#6E2A1C", chips: ["#93432C", "#4A180F", "#A65F45", "#3B3F36"] },
 ];
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [10, 18, 72, 110],
     minutes: [88, 18],
@@ -153,7 +153,7 @@ function drawInlaidArch(arch: Rect, mix: Mix): SceneNode[] {
   return [drawTerrazzo(createOutline(arch), arch, mix, 5), drawBrassEdge(arch)];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, panels, shape } = stage;
   const step = getCaptionBand(stage, 6);
   const rose = { cement: "#DE9F88", chips: ["#F6E3D6", "#C57458", "#EBC0AE"] };

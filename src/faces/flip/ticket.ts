@@ -1,7 +1,7 @@
 /** Ticket: perforated admission stubs before a velvet curtain, with the date as their serial number. */
 import { padTwoDigits } from "../../core/time/formatting";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import type { FaceInput } from "../FaceInput";
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import {
   BLACK,
   darkenColour,
@@ -11,6 +11,7 @@ import {
   withAlpha,
 } from "../primitives/colours";
 import {
+  createBand,
   createCenteredRect,
   createPoint,
   createRange,
@@ -26,6 +27,11 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import {
+  createRulingPath,
+  drawDots,
+  listGridPoints,
+} from "../primitives/grids";
 import { createDropShadows, createShadow } from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
 import {
@@ -41,12 +47,6 @@ import {
   formatPath,
 } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import {
-  createBand,
-  createRulingPath,
-  drawDots,
-  listGridPoints,
-} from "../primitives/surfaceLayout";
 import { drawText } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
 import type { Colour, GradientStop, Rect, SceneNode } from "../scene";
@@ -59,7 +59,7 @@ const INK = "#2A0F0C";
 const STOCKS = ["#F7C948", "#F6E7CC"];
 const TILT_DEGREES = [-2, 1.6];
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [12, 10, 142, 62],
     minutes: [16, 79],
@@ -188,7 +188,7 @@ function drawMarquee(sign: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, panels, caption, shape } = stage;
   return [
     ...drawCurtain(bounds),

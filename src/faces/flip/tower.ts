@@ -1,5 +1,5 @@
 /** Tower: the hours above the minutes on a steel post, against an open sky. */
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -10,6 +10,7 @@ import {
   getRectPoint,
   getRight,
   insetRect,
+  listCorners,
   offsetPoint,
   offsetRect,
   splitIntoColumns,
@@ -18,6 +19,7 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createRulingPath, drawDots } from "../primitives/grids";
 import {
   createDropShadows,
   drawBevel,
@@ -38,11 +40,6 @@ import {
   formatPath,
 } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import {
-  createRulingPath,
-  drawDots,
-  listCorners,
-} from "../primitives/surfaceLayout";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace, getHingeFrame } from "./parts/defineFlipFace";
@@ -58,7 +55,7 @@ import { drawLockNumerals, drawNumerals } from "./parts/numerals";
 const FONT = "Inter-Bold";
 const SIGN_COLOUR = "#C8321E";
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [74, 15, 83, 65],
     minutes: [74, 89],
@@ -235,7 +232,7 @@ function drawSignArm(arm: Rect, direction: number): SceneNode[] {
   ];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, display, panels, caption, shape } = stage;
   const housing = insetRect(offsetRect(display, 0, 1), -5, -6);
   const post = createRect(

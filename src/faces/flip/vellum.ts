@@ -1,10 +1,11 @@
 /** Vellum: backlit translucent sheets in a paper lantern, with the next numeral faint behind each. */
 import { getTimeParts } from "../../core/time/formatting";
+import { getCaptionBand } from "../composition/panelCaption";
+import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import type { FaceInput } from "../FaceInput";
-import { getCaptionBand } from "../primitives/clockCaption";
-import type { ClockPlans, ClockStage } from "../primitives/clockStage";
 import { TRANSPARENT, WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createPoint,
   createRange,
   getCenter,
@@ -18,6 +19,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createRulingPath } from "../primitives/grids";
 import { createShadow, drawSoftShape } from "../primitives/lighting";
 import {
   clipNodes,
@@ -28,7 +30,6 @@ import {
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import { createBand, createRulingPath } from "../primitives/surfaceLayout";
 import { drawTimber } from "../primitives/timber";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
@@ -39,7 +40,7 @@ import { drawLockNumerals, drawNumerals } from "./parts/numerals";
 const FONT = "Fraunces-Regular";
 const INK = "#3A1D0C";
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [9, 26, 74, 96],
     minutes: [87, 26],
@@ -133,7 +134,7 @@ function drawCedarRail(rail: Rect): SceneNode[] {
   ];
 }
 
-function drawBackground(stage: ClockStage): SceneNode[] {
+function drawBackground(stage: PanelStage): SceneNode[] {
   const { bounds, display, panels } = stage;
   const rail = getCaptionBand(stage, 6);
   return [

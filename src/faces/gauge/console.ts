@@ -1,7 +1,11 @@
 /** Console: two channels of a mixing desk. Each has a fader, a ladder of lights and a readout. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createSegmentNumerals,
+} from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import { createDigitSprites } from "../primitives/digits";
 import {
@@ -19,10 +23,6 @@ import { METALS } from "../primitives/metals";
 import { clipNodes, fillRect, strokePath } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
-import {
-  createFontNumerals,
-  createSegmentNumerals,
-} from "../primitives/timeNumerals";
 import type { Layer, Rect, SceneNode } from "../scene";
 import type { Track } from "./parts/consoleArt";
 import {

@@ -1,7 +1,11 @@
 /** Dash 84: a fluorescent instrument cluster. Minutes climb a ramp of bars, and hours fill a row of amber ones. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createSegmentNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { lightenColour, WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -33,10 +37,6 @@ import {
 } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
-import {
-  createSegmentNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Colour, Layer, Point, Rect, SceneNode } from "../scene";
 import { composeStripLock, LOCK_DIM_COLOUR } from "./parts/lockLayouts";
 import { createLinearTickPath, drawWindow, getFilledRect } from "./parts/panel";

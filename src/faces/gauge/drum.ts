@@ -1,8 +1,12 @@
 /** Drum: a ribbon speedometer in a turquoise dashboard. The ribbon crosses its window once a day, changing colour. */
 import { toHour12 } from "../../core/time/formatting";
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { mixColours, WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -17,10 +21,6 @@ import {
 } from "../primitives/gradients";
 import { drawBezel, METALS } from "../primitives/metals";
 import { fillPath, fillRect, strokePath } from "../primitives/nodes";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Colour, Layer, Rect, SceneNode } from "../scene";
 import {
   createRibbonPath,

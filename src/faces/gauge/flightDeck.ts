@@ -2,13 +2,13 @@
 import {
   createCaptionRow,
   createTimeSuffix,
-} from "../primitives/captionLayers";
+} from "../composition/captionLayers";
 import type {
   ClockContext,
   ClockLayout,
   CompositionPart,
-} from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
 import { TRANSPARENT, WHITE } from "../primitives/colours";
 import {
   createCenteredRect,

@@ -5,9 +5,9 @@ import {
   createDateCaption,
   createTimeSuffix,
   hasTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { createSubContext, defineClockFace } from "../composition/clockFace";
 import { WHITE } from "../primitives/colours";
 import { createDigitSprites, getTimeDigits } from "../primitives/digits";
 import {
@@ -28,11 +28,7 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import type { Stage } from "../primitives/stage";
-import {
-  createSubContext,
-  createSubStage,
-  drawAtOrigin,
-} from "../primitives/subStage";
+import { createSubStage, drawAtOrigin } from "../primitives/subStage";
 import { drawLabel } from "../primitives/text";
 import type { Layer } from "../scene";
 import {

@@ -1,7 +1,8 @@
 /** Hi-Fi: two lamp-lit level meters, for hours and minutes, in an amplifier's brushed faceplate. */
-import { createCaptionRow } from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+import { createCaptionRow } from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import { createFontNumerals } from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -21,7 +22,6 @@ import { createRectPath, createTickPath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
 import { createSubStage, drawAtOrigin } from "../primitives/subStage";
 import { drawTabularDigits } from "../primitives/text";
-import { createFontNumerals } from "../primitives/timeNumerals";
 import type { Layer, Rect } from "../scene";
 import type { NeedleOptions } from "./parts/dial";
 import {

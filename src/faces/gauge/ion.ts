@@ -4,9 +4,13 @@ import {
   createDateCaption,
   createTimeSuffix,
   formatCaptionDate,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { createSubContext, defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -25,11 +29,7 @@ import { createHandLayers } from "../primitives/hands";
 import { drawLightPool } from "../primitives/lighting";
 import { fillRect, strokeCircle, strokePath } from "../primitives/nodes";
 import { createArcPath, createTickPath } from "../primitives/paths";
-import { createSubContext, drawAtOrigin } from "../primitives/subStage";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
+import { drawAtOrigin } from "../primitives/subStage";
 import type { Colour, Layer } from "../scene";
 import {
   BATTERY,

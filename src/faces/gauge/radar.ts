@@ -1,13 +1,17 @@
 /** Radar: a green phosphor scope. The heading line shows the hour, and a contact on the outer ring the minute. */
-import type { CaptionStyle } from "../primitives/captionLayers";
+import type { CaptionStyle } from "../composition/captionLayers";
 import {
   createCaption,
   createCaptionRow,
   createTimeSuffix,
   hasTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { createSubContext, defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -35,11 +39,7 @@ import {
   createTickPath,
   formatPath,
 } from "../primitives/paths";
-import { createSubContext, drawAtOrigin } from "../primitives/subStage";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
+import { drawAtOrigin } from "../primitives/subStage";
 import type { Colour, Layer, Shadow } from "../scene";
 import { composeDialLock, LOCK_DIM_COLOUR } from "./parts/lockLayouts";
 import { drawCornerScrews } from "./parts/panel";

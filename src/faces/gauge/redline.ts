@@ -1,12 +1,16 @@
 /** Redline: a yellow rev counter on carbon fibre. The needle reads minutes and the gear window the hour. */
-import type { CaptionStyle } from "../primitives/captionLayers";
+import type { CaptionStyle } from "../composition/captionLayers";
 import {
   createCaption,
   createCaptionRow,
   createTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { createSubContext, defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -26,12 +30,8 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import { createArcPath, createSectorPath } from "../primitives/paths";
-import { createSubContext, drawAtOrigin } from "../primitives/subStage";
+import { drawAtOrigin } from "../primitives/subStage";
 import { drawLabel } from "../primitives/text";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Layer, Point, Shadow } from "../scene";
 import type { NeedleOptions } from "./parts/dial";
 import {

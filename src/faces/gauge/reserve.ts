@@ -1,14 +1,18 @@
 /** Reserve: a brass-capped glass tank on a red enamel pump. The fuel is the part of the day that remains. */
-import type { CaptionStyle } from "../primitives/captionLayers";
+import type { CaptionStyle } from "../composition/captionLayers";
 import {
   createCaption,
   createCaptionRow,
   createDateCaption,
   createTimeSuffix,
   hasTimeSuffix,
-} from "../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../primitives/clockFace";
-import { defineClockFace } from "../primitives/clockFace";
+} from "../composition/captionLayers";
+import type { ClockContext, CompositionPart } from "../composition/clockFace";
+import { defineClockFace } from "../composition/clockFace";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../composition/timeNumerals";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -21,10 +25,6 @@ import {
 } from "../primitives/geometry";
 import { fillRect, strokePath } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../primitives/timeNumerals";
 import type { Layer, Rect, SceneNode } from "../scene";
 import { composeDialLock } from "./parts/lockLayouts";
 import { formatPercentage, getRemainingFractionOfDay } from "./parts/readings";

@@ -1,11 +1,21 @@
 /** Bare Board: socketed tubes on a circuit board, among its traces, resistors and driver chips. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
-import { createRect, getBottom, insetRect } from "../primitives/geometry";
+import {
+  createRect,
+  getBottom,
+  insetRect,
+  listCorners,
+} from "../primitives/geometry";
 import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import {
+  createGridPath,
+  createRulingPath,
+  drawDots,
+} from "../primitives/grids";
 import { createDropShadows, drawGlassReflection } from "../primitives/lighting";
 import {
   fillPath,
@@ -14,12 +24,6 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import { createRectPath } from "../primitives/paths";
-import {
-  createGridPath,
-  createRulingPath,
-  drawDots,
-  listCorners,
-} from "../primitives/surfaceLayout";
 import type { Rect, SceneNode } from "../scene";
 import {
   drawGlowingPath,
@@ -39,7 +43,7 @@ const FONT = "IBMPlexMono-SemiBold";
 const SILKSCREEN = "#EEF5EA";
 
 /** `accessory` is a row of components. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [6, 45, 74, 70],
     minutes: [90, 45],

@@ -1,7 +1,8 @@
 /** Bell Jar: four bare cathode stacks on brass stems, under one glass dome. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createPoint,
   createRange,
   createRect,
@@ -15,6 +16,7 @@ import {
   createHorizontalGradient,
   createRadialGradient,
 } from "../primitives/gradients";
+import { drawDots, listGridPoints } from "../primitives/grids";
 import { createDropShadows, drawLitGround } from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
 import {
@@ -24,11 +26,6 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import { formatPath } from "../primitives/paths";
-import {
-  createBand,
-  drawDots,
-  listGridPoints,
-} from "../primitives/surfaceLayout";
 import type { Rect, SceneNode } from "../scene";
 import type { GlowColours } from "./parts/cathodes";
 import {
@@ -56,7 +53,7 @@ const GLOW: GlowColours = {
 };
 
 /** `accessory` is the dome. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [21, 58, 59, 64],
     minutes: [90, 58],

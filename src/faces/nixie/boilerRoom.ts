@@ -1,7 +1,8 @@
 /** Boiler Room: caged tubes on copper pipework, with a valve and a pressure gauge. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { mixColours, WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createPoint,
   createRect,
   getBottom,
@@ -14,6 +15,7 @@ import {
   createHorizontalGradient,
   createRadialGradient,
 } from "../primitives/gradients";
+import { drawDots, listGridPoints } from "../primitives/grids";
 import { createDropShadows, drawLightPool } from "../primitives/lighting";
 import { createPolishedGradient, METALS } from "../primitives/metals";
 import {
@@ -24,11 +26,6 @@ import {
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import {
-  createBand,
-  drawDots,
-  listGridPoints,
-} from "../primitives/surfaceLayout";
 import { drawSpeckles } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import {
@@ -52,7 +49,7 @@ import { drawManifold, drawPipe, drawRiser } from "./parts/pipework";
 import { drawSeparatorLamps } from "./parts/separator";
 
 /** `accessory` is the riser pipe, which carries the gauge and the valve. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [7, 44, 72, 80],
     minutes: [91, 44],

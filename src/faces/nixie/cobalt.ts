@@ -1,7 +1,8 @@
 /** Cobalt: tall, slim tubes with a blue-violet glow, on an underlit aluminium slab. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createCenteredRect,
   createRect,
   getBottom,
@@ -16,11 +17,11 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createRulingPath } from "../primitives/grids";
 import { createGlow } from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
 import { fillPath, fillRect } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
-import { createBand, createRulingPath } from "../primitives/surfaceLayout";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import type { GlowColours } from "./parts/cathodes";
@@ -50,7 +51,7 @@ const GLOW: GlowColours = {
 };
 const LAMP_COLOUR = "#1F7BFF";
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [15, 10, 65, 114],
     minutes: [90, 10],

@@ -1,7 +1,7 @@
 /** Dekatron: two ring counters whose glow travels from pin to pin inside numbered bezels. */
 import { padTwoDigits, toHour12 } from "../../core/time/formatting";
+import type { PanelPlans } from "../composition/panelStage";
 import type { FaceInput } from "../FaceInput";
-import type { ClockPlans } from "../primitives/clockStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -10,6 +10,7 @@ import {
   getCenter,
   getPolarPoint,
   insetRect,
+  listCorners,
   offsetPoint,
   ORIGIN,
 } from "../primitives/geometry";
@@ -17,6 +18,7 @@ import {
   createDiagonalGradient,
   createRadialGradient,
 } from "../primitives/gradients";
+import { drawDots } from "../primitives/grids";
 import {
   createDropShadows,
   createGlow,
@@ -39,7 +41,6 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { createTickPath, formatPath } from "../primitives/paths";
-import { drawDots, listCorners } from "../primitives/surfaceLayout";
 import { drawDialLabels } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
 import type { Layer, Point, Rect, SceneNode } from "../scene";
@@ -66,7 +67,7 @@ const PIN_RADIUS = 46;
 const READOUT_WIDTH = 68;
 
 /** The panels are the readouts, each at the centre of its counter. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [29.5, 34, 44, 35],
     minutes: [96.5, 101],

@@ -1,7 +1,7 @@
 /** Edge Lit: stacks of acrylic plates, each engraved with one numeral and lit from its foot. */
+import type { PanelPlans } from "../composition/panelStage";
 import type { FontName } from "../fonts";
 import { getSizeForCapHeight } from "../fonts";
-import type { ClockPlans } from "../primitives/clockStage";
 import {
   lightenColour,
   mixColours,
@@ -9,6 +9,7 @@ import {
   withAlpha,
 } from "../primitives/colours";
 import {
+  createBand,
   createCenteredRect,
   createRange,
   createRect,
@@ -24,6 +25,7 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { drawDots } from "../primitives/grids";
 import {
   createDropShadows,
   createGlow,
@@ -39,7 +41,6 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { createRectPath, formatPath } from "../primitives/paths";
-import { createBand, drawDots } from "../primitives/surfaceLayout";
 import type { TextStyle } from "../primitives/text";
 import { drawLabel } from "../primitives/text";
 import type { Point, Rect, SceneNode } from "../scene";
@@ -51,7 +52,7 @@ const LIGHT = "#FF3D8B";
 const PLATE_COUNT = 5;
 const PLATE_STEP: Point = { x: 1.7, y: -2.2 };
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [7, 28, 73, 94],
     minutes: [91, 28],

@@ -1,7 +1,8 @@
 /** Ember: neon tubes with honeycomb anodes and tipped glass, on a walnut base. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createCenteredRect,
   createPoint,
   createRange,
@@ -32,7 +33,6 @@ import {
 } from "../primitives/nodes";
 import { createRectPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
-import { createBand } from "../primitives/surfaceLayout";
 import { drawTimber, TIMBERS } from "../primitives/timber";
 import type { Rect, SceneNode } from "../scene";
 import {
@@ -59,7 +59,7 @@ import { drawSeparatorLamps } from "./parts/separator";
 
 const TIP_HEIGHT = 9;
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [10, 24, 71, 96],
     minutes: [89, 24],

@@ -1,11 +1,12 @@
 /** Fluoro: one long vacuum fluorescent tube, with a grid before each teal numeral. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
   createRange,
   createRect,
+  getBoundingRect,
   getCenter,
   getRectPoint,
   getRight,
@@ -18,6 +19,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createRulingPath } from "../primitives/grids";
 import {
   createDropShadows,
   createGlow,
@@ -31,7 +33,6 @@ import {
   createRectPath,
   formatPath,
 } from "../primitives/paths";
-import { createRulingPath, getBoundingRect } from "../primitives/surfaceLayout";
 import type { Rect, SceneNode } from "../scene";
 import { drawSpill } from "./parts/cathodes";
 import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
@@ -41,7 +42,7 @@ import { createBarsPath, listSegments } from "./parts/segments";
 
 const PHOSPHOR = "#19F0D2";
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [19, 48, 62, 56],
     minutes: [89, 48],

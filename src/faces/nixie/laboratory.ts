@@ -1,11 +1,13 @@
 /** Laboratory: a grey bench counter with a red filter window and toggle switches. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createPoint,
   createRange,
   createRect,
   getBottom,
+  getBoundingRect,
   getRectPoint,
   getRight,
   insetRect,
@@ -16,6 +18,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createGridPath, createRulingPath } from "../primitives/grids";
 import {
   createDropShadows,
   drawGlassReflection,
@@ -34,12 +37,6 @@ import {
   createRectPath,
   formatPath,
 } from "../primitives/paths";
-import {
-  createBand,
-  createGridPath,
-  createRulingPath,
-  getBoundingRect,
-} from "../primitives/surfaceLayout";
 import { drawSpeckles } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import { drawControls, drawLegend } from "./parts/benchControls";
@@ -63,7 +60,7 @@ const GLOW: GlowColours = {
 };
 
 /** `accessory` is the row of controls. */
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [18, 34, 63, 60],
     minutes: [89, 34],

@@ -1,7 +1,8 @@
 /** Numitron: incandescent filament segments in flat-topped tubes, on porcelain sockets. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createCenteredRect,
   createPoint,
   createRange,
@@ -19,6 +20,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createRulingPath, drawDots } from "../primitives/grids";
 import {
   createDropShadows,
   drawLightPool,
@@ -38,11 +40,6 @@ import {
   createLinePath,
   createRectPath,
 } from "../primitives/paths";
-import {
-  createBand,
-  createRulingPath,
-  drawDots,
-} from "../primitives/surfaceLayout";
 import type { Colour, Rect, SceneNode } from "../scene";
 import type { GlowColours } from "./parts/cathodes";
 import { drawGlowingPath, drawSpill } from "./parts/cathodes";
@@ -68,7 +65,7 @@ const PORCELAIN: Metal = {
   shade: "#8F8774",
 };
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [8, 24, 71, 100],
     minutes: [91, 24],

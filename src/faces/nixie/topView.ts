@@ -1,5 +1,5 @@
 /** Top View: round tubes seen end on, through a drilled steel panel. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -10,6 +10,7 @@ import {
   getPolarPoint,
   getRectPoint,
   insetRect,
+  listCorners,
   offsetPoint,
 } from "../primitives/geometry";
 import {
@@ -18,6 +19,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { drawDots, listGridPoints } from "../primitives/grids";
 import {
   createDropShadows,
   drawInnerShadow,
@@ -31,11 +33,6 @@ import {
   strokeCircle,
 } from "../primitives/nodes";
 import { createArcPath, createCirclePath } from "../primitives/paths";
-import {
-  drawDots,
-  listCorners,
-  listGridPoints,
-} from "../primitives/surfaceLayout";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Point, Rect, SceneNode } from "../scene";
 import {
@@ -53,7 +50,7 @@ const CENTER: Point = { x: 30, y: 30 };
 const GLASS_RADIUS = 26.5;
 const BOX: Rect = { x: 19, y: 12, width: 22, height: 36 };
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [16, 8, 138, 67],
     minutes: [16, 78],

@@ -1,7 +1,8 @@
 /** Veridian: upright tubes that glow green, on a dark bronze plinth. */
-import type { ClockPlans } from "../primitives/clockStage";
+import type { PanelPlans } from "../composition/panelStage";
 import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
+  createBand,
   createRange,
   createRect,
   getBottom,
@@ -14,6 +15,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { createGridPath, createRulingPath } from "../primitives/grids";
 import {
   createDropShadows,
   drawLightPool,
@@ -26,11 +28,6 @@ import {
   createRectPath,
   formatPath,
 } from "../primitives/paths";
-import {
-  createBand,
-  createGridPath,
-  createRulingPath,
-} from "../primitives/surfaceLayout";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { GlowColours } from "./parts/cathodes";
@@ -61,7 +58,7 @@ const GLOW: GlowColours = {
   halo: "#00D873",
 };
 
-const PLANS: ClockPlans = {
+const PLANS: PanelPlans = {
   square: {
     hours: [9, 30, 72, 88],
     minutes: [89, 30],

@@ -118,3 +118,33 @@ export function splitIntoRows(rect: Rect, count: number, gap = 0): Rect[] {
     createRect(rect.x, rect.y + index * (height + gap), rect.width, height),
   );
 }
+
+export function getBoundingRect(rects: Rect[]): Rect {
+  const x = Math.min(...rects.map((rect) => rect.x));
+  const y = Math.min(...rects.map((rect) => rect.y));
+  return createRect(
+    x,
+    y,
+    Math.max(...rects.map(getRight)) - x,
+    Math.max(...rects.map(getBottom)) - y,
+  );
+}
+
+/** Returns a strip from `top` to `bottom` that spans the width of `bounds`. */
+export function createBand(
+  bounds: Rect,
+  top: number,
+  bottom = getBottom(bounds),
+): Rect {
+  return createRect(bounds.x, top, bounds.width, bottom - top);
+}
+
+/** Returns the corners of `rect`, clockwise from the top left. */
+export function listCorners(rect: Rect): Point[] {
+  return [
+    getRectPoint(rect, 0, 0),
+    getRectPoint(rect, 1, 0),
+    getRectPoint(rect, 1, 1),
+    getRectPoint(rect, 0, 1),
+  ];
+}

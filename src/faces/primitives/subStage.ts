@@ -1,6 +1,5 @@
 /** A sub-stage lets a part use coordinates of its own, at any position and scale on its parent stage. */
 import type { Point, Rect, SceneNode } from "../scene";
-import type { ClockContext } from "./clockFace";
 import { createRect, offsetPoint, ORIGIN } from "./geometry";
 import { translateNodes } from "./nodes";
 import type { SpriteOptions, Stage } from "./stage";
@@ -75,11 +74,4 @@ export function createSubStage(stage: Stage, origin: SubStageOrigin): Stage {
         size: style.size * scale,
       }),
   };
-}
-
-export function createSubContext(
-  context: ClockContext,
-  origin: SubStageOrigin,
-): ClockContext {
-  return { ...context, stage: createSubStage(context.stage, origin) };
 }

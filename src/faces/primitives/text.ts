@@ -5,7 +5,8 @@ import { rotateNodes } from "./nodes";
 
 export type TextStyle = Omit<TextNode, "type" | "text" | "frame">;
 
-const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+/** The fraction of a line's width that lies to the left of its anchor. */
+export const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
 /** Draws text that wraps, shrinks and then truncates to fit `frame`. Use it for users' text. */
 export function drawText(

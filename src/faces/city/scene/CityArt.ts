@@ -14,7 +14,7 @@ export interface ArtContext {
   isSnowy: boolean;
 }
 
-export type DrawArt = (context: ArtContext) => SceneNode[];
+type DrawArt = (context: ArtContext) => SceneNode[];
 
 export interface CityArt {
   /** Square and tall layouts are cropped around this x, from 200 to 315. */

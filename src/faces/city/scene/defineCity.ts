@@ -1,8 +1,8 @@
+import { createLockStage, isLockRectangle } from "../../composition/lockStage";
 import type { Face } from "../../defineFace";
 import { defineFace } from "../../defineFace";
 import { WHITE } from "../../primitives/colours";
 import { createPoint, createRect, getRight } from "../../primitives/geometry";
-import { selectLayout } from "../../primitives/layout";
 import {
   clipNodes,
   fillRect,
@@ -69,8 +69,8 @@ function createSkylineLayer(
 }
 
 function composeLock(art: CityArt, input: CityInput, size: Size): Composition {
-  if (selectLayout(size) !== "wide") {
-    const stage = createStage(size, 76, 76);
+  const stage = createLockStage(size);
+  if (!isLockRectangle(stage)) {
     const skyline = createSkylineLayer(
       stage,
       art,
@@ -88,7 +88,6 @@ function composeLock(art: CityArt, input: CityInput, size: Size): Composition {
       ],
     };
   }
-  const stage = createStage(size, 172, 76);
   const style = { align: "left", hasShadow: false } as const;
   return {
     layers: [

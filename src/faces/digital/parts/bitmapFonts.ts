@@ -1,7 +1,7 @@
 /** Glyphs as rows of "#" and ".", separated by spaces. */
+import type { Numerals } from "../../composition/timeNumerals";
 import { offsetPoint } from "../../primitives/geometry";
 import { formatPath } from "../../primitives/paths";
-import type { Numerals } from "../../primitives/timeNumerals";
 import type { Point, SceneNode } from "../../scene";
 
 type BitmapFont = Record<string, string>;
@@ -74,7 +74,7 @@ export const SMALL_GLYPHS: BitmapFont = {
   Y: "#.# #.# .#. .#. .#.",
 };
 
-export interface Bitmap {
+interface Bitmap {
   columnCount: number;
   rowCount: number;
   /** The column and row of each set pixel, row by row. */

@@ -1,4 +1,5 @@
 /** Label Maker's tool chest and embossed tape. */
+import { drawFontGlyph } from "../../composition/timeNumerals";
 import { darkenColour, lightenColour, WHITE } from "../../primitives/colours";
 import {
   createCenteredRect,
@@ -22,7 +23,6 @@ import {
 import { fillPath, fillRect, strokePath } from "../../primitives/nodes";
 import { createRectPath, formatPath } from "../../primitives/paths";
 import { drawBrushMarks, drawSpeckles } from "../../primitives/textures";
-import { drawFontGlyph } from "../../primitives/timeNumerals";
 import type { Colour, Rect, SceneNode } from "../../scene";
 
 export const FONT = "Nunito-SemiBold";

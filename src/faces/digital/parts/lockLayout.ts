@@ -1,18 +1,18 @@
 /** The lock-screen arrangement that most Digital designs share. */
+import { createCaptionRow } from "../../composition/captionLayers";
+import type {
+  ClockContext,
+  CompositionPart,
+} from "../../composition/clockFace";
+import type { Numerals } from "../../composition/timeNumerals";
+import { createTimeLayers } from "../../composition/timeNumerals";
 import type { FontName } from "../../fonts";
-import { createCaptionRow } from "../../primitives/captionLayers";
-import type { ClockContext, CompositionPart } from "../../primitives/clockFace";
-import { WHITE, withAlpha } from "../../primitives/colours";
+import { WHITE } from "../../primitives/colours";
 import {
   getRectPoint,
   insetRect,
   offsetPoint,
 } from "../../primitives/geometry";
-import type { StrokeOptions } from "../../primitives/nodes";
-import { strokePath } from "../../primitives/nodes";
-import { createRectPath } from "../../primitives/paths";
-import type { Numerals } from "../../primitives/timeNumerals";
-import { createTimeLayers } from "../../primitives/timeNumerals";
 import type { Rect, SceneNode } from "../../scene";
 
 interface LockOptions {
@@ -65,21 +65,4 @@ export function composeNumeralLock(
       { font: captionFont, size: 11, fill: WHITE },
     ),
   ];
-}
-
-/** Strokes the widget's outline, `inset` from its edge. */
-export function drawLockOutline(
-  frame: Rect,
-  isCircular: boolean,
-  inset: number,
-  radius: number,
-  width: number,
-  options?: StrokeOptions,
-): SceneNode {
-  return strokePath(
-    createRectPath(insetRect(frame, inset), isCircular ? frame.width : radius),
-    withAlpha(WHITE, 0.6),
-    width,
-    options,
-  );
 }

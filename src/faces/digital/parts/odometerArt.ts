@@ -1,4 +1,5 @@
 /** Odometer's case, drums and fittings. */
+import { drawFontGlyph } from "../../composition/timeNumerals";
 import {
   BLACK,
   darkenColour,
@@ -39,7 +40,6 @@ import {
 } from "../../primitives/nodes";
 import { createRectPath, formatPath } from "../../primitives/paths";
 import { drawSpeckles } from "../../primitives/textures";
-import { drawFontGlyph } from "../../primitives/timeNumerals";
 import type { Colour, Rect, SceneNode } from "../../scene";
 import { drawRecess } from "./patterns";
 

@@ -1,5 +1,5 @@
 /** Pixel's landscape, sprites and controls. */
-import type { ClockLayout } from "../../primitives/clockFace";
+import type { ClockLayout } from "../../composition/clockFace";
 import { withAlpha } from "../../primitives/colours";
 import {
   createCenteredRect,

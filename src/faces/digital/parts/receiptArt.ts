@@ -1,4 +1,5 @@
 /** Receipt's counter, coins, paper and print. */
+import { drawFontGlyph } from "../../composition/timeNumerals";
 import { WHITE, withAlpha } from "../../primitives/colours";
 import {
   createCenteredRect,
@@ -30,7 +31,6 @@ import {
 import { createRectPath, formatPath } from "../../primitives/paths";
 import { drawLabel } from "../../primitives/text";
 import { drawSpeckles } from "../../primitives/textures";
-import { drawFontGlyph } from "../../primitives/timeNumerals";
 import type { Point, Rect, SceneNode } from "../../scene";
 
 export const FONT = "IBMPlexMono-SemiBold";

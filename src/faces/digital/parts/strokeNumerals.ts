@@ -1,7 +1,7 @@
 /** Numerals drawn as the centre line of one stroke, in a box 50 wide and 100 tall. */
+import type { Numerals } from "../../composition/timeNumerals";
 import { getCenter, offsetPoint } from "../../primitives/geometry";
 import { translateNodes } from "../../primitives/nodes";
-import type { Numerals } from "../../primitives/timeNumerals";
 import type { SceneNode } from "../../scene";
 
 export type StrokeFont = Record<string, string>;

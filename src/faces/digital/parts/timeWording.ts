@@ -54,7 +54,7 @@ function spellMinutes(minuteCount: number): string {
   return minuteCount === 15 ? "quarter" : spellNumber(minuteCount);
 }
 
-export interface TileWords {
+interface TileWords {
   /** Words that precede the hour, in reading order. */
   leadingWords: string[];
   /** The hour, and "OCLOCK" on the hour. */

@@ -1,11 +1,12 @@
 /** Two cards on the lock screen: side by side in the rectangle, stacked in the circle. */
 import { getTimeParts } from "../../../core/time/formatting";
-import type { FaceInput } from "../../FaceInput";
-import type { FontName } from "../../fonts";
 import {
   composeLockMargin,
-  hasLockMargin,
-} from "../../primitives/clockCaption";
+  createLockStage,
+  isLockRectangle,
+} from "../../composition/lockStage";
+import type { FaceInput } from "../../FaceInput";
+import type { FontName } from "../../fonts";
 import {
   createCenteredRect,
   createRect,
@@ -14,9 +15,7 @@ import {
   splitIntoColumns,
   splitIntoRows,
 } from "../../primitives/geometry";
-import { selectLayout } from "../../primitives/layout";
 import { translateNodes } from "../../primitives/nodes";
-import { createStage } from "../../primitives/stage";
 import type { Composition, Rect, SceneNode, Size } from "../../scene";
 
 /** `card` is always 76 × 60, and ornaments may reach 6 beyond it. `index` is 0 for hours and 1 for minutes. */
@@ -34,11 +33,10 @@ export function composeCardLock(
   font: FontName,
   drawCard: DrawLockCard,
 ): Composition {
-  const isWide = selectLayout(size) === "wide";
-  const stage = createStage(size, isWide ? 172 : 76, 76);
-  const hasMargin = isWide && hasLockMargin(input);
-  const cells = isWide
-    ? splitIntoColumns(createRect(3, 0, hasMargin ? 142 : 166, 76), 2, 5)
+  const stage = createLockStage(size);
+  const margin = composeLockMargin(input, stage, font);
+  const cells = isLockRectangle(stage)
+    ? splitIntoColumns(createRect(3, 0, margin ? 142 : 166, 76), 2, 5)
     : splitIntoRows(createRect(18.5, 6, 39, 64), 2, 2);
   const scale = cells[0].width / CARD.width;
   const { hours, minutes } = getTimeParts(input.localDateTime, input.hour24);
@@ -54,6 +52,5 @@ export function composeCardLock(
       { padding: 6 * scale, motion: { type: "flip", id: `card-${index}` } },
     ),
   );
-  const margin = hasMargin ? composeLockMargin(input, stage, font) : undefined;
   return { ...margin, layers: [...cards, ...(margin?.layers ?? [])] };
 }

@@ -1,15 +1,13 @@
 /** Assembles a clock of two turning cards from a design's drawings. */
 import { getTimeParts } from "../../../core/time/formatting";
+import type { PanelCaptionStyle } from "../../composition/panelCaption";
+import { composePanelCaption } from "../../composition/panelCaption";
+import type { PanelPlans, PanelStage } from "../../composition/panelStage";
+import { createPanelStage } from "../../composition/panelStage";
+import { composeWallpaper } from "../../composition/wallpaper";
 import type { Face } from "../../defineFace";
 import { defineFace } from "../../defineFace";
 import type { FaceInput } from "../../FaceInput";
-import type { CaptionStyle } from "../../primitives/clockCaption";
-import { composeCaption } from "../../primitives/clockCaption";
-import type { ClockPlans, ClockStage } from "../../primitives/clockStage";
-import {
-  composeStillPicture,
-  createClockStage,
-} from "../../primitives/clockStage";
 import { isLightColour } from "../../primitives/colours";
 import { createCenteredRect, getCenter } from "../../primitives/geometry";
 import type {
@@ -35,17 +33,17 @@ export interface CardContent {
   cardState: string;
 }
 
-export interface FlipDesign {
+interface FlipDesign {
   backgroundColour: Colour;
-  plans: ClockPlans;
-  caption: CaptionStyle;
+  plans: PanelPlans;
+  caption: PanelCaptionStyle;
   /** Moves AM and PM from the caption to `CardContent.period`. */
   hasPeriodOnCard?: boolean;
   /** The rotation of each card about its centre. */
   tiltDegrees?: number[];
   /** Returns whatever the card at `index` prints besides its digits. */
   getCardState?: (input: FaceInput, index: number) => string;
-  drawBackground: (stage: ClockStage) => SceneNode[];
+  drawBackground: (stage: PanelStage) => SceneNode[];
   /** Must stay inside `card`, and be opaque along its vertical centre line. */
   drawCard: (card: Rect, content: CardContent) => SceneNode[];
   /** Parts that stay still in front of each card. */
@@ -65,7 +63,7 @@ export function getHingeFrame(card: Rect): Rect {
 function createCardLayers(
   design: FlipDesign,
   input: FaceInput,
-  stage: ClockStage,
+  stage: PanelStage,
   index: number,
 ): Layer[] {
   const card = stage.panels[index];
@@ -102,10 +100,10 @@ function composeColour(
   input: FaceInput,
   size: Size,
 ): Composition {
-  const stage = createClockStage(design.plans, size);
+  const stage = createPanelStage(design.plans, size);
   const { hardware } = design;
   const { period } = getTimeParts(input.localDateTime, input.hour24);
-  const caption = composeCaption(
+  const caption = composePanelCaption(
     input,
     stage,
     design.caption,
@@ -143,6 +141,6 @@ export function defineFlipFace(design: FlipDesign): Face {
     composeLock: (input, size) =>
       composeCardLock(input, size, design.caption.font, design.drawLockCard),
     composeWallpaper: (_input, size) =>
-      composeStillPicture(size, design.drawWallpaper),
+      composeWallpaper(size, design.drawWallpaper),
   });
 }

@@ -8,10 +8,7 @@ import type { TextStyle } from "../../primitives/text";
 import { drawTabularDigits } from "../../primitives/text";
 import type { Rect, SceneNode } from "../../scene";
 
-export interface NumeralStyle extends Omit<
-  TextStyle,
-  "size" | "letterSpacing"
-> {
+interface NumeralStyle extends Omit<TextStyle, "size" | "letterSpacing"> {
   /** The greatest cap height, as a fraction of the card's height. Default 0.62. */
   heightFraction?: number;
   /** The greatest width of two digits, as a fraction of the card's width. Default 0.8. */

@@ -10,6 +10,7 @@ import {
   createDiagonalGradient,
   createRadialGradient,
 } from "../../primitives/gradients";
+import { createRulingPath } from "../../primitives/grids";
 import {
   createDropShadows,
   drawGlassReflection,
@@ -29,7 +30,6 @@ import {
   strokePath,
 } from "../../primitives/nodes";
 import { createRectPath, createTickPath } from "../../primitives/paths";
-import { createRulingPath } from "../../primitives/surfaceLayout";
 import { drawLabel } from "../../primitives/text";
 import type { Point, Rect, SceneNode } from "../../scene";
 

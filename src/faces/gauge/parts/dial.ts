@@ -40,12 +40,12 @@ import type { Stage } from "../../primitives/stage";
 import { drawDialLabels } from "../../primitives/text";
 import type { Colour, Layer, SceneNode } from "../../scene";
 
-export interface Sweep {
+interface Sweep {
   fromDegrees: number;
   toDegrees: number;
 }
 
-export interface ArcScale extends Sweep {
+interface ArcScale extends Sweep {
   /** Outer end of the ticks. */
   radius: number;
   labels: string[];

@@ -1,4 +1,5 @@
 /** Grand Tourer's dashboard, dials and odometer drums. */
+import { drawFontGlyph } from "../../composition/timeNumerals";
 import { BLACK, WHITE, withAlpha } from "../../primitives/colours";
 import { createPoint, insetRect, ORIGIN } from "../../primitives/geometry";
 import {
@@ -27,7 +28,6 @@ import {
 } from "../../primitives/paths";
 import { drawCurvedText } from "../../primitives/text";
 import { drawSpeckles, drawWoodGrain } from "../../primitives/textures";
-import { drawFontGlyph } from "../../primitives/timeNumerals";
 import type { Rect, SceneNode } from "../../scene";
 import { drawArcScale, drawDialGlass } from "./dial";
 import { drawPilotLamp, drawSurround } from "./panel";

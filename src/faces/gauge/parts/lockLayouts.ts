@@ -1,27 +1,27 @@
 /** The two lock-screen arrangements of an instrument and its readout. */
-import type { FontName } from "../../fonts";
-import type { CaptionStyle } from "../../primitives/captionLayers";
+import type { CaptionStyle } from "../../composition/captionLayers";
 import {
   createDateCaption,
   createTimeSuffix,
-} from "../../primitives/captionLayers";
+} from "../../composition/captionLayers";
 import type {
   ClockContext,
   ComposeClock,
   CompositionPart,
-} from "../../primitives/clockFace";
+} from "../../composition/clockFace";
+import { createSubContext } from "../../composition/clockFace";
+import type { Numerals } from "../../composition/timeNumerals";
+import {
+  createFontNumerals,
+  createTimeLayers,
+} from "../../composition/timeNumerals";
+import type { FontName } from "../../fonts";
 import { WHITE } from "../../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
   createRect,
 } from "../../primitives/geometry";
-import { createSubContext } from "../../primitives/subStage";
-import type { Numerals } from "../../primitives/timeNumerals";
-import {
-  createFontNumerals,
-  createTimeLayers,
-} from "../../primitives/timeNumerals";
 import type { Rect } from "../../scene";
 
 export const LOCK_DIM_COLOUR = "#FFFFFF59";

@@ -11,6 +11,11 @@ import {
   splitIntoColumns,
 } from "../../primitives/geometry";
 import { createVerticalGradient } from "../../primitives/gradients";
+import {
+  createRulingPath,
+  drawDots,
+  listGridPoints,
+} from "../../primitives/grids";
 import { createDropShadows, drawLitGround } from "../../primitives/lighting";
 import {
   clipNodes,
@@ -22,11 +27,6 @@ import {
 } from "../../primitives/nodes";
 import { createLinePath, createSectorPath } from "../../primitives/paths";
 import { createRandom } from "../../primitives/random";
-import {
-  createRulingPath,
-  drawDots,
-  listGridPoints,
-} from "../../primitives/surfaceLayout";
 import { drawLabel } from "../../primitives/text";
 import type { Colour, Point, Rect, SceneNode } from "../../scene";
 

@@ -1,24 +1,24 @@
 /** Four tubes on the lock screen: one row in the rectangle, two in the circle. */
-import type { FaceInput } from "../../FaceInput";
-import type { FontName } from "../../fonts";
 import {
   composeLockMargin,
-  hasLockMargin,
-} from "../../primitives/clockCaption";
+  createLockStage,
+  isLockRectangle,
+} from "../../composition/lockStage";
+import type { FaceInput } from "../../FaceInput";
+import type { FontName } from "../../fonts";
 import { WHITE } from "../../primitives/colours";
 import { getTimeDigits } from "../../primitives/digits";
 import {
   createCenteredRect,
   createRect,
+  getBoundingRect,
   getCenter,
   getRectPoint,
   offsetPoint,
   splitIntoColumns,
   splitIntoRows,
 } from "../../primitives/geometry";
-import { selectLayout } from "../../primitives/layout";
-import { createStage } from "../../primitives/stage";
-import { drawDots, getBoundingRect } from "../../primitives/surfaceLayout";
+import { drawDots } from "../../primitives/grids";
 import type { Composition, Rect, SceneNode, Size } from "../../scene";
 import { drawInTubeUnits } from "./tubeUnits";
 
@@ -44,12 +44,9 @@ export function composeTubeLock(
   font: FontName,
   { drawLockTube, drawLockSurround }: TubeLockArt,
 ): Composition {
-  const isRectangle = selectLayout(size) === "wide";
-  const stage = createStage(size, isRectangle ? 172 : 76, 76);
-  const margin =
-    isRectangle && hasLockMargin(input)
-      ? composeLockMargin(input, stage, font)
-      : undefined;
+  const stage = createLockStage(size);
+  const isRectangle = isLockRectangle(stage);
+  const margin = composeLockMargin(input, stage, font);
   const panels = isRectangle
     ? splitIntoColumns(createRect(7, 7, margin ? 137 : 158, 61), 2, 11)
     : splitIntoRows(createRect(16, 9, 44, 58), 2, 2);

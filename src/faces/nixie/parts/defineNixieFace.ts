@@ -1,15 +1,13 @@
 /** Assembles a clock of four glowing digits from a design's drawings. */
 import { getTimeParts } from "../../../core/time/formatting";
+import type { PanelCaptionStyle } from "../../composition/panelCaption";
+import { composePanelCaption } from "../../composition/panelCaption";
+import type { PanelPlans, PanelStage } from "../../composition/panelStage";
+import { createPanelStage } from "../../composition/panelStage";
+import { composeWallpaper } from "../../composition/wallpaper";
 import type { Face } from "../../defineFace";
 import { defineFace } from "../../defineFace";
 import type { FaceInput } from "../../FaceInput";
-import type { CaptionStyle } from "../../primitives/clockCaption";
-import { composeCaption } from "../../primitives/clockCaption";
-import type { ClockPlans, ClockStage } from "../../primitives/clockStage";
-import {
-  composeStillPicture,
-  createClockStage,
-} from "../../primitives/clockStage";
 import { isLightColour } from "../../primitives/colours";
 import { createDigitSprites, getTimeDigits } from "../../primitives/digits";
 import { splitIntoColumns } from "../../primitives/geometry";
@@ -25,7 +23,7 @@ import type { TubeLockArt } from "./composeTubeLock";
 import { composeTubeLock } from "./composeTubeLock";
 import { drawInTubeUnits, TUBE_WIDTH } from "./tubeUnits";
 
-export interface NixieStage extends ClockStage {
+export interface NixieStage extends PanelStage {
   /** The frames of the four digits. */
   tubes: Rect[];
   /** The bounding box of each row of tubes. */
@@ -41,12 +39,12 @@ export interface TubeArt {
   drawFront?: (tube: Rect) => SceneNode[];
 }
 
-export interface NixieDesign extends TubeLockArt {
+interface NixieDesign extends TubeLockArt {
   backgroundColour: Colour;
-  plans: ClockPlans;
+  plans: PanelPlans;
   /** The space between the two tubes of a panel, as a fraction of the panel's width. */
   gapFraction: number;
-  caption: CaptionStyle;
+  caption: PanelCaptionStyle;
   tubeArt: TubeArt;
   drawBackground: (stage: NixieStage) => SceneNode[];
   /** Lights, other than the digits, that follow the time. */
@@ -79,7 +77,7 @@ export function drawWholeTube(
 }
 
 function createNixieStage(design: NixieDesign, size: Size): NixieStage {
-  const stage = createClockStage(design.plans, size);
+  const stage = createPanelStage(design.plans, size);
   const { panels, display } = stage;
   return {
     ...stage,
@@ -100,7 +98,7 @@ function composeColour(
   const { cover } = design;
   const { drawRear, drawLit, drawFront } = design.tubeArt;
   const tubeScale = tubes[0].width / TUBE_WIDTH;
-  const caption = composeCaption(
+  const caption = composePanelCaption(
     input,
     stage,
     design.caption,
@@ -164,6 +162,6 @@ export function defineNixieFace(design: NixieDesign): Face {
     composeLock: (input, size) =>
       composeTubeLock(input, size, design.caption.font, design),
     composeWallpaper: (_input, size) =>
-      composeStillPicture(size, design.drawWallpaper),
+      composeWallpaper(size, design.drawWallpaper),
   });
 }

@@ -17,6 +17,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
 } from "../../primitives/gradients";
+import { drawDots } from "../../primitives/grids";
 import { createDropShadows, createShadow } from "../../primitives/lighting";
 import { METALS } from "../../primitives/metals";
 import {
@@ -33,7 +34,6 @@ import {
   createRectPath,
   createSectorPath,
 } from "../../primitives/paths";
-import { drawDots } from "../../primitives/surfaceLayout";
 import { drawWoodGrain } from "../../primitives/textures";
 import type { Colour, Rect, SceneNode } from "../../scene";
 

@@ -17,6 +17,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../../primitives/gradients";
+import { drawDots, listGridPoints } from "../../primitives/grids";
 import { createShadow } from "../../primitives/lighting";
 import type { Metal } from "../../primitives/metals";
 import {
@@ -27,7 +28,6 @@ import {
   translateNodes,
 } from "../../primitives/nodes";
 import { createEllipsePath, formatPath } from "../../primitives/paths";
-import { drawDots, listGridPoints } from "../../primitives/surfaceLayout";
 import type { Colour, Rect, SceneNode } from "../../scene";
 import { drawSpill, drawUnlitCathodes } from "./cathodes";
 
@@ -80,7 +80,7 @@ export function drawMesh(meshPath: string, outline: string): SceneNode {
 }
 
 /** The back plate, mica spacers, support rods and leads around the cathodes in `box`. */
-export function drawElectrodes(tube: Rect, box: Rect): SceneNode[] {
+function drawElectrodes(tube: Rect, box: Rect): SceneNode[] {
   const cage = insetRect(box, -7, -8);
   const middle = getCenter(tube).x;
   const leads = createRange(9).map(
@@ -127,11 +127,7 @@ export function drawElectrodes(tube: Rect, box: Rect): SceneNode[] {
 }
 
 /** The tint and rear wall of the glass. */
-export function drawRearGlass(
-  envelope: string,
-  tube: Rect,
-  alpha = 0.5,
-): SceneNode {
+function drawRearGlass(envelope: string, tube: Rect, alpha = 0.5): SceneNode {
   return fillPath(
     envelope,
     createHorizontalGradient(tube, [

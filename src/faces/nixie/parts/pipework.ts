@@ -1,5 +1,6 @@
 /** Copper pipes and their fittings. */
 import {
+  createBand,
   createCenteredRect,
   createPoint,
   createRange,
@@ -37,7 +38,6 @@ import {
   createPolygonPath,
   createTickPath,
 } from "../../primitives/paths";
-import { createBand } from "../../primitives/surfaceLayout";
 import { drawLabel } from "../../primitives/text";
 import type { Point, Rect, SceneNode } from "../../scene";
 

@@ -3,7 +3,7 @@ import { getRectPoint, offsetPoint } from "../../primitives/geometry";
 import { createLinePath, createPolygonPath } from "../../primitives/paths";
 import type { Point, Rect } from "../../scene";
 
-export type Segment = [from: Point, to: Point];
+type Segment = [from: Point, to: Point];
 
 /** The lit segments of each digit, lettered clockwise from the top with "g" in the middle. */
 const DIGIT_SEGMENTS = [

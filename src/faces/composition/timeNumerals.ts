@@ -2,11 +2,11 @@
 import type { TimeParts } from "../../core/time/formatting";
 import type { FontName } from "../fonts";
 import { getDigitWidth, getSizeForCapHeight, measureText } from "../fonts";
+import { createRect, getRectPoint } from "../primitives/geometry";
+import type { LayerOptions } from "../primitives/stage";
+import { drawLabel } from "../primitives/text";
 import type { Colour, Layer, NodeStyle, Rect, SceneNode } from "../scene";
 import type { ClockContext } from "./clockFace";
-import { createRect, getRectPoint } from "./geometry";
-import type { LayerOptions } from "./stage";
-import { drawLabel } from "./text";
 
 export interface Numerals {
   /** Prefix of the sprites' keys. It must name every value that `drawGlyph` reads, other than its arguments. */
@@ -30,7 +30,7 @@ export interface TimeArea {
   alignX?: number;
 }
 
-export interface GlyphCell {
+interface GlyphCell {
   glyph: string;
   cell: Rect;
   /** Stays the same for a decimal position when the hour loses a digit. */

@@ -4,6 +4,11 @@ import { getTimeParts } from "../../core/time/formatting";
 import type { Face } from "../defineFace";
 import { defineFace } from "../defineFace";
 import type { FaceInput } from "../FaceInput";
+import { isSpacious, selectLayout } from "../primitives/layout";
+import type { Stage } from "../primitives/stage";
+import { createStage } from "../primitives/stage";
+import type { SubStageOrigin } from "../primitives/subStage";
+import { createSubStage } from "../primitives/subStage";
 import type {
   Composition,
   FallbackColours,
@@ -12,12 +17,8 @@ import type {
   SceneNode,
   Size,
 } from "../scene";
-import { insetRect } from "./geometry";
-import { isSpacious, selectLayout } from "./layout";
-import { clipNodes } from "./nodes";
-import { createRectPath } from "./paths";
-import type { Stage } from "./stage";
-import { createStage } from "./stage";
+import { createLockStage } from "./lockStage";
+import { composeWallpaper } from "./wallpaper";
 
 export type ClockLayout = "small" | "wide" | "tall";
 
@@ -43,18 +44,28 @@ interface ClockDefinition {
   drawWallpaper: (bounds: Rect) => SceneNode[];
 }
 
-type StageSizes = Record<ClockLayout, [width: number, height: number]>;
+const STAGE_SIZES: Record<ClockLayout, Size> = {
+  small: { width: 170, height: 170 },
+  wide: { width: 364, height: 170 },
+  tall: { width: 170, height: 360 },
+};
 
-const CLOCK_STAGE_SIZES: StageSizes = {
-  small: [170, 170],
-  wide: [364, 170],
-  tall: [170, 360],
-};
-const LOCK_STAGE_SIZES: StageSizes = {
-  small: [76, 76],
-  wide: [172, 76],
-  tall: [76, 76],
-};
+export function createSubContext(
+  context: ClockContext,
+  origin: SubStageOrigin,
+): ClockContext {
+  return { ...context, stage: createSubStage(context.stage, origin) };
+}
+
+function selectClockLayout(size: Size): ClockLayout {
+  const layout = selectLayout(size);
+  return layout === "large" ? "small" : layout;
+}
+
+function createClockStage(size: Size): Stage {
+  const { width, height } = STAGE_SIZES[selectClockLayout(size)];
+  return createStage(size, width, height);
+}
 
 function mergeParts(parts: CompositionPart[]): Composition {
   const merged: Composition = { layers: [] };
@@ -73,18 +84,16 @@ function mergeParts(parts: CompositionPart[]): Composition {
 
 function composeOnStage(
   compose: ComposeClock,
-  stageSizes: StageSizes,
+  stage: Stage,
   input: FaceInput,
   size: Size,
 ): Composition {
-  const sizeLayout = selectLayout(size);
-  const layout = sizeLayout === "large" ? "small" : sizeLayout;
   const isDetailed = isSpacious(size);
   const parts = compose({
     ...getTimeParts(input.localDateTime, input.hour24),
     input,
-    stage: createStage(size, ...stageSizes[layout]),
-    layout,
+    stage,
+    layout: selectClockLayout(size),
     isDetailed,
     captionSize: isDetailed ? 8 : 10.5,
   });
@@ -102,21 +111,9 @@ export function defineClockFace({
     composeColour:
       composeClock &&
       ((input, size) =>
-        composeOnStage(composeClock, CLOCK_STAGE_SIZES, input, size)),
+        composeOnStage(composeClock, createClockStage(size), input, size)),
     composeLock: (input, size) =>
-      composeOnStage(composeLock, LOCK_STAGE_SIZES, input, size),
-    composeWallpaper: (_input, size) => {
-      const stage = createStage(size, 200, 420);
-      return {
-        layers: [
-          stage.createBackground("wallpaper", () => [
-            clipNodes(
-              createRectPath(insetRect(stage.bounds, -2)),
-              drawWallpaper(stage.bounds),
-            ),
-          ]),
-        ],
-      };
-    },
+      composeOnStage(composeLock, createLockStage(size), input, size),
+    composeWallpaper: (_input, size) => composeWallpaper(size, drawWallpaper),
   });
 }

@@ -1,33 +1,29 @@
-/** The date, AM or PM, and seconds that accompany a clock's numerals. */
+/** The date, AM or PM, and seconds that accompany the panels of a `PanelStage`. */
 import { getWeekday } from "../../core/time/calendarDate";
 import {
   formatDate,
   formatDayAndMonth,
-  getTimeParts,
   getWeekdayName,
 } from "../../core/time/formatting";
 import type { FaceInput } from "../FaceInput";
 import type { FontName } from "../fonts";
-import { getDigitWidth, getSizeForCapHeight, measureText } from "../fonts";
-import type { Colour, Composition, Rect } from "../scene";
-import type { ClockStage } from "./clockStage";
-import { WHITE } from "./colours";
+import { getDigitWidth, measureText } from "../fonts";
 import {
   clamp,
+  createBand,
   createCenteredRect,
-  createRect,
   getCenter,
   getRectPoint,
   getRight,
   insetRect,
   offsetPoint,
   splitIntoRows,
-} from "./geometry";
-import type { Stage } from "./stage";
-import { createBand } from "./surfaceLayout";
-import { drawLabel, drawText } from "./text";
+} from "../primitives/geometry";
+import { drawLabel, drawText } from "../primitives/text";
+import type { Colour, Composition, Rect } from "../scene";
+import type { PanelStage } from "./panelStage";
 
-export interface CaptionStyle {
+export interface PanelCaptionStyle {
   font: FontName;
   size: number;
   colour: Colour;
@@ -43,9 +39,9 @@ const MIN_STACKED_HEIGHT = 40;
 const SECONDS_SCALE = 1.12;
 
 function scaleStyle(
-  { isLarge, shape }: ClockStage,
-  style: CaptionStyle,
-): CaptionStyle {
+  { isLarge, shape }: PanelStage,
+  style: PanelCaptionStyle,
+): PanelCaptionStyle {
   const scale = (isLarge ? 0.72 : 1) * (shape === "banner" ? 1.25 : 1);
   return {
     ...style,
@@ -77,7 +73,7 @@ function listLines(
 /** Returns the most letter spacing with which each of `lines` fits `width`. It is negative when one is too long. */
 function getSpareSpacing(
   lines: string[],
-  { font, size }: CaptionStyle,
+  { font, size }: PanelCaptionStyle,
   width: number,
 ): number {
   return Math.min(
@@ -88,10 +84,10 @@ function getSpareSpacing(
 }
 
 /** Fills `stage.caption` with one line, or with a stack of lines where it is tall enough. `period` may be empty. */
-export function composeCaption(
+export function composePanelCaption(
   input: FaceInput,
-  stage: ClockStage,
-  baseStyle: CaptionStyle,
+  stage: PanelStage,
+  baseStyle: PanelCaptionStyle,
   period: string,
 ): Composition {
   const { caption } = stage;
@@ -184,45 +180,10 @@ export function composeCaption(
 
 /** The strip behind the caption: along the bottom of the scene, or down its right on a banner. */
 export function getCaptionBand(
-  { bounds, caption, shape }: ClockStage,
+  { bounds, caption, shape }: PanelStage,
   margin: number,
 ): Rect {
   return shape === "banner"
     ? { ...bounds, x: caption.x - 2 * margin }
     : createBand(bounds, caption.y - margin);
-}
-
-/** Returns true when the rectangular lock-screen widget needs its right 26 units for `composeLockMargin`. */
-export function hasLockMargin(input: FaceInput): boolean {
-  return input.showSeconds || !input.hour24;
-}
-
-/** AM or PM above the seconds, at the right edge of a 172 × 76 stage. */
-export function composeLockMargin(
-  input: FaceInput,
-  stage: Stage,
-  font: FontName,
-): Composition {
-  const { period } = getTimeParts(input.localDateTime, input.hour24);
-  const isStacked = period !== "" && input.showSeconds;
-  const periodFrame = createRect(148, isStacked ? 17 : 29, 23, 18);
-  const drawPeriod = (frame: Rect) => [
-    drawText(period, frame, {
-      font,
-      size: getSizeForCapHeight(font, 9),
-      fill: WHITE,
-    }),
-  ];
-  return {
-    layers: period
-      ? [stage.createSprite(`period-${period}`, periodFrame, drawPeriod)]
-      : [],
-    seconds: input.showSeconds
-      ? stage.createSeconds(createRect(147, isStacked ? 40 : 29, 25, 18), {
-          font,
-          size: Math.min(17, 11.5 / getDigitWidth(font, 1)),
-          colour: WHITE,
-        })
-      : undefined,
-  };
 }

@@ -1,18 +1,17 @@
 /** Positions the parts of a clock that shows its hours and its minutes on two panels of equal size. */
 import { memoizeLatest } from "../../core/cache/memoizeLatest";
-import type { Composition, Rect, SceneNode, Size } from "../scene";
-import { createRect } from "./geometry";
-import { selectLayout } from "./layout";
-import type { Stage } from "./stage";
-import { createStage } from "./stage";
-import { getBoundingRect } from "./surfaceLayout";
+import { createRect, getBoundingRect } from "../primitives/geometry";
+import { selectLayout } from "../primitives/layout";
+import type { Stage } from "../primitives/stage";
+import { createStage } from "../primitives/stage";
+import type { Rect, Size } from "../scene";
 
-export type ClockShape = "square" | "wide" | "tall" | "banner";
+type PanelShape = "square" | "wide" | "tall" | "banner";
 
 type Box = [x: number, y: number, width: number, height: number];
 
 /** Lengths are in the units of `STAGE_SIZES`. */
-export interface ClockPlan {
+interface PanelPlan {
   hours: Box;
   minutes: [x: number, y: number];
   /** Holds the date and the seconds. */
@@ -21,10 +20,10 @@ export interface ClockPlan {
   accessory?: Box;
 }
 
-export type ClockPlans = Record<ClockShape, ClockPlan>;
+export type PanelPlans = Record<PanelShape, PanelPlan>;
 
-export interface ClockStage extends Stage {
-  shape: ClockShape;
+export interface PanelStage extends Stage {
+  shape: PanelShape;
   /** True on large square surfaces, where lettering can be finer. */
   isLarge: boolean;
   /** Hours, then minutes. */
@@ -36,7 +35,7 @@ export interface ClockStage extends Stage {
   accessory: Rect;
 }
 
-const STAGE_SIZES: Record<ClockShape, Size> = {
+const STAGE_SIZES: Record<PanelShape, Size> = {
   square: { width: 170, height: 170 },
   wide: { width: 364, height: 170 },
   tall: { width: 170, height: 340 },
@@ -44,7 +43,7 @@ const STAGE_SIZES: Record<ClockShape, Size> = {
 };
 const MIN_BANNER_ASPECT_RATIO = 3;
 
-function selectShape(size: Size): ClockShape {
+function selectShape(size: Size): PanelShape {
   if (size.width / size.height >= MIN_BANNER_ASPECT_RATIO) {
     return "banner";
   }
@@ -52,7 +51,7 @@ function selectShape(size: Size): ClockShape {
   return layout === "wide" || layout === "tall" ? layout : "square";
 }
 
-function buildClockStage(plans: ClockPlans, size: Size): ClockStage {
+function buildPanelStage(plans: PanelPlans, size: Size): PanelStage {
   const shape = selectShape(size);
   const { hours, minutes, caption, accessory = caption } = plans[shape];
   const panels = [
@@ -70,17 +69,4 @@ function buildClockStage(plans: ClockPlans, size: Size): ClockStage {
   };
 }
 
-export const createClockStage = memoizeLatest(buildClockStage);
-
-/** `drawPicture` fills `bounds`, which contain the box from (0, 0) to (200, 420). */
-export function composeStillPicture(
-  size: Size,
-  drawPicture: (bounds: Rect) => SceneNode[],
-): Composition {
-  const stage = createStage(size, 200, 420);
-  return {
-    layers: [
-      stage.createBackground("picture", () => drawPicture(stage.bounds)),
-    ],
-  };
-}
+export const createPanelStage = memoizeLatest(buildPanelStage);

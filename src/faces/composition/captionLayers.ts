@@ -1,18 +1,18 @@
 /** A clock's secondary text: the date, AM or PM, and the seconds. */
 import { formatDate, getWeekdayName } from "../../core/time/formatting";
 import { getDigitWidth, measureText } from "../fonts";
-import type { Colour, Composition, Layer, Point } from "../scene";
-import type { ClockContext } from "./clockFace";
 import {
   createCenteredRect,
   createPoint,
   createRect,
   insetRect,
   offsetPoint,
-} from "./geometry";
-import { roundCoordinate } from "./paths";
-import type { TextStyle } from "./text";
-import { drawLabel } from "./text";
+} from "../primitives/geometry";
+import { roundCoordinate } from "../primitives/paths";
+import type { TextStyle } from "../primitives/text";
+import { ALIGNMENT_FRACTIONS, drawLabel } from "../primitives/text";
+import type { Colour, Composition, Layer, Point } from "../scene";
+import type { ClockContext } from "./clockFace";
 
 export interface CaptionStyle extends Pick<
   TextStyle,
@@ -23,7 +23,6 @@ export interface CaptionStyle extends Pick<
   size?: number;
 }
 
-const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 const MIN_SECONDS_POINTS = 11;
 
 function measureCaption(
