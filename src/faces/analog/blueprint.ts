@@ -147,7 +147,7 @@ function drawTitleBlock(date: DialDate): SceneNode[] {
     drawEntry("MINUTE HAND", 6, 27, 6),
     drawEntry("DRAWN", -92, 63, 6),
     drawEntry(
-      `${date.weekdayCode} ${date.dayText} ${date.monthCode} ${date.year}`,
+      `${date.weekdayCode} ${date.dayAndMonthCode} ${date.year}`,
       -92,
       78,
       19,
@@ -193,15 +193,14 @@ export const blueprintFace = defineAnalogFace({
   fallbackColours: { background: PAPER, foreground: LINE },
   font: "IBMPlexMono-SemiBold",
   seconds: {
-    center: { x: 0, y: 28 },
     font: "IBMPlexMono-SemiBold",
     digitColour: LINE,
     groundColour: "#0F3778",
-    hasWindow: true,
+    rimColour: "#DCEBFF",
     handColour: LINE,
     handLength: 90,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 28 }, hasWindow: true },
   listHands: ({ localDateTime }) => {
     const [hour, minute] = placeHands(
       localDateTime,

@@ -196,14 +196,20 @@ export const carriageFace = defineAnalogFace({
   font: "EBGaramond-Bold",
   framing: { extent: 234, centerY: -6, wideCenterX: 122 },
   seconds: {
-    center: { x: 0, y: 20 },
     font: "EBGaramond-Bold",
     digitColour: "#8E2333",
     groundColour: "#F8F5EE",
+    rimColour: "#D2A64E",
+    registerCenters: {
+      small: { x: 0, y: 87 },
+      large: { x: 0, y: 87 },
+      wide: { x: 0, y: 87 },
+      tall: { x: 0, y: 87 },
+    },
     handColour: "#A32B3A",
     handLength: 60,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 20 } },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

@@ -208,15 +208,26 @@ function drawCartouche(date: DialDate): SceneNode {
   ]);
 }
 
+function drawCornerSprays(date: DialDate): SceneNode[] {
+  return [
+    moveNodes(-22, 84, drawBranch(), 0.8),
+    moveNodes(136, -58, [turnNodes(-24, drawButterfly())], 0.8),
+    drawBlossom(144, 4, 0.9, "#F29AA0"),
+    drawBlossom(130, 46, 1.2, "#E0506A"),
+    moveNodes(116, 130, [drawCartouche(date)], 0.76),
+  ];
+}
+
 export const cloisonneFace = defineAnalogFace({
   fallbackColours: { background: COBALT, foreground: "#FFF6EA" },
   font: "Fraunces-SemiBold",
+  framing: { large: { x: 28, y: 28, extent: 284 } },
   seconds: {
-    center: { x: 0, y: 35 },
     font: "EBGaramond-Bold",
     digitColour: "#FFF6EA",
     groundColour: "#0D1B50",
-    hasWindow: true,
+    rimColour: "#D2A64E",
+    registerCenters: { large: { x: -90, y: -90 } },
     handColour: "#0F5E42",
     handLength: 92,
   },
@@ -241,6 +252,7 @@ export const cloisonneFace = defineAnalogFace({
       230,
       222,
     ),
+    ...(view.isLarge ? drawCornerSprays(view.date) : []),
     ...drawLotus(),
   ],
   drawLockDial: () =>

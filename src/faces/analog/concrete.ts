@@ -187,14 +187,15 @@ export const concreteFace = defineAnalogFace({
   fallbackColours: { background: "#CFCDC6", foreground: "#1D1C1B" },
   font: "Inter-Black",
   seconds: {
-    center: { x: 0, y: 33 },
     font: "Inter-Bold",
     digitColour: "#1D1C1B",
     groundColour: "#D3D1CB",
+    rimColour: "#9C9A95",
+    registerCenters: { wide: { x: 118, y: 92 } },
     handColour: "#3A3936",
     handLength: 90,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 33 } },
   listHands: ({ localDateTime }) => {
     const [hour, minute] = placeHands(
       localDateTime,

@@ -187,8 +187,9 @@ function drawDateTile(text: string, size: number): SceneNode[] {
 function drawBackground({ bounds, orientation, date }: DialView): SceneNode[] {
   const dateTiles = [
     drawDateTile(date.weekdayCode, 18),
-    drawDateTile(date.dayText, 32),
-    drawDateTile(date.monthCode, 18),
+    ...date.dayAndMonthCode
+      .split(" ")
+      .map((text) => drawDateTile(text, text === date.dayText ? 32 : 18)),
   ];
   const getMotif = (column: number, row: number) => {
     if (Math.abs(column) < 2 && Math.abs(row) < 2) {
@@ -217,14 +218,14 @@ export const delftFace = defineAnalogFace({
   font: "Fraunces-SemiBold",
   framing: { wideCenterX: 108, tallCenterY: 108, extent: 226 },
   seconds: {
-    center: { x: 0, y: 32 },
     font: "EBGaramond-Bold",
     digitColour: COBALT,
     groundColour: "#F3F5F7",
+    rimColour: "#2748A8",
     handColour: "#D9731F",
     handLength: 76,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 32 } },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

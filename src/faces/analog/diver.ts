@@ -34,7 +34,7 @@ import {
   moveNodes,
   turnNodes,
 } from "./parts/dialShapes";
-import type { DialView } from "./parts/dialView";
+import type { DialDate, DialView } from "./parts/dialView";
 import { CENTERED_FRAMING } from "./parts/dialView";
 import { listSteps } from "./parts/grounds";
 import { createArrowShape, createSwordShape } from "./parts/handShapes";
@@ -141,7 +141,18 @@ function createPlotsPath(): string {
   return `${roundPlots.join("")}M-9 -69H9L3 -50H-3ZM-69 -5L-50 -3V3L-69 5ZM-5 69L-3 50H3L5 69Z`;
 }
 
-function drawDial({ date, hasSecondsDigits }: DialView): SceneNode[] {
+function drawWeekdayWindow({ weekdayCode }: DialDate): SceneNode[] {
+  return [
+    ...drawAperture(createRect(16, -8.5, 28, 17), "#F7F7F2"),
+    drawLabel(weekdayCode, createPoint(30, 0), {
+      font: "Inter-Bold",
+      size: 9.5,
+      fill: "#B8400A",
+    }),
+  ];
+}
+
+function drawDial({ date, isLarge }: DialView): SceneNode[] {
   const waves = listSteps(-80, 80, 7)
     .map((y) => `M-84 ${y}q14 -6 28 0t28 0t28 0t28 0t28 0t28 0`)
     .join("");
@@ -164,13 +175,14 @@ function drawDial({ date, hasSecondsDigits }: DialView): SceneNode[] {
       size: 13.5,
       fill: "#10151B",
     }),
+    ...(isLarge ? drawWeekdayWindow(date) : []),
     drawCaption("MANTEL", -31, {
       font: "Michroma-Regular",
       size: 7.5,
       letterSpacing: 1,
       fill: WHITE,
     }),
-    drawCaption(hasSecondsDigits ? "" : "300 METRES", 31, {
+    drawCaption("300 METRES", 31, {
       font: "Michroma-Regular",
       size: 5.5,
       fill: ORANGE,
@@ -184,12 +196,17 @@ function drawDial({ date, hasSecondsDigits }: DialView): SceneNode[] {
 export const diverFace = defineAnalogFace({
   fallbackColours: { background: "#0A1A2C", foreground: LUME },
   font: "Inter-Bold",
-  framing: CENTERED_FRAMING,
+  framing: { ...CENTERED_FRAMING, large: { x: 0, y: 0, extent: 256 } },
   seconds: {
-    center: { x: 0, y: 31 },
     font: "Inter-Bold",
     digitColour: ORANGE,
     groundColour: "#0A1727",
+    rimColour: "#B4BBC3",
+    registerCenters: {
+      small: { x: -90, y: 90 },
+      tall: { x: -88, y: 98 },
+      wide: { x: 208, y: 86 },
+    },
     handColour: ORANGE,
     handLength: 74,
   },

@@ -120,14 +120,14 @@ export const embroideryFace = defineAnalogFace({
   fallbackColours: { background: "#F6EFDD", foreground: NAVY },
   font: "Nunito-SemiBold",
   seconds: {
-    center: { x: 0, y: 40 },
     font: "Nunito-Black",
     digitColour: RED,
     groundColour: "#EFE7D3",
+    rimColour: "#D9AE6E",
     handColour: GREEN,
     handLength: 84,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 40 } },
   listHands: ({ localDateTime }) => {
     const finish: HandFinish = {
       facets: ["#AEB6C0", "#3F464F"],

@@ -199,15 +199,14 @@ export const fieldFace = defineAnalogFace({
   fallbackColours: { background: "#39422A", foreground: PRINT },
   font: "BarlowCondensed-SemiBold",
   seconds: {
-    center: { x: 0, y: 24 },
     font: "BarlowCondensed-SemiBold",
     digitColour: PRINT,
     groundColour: "#1B2012",
-    hasWindow: true,
+    rimColour: "#9A9C96",
     handColour: "#E0683A",
     handLength: 84,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 24 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,
@@ -229,7 +228,7 @@ export const fieldFace = defineAnalogFace({
       () => [
         drawTag([
           view.date.weekdayName.toUpperCase(),
-          `${view.date.dayText} ${view.date.monthCode}`,
+          view.date.dayAndMonthCode,
           String(view.date.year),
         ]),
       ],

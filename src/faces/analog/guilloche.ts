@@ -165,15 +165,14 @@ export const guillocheFace = defineAnalogFace({
   font: "Cinzel-Bold",
   framing: CENTERED_FRAMING,
   seconds: {
-    center: { x: 0, y: 36 },
     font: "EBGaramond-Bold",
     digitColour: INK,
     groundColour: "#FAFAF8",
-    hasWindow: true,
+    rimColour: "#D2A64E",
     handColour: "#8E1029",
     handLength: 86,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 36 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

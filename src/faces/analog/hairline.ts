@@ -65,7 +65,10 @@ function drawDate(date: DialDate): SceneNode[] {
   ];
 }
 
-function composeLock({ localDateTime }: FaceInput, size: Size): Composition {
+function composeLock(
+  { localDateTime, locale }: FaceInput,
+  size: Size,
+): Composition {
   const isWide = getOrientation(size) === "wide";
   const stage = createDialStage(
     size,
@@ -76,7 +79,7 @@ function composeLock({ localDateTime }: FaceInput, size: Size): Composition {
     layers: [
       stage.createLayer(`dial-${year}-${month}-${day}`, stage.frame, () => [
         ...drawTickRing(),
-        ...(isWide ? drawDate(createDialDate(localDateTime)) : []),
+        ...(isWide ? drawDate(createDialDate(localDateTime, locale)) : []),
       ]),
       ...createHandLayers(
         stage,

@@ -16,6 +16,7 @@ import {
   drawRailwayTrack,
   drawSecondsDial,
   drawTicks,
+  MINUTE_LABELS,
   omitLabels,
   ROMAN_LABELS,
 } from "./parts/dialMarks";
@@ -118,7 +119,7 @@ function drawDedication(date: DialDate): SceneNode[] {
   ];
 }
 
-function drawDial(hasSecondsDigits: boolean): SceneNode[] {
+function drawDial(view: DialView): SceneNode[] {
   return [
     drawDisc(
       95,
@@ -131,6 +132,13 @@ function drawDial(hasSecondsDigits: boolean): SceneNode[] {
       { font: "EBGaramond-Bold", size: 31, letterSpacing: -1.2, fill: INK },
       0.6,
     ),
+    ...(view.isLarge
+      ? drawRadialNumerals(MINUTE_LABELS, 90.3, {
+          font: "EBGaramond-Bold",
+          size: 5.4,
+          fill: "#9A2B20",
+        })
+      : []),
     drawRing(54, withAlpha(INK, 0.35), 0.35),
     drawCaption("Mantel", -31, {
       font: "EBGaramond-MediumItalic",
@@ -143,10 +151,7 @@ function drawDial(hasSecondsDigits: boolean): SceneNode[] {
       letterSpacing: 1.2,
       fill: "#9A2B20",
     }),
-    translateNodes(
-      SECONDS_CENTER,
-      drawSecondsDial(24, "#F6EDD6", INK, hasSecondsDigits),
-    ),
+    translateNodes(SECONDS_CENTER, drawSecondsDial(24, "#F6EDD6", INK, view)),
     drawRimShadow(94, 6, 0.36),
     drawCrystal(91, 0.26),
   ];
@@ -181,7 +186,7 @@ function drawBackground(view: DialView): SceneNode[] {
           ]),
         ]),
     ...drawCase(),
-    ...drawDial(view.hasSecondsDigits),
+    ...drawDial(view),
     ...drawMoulding(96.5, 7, GOLD),
   ];
 }
@@ -208,15 +213,20 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 export const ivoryChapterFace = defineAnalogFace({
   fallbackColours: { background: "#F7EFDA", foreground: INK },
   font: "EBGaramond-Bold",
-  framing: { wideCenterX: -77, tallCenterY: 76, extent: 228 },
+  framing: {
+    large: { x: 14, y: -20, extent: 272 },
+    wideCenterX: -77,
+    tallCenterY: 76,
+    extent: 228,
+  },
   seconds: {
-    center: SECONDS_CENTER,
     font: "EBGaramond-Bold",
     digitColour: INK,
     groundColour: "#F6EDD6",
+    rimColour: "#D2A64E",
     handColour: "#1B3480",
     handLength: 21,
-    isSubdial: true,
+    subdialCenter: SECONDS_CENTER,
   },
   listHands: ({ localDateTime }) =>
     placeHands(

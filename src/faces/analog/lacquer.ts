@@ -225,14 +225,14 @@ export const lacquerFace = defineAnalogFace({
   font: "EBGaramond-Bold",
   framing: { centerY: 6 },
   seconds: {
-    center: { x: 0, y: 42 },
     font: "EBGaramond-Bold",
     digitColour: "#FFF3D6",
     groundColour: "#96170E",
+    rimColour: "#D2A64E",
     handColour: URUSHI,
     handLength: 84,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 42 } },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

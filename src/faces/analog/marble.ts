@@ -148,15 +148,14 @@ export const marbleFace = defineAnalogFace({
   fallbackColours: { background: "#12392E", foreground: "#F6E0A4" },
   font: "Jost-Medium",
   seconds: {
-    center: { x: 0, y: 50 },
     font: "Jost-Medium",
     digitColour: "#F6E0A4",
     groundColour: "#061A14",
-    hasWindow: true,
+    rimColour: "#D2A64E",
     handColour: WHITE,
     handLength: 92,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 50 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

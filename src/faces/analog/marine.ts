@@ -91,7 +91,7 @@ function drawCompassStar(radius: number, ink: Colour): SceneNode[] {
   ];
 }
 
-function drawDial(hasSecondsDigits: boolean): SceneNode[] {
+function drawDial(view: DialView): SceneNode[] {
   return [
     ...drawRailwayTrack(70, 74.5, INK, 0.5),
     ...drawRadialNumerals(
@@ -106,10 +106,7 @@ function drawDial(hasSecondsDigits: boolean): SceneNode[] {
       0.52,
     ),
     moveNodes(0, -27, [drawRing(14, INK, 0.4), ...drawCompassStar(17, INK)]),
-    translateNodes(
-      SECONDS_CENTER,
-      drawSecondsDial(23, "#EEEEEA", INK, hasSecondsDigits),
-    ),
+    translateNodes(SECONDS_CENTER, drawSecondsDial(23, "#EEEEEA", INK, view)),
   ];
 }
 
@@ -143,7 +140,7 @@ function drawLid(date: DialDate): SceneNode[] {
       font: "EBGaramond-MediumItalic",
       size: 21,
     }),
-    drawCaption(`${date.dayText} ${date.monthCode}`, 11, {
+    drawCaption(date.dayAndMonthCode, 11, {
       ...style,
       size: 32,
     }),
@@ -163,6 +160,25 @@ function drawLid(date: DialDate): SceneNode[] {
   ];
 }
 
+function drawNameplate({
+  weekdayName,
+  dayAndMonthName,
+  year,
+}: DialDate): SceneNode {
+  return moveNodes(0, 128, [
+    drawBrassFitting(createCenteredRect(ORIGIN, 190, 22), 3),
+    fillRect(createCenteredRect(ORIGIN, 166, 16), "#F6EDD6", 1.5),
+    drawCaption(`${weekdayName} · ${dayAndMonthName} · ${year}`, 0, {
+      font: "EBGaramond-Bold",
+      size: 11,
+      fill: INK,
+    }),
+    ...[-89, 89].flatMap((x) =>
+      drawScrew(createPoint(x, 0), 3, METALS.brass, x),
+    ),
+  ]);
+}
+
 function drawBackground(view: DialView): SceneNode[] {
   const hinges = [-66, 36].map((y) =>
     drawBrassFitting(createRect(104, y, 18, 30)),
@@ -174,23 +190,35 @@ function drawBackground(view: DialView): SceneNode[] {
     ...(view.orientation === "square"
       ? []
       : [turnNodes(view.orientation === "tall" ? 90 : 0, hinges)]),
+    ...(view.isLarge ? [drawNameplate(view.date)] : []),
     ...drawGimbals(),
-    ...drawBowl(drawDial(view.hasSecondsDigits)),
+    ...drawBowl(drawDial(view)),
   ];
 }
 
 export const marineFace = defineAnalogFace({
   fallbackColours: { background: "#4F1A0F", foreground: "#FBF4DF" },
   font: "BodoniModa-ExtraBold",
-  framing: { extent: 226, wideCenterX: 113, tallCenterY: 113 },
+  framing: {
+    large: { x: 0, y: 16, extent: 258 },
+    extent: 226,
+    wideCenterX: 113,
+    tallCenterY: 113,
+  },
   seconds: {
-    center: SECONDS_CENTER,
     font: "EBGaramond-Bold",
     digitColour: INK,
     groundColour: "#EEEEEA",
+    rimColour: "#D2A64E",
+    registerCenters: {
+      small: { x: -84, y: 84 },
+      large: { x: -82, y: 82 },
+      wide: { x: -84, y: 84 },
+      tall: { x: -84, y: 84 },
+    },
     handColour: "#1B3480",
     handLength: 20,
-    isSubdial: true,
+    subdialCenter: SECONDS_CENTER,
   },
   listHands: ({ localDateTime }) =>
     placeHands(

@@ -211,15 +211,14 @@ export const moonphaseFace = defineAnalogFace({
   fallbackColours: { background: "#0E1542", foreground: GILT },
   font: "Cinzel-Bold",
   seconds: {
-    center: { x: 0, y: -59 },
     groundColour: "#04061A",
-    hasWindow: true,
     font: "EBGaramond-Bold",
     digitColour: GILT,
+    rimColour: "#D2A64E",
     handColour: "#DDE4FA",
     handLength: 92,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: -59 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

@@ -166,14 +166,14 @@ export const neonDinerFace = defineAnalogFace({
   fallbackColours: { background: "#1A1226", foreground: "#FF8FBC" },
   font: "Nunito-Black",
   seconds: {
-    center: { x: 0, y: 23 },
     font: "Nunito-Black",
     digitColour: "#C81858",
     groundColour: "#FBFCF4",
+    rimColour: "#FF5CA0",
     handColour: "#E0246A",
     handLength: 70,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 23 } },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,
@@ -185,11 +185,7 @@ export const neonDinerFace = defineAnalogFace({
     ...drawWall(view.bounds, view.orientation === "tall" ? 299 : 78),
     ...placeCompanion(
       view,
-      () =>
-        drawSign(
-          view.date.weekdayName,
-          `${view.date.dayText} ${view.date.monthName}`,
-        ),
+      () => drawSign(view.date.weekdayName, view.date.dayAndMonthName),
       234,
       222,
     ),

@@ -92,14 +92,14 @@ function drawChecks(radius: number, seed: number): SceneNode {
 function drawLog(radius: number, seed: number, tint: Colour): SceneNode[] {
   const random = createRandom(seed);
   const woodRadius = radius * 0.91;
-  const ringCount = Math.round(radius / 4.2);
+  const ringCount = Math.round(radius / 5.4);
   const createRings = (offset: number) =>
     createRange(ringCount)
       .map((index) =>
         createGrowthRingPath(
           (woodRadius * (index + offset + random(0, 0.5))) / (ringCount + 0.4),
           seed,
-          radius > 60 ? 48 : 22,
+          radius > 70 ? 40 : 20,
         ),
       )
       .join("");
@@ -155,7 +155,7 @@ function drawStackedLog(
       ),
       stroke: { paint: "#3D2816", width: 3.4, join: "round" },
     },
-    translateNodes(pith, [drawSnailing(0, radius * 0.76, "#5A2F1066", 3.2)]),
+    translateNodes(pith, [drawSnailing(0, radius * 0.76, "#5A2F1066", 3.8)]),
     drawChecks(radius - 2, seed),
   ];
 }
@@ -164,13 +164,13 @@ function drawWoodpile(bounds: Rect, shadeAlpha: number): SceneNode[] {
   const random = createRandom(7);
   return [
     fillRect(bounds, "#140B05"),
-    ...listGridCells(insetRect(bounds, -30), 62, 54).map(
+    ...listGridCells(insetRect(bounds, -20), 78, 68).map(
       ({ x, y, row }, index) =>
         moveNodes(
-          x + (row % 2) * 31 + Math.round(random(-3, 3)),
+          x + (row % 2) * 39 + Math.round(random(-3, 3)),
           y + Math.round(random(-3, 3)),
           drawStackedLog(
-            Math.round(random(26, 33)),
+            Math.round(random(33, 41)),
             index,
             mixColours("#B5733A", "#E3BC82", random()),
           ),
@@ -206,12 +206,13 @@ function drawBrandedLog(
 export const oakFace = defineAnalogFace({
   fallbackColours: { background: "#E2BC86", foreground: CHAR },
   font: "Fraunces-Black",
+  framing: { large: { x: 28, y: 28, extent: 284 } },
   seconds: {
-    center: { x: 0, y: 38 },
     font: "EBGaramond-Bold",
     digitColour: "#F7E6C4",
     groundColour: CHAR,
-    hasWindow: true,
+    rimColour: "#C8955A",
+    registerCenters: { large: { x: 144, y: -88 } },
     handColour: "#9A2B12",
     handLength: 84,
   },
@@ -232,6 +233,13 @@ export const oakFace = defineAnalogFace({
       228,
       214,
     ),
+    ...(view.isLarge
+      ? [
+          drawBrandedLog(134, 44, 29, view.date.weekdayCode, 16),
+          drawBrandedLog(44, 136, 29, view.date.monthCode, 16),
+          drawBrandedLog(119, 119, 43, view.date.dayText, 45),
+        ]
+      : []),
     drawDisc(101, CHAR, createDropShadows(6, 0.8)),
     ...drawLog(105, 3, "#E0B77F"),
     ...drawNumerals(QUARTER_LABELS, 72, createBrandStyle(30)),

@@ -207,10 +207,7 @@ function drawBackground({ bounds, orientation, date }: DialView): SceneNode[] {
             createPoint(-windowCenter.x, -windowCenter.y),
             date.weekdayCode,
           ),
-          ...drawCalendarWindow(
-            windowCenter,
-            `${date.dayText} ${date.monthCode}`,
-          ),
+          ...drawCalendarWindow(windowCenter, date.dayAndMonthCode),
         ]),
     drawGlassReflection(createRectPath(dial), dial, 0.14),
   ];
@@ -221,14 +218,15 @@ export const oblongFace = defineAnalogFace({
   font: "Oswald-Medium",
   framing: { ...CENTERED_FRAMING, extent: 216 },
   seconds: {
-    center: { x: 0, y: 29 },
     font: "Jost-Medium",
     digitColour: "#6A2360",
     groundColour: "#F5EDDE",
+    rimColour: "#D9A184",
+    registerCenters: { wide: { x: 134, y: 34 }, tall: { x: 48, y: 140 } },
     handColour: "#9A3A8A",
     handLength: 64,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 29 } },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

@@ -1,4 +1,6 @@
 /** Orrery: an hour planet and a minute planet on brass orbits, geared to the outer planets over a star chart. */
+import { getDaysInMonth } from "../../core/time/calendarDate";
+import { getMonthName } from "../../core/time/formatting";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -25,6 +27,7 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { createCirclePath, formatPath } from "../primitives/paths";
+import { drawCurvedText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import type { DialHand } from "./parts/dialHands";
@@ -40,9 +43,11 @@ import {
   drawDisc,
   drawRing,
   drawSphere,
+  getDialPoint,
   moveNodes,
   repeatAround,
 } from "./parts/dialShapes";
+import type { DialDate } from "./parts/dialView";
 import { drawWheel } from "./parts/gears";
 import { drawStars } from "./parts/grounds";
 import { createHandShape } from "./parts/handShapes";
@@ -110,6 +115,39 @@ function drawMechanism(): SceneNode[] {
   ];
 }
 
+/** The year as a ring of months outside the mechanism, with a red planet at today. */
+function drawMonthRing(date: DialDate): SceneNode[] {
+  const degrees =
+    30 *
+    (date.month - 1 + (date.day - 0.5) / getDaysInMonth(date.year, date.month));
+  return [
+    drawRing(118, "#030B0FD0", 20),
+    drawTicks(12, 108, 128, GILT, 0.6),
+    drawTicks(120, 125, 128, GILT, 0.4),
+    ...drawOrbit(129, 2),
+    ...createRange(12).flatMap((index) =>
+      drawCurvedText(
+        getMonthName(index + 1).toUpperCase(),
+        ORIGIN,
+        117,
+        index * 30 + 15,
+        {
+          font: "Cinzel-Bold",
+          size: 7.5,
+          letterSpacing: 0.6,
+          fill: index + 1 === date.month ? WHITE : "#BFA567",
+        },
+      ),
+    ),
+    drawSphere(
+      getDialPoint(128, degrees),
+      4.6,
+      { highlight: "#FFC9A0", base: "#D0532B", shade: "#4F1608" },
+      2,
+    ),
+  ];
+}
+
 /** An arm whose planet is shaded on the side away from the sun. */
 function createPlanetArm(
   name: string,
@@ -161,12 +199,12 @@ function createPlanetArm(
 export const orreryFace = defineAnalogFace({
   fallbackColours: { background: "#0A2228", foreground: GILT },
   font: "Cinzel-Bold",
+  framing: { large: { x: 0, y: 0, extent: 268 } },
   seconds: {
-    center: { x: 0, y: 32 },
     font: "EBGaramond-Bold",
     digitColour: GILT,
     groundColour: "#030B0F",
-    hasWindow: true,
+    rimColour: "#D2A64E",
     handColour: "#FF8E5A",
     handLength: 90,
   },
@@ -186,11 +224,12 @@ export const orreryFace = defineAnalogFace({
       EARTH,
     ),
   ],
-  drawBackground: ({ bounds, orientation }) => [
+  drawBackground: ({ bounds, orientation, isLarge, date }) => [
     ...drawStarChart(bounds),
     ...(orientation === "square"
-      ? drawOrbit(132, 2.4)
+      ? drawOrbit(isLarge ? 156 : 132, 2.4)
       : drawOuterPlanets(orientation === "wide" ? 90 : 180)),
+    ...(isLarge ? drawMonthRing(date) : []),
     ...drawMechanism(),
     ...drawSun(),
   ],

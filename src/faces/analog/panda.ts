@@ -138,41 +138,49 @@ function drawDial(): SceneNode[] {
   ];
 }
 
+function drawDateRoundels({
+  orientation,
+  isLarge,
+  date,
+}: DialView): SceneNode[] {
+  if (orientation === "square" && !isLarge) {
+    return [];
+  }
+  const axisDegrees = orientation === "wide" ? 90 : 180;
+  const roundels = [
+    drawRoundel(
+      getDialPoint(-172, isLarge ? 90 : axisDegrees),
+      date.weekdayCode,
+      36,
+    ),
+    drawRoundel(
+      getDialPoint(174, isLarge ? 90 : axisDegrees),
+      date.dayText,
+      60,
+    ),
+  ];
+  return isLarge ? [moveNodes(0, 118, roundels, 0.56)] : roundels;
+}
+
 function drawBackground(view: DialView): SceneNode[] {
-  const axisDegrees = view.orientation === "wide" ? 90 : 180;
-  const roundels =
-    view.orientation === "square"
-      ? []
-      : [
-          drawRoundel(
-            getDialPoint(-172, axisDegrees),
-            view.date.weekdayCode,
-            36,
-          ),
-          drawRoundel(getDialPoint(174, axisDegrees), view.date.dayText, 60),
-        ];
   return [
     ...drawPaintwork(view.bounds, [
       orientStrap(view, drawStripes),
-      ...roundels,
+      ...drawDateRoundels(view),
     ]),
     ...drawCase(),
     ...drawDial(),
-    ...(view.hasSecondsDigits
-      ? []
-      : [
-          drawCaption("MANTEL", -42, {
-            font: "Michroma-Regular",
-            size: 7.5,
-            fill: RACING_BLACK,
-          }),
-          drawCaption("RALLYE", -32, {
-            font: "Michroma-Regular",
-            size: 5.5,
-            letterSpacing: 1.5,
-            fill: RED,
-          }),
-        ]),
+    drawCaption("MANTEL", -42, {
+      font: "Michroma-Regular",
+      size: 7.5,
+      fill: RACING_BLACK,
+    }),
+    drawCaption("RALLYE", -32, {
+      font: "Michroma-Regular",
+      size: 5.5,
+      letterSpacing: 1.5,
+      fill: RED,
+    }),
   ];
 }
 
@@ -222,13 +230,13 @@ function listHands({ localDateTime, surface }: FaceInput): DialHand[] {
 export const pandaFace = defineAnalogFace({
   fallbackColours: { background: RACING_CREAM, foreground: RACING_BLACK },
   font: "Oswald-Medium",
-  framing: CENTERED_FRAMING,
+  framing: { ...CENTERED_FRAMING, large: { x: 0, y: 22, extent: 272 } },
   seconds: {
-    center: { x: 0, y: -38 },
     font: "BarlowCondensed-SemiBold",
     digitColour: RACING_CREAM,
     groundColour: RACING_BLACK,
-    hasWindow: true,
+    rimColour: "#B4BBC3",
+    registerCenters: { large: { x: 0, y: 133 } },
     handColour: "#F0A81E",
     handLength: 80,
   },

@@ -152,15 +152,17 @@ function drawStamp(text: string, x: number, y: number): SceneNode {
 }
 
 function drawDateStamps({ orientation, date }: DialView): SceneNode[] {
-  const dayAndMonth = `${date.dayText} ${date.monthCode}`;
   if (orientation === "wide") {
     return [
       drawStamp(date.weekdayCode, -186, 0),
-      drawStamp(dayAndMonth, 186, 0),
+      drawStamp(date.dayAndMonthCode, 186, 0),
     ];
   }
   return orientation === "tall"
-    ? [drawStamp(date.weekdayCode, 0, -180), drawStamp(dayAndMonth, 0, 180)]
+    ? [
+        drawStamp(date.weekdayCode, 0, -180),
+        drawStamp(date.dayAndMonthCode, 0, 180),
+      ]
     : [];
 }
 
@@ -197,14 +199,14 @@ export const pilotFace = defineAnalogFace({
   font: "Jost-Medium",
   framing: CENTERED_FRAMING,
   seconds: {
-    center: { x: 0, y: 23 },
     font: "Jost-Medium",
     digitColour: "#F3B54A",
     groundColour: "#17181A",
+    rimColour: "#8D9299",
     handColour: WHITE,
     handLength: 90,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 23 } },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

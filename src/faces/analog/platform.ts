@@ -209,7 +209,7 @@ function drawBackground(view: DialView): SceneNode[] {
       () =>
         drawEnamelSign(
           view.date.weekdayName.toUpperCase(),
-          `${view.date.dayText} ${view.date.monthCode}`,
+          view.date.dayAndMonthCode,
         ),
       220,
       150,
@@ -223,15 +223,14 @@ export const platformFace = defineAnalogFace({
   font: "Jost-Bold",
   framing: { tallCenterY: 60 },
   seconds: {
-    center: { x: 0, y: 36 },
     font: "Jost-Bold",
     digitColour: "#FFF8E8",
     groundColour: "#8E2323",
-    hasWindow: true,
+    rimColour: "#1F3A31",
     handColour: "#A32B2B",
     handLength: 84,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 36 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

@@ -1,8 +1,11 @@
 /** Regulator: a silvered observatory dial with separate hours and seconds, and its mercury pendulum. */
+import type { FaceInput } from "../FaceInput";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
+  getCenter,
+  getPolarPoint,
   insetRect,
   ORIGIN,
 } from "../primitives/geometry";
@@ -19,12 +22,14 @@ import {
   METALS,
 } from "../primitives/metals";
 import { fillRect, strokePath, translateNodes } from "../primitives/nodes";
+import type { Stage } from "../primitives/stage";
 import { drawLabel } from "../primitives/text";
 import { drawBrushMarks } from "../primitives/textures";
-import type { Rect, SceneNode } from "../scene";
+import type { Layer, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import { BLUED_STEEL, POLISHED_GOLD } from "./parts/dialHands";
 import {
+  drawCaption,
   drawNumerals,
   drawRailwayTrack,
   drawSecondsDial,
@@ -35,6 +40,7 @@ import {
   omitLabels,
 } from "./parts/dialMarks";
 import {
+  createLitGradient,
   drawDisc,
   drawRing,
   getDialPoint,
@@ -49,8 +55,9 @@ import { LOCK_FAINT, LOCK_MEDIUM } from "./parts/lockLayout";
 import { drawPendulum, drawTrunk } from "./parts/pendulumTrunk";
 
 const INK = "#17181B";
-const SECONDS_CENTER = { x: 0, y: -46 };
-const HOUR_CENTER = { x: 0, y: 48 };
+const SECONDS_CENTER = { x: 0, y: 44 };
+const HOUR_CENTER = { x: 0, y: -47 };
+const HOUR_LABEL_RADIUS = 35;
 
 function drawCabinet(bounds: Rect): SceneNode {
   return drawTimber(bounds, "#3B2A22", "#120B08", 4);
@@ -97,13 +104,19 @@ function drawPlate(): SceneNode[] {
       ),
     ),
     ...drawRailwayTrack(93, 99, INK),
-    ...drawNumerals(omitLabels(MINUTE_LABELS, 5, 6, 7), 81, {
-      font: "BodoniModa-ExtraBold",
-      size: 13.5,
+    ...drawNumerals(omitLabels(MINUTE_LABELS, 11, 0, 1), 80, {
+      font: "EBGaramond-Bold",
+      size: 18,
       fill: INK,
     }),
-    ...[-46, 46].map((x) =>
-      drawLabel(x < 0 ? "Mantel" : "Mean Time", createPoint(x * 0.9, -12), {
+  ];
+}
+
+function drawSignature(): SceneNode[] {
+  return [
+    drawTicks(300, 99, 101, INK, 0.25),
+    ...["Mantel", "Mean Time"].map((text, index) =>
+      drawLabel(text, createPoint(index ? 41 : -41, 12), {
         font: "EBGaramond-MediumItalic",
         size: 10.5,
         fill: INK,
@@ -114,33 +127,66 @@ function drawPlate(): SceneNode[] {
 
 function drawHourDial(): SceneNode {
   return translateNodes(HOUR_CENTER, [
-    drawDisc(42, "#1C1D22"),
-    drawRing(42, createTurnedGradient(ORIGIN, METALS.brass), 1.4),
+    drawDisc(44, "#1C1D22"),
+    drawRing(44, createTurnedGradient(ORIGIN, METALS.brass), 1.4),
     drawSnailing(0, 24, "#FFFFFF18"),
-    ...drawNumerals(HOUR_LABELS, 33, {
+    ...drawNumerals(HOUR_LABELS, HOUR_LABEL_RADIUS, {
       font: "EBGaramond-Bold",
-      size: 13.5,
-      fill: "#FBF6E6",
+      size: 11.5,
+      fill: "#CFCABB",
     }),
   ]);
+}
+
+/** Enlarges the present hour's numeral on a gilt disc, so that the hour reads at a glance. */
+function createHourMarker(stage: Stage, { localDateTime }: FaceInput): Layer[] {
+  const index = localDateTime.hour % 12;
+  const frame = createCenteredRect(
+    getPolarPoint(HOUR_CENTER, HOUR_LABEL_RADIUS, index * 30),
+    27,
+  );
+  const draw = (localFrame: Rect) => [
+    translateNodes(getCenter(localFrame), [
+      drawDisc(
+        13.5,
+        createLitGradient(13.5, ["#FFF4C9", "#F0C25A"]),
+        createDropShadows(1, 0.6),
+      ),
+      drawCaption(HOUR_LABELS[index], 0, {
+        font: "EBGaramond-Bold",
+        size: 22,
+        letterSpacing: -1,
+        fill: INK,
+      }),
+    ]),
+  ];
+  return [
+    stage.createSprite(`hour-marker-${index}`, frame, draw, { padding: 4 }),
+  ];
 }
 
 export const regulatorFace = defineAnalogFace({
   fallbackColours: { background: "#E4E4E0", foreground: INK },
   font: "EBGaramond-Bold",
   seconds: {
-    center: SECONDS_CENTER,
     font: "EBGaramond-Bold",
     digitColour: INK,
     groundColour: "#EFEFEB",
+    rimColour: "#D2A64E",
+    registerCenters: {
+      small: { x: 85, y: 85 },
+      large: { x: 84, y: 84 },
+      wide: { x: 85, y: 85 },
+      tall: { x: 85, y: 85 },
+    },
     handColour: "#1B3480",
     handLength: 22,
-    isSubdial: true,
+    subdialCenter: SECONDS_CENTER,
   },
   listHands: ({ localDateTime }) => [
     {
       name: "hour",
-      shape: createTaperShape(29, 3.4, 5),
+      shape: createTaperShape(21, 3.8, 5),
       finish: {
         ...POLISHED_GOLD,
         facets: ["#FFF4C9", "#F0C25A"],
@@ -152,7 +198,7 @@ export const regulatorFace = defineAnalogFace({
     },
     {
       name: "minute",
-      shape: createTaperShape(97, 3.6, 4),
+      shape: createTaperShape(97, 5.6, 14),
       finish: { ...BLUED_STEEL, edge: "#F6F6F2", edgeWidth: 1.4 },
       degrees: getMinuteHandDegrees(localDateTime),
       elevation: 3,
@@ -161,13 +207,12 @@ export const regulatorFace = defineAnalogFace({
   drawBackground: (view) => [
     drawCabinet(view.bounds),
     ...drawPlate(),
-    translateNodes(
-      SECONDS_CENTER,
-      drawSecondsDial(25, "#EFEFEB", INK, view.hasSecondsDigits),
-    ),
+    translateNodes(SECONDS_CENTER, drawSecondsDial(25, "#EFEFEB", INK, view)),
     drawHourDial(),
+    ...(view.isLarge ? drawSignature() : []),
     ...placeCompanion(view, () => drawTrunk(view.date)),
   ],
+  createIndicators: createHourMarker,
   drawLockDial: () => [
     drawTicks(60, 93, 101, LOCK_MEDIUM, 2.2, 5),
     drawTicks(12, 86, 101, WHITE, 4),

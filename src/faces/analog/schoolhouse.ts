@@ -128,10 +128,7 @@ function drawDrop(): SceneNode[] {
 
 function drawBackground(view: DialView): SceneNode[] {
   const isTall = view.orientation === "tall";
-  const lines = [
-    view.date.weekdayName,
-    `${view.date.dayText} ${view.date.monthName}`,
-  ];
+  const lines = [view.date.weekdayName, view.date.dayAndMonthName];
   return [
     ...drawClassroomWall(view.bounds, isTall ? 180 : 62),
     ...placeCompanion(
@@ -155,14 +152,14 @@ export const schoolhouseFace = defineAnalogFace({
   font: "ZillaSlab-Bold",
   framing: { extent: 228 },
   seconds: {
-    center: { x: 0, y: 31 },
     font: "EBGaramond-Bold",
     digitColour: "#8E2323",
     groundColour: "#F4E7C5",
+    rimColour: "#B07A36",
     handColour: "#8E2323",
     handLength: 74,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 31 } },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

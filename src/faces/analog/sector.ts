@@ -204,15 +204,15 @@ export const sectorFace = defineAnalogFace({
   font: "Jost-Medium",
   framing: { wideCenterX: 112, tallCenterY: 106 },
   seconds: {
-    center: { x: 0, y: 31 },
     font: "Jost-Medium",
     digitColour: BLUE,
     groundColour: "#FBF6EA",
-    hasWindow: true,
+    rimColour: "#B4BBC3",
+    registerCenters: { wide: { x: 112, y: 80 }, tall: { x: 82, y: 106 } },
     handColour: "#B5382A",
     handLength: 88,
   },
-  hasLargeDate: true,
+  largeDate: { center: { x: 0, y: 31 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
     placeHands(
       localDateTime,

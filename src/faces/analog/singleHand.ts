@@ -29,6 +29,8 @@ import { BLACK_STEEL } from "./parts/dialHands";
 import {
   drawCaption,
   drawNumerals,
+  drawRadialNumerals,
+  drawSecondsDial,
   drawSnailing,
   drawTicks,
   HOUR_LABELS,
@@ -77,6 +79,14 @@ function drawScale(): SceneNode[] {
   ];
 }
 
+function drawQuarterLabels(): SceneNode[] {
+  return drawRadialNumerals(
+    createRange(48).map((index) => (index % 4 ? String((index % 4) * 15) : "")),
+    79,
+    { font: "Inter-SemiBold", size: 5, fill: "#5C3A00" },
+  );
+}
+
 function drawRule(date: DialDate): SceneNode[] {
   const frame = createCenteredRect(ORIGIN, 208, 124);
   const createTicks = (stepMinutes: number, length: number) =>
@@ -109,7 +119,7 @@ function drawRule(date: DialDate): SceneNode[] {
         { font: "Inter-Medium", size: 13.5, fill: INK },
       ),
     ),
-    drawCaption(`${date.weekdayName} ${date.dayText} ${date.monthName}`, 46, {
+    drawCaption(`${date.weekdayName} ${date.dayAndMonthName}`, 46, {
       font: "Inter-SemiBold",
       size: 14,
       fill: INK,
@@ -180,13 +190,13 @@ export const singleHandFace = defineAnalogFace({
   fallbackColours: { background: SAFFRON, foreground: INK },
   font: "Inter-SemiBold",
   seconds: {
-    center: { x: 0, y: 32 },
     font: "Inter-SemiBold",
     digitColour: INK,
     groundColour: "#FFF3CC",
+    rimColour: "#B4BBC3",
     handColour: RED,
-    handLength: 13,
-    isSubdial: true,
+    handLength: 16,
+    subdialCenter: { x: 0, y: 30 },
   },
   listHands: ({ localDateTime }) => [
     {
@@ -207,11 +217,10 @@ export const singleHandFace = defineAnalogFace({
     }),
     drawSnailing(0, 52, "#8A5A0022", 2),
     drawRing(52, createLitGradient(52, ["#8A5A0088", "#FFF3C4"]), 1),
-    moveNodes(0, 32, [
-      drawDisc(16, "#FFF3CC"),
-      drawRimShadow(16, 2, 0.35),
-      drawTicks(12, 13.5, 15.4, INK, 0.5),
-    ]),
+    ...(view.isLarge ? drawQuarterLabels() : []),
+    ...(view.isLarge || view.hasSecondHand
+      ? [moveNodes(0, 30, drawSecondsDial(19, "#FFF3CC", INK, view))]
+      : []),
     ...placeCompanion(
       view,
       () => drawRule(view.date),

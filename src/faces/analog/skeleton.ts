@@ -175,15 +175,33 @@ function drawDateWheel(date: DialDate): SceneNode[] {
   ];
 }
 
+/** The wheels that drive the date, around the lower right of the dial. */
+function drawDateTrain(date: DialDate): SceneNode[] {
+  return [
+    drawWheel(132, 44, 38, DARK_BRASS),
+    drawWheel(42, 134, 40, METALS.steel, 4),
+    drawBarrel(-42, 142, 46),
+    drawBalance(134, -40, 34),
+    ...[
+      [132, 44],
+      [42, 134],
+      [-42, 142],
+      [134, -40],
+    ].map(([x, y]) => drawJewel(x, y)),
+    moveNodes(118, 118, drawDateWheel(date), 0.76),
+  ];
+}
+
 export const skeletonFace = defineAnalogFace({
   fallbackColours: { background: "#14161A", foreground: ROSE_GOLD.highlight },
   font: "Jost-Medium",
+  framing: { large: { x: 28, y: 28, extent: 284 } },
   seconds: {
-    center: { x: 0, y: 89 },
     font: "Jost-Medium",
     digitColour: WHITE,
     groundColour: "#101114",
-    hasWindow: true,
+    rimColour: "#CE8F68",
+    registerCenters: { large: { x: -90, y: -90 } },
     handColour: "#F0436F",
     handLength: 94,
   },
@@ -212,6 +230,7 @@ export const skeletonFace = defineAnalogFace({
       222,
       212,
     ),
+    ...(view.isLarge ? drawDateTrain(view.date) : []),
     ...drawMovement(),
     ...drawChapterRing(),
   ],

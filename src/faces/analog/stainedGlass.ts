@@ -142,7 +142,13 @@ function drawLancet(
   );
 }
 
-function drawLancets({ orientation, date }: DialView): SceneNode[] {
+function drawLancets({ orientation, isLarge, date }: DialView): SceneNode[] {
+  if (isLarge) {
+    return [
+      drawLancet(-113, 114, [date.weekdayCode], 1, 0.58),
+      drawLancet(113, 114, [date.dayText, date.monthCode], 2, 0.58),
+    ];
+  }
   const [x, y] = orientation === "wide" ? [172, 0] : [52, 222];
   return orientation === "square"
     ? []
@@ -168,13 +174,13 @@ function createLitPane(stage: Stage, { localDateTime }: FaceInput): Layer[] {
 export const stainedGlassFace = defineAnalogFace({
   fallbackColours: { background: "#15204F", foreground: "#FFE27A" },
   font: "Cinzel-Bold",
-  framing: { wideCenterX: 0 },
+  framing: { large: { x: 0, y: 30, extent: 290 }, wideCenterX: 0 },
   seconds: {
-    center: { x: 0, y: 46 },
     font: "EBGaramond-Bold",
     digitColour: "#FFF3CE",
     groundColour: LEAD,
-    hasWindow: true,
+    rimColour: "#8A8175",
+    registerCenters: { large: { x: 0, y: 142 } },
     handColour: "#FFC94A",
     handLength: 96,
   },

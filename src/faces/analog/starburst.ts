@@ -173,8 +173,8 @@ function drawSideboard(date?: DialDate): SceneNode[] {
   const body = createRect(-104, 0, 208, 62);
 
   return [
-    moveNodes(-62, 0, drawLamp()),
-    moveNodes(68, 0, drawPlant()),
+    moveNodes(64, 0, drawLamp()),
+    moveNodes(-70, 0, drawPlant()),
     ...mirrorNodes([fillPath("M-84 60h11L-92 110h-4Z", "#4A240B")]),
     fillRect(body, "#4A240B", 3, createDropShadows(4)),
     ...splitIntoColumns(insetRect(body, 4), 3, 2).flatMap((door, index) => [
@@ -194,19 +194,20 @@ function drawSideboard(date?: DialDate): SceneNode[] {
       ),
     ]),
     fillRect({ ...body, height: 3 }, "#D89652", 1.5),
-    ...(date ? [moveNodes(6, 0, drawTumblerCalendar(date))] : []),
+    ...(date ? [moveNodes(-6, 0, drawTumblerCalendar(date))] : []),
   ];
 }
 
 export const starburstFace = defineAnalogFace({
   fallbackColours: { background: "#125C60", foreground: "#F7F0DD" },
   font: "Jost-Bold",
+  framing: { large: { x: 30, y: 34, extent: 292 } },
   seconds: {
-    center: { x: 0, y: 44 },
     font: "Jost-Medium",
     digitColour: "#F7F0DD",
     groundColour: "#1A1714",
-    hasWindow: true,
+    rimColour: "#D2A64E",
+    registerCenters: { large: { x: -86, y: 158 } },
     handColour: "#FF7A3A",
     handLength: 90,
   },
@@ -230,6 +231,9 @@ export const starburstFace = defineAnalogFace({
       234,
       218,
     ),
+    ...(view.isLarge
+      ? [moveNodes(88, 166, drawSideboard(view.date), 0.76)]
+      : []),
     ...drawRays(),
   ],
   drawLockDial: () => [
@@ -240,7 +244,7 @@ export const starburstFace = defineAnalogFace({
   ],
   drawWallpaper: (bounds) => [
     ...drawWall(bounds),
-    moveNodes(30, -90, drawRays(), 0.52),
+    moveNodes(-34, -96, drawRays(), 0.52),
     moveNodes(0, 56, drawSideboard(), 0.86),
   ],
 });

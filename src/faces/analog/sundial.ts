@@ -22,6 +22,7 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import { createCirclePath } from "../primitives/paths";
+import { drawCurvedText } from "../primitives/text";
 import type { Colour, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import type { DialHand } from "./parts/dialHands";
@@ -43,7 +44,7 @@ import {
   moveNodes,
   repeatAround,
 } from "./parts/dialShapes";
-import type { DialView } from "./parts/dialView";
+import type { DialDate, DialView } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
 import { drawGardenStone, drawIvy, drawPatina } from "./parts/garden";
 import { drawGrain, drawMottling } from "./parts/grounds";
@@ -129,6 +130,24 @@ function drawMotto(lines: string[]): SceneNode[] {
   );
 }
 
+function drawCarvedSurround({ dayAndMonthName }: DialDate): SceneNode[] {
+  const style = {
+    font: "Cinzel-Bold",
+    size: 12,
+    letterSpacing: 1.6,
+    fill: "#453619",
+  } as const;
+  return [
+    moveNodes(0.6, 0.8, [drawRing(128, "#FFFFFF88", 1)]),
+    drawRing(128, "#6B5932", 1),
+    ...drawCurvedText("I COUNT ONLY THE SUNNY HOURS", ORIGIN, 115.5, 0, style),
+    ...drawCurvedText(dayAndMonthName.toUpperCase(), ORIGIN, 115.5, 180, style),
+    ...drawIvy(createPoint(-146, -88), 42, 7, 1),
+    ...drawIvy(createPoint(-142, 84), 138, 7, 3),
+    ...drawIvy(createPoint(146, -98), -48, 6, 4),
+  ];
+}
+
 function listShadowAndSpot({ localDateTime }: FaceInput): DialHand[] {
   const shadow = createHandShape("M-11 -9L0 -72L11 -9Z", 72, 14, 0);
   const spot = createHandShape(
@@ -175,11 +194,7 @@ function drawBackground(view: DialView): SceneNode[] {
     ...placeCompanion(
       view,
       () => [
-        ...drawMotto([
-          "I count only",
-          "the sunny hours",
-          `${date.dayText} ${date.monthCode}`,
-        ]),
+        ...drawMotto(["I count only", "the sunny hours", date.dayAndMonthCode]),
         ...drawIvy(createPoint(128, 96), -94, 14, 2),
         ...drawIvy(createPoint(124, -112), -100, 8, 4),
         ...drawIvy(createPoint(116, 110), -4, 6, 6),
@@ -189,20 +204,24 @@ function drawBackground(view: DialView): SceneNode[] {
     ),
     ...drawPlate(),
     ...drawGnomon(),
-    ...drawIvy(createPoint(-116, -62), 42, 6, 1),
-    ...drawIvy(createPoint(-118, 66), 132, 5, 3),
+    ...(view.isLarge
+      ? drawCarvedSurround(date)
+      : [
+          ...drawIvy(createPoint(-116, -62), 42, 6, 1),
+          ...drawIvy(createPoint(-118, 66), 132, 5, 3),
+        ]),
   ];
 }
 
 export const sundialFace = defineAnalogFace({
   fallbackColours: { background: "#8CCDB5", foreground: ENGRAVING },
   font: "Cinzel-Bold",
+  framing: { large: { x: 0, y: 0, extent: 268 } },
   seconds: {
-    center: { x: 0, y: 44 },
     font: "EBGaramond-Bold",
     digitColour: "#E6FFF4",
     groundColour: ENGRAVING,
-    hasWindow: true,
+    rimColour: "#8F6B36",
     handColour: BRONZE.shade,
     handLength: 58,
   },

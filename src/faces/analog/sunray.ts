@@ -17,6 +17,7 @@ import {
   METALS,
 } from "../primitives/metals";
 import {
+  fillCircle,
   fillPath,
   fillRect,
   ROUND_STROKE,
@@ -24,6 +25,7 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import {
+  createArcPath,
   createLinePath,
   createRectPath,
   formatPath,
@@ -40,7 +42,7 @@ import {
   getDialPoint,
   turnNodes,
 } from "./parts/dialShapes";
-import type { DialView } from "./parts/dialView";
+import type { DialDate, DialView } from "./parts/dialView";
 import { CENTERED_FRAMING } from "./parts/dialView";
 import { createDauphineShape } from "./parts/handShapes";
 import { LOCK_FAINT } from "./parts/lockLayout";
@@ -154,7 +156,42 @@ function drawDateWindow(
   ];
 }
 
-function drawBackground({ bounds, orientation, date }: DialView): SceneNode[] {
+/** The initials of the week along a sunk arc, with today's on a polished stud. */
+function drawWeekdayArc({ weekday }: DialDate): SceneNode[] {
+  return [
+    strokePath(
+      createArcPath(ORIGIN, 54, 132, 228),
+      "#9DBBE8",
+      17,
+      ROUND_STROKE,
+    ),
+    strokePath(
+      createArcPath(ORIGIN, 54, 132, 228),
+      "#06163D",
+      15.6,
+      ROUND_STROKE,
+    ),
+    ...[..."MTWTFSS"].flatMap((initial, index) => {
+      const center = getDialPoint(54, 228 - index * 16);
+      const isToday = index + 1 === weekday;
+      return [
+        ...(isToday ? [fillCircle(center, 6.6, "#F8F8F5")] : []),
+        drawLabel(initial, center, {
+          font: "Jost-Medium",
+          size: 8.5,
+          fill: isToday ? "#0B1B3E" : "#DCE8FA",
+        }),
+      ];
+    }),
+  ];
+}
+
+function drawBackground({
+  bounds,
+  orientation,
+  isLarge,
+  date,
+}: DialView): SceneNode[] {
   const axisDegrees = orientation === "wide" ? 90 : 180;
   return [
     ...drawBrushing(bounds),
@@ -165,6 +202,7 @@ function drawBackground({ bounds, orientation, date }: DialView): SceneNode[] {
       letterSpacing: 3,
       fill: WHITE,
     }),
+    ...(isLarge ? drawWeekdayArc(date) : []),
     ...(orientation === "square"
       ? drawDateWindow(date.dayText, createPoint(51, 0), 24)
       : [
@@ -174,7 +212,7 @@ function drawBackground({ bounds, orientation, date }: DialView): SceneNode[] {
             50,
           ),
           ...drawDateWindow(
-            `${date.dayText} ${date.monthCode}`,
+            date.dayAndMonthCode,
             getDialPoint(116, axisDegrees),
             60,
           ),
@@ -187,11 +225,16 @@ export const sunrayFace = defineAnalogFace({
   font: "Jost-Medium",
   framing: CENTERED_FRAMING,
   seconds: {
-    center: { x: 0, y: 44 },
     font: "Jost-Medium",
     digitColour: WHITE,
     groundColour: "#06163D",
-    hasWindow: true,
+    rimColour: "#B4BBC3",
+    registerCenters: {
+      small: { x: 83, y: 83 },
+      large: { x: 84, y: 84 },
+      wide: { x: 116, y: 36 },
+      tall: { x: 0, y: 146 },
+    },
     handColour: "#F3F6FA",
     handLength: 98,
   },

@@ -1,4 +1,5 @@
 /** Twenty-Four: one turn a day, noon at the top, on a horizon that parts the day from the night. */
+import { SYNODIC_MONTH_DAYS } from "../../core/astronomy/moon";
 import { WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -8,6 +9,7 @@ import {
 } from "../primitives/geometry";
 import { createRadialGradient } from "../primitives/gradients";
 import { createDropShadows } from "../primitives/lighting";
+import { getNoonMoonAgeDays } from "../primitives/moon";
 import {
   clipNodes,
   fillCircle,
@@ -32,41 +34,62 @@ import type { DialView } from "./parts/dialView";
 import { CENTERED_FRAMING } from "./parts/dialView";
 import { drawStars } from "./parts/grounds";
 import { createArrowShape, createTaperShape } from "./parts/handShapes";
-import {
-  drawAppliedSun,
-  drawCrescent,
-  drawHeavens,
-  drawHorizon,
-} from "./parts/horizon";
+import { drawAppliedSun, drawHeavens, drawHorizon } from "./parts/horizon";
 import { LOCK_FAINT } from "./parts/lockLayout";
+import { drawMoon } from "./parts/lunarSurface";
 import { GOLD } from "./parts/watchCase";
 
 const NIGHT = "#101A40";
 const DAY = "#FFF6DF";
 const AMBER = "#FF8A1E";
 
-function drawDateCaptions({ orientation, date }: DialView): SceneNode[] {
-  const center =
-    orientation === "wide" ? createPoint(-170, 58) : createPoint(-46, 152);
+/** The centres of the sun, the moon and the date around the dial. */
+const SKY_LAYOUTS = {
+  large: {
+    sun: { x: -108, y: -112 },
+    moon: { x: 108, y: 114 },
+    caption: { x: -92, y: 112 },
+  },
+  wide: {
+    sun: { x: -170, y: -76 },
+    moon: { x: 172, y: 76 },
+    caption: { x: -170, y: 68 },
+  },
+  tall: {
+    sun: { x: -50, y: -164 },
+    moon: { x: 52, y: 168 },
+    caption: { x: -42, y: 156 },
+  },
+};
+
+function drawSky({ orientation, isLarge, date }: DialView): SceneNode[] {
+  if (orientation === "square" && !isLarge) {
+    return [];
+  }
+  const { sun, moon, caption } =
+    SKY_LAYOUTS[orientation === "square" ? "large" : orientation];
   const style = {
     font: "Jost-Medium",
-    size: 14,
+    size: 13.5,
     letterSpacing: 2,
     fill: "#F3D58A",
   } as const;
-  return orientation === "square"
-    ? []
-    : [
-        translateNodes(center, [
-          drawCaption(date.weekdayName.toUpperCase(), 0, style),
-          drawCaption(`${date.dayText} ${date.monthCode}`, 24, {
-            ...style,
-            font: "Jost-Light",
-            size: 27,
-            fill: DAY,
-          }),
-        ]),
-      ];
+  return [
+    ...drawHeavens(sun, moon, getNoonMoonAgeDays(date)),
+    translateNodes(
+      caption,
+      [
+        drawCaption(date.weekdayName.toUpperCase(), 0, style),
+        drawCaption(date.dayAndMonthCode, 23, {
+          ...style,
+          font: "Jost-Light",
+          size: 27,
+          fill: DAY,
+        }),
+      ],
+      isLarge ? 0.7 : 1,
+    ),
+  ];
 }
 
 function drawHourScale(): SceneNode[] {
@@ -122,30 +145,24 @@ function drawDial(): SceneNode[] {
 }
 
 function drawBackground(view: DialView): SceneNode[] {
-  const { bounds, orientation, hasSecondsDigits } = view;
-  const heavens = {
-    square: () => [],
-    wide: () => drawHeavens(createPoint(-170, -68), createPoint(168, 68)),
-    tall: () => drawHeavens(createPoint(-50, -164), createPoint(44, 168)),
-  }[orientation];
   return [
-    ...drawHorizon(bounds),
-    ...heavens(),
-    ...drawDateCaptions(view),
+    ...drawHorizon(view.bounds),
+    ...drawSky(view),
     ...drawDial(),
-    ...(hasSecondsDigits ? [] : [moveNodes(-3, 33, drawCrescent(12))]),
+    moveNodes(0, 33, drawMoon(13, getNoonMoonAgeDays(view.date))),
   ];
 }
 
 export const twentyFourFace = defineAnalogFace({
   fallbackColours: { background: NIGHT, foreground: DAY },
   font: "Jost-Medium",
-  framing: CENTERED_FRAMING,
+  framing: { ...CENTERED_FRAMING, large: { x: 0, y: 0, extent: 290 } },
   seconds: {
-    center: { x: 0, y: 33 },
     font: "Jost-Medium",
     digitColour: DAY,
     groundColour: "#1F2F6E",
+    rimColour: "#D2A64E",
+    registerCenters: { large: { x: 0, y: 125 } },
     handColour: "#D8392B",
     handLength: 92,
   },
@@ -179,6 +196,10 @@ export const twentyFourFace = defineAnalogFace({
   ],
   drawWallpaper: (bounds) => [
     ...drawHorizon(bounds),
-    ...drawHeavens(createPoint(-46, -84), createPoint(44, 84)),
+    ...drawHeavens(
+      createPoint(-46, -104),
+      createPoint(44, 96),
+      SYNODIC_MONTH_DAYS / 2,
+    ),
   ],
 });

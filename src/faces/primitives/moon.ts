@@ -1,4 +1,7 @@
-import { SYNODIC_MONTH_DAYS } from "../../core/astronomy/moon";
+import { getMoonAgeDays, SYNODIC_MONTH_DAYS } from "../../core/astronomy/moon";
+import type { CalendarDate } from "../../core/time/calendarDate";
+import { toEpochDay } from "../../core/time/calendarDate";
+import { DAY_MS } from "../../core/time/constants";
 import type { Hemisphere } from "../../models/City";
 import type { Point } from "../scene";
 import { formatPath } from "./paths";
@@ -19,4 +22,9 @@ export function createMoonPhasePath(
   const terminatorSweep = isCrescent ? 1 - limbSweep : limbSweep;
   const { x, y } = center;
   return formatPath`M${x} ${y - radius}A${radius} ${radius} 0 0 ${limbSweep} ${x} ${y + radius}A${terminatorRadius} ${radius} 0 0 ${terminatorSweep} ${x} ${y - radius}Z`;
+}
+
+/** Returns the moon's age at noon UTC on `date`, for art that is painted once a day. */
+export function getNoonMoonAgeDays(date: CalendarDate): number {
+  return getMoonAgeDays((toEpochDay(date) + 0.5) * DAY_MS);
 }

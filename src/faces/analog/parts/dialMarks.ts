@@ -15,6 +15,7 @@ import {
   getDialPoint,
   repeatAround,
 } from "./dialShapes";
+import type { DialView } from "./dialView";
 
 export const HOUR_LABELS = [
   "12",
@@ -195,13 +196,27 @@ export function drawSnailing(
   return strokePath(path, colour, pitch * 0.3);
 }
 
-/** A sunk seconds dial. Its centre stays clear for the system's digits. */
+/** A sunk seconds dial. In the large layout without a second hand, it shows the date. */
 export function drawSecondsDial(
   radius: number,
   colour: Colour,
   ink: Colour,
-  hasDigits: boolean,
+  { isLarge, hasSecondHand, date }: DialView,
 ): SceneNode[] {
+  const font = "EBGaramond-Bold";
+  const drawDate = () => [
+    drawCaption(date.weekdayCode, -radius * 0.36, {
+      font,
+      size: radius * 0.3,
+      letterSpacing: 0.5,
+      fill: "#9A2B20",
+    }),
+    drawCaption(date.dayText, radius * 0.16, {
+      font,
+      size: radius * 0.76,
+      fill: ink,
+    }),
+  ];
   return [
     drawDisc(radius, colour),
     drawRimShadow(radius, 2.2, 0.3),
@@ -213,12 +228,12 @@ export function drawSecondsDial(
       ]),
       0.7,
     ),
-    drawTicks(60, radius - 4, radius - 1.6, ink, 0.35, 5),
-    drawTicks(12, radius - 5.6, radius - 1.6, ink, 0.8),
-    ...(hasDigits
-      ? []
+    drawTicks(60, radius * 0.84, radius * 0.94, ink, 0.35, 5),
+    drawTicks(12, radius * 0.77, radius * 0.94, ink, 0.8),
+    ...(isLarge && !hasSecondHand
+      ? drawDate()
       : [
-          drawSnailing(2, radius - 7, withAlpha(ink, 0.18)),
+          drawSnailing(2, radius * 0.7, withAlpha(ink, 0.18)),
           drawDisc(1.4, ink),
         ]),
   ];

@@ -1,8 +1,13 @@
 /** What the static art of an analog design may read, and where its layouts put things. */
 import type { CalendarDate } from "../../../core/time/calendarDate";
 import { getWeekday } from "../../../core/time/calendarDate";
-import { getMonthName, getWeekdayName } from "../../../core/time/formatting";
+import {
+  formatDayAndMonth,
+  getMonthName,
+  getWeekdayName,
+} from "../../../core/time/formatting";
 import { createCenteredRect, createPoint } from "../../primitives/geometry";
+import type { Layout } from "../../primitives/layout";
 import { selectLayout } from "../../primitives/layout";
 import type { Rect, SceneNode, Size } from "../../scene";
 import { moveNodes } from "./dialShapes";
@@ -19,6 +24,10 @@ export interface DialDate extends CalendarDate {
   weekdayCode: string;
   /** "JUL". */
   monthCode: string;
+  /** "15 July" or "July 15", in the locale's order. */
+  dayAndMonthName: string;
+  /** "15 JUL" or "JUL 15", in the locale's order. */
+  dayAndMonthCode: string;
 }
 
 export interface DialView {
@@ -26,8 +35,9 @@ export interface DialView {
   /** The whole scene, in dial units. */
   bounds: Rect;
   date: DialDate;
-  /** True when the system draws seconds on the dial, so that their area must stay clear. */
-  hasSecondsDigits: boolean;
+  /** True on a big square, which has room for more detail. */
+  isLarge: boolean;
+  hasSecondHand: boolean;
 }
 
 /** Lengths are in dial units. */
@@ -40,6 +50,8 @@ export interface Framing {
   wideCenterX?: number;
   /** The view's vertical centre in the tall layout. Default 106. */
   tallCenterY?: number;
+  /** The large layout's square view. Default: the small layout's. */
+  large?: { x: number; y: number; extent: number };
 }
 
 export const CENTERED_FRAMING: Framing = { wideCenterX: 0, tallCenterY: 0 };
@@ -50,16 +62,19 @@ export function getOrientation(size: Size): Orientation {
 }
 
 export function getViewBox(
-  orientation: Orientation,
+  layout: Layout,
   {
     extent = 224,
     centerY = 0,
     wideCenterX = 118,
     tallCenterY = 106,
+    large = { x: 0, y: centerY, extent },
   }: Framing = {},
 ): Rect {
-  switch (orientation) {
-    case "square":
+  switch (layout) {
+    case "large":
+      return createCenteredRect(large, large.extent);
+    case "small":
       return createCenteredRect(createPoint(0, centerY), extent);
     case "wide":
       return createCenteredRect(
@@ -76,8 +91,9 @@ export function getViewBox(
   }
 }
 
-export function createDialDate({ year, month, day }: CalendarDate): DialDate {
-  const weekday = getWeekday({ year, month, day });
+export function createDialDate(date: CalendarDate, locale: string): DialDate {
+  const { year, month, day } = date;
+  const weekday = getWeekday(date);
   return {
     year,
     month,
@@ -88,6 +104,8 @@ export function createDialDate({ year, month, day }: CalendarDate): DialDate {
     monthName: getMonthName(month),
     weekdayCode: getWeekdayName(weekday, "short").toUpperCase(),
     monthCode: getMonthName(month, "short").toUpperCase(),
+    dayAndMonthName: formatDayAndMonth(date, locale),
+    dayAndMonthCode: formatDayAndMonth(date, locale, "short").toUpperCase(),
   };
 }
 

@@ -1,51 +1,102 @@
-/** A landscape that is day above the horizon and night below it. */
-import { WHITE } from "../../primitives/colours";
-import {
-  createPoint,
-  createRect,
-  getRight,
-  ORIGIN,
-} from "../../primitives/geometry";
+/** A mountain range by day, over a lake that reflects it by night. */
+import { withAlpha } from "../../primitives/colours";
+import { createRect, getRight, ORIGIN } from "../../primitives/geometry";
 import { createVerticalGradient } from "../../primitives/gradients";
 import { createDropShadows, drawLightPool } from "../../primitives/lighting";
 import { createTurnedGradient } from "../../primitives/metals";
-import { createMoonPhasePath } from "../../primitives/moon";
 import {
   fillPath,
   fillRect,
   strokePath,
   translateNodes,
 } from "../../primitives/nodes";
-import { createPolygonPath, formatPath } from "../../primitives/paths";
+import { formatPath } from "../../primitives/paths";
+import { createRandom } from "../../primitives/random";
+import { drawBrushMarks } from "../../primitives/textures";
 import type { Colour, Point, Rect, SceneNode } from "../../scene";
 import { drawSnailing } from "./dialMarks";
-import {
-  createLitGradient,
-  drawDisc,
-  drawMoulding,
-  drawRing,
-  moveNodes,
-  repeatAround,
-  turnNodes,
-} from "./dialShapes";
+import { drawDisc, drawMoulding, moveNodes, repeatAround } from "./dialShapes";
 import { drawStars, getBand, listSteps } from "./grounds";
+import { drawMoon } from "./lunarSurface";
 import { GOLD } from "./watchCase";
 
-function createRidgePath(bounds: Rect, height: number, seed: number): string {
-  const points = listSteps(bounds.x, getRight(bounds), 6).map((x) =>
-    createPoint(
-      x,
-      -height *
-        (0.55 +
-          0.3 * Math.sin(x / 31 + seed) +
-          0.15 * Math.abs(Math.sin(x / 13 + seed * 3))),
+type PeakColours = [
+  lit: Colour,
+  shaded: Colour,
+  litSnow: Colour,
+  shadedSnow: Colour,
+];
+
+/** One peak, 100 tall, that stands on y = 0 and is lit from the left. */
+function drawPeak([
+  lit,
+  shaded,
+  litSnow,
+  shadedSnow,
+]: PeakColours): SceneNode[] {
+  return [
+    fillPath(
+      "M-120 0L-70 -42L-56 -38L-24 -80L-15 -79L0 -100L22 -72L32 -70L62 -34L74 -36L120 0Z",
+      lit,
     ),
-  );
-  return createPolygonPath([
-    createPoint(bounds.x - 6, 0),
-    ...points,
-    createPoint(getRight(bounds) + 6, 0),
-  ]);
+    fillPath(
+      "M0 -100L22 -72L32 -70L62 -34L74 -36L120 0H-4L18 -28L2 -46L9 -66ZM-70 -42L-56 -38L-42 -14L-58 0L-62 -20Z",
+      shaded,
+    ),
+    fillPath(
+      "M0 -100L9 -66L2 -54L-6 -68L-17 -52L-21 -64L-40 -59L-24 -80L-15 -79Z",
+      litSnow,
+    ),
+    fillPath(
+      "M0 -100L22 -72L32 -70L44 -55L29 -60L25 -46L16 -60L2 -54L9 -66Z",
+      shadedSnow,
+    ),
+  ];
+}
+
+function createPinesPath(bounds: Rect): string {
+  const random = createRandom(5);
+  return listSteps(bounds.x, getRight(bounds), 4.5)
+    .map((x) => {
+      const height = random(6, 12) * (1.1 + 0.5 * Math.sin(x / 23));
+      return formatPath`M${x - 4} 0l2.4 ${-height / 2}h-1.2l2.8 ${-height / 2}l2.8 ${height / 2}h-1.2L${x + 4} 0Z`;
+    })
+    .join("");
+}
+
+/** Two ranges of peaks that fade into `hazeColour`, behind a shore of pines. */
+function drawMountains(
+  bounds: Rect,
+  peakColours: PeakColours,
+  hazeColour: Colour,
+  pineColour: Colour,
+): SceneNode[] {
+  const peak = drawPeak(peakColours);
+  const drawRange = (pitch: number, scale: number, hazeHeight: number) => {
+    const haze = getBand(bounds, -hazeHeight, 0);
+    return [
+      ...listSteps(bounds.x, getRight(bounds), pitch).map((x) =>
+        moveNodes(
+          x + 14 * Math.sin(x),
+          0,
+          peak,
+          scale * (1 + 0.25 * Math.cos(x * 1.7)),
+        ),
+      ),
+      fillRect(
+        haze,
+        createVerticalGradient(haze, [
+          withAlpha(hazeColour, 0),
+          withAlpha(hazeColour, 0.75),
+        ]),
+      ),
+    ];
+  };
+  return [
+    ...drawRange(68, 0.5, 56),
+    ...drawRange(49, 0.29, 16),
+    fillPath(createPinesPath(bounds), pineColour),
+  ];
 }
 
 /** Bands of stratus, lit from beneath. */
@@ -71,27 +122,39 @@ function drawCloud(x: number, y: number, scale: number): SceneNode {
 export function drawHorizon(bounds: Rect): SceneNode[] {
   const day = getBand(bounds, bounds.y, 0);
   const night = getBand(bounds, 0);
-  const drawRidges = (colours: Colour[]) =>
-    colours.map((colour, index) =>
-      fillPath(createRidgePath(bounds, 40 - index * 13, index * 2.2), colour),
-    );
   return [
     fillRect(
       bounds,
-      createVerticalGradient(day, ["#58ABE0", [0.6, "#BFE2EE"], "#FFE2A8"]),
+      createVerticalGradient(day, ["#3F97DA", [0.55, "#A9D8EE"], "#FFE2A8"]),
     ),
-    ...drawRidges(["#8FB4CE", "#5E93A8", "#3C7480"]),
+    ...drawMountains(
+      bounds,
+      ["#8497BC", "#55679A", "#FFF8EC", "#C2D0EE"],
+      "#FFE6C0",
+      "#1F5450",
+    ),
     fillRect(
       night,
-      createVerticalGradient(night, ["#4B3A82", [0.4, "#1A2358"], "#070B24"]),
+      createVerticalGradient(night, ["#5B4390", [0.4, "#1A2358"], "#070B24"]),
     ),
     ...drawStars(night, "#DDE6FF", 260),
     translateNodes(
       ORIGIN,
-      drawRidges(["#23266A", "#171C52", "#0D1236"]),
+      drawMountains(
+        bounds,
+        ["#272C6C", "#151A4A", "#8F9AD8", "#565FA6"],
+        "#5B4390",
+        "#090D2A",
+      ),
       1,
-      -1,
+      -0.8,
     ),
+    drawBrushMarks(getBand(bounds, 2, 46), {
+      colour: "#C9D4FF2A",
+      count: 70,
+      width: 0.5,
+      seed: 4,
+    }),
     strokePath(formatPath`M${bounds.x} 0h${bounds.width}`, "#F3D58A", 1),
   ];
 }
@@ -133,26 +196,17 @@ export function drawAppliedSun(radius: number): SceneNode[] {
   ];
 }
 
-export function drawCrescent(radius: number): SceneNode[] {
-  return [
-    drawDisc(radius, "#C9D4FF1C"),
-    drawRing(radius, "#C9D4FF44", 0.4),
-    turnNodes(24, [
-      fillPath(
-        createMoonPhasePath(ORIGIN, radius, 5.4),
-        createLitGradient(radius, [WHITE, "#B9C0D6"]),
-      ),
-    ]),
-  ];
-}
-
-export function drawHeavens(sun: Point, moon: Point): SceneNode[] {
+export function drawHeavens(
+  sun: Point,
+  moon: Point,
+  moonAgeDays: number,
+): SceneNode[] {
   return [
     drawLightPool(sun, 70, "#FFF6C8", 0.9),
     translateNodes(sun, drawAppliedSun(17)),
     drawCloud(-sun.x - 14, sun.y + 2, 1),
     drawCloud(-sun.x + 28, sun.y - 22, 0.55),
     drawLightPool(moon, 54, "#9FB0FF", 0.3),
-    translateNodes(moon, drawCrescent(21)),
+    translateNodes(moon, drawMoon(21, moonAgeDays)),
   ];
 }
