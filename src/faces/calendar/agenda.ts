@@ -38,8 +38,8 @@ import {
   abbreviateInCapitals,
   defineCalendarFace,
 } from "./parts/defineCalendarFace";
-import type { EventListStyle } from "./parts/eventList";
 import { drawEventText } from "./parts/eventList";
+import type { EventListStyle } from "./parts/EventListStyle";
 
 const YELLOW = "#FFC928";
 const INK = "#17171B";

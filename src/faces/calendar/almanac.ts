@@ -17,7 +17,7 @@ import {
   drawLightPool,
   drawLitGround,
 } from "../primitives/lighting";
-import { createMoonPhasePath } from "../primitives/moon";
+import { createMoonPhasePath, getNoonMoonAgeDays } from "../primitives/moon";
 import {
   fillCircle,
   fillPath,
@@ -41,7 +41,8 @@ import { drawSpeckles } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
-import { drawMoon, getMoonAgeOn, getPhaseName, GOLD } from "./parts/giltMoon";
+import { createTallFiller } from "./parts/filler";
+import { drawMoon, getPhaseName, GOLD } from "./parts/giltMoon";
 import type { CalendarDay } from "./parts/monthGrid";
 import { drawWeekdayInitials, layOutMonth } from "./parts/monthGrid";
 
@@ -49,7 +50,7 @@ const INK = "#F5EEDC";
 const FONT = "Cinzel-Bold";
 
 function drawTonightsMoon({ date }: CalendarDay, frame: Rect): SceneNode[] {
-  const ageDays = getMoonAgeOn(date);
+  const ageDays = getNoonMoonAgeDays(date);
   const disc = getFittedRect(trimRect(frame, 5, 20, 22, 20), 1, 1);
   return [
     ...drawMoon(getCenter(disc), disc.width / 2, ageDays),
@@ -103,7 +104,7 @@ function drawMoonRing({
       drawMoon(
         getPosition(index + 1),
         4.9,
-        getMoonAgeOn({ ...date, day: index + 1 }),
+        getNoonMoonAgeDays({ ...date, day: index + 1 }),
       ),
     ),
     strokeCircle(getPosition(date.day), 7.3, WHITE, 1.1, {
@@ -151,7 +152,7 @@ function drawMoonTable(page: CalendarPage, frame: Rect): SceneNode[] {
       ...drawMoon(
         getRectPoint(cell, 0.66, 0.5),
         Math.min(cell.height * 0.38, 9),
-        getMoonAgeOn({ ...date, day }),
+        getNoonMoonAgeDays({ ...date, day }),
       ),
       drawLabel(String(day), getRectPoint(cell, 0.22, 0.5), {
         font: "EBGaramond-Medium",
@@ -185,7 +186,7 @@ export const almanacFace = defineCalendarFace({
     titleFont: "EBGaramond-Medium",
     titleSize: 16,
     captionFont: FONT,
-    drawAboveNote: drawTonightsMoon,
+    drawFiller: createTallFiller(50, drawTonightsMoon),
     ink: INK,
     accent: GOLD,
     singleAlign: "center",
@@ -195,7 +196,7 @@ export const almanacFace = defineCalendarFace({
     ...createRange(12).flatMap((index) => {
       const center = getPolarPoint(createPoint(30, 30), 26, index * 30);
       const ageDays =
-        (getMoonAgeOn(date) + (index * SYNODIC_MONTH_DAYS) / 12) %
+        (getNoonMoonAgeDays(date) + (index * SYNODIC_MONTH_DAYS) / 12) %
         SYNODIC_MONTH_DAYS;
       return [
         fillCircle(center, 5, LOCK_FAINT_COLOUR),

@@ -219,24 +219,6 @@ function getRegions(page: Page): PageRegions {
   return { art, panel: trimRect(body, art.height + 6) };
 }
 
-function drawNote(note: string, frame: Rect): SceneNode[] {
-  const hasCopy = frame.height > 60;
-  const headline = hasCopy ? getTopStrip(trimRect(frame, 3), 42) : frame;
-  return [
-    drawText(note, headline, {
-      font: "Fraunces-Black",
-      size: hasCopy ? 20 : 14,
-      fill: INK,
-      align: "left",
-      maxLines: hasCopy ? 2 : 1,
-      lineHeight: 1,
-    }),
-    ...(hasCopy
-      ? drawBodyCopy(trimRect(frame, 50, 0, 4), Math.round(frame.width / 52), 9)
-      : []),
-  ];
-}
-
 export const broadsheetFace = defineCalendarFace({
   background: "#F5DFCA",
   getRegions,
@@ -248,7 +230,7 @@ export const broadsheetFace = defineCalendarFace({
     ink: INK,
     accent: RED,
     ruleColour: "#1B191690",
-    drawNote,
+    gridFont: "EBGaramond-Bold",
   }),
   drawEmblem: ({ dayText }) => [
     strokePath("M4 5H56", WHITE, 3),

@@ -1,7 +1,8 @@
 /** Date Stamp: a ruled library card in its manila pocket, with today inked in violet. */
 import type { CalendarDate } from "../../core/time/calendarDate";
 import { addDays } from "../../core/time/calendarDate";
-import { getMonthName, padTwoDigits } from "../../core/time/formatting";
+import { formatDayAndMonth } from "../../core/time/formatting";
+import { isMonthFirstLocale } from "../../core/time/localeConventions";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -50,8 +51,8 @@ const TYPEWRITER = "SpecialElite-Regular";
 const STAMP_FONT = "BarlowCondensed-SemiBold";
 const CARD = "#F8F1DE";
 
-function formatStamp(date: CalendarDate): string {
-  return `${padTwoDigits(date.day)} ${abbreviateInCapitals(getMonthName(date.month))} ${date.year}`;
+function formatStamp(date: CalendarDate, locale: string): string {
+  return `${formatDayAndMonth(date, locale, "short").toUpperCase()} ${date.year}`;
 }
 
 /** Specks of bare card where the rubber left no ink. */
@@ -71,26 +72,28 @@ function drawMainStamp({
   monthName,
   weekdayName,
   date,
+  locale,
 }: CalendarText): SceneNode {
+  const [dayX, monthX] = isMonthFirstLocale(locale) ? [67, 14] : [11, 68];
   const box = createRect(3, 3, 126, 66);
   const style = { font: STAMP_FONT, fill: VIOLET } as const;
   return rotateNodes(getCenter(box), -4, [
     fillRect(box, withAlpha(VIOLET, 0.04), 7),
     strokePath(createRectPath(box, 7), VIOLET, 2.6),
     strokePath(
-      `${createRectPath(insetRect(box, 3.6), 4)}M68 43H118`,
+      `${createRectPath(insetRect(box, 3.6), 4)}M${monthX} 43h50`,
       VIOLET,
       0.8,
     ),
-    drawFittedText(dayText, createRect(11, 14, 54, 44), style),
+    drawFittedText(dayText, createRect(dayX, 14, 54, 44), style),
     drawFittedText(
       abbreviateInCapitals(monthName),
-      createRect(68, 14, 50, 24),
+      createRect(monthX, 14, 50, 24),
       style,
     ),
     drawFittedText(
       `${abbreviateInCapitals(weekdayName)} ${date.year}`,
-      createRect(68, 48, 50, 10),
+      createRect(monthX, 48, 50, 10),
       style,
     ),
     ...drawInkGaps(insetRect(box, -1.5)),
@@ -98,13 +101,17 @@ function drawMainStamp({
 }
 
 /** Faded stamps of the preceding days, one in each of `cells`. */
-function drawEarlierStamps(date: CalendarDate, cells: Rect[]): SceneNode[] {
+function drawEarlierStamps(
+  date: CalendarDate,
+  locale: string,
+  cells: Rect[],
+): SceneNode[] {
   const random = createRandom(date.day);
   return cells.flatMap((cell, index) => [
     strokePath(createRectPath(cell), withAlpha(RULE, 0.55), 0.5),
     rotateNodes(getCenter(cell), random(-4, 4), [
       drawText(
-        formatStamp(addDays(date, index - cells.length)),
+        formatStamp(addDays(date, index - cells.length), locale),
         insetRect(cell, 4, 0),
         {
           font: STAMP_FONT,
@@ -186,6 +193,7 @@ function drawPage(page: CalendarPage): SceneNode[] {
     ...(hasHistory
       ? drawEarlierStamps(
           date,
+          page.locale,
           splitIntoCells(history, layout === "large" ? 3 : 2, 2),
         )
       : []),
@@ -205,6 +213,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
       ...drawCard(card),
       ...drawEarlierStamps(
         { year: 1974, month: 3, day: 9 },
+        "en-GB",
         splitIntoCells(createRect(32, 212, 136, 140), 2, 7),
       ),
     ]),

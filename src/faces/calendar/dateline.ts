@@ -32,7 +32,8 @@ import {
   getCalendarText,
   getDateKey,
 } from "./parts/defineCalendarFace";
-import { getEventNote, getEventsKey } from "./parts/eventList";
+import { getEventsKey } from "./parts/eventList";
+import { getEventNote } from "./parts/eventNote";
 
 const FONT = "Fraunces-SemiBold";
 

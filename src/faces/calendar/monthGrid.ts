@@ -1,6 +1,6 @@
 /** Month Grid: a strict modernist grid on white, with today on a red disc. */
 import { getWeekday } from "../../core/time/calendarDate";
-import { getWeekdayName } from "../../core/time/formatting";
+import { formatDayAndMonth, getWeekdayName } from "../../core/time/formatting";
 import { WHITE } from "../primitives/colours";
 import {
   clamp,
@@ -25,10 +25,8 @@ import { createRectPath } from "../primitives/paths";
 import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
-import {
-  abbreviateInCapitals,
-  defineCalendarFace,
-} from "./parts/defineCalendarFace";
+import { defineCalendarFace } from "./parts/defineCalendarFace";
+import { createTallFiller, MIN_MONTH_HEIGHT } from "./parts/filler";
 import type { CalendarDay } from "./parts/monthGrid";
 import { drawMonthGrid, layOutMonth } from "./parts/monthGrid";
 
@@ -123,7 +121,7 @@ function drawEmblem(text: CalendarText): SceneNode[] {
   const { cells } = layOutMonth(text, createRect(1, 14, 58, 46));
   return [
     drawText(
-      `${abbreviateInCapitals(text.monthName)} ${text.dayText}`,
+      formatDayAndMonth(text.date, text.locale, "short").toUpperCase(),
       createRect(2, 3, 56, 12),
       { font: "Inter-Black", size: 15, fill: WHITE },
     ),
@@ -176,7 +174,7 @@ export const monthGridFace = defineCalendarFace({
     ink: INK,
     accent: RED,
     ruleColour: "#12121245",
-    drawAboveNote: drawLargeDate,
+    drawFiller: createTallFiller(MIN_MONTH_HEIGHT, drawLargeDate),
   }),
   drawEmblem,
   drawWallpaper,

@@ -2,12 +2,12 @@
 import type { FaceEvent } from "../FaceInput";
 import { WHITE } from "../primitives/colours";
 import {
+  clamp,
   createCenteredRect,
   createPoint,
   createRect,
   getCenter,
   getRectPoint,
-  insetRect,
   offsetPoint,
 } from "../primitives/geometry";
 import { createDropShadows } from "../primitives/lighting";
@@ -30,8 +30,10 @@ import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
-import type { EventListStyle } from "./parts/eventList";
 import { drawEventText } from "./parts/eventList";
+import type { EventListStyle } from "./parts/EventListStyle";
+import { drawDefaultFiller } from "./parts/filler";
+import type { CalendarDay } from "./parts/monthGrid";
 import {
   drawCork,
   drawPin,
@@ -89,11 +91,55 @@ function drawDateCard({
   ];
 }
 
+function drawNote(note: string, row: Rect): SceneNode[] {
+  const slip = createCenteredRect(
+    getCenter(row),
+    Math.min(row.width - 6, 134),
+    clamp(row.height - 6, 20, 28),
+  );
+  return [
+    rotateNodes(getCenter(slip), 1.5, [
+      drawSlip(slip, NOTE_COLOURS[0]),
+      drawText(note, trimRect(slip, 2, 4, 2, 14), {
+        font: HAND,
+        size: 16,
+        fill: INK,
+      }),
+      ...drawPin(
+        offsetPoint(getRectPoint(slip, 0, 0.5), 7.5, -2),
+        PIN_COLOURS[0],
+        3.4,
+      ),
+    ]),
+  ];
+}
+
+/** A printed index card. */
+function drawFiller(
+  today: CalendarDay,
+  frame: Rect,
+  style: EventListStyle,
+): SceneNode[] {
+  const card = createCenteredRect(
+    getCenter(frame),
+    frame.width,
+    Math.min(frame.height - 2, 180),
+  );
+  return [
+    rotateNodes(getCenter(card), -160 / card.width, [
+      drawSlip(card, "#FFFCF2"),
+      ...drawDefaultFiller(today, trimRect(card, 4, 5, 3, 5), style),
+      ...drawPin(getRectPoint(card, 0.43, 0), PIN_COLOURS[1], 3.4),
+    ]),
+  ];
+}
+
 function getListStyle(): EventListStyle {
   const style: EventListStyle = {
     titleFont: HAND,
     titleSize: 18,
     captionFont: "Nunito-Black",
+    gridFont: "Nunito-Black",
     ink: INK,
     accent: "#7E1F16",
   };
@@ -115,31 +161,7 @@ function getListStyle(): EventListStyle {
       ]),
     ];
   };
-  const drawNote = (note: string, frame: Rect) => {
-    const slip = createCenteredRect(
-      getCenter(frame),
-      Math.min(frame.width - 6, 140),
-      Math.min(frame.height - 6, 92),
-    );
-    return [
-      rotateNodes(getCenter(slip), 2, [
-        drawSlip(slip, NOTE_COLOURS[0]),
-        drawText(note, insetRect(slip, 8, 4), {
-          font: HAND,
-          size: slip.height > 50 ? 25 : 17,
-          fill: INK,
-          maxLines: slip.height > 50 ? 2 : 1,
-          lineHeight: 1,
-        }),
-        ...drawPin(
-          offsetPoint(getRectPoint(slip, 0.5, 0), 0, slip.height > 50 ? 6 : 0),
-          PIN_COLOURS[0],
-          3.4,
-        ),
-      ]),
-    ];
-  };
-  return { ...style, drawEvent, drawNote };
+  return { ...style, drawEvent, drawNote, drawFiller };
 }
 
 function drawPage(page: CalendarPage): SceneNode[] {

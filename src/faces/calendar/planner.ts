@@ -5,17 +5,12 @@ import {
   createPoint,
   createRect,
   getCenter,
-  getRectPoint,
-  getRight,
   insetRect,
   offsetRect,
-  splitIntoRows,
+  ORIGIN,
 } from "../primitives/geometry";
-import {
-  createHorizontalGradient,
-  createLinearGradient,
-} from "../primitives/gradients";
-import { createDropShadows } from "../primitives/lighting";
+import { createDiagonalGradient } from "../primitives/gradients";
+import { createDropShadows, drawLightPool } from "../primitives/lighting";
 import {
   fillPath,
   fillRect,
@@ -25,30 +20,30 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import { splitPage } from "../primitives/page";
-import { drawMatteGround } from "../primitives/pageGrounds";
+import { drawMatteGround, drawWoodBoard } from "../primitives/pageGrounds";
 import {
   drawFitted,
   drawFittedText,
-  splitIntoCells,
   trimRect,
 } from "../primitives/pageRegions";
-import type { CornerRadii } from "../primitives/paths";
-import {
-  createCirclePath,
-  createRectPath,
-  formatPath,
-} from "../primitives/paths";
-import { drawText } from "../primitives/text";
-import type { GradientStop, Rect, SceneNode } from "../scene";
+import { createRectPath, formatPath } from "../primitives/paths";
+import { drawLabel, drawText } from "../primitives/text";
+import type { Rect, SceneNode } from "../scene";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
-import type { EventListStyle } from "./parts/eventList";
 import { drawEventText } from "./parts/eventList";
+import type { EventListStyle } from "./parts/EventListStyle";
+import { drawFountainPen } from "./parts/fountainPen";
+import {
+  drawBoundSheet,
+  drawRibbon,
+  drawRings,
+  drawTabs,
+} from "./parts/ringBinder";
 
 const PEN = "#1F3C86";
 const OXBLOOD = "#8A2430";
 const HAND = "Caveat-SemiBold";
-const TAB_COLOURS = ["#E9B44C", "#7FB59A", "#E58F86", "#86A8D6"];
 
 function drawCover(bounds: Rect): SceneNode[] {
   return [
@@ -57,84 +52,6 @@ function drawCover(bounds: Rect): SceneNode[] {
       dash: [2.6, 1.6],
     }),
   ];
-}
-
-function drawSheet(sheet: Rect, isBoundAtLeft: boolean): SceneNode[] {
-  const shades = ["#D9CFB8", "#FBF6E8", "#FFFCF2", "#FAF4E4"];
-  const stops: GradientStop[] = [0, 0.09, 0.5, 1].map((offset, index) => [
-    offset,
-    shades[index],
-  ]);
-  const [from, to] = isBoundAtLeft ? [0, 1] : [1, 0];
-  const radii: CornerRadii = isBoundAtLeft ? [2, 13, 13, 2] : [13, 2, 2, 13];
-  const dots = splitIntoCells(
-    insetRect(sheet, 5),
-    Math.round(sheet.width / 9),
-    Math.round(sheet.height / 9),
-  )
-    .map((cell) => formatPath`M${getCenter(cell)}h.01`)
-    .join("");
-  return [
-    fillPath(
-      createRectPath(offsetRect(sheet, to - 0.5, 1.6), radii),
-      "#D8CDB4",
-      createDropShadows(1.6, 0.6),
-    ),
-    fillPath(
-      createRectPath(sheet, radii),
-      createLinearGradient(
-        getRectPoint(sheet, from, 0),
-        getRectPoint(sheet, to, 0),
-        stops,
-      ),
-    ),
-    strokePath(dots, "#7A8BA640", 0.7, ROUND_STROKE),
-  ];
-}
-
-function drawRings(x: number, sheet: Rect): SceneNode[] {
-  const ringCount = sheet.height > 230 ? 8 : 6;
-  const rows = splitIntoRows(insetRect(sheet, 0, 8), ringCount).map(
-    (row, index) => getCenter(row).y + (index < ringCount / 2 ? -3 : 3),
-  );
-  const createArcs = (dy: number, rise: number) =>
-    rows.map((y) => formatPath`M${x - 8} ${y + dy}q8 ${-rise} 16 0`).join("");
-  return [
-    fillPath(
-      rows
-        .flatMap((y) =>
-          [-8, 8].map((dx) => createCirclePath(createPoint(x + dx, y), 2.3)),
-        )
-        .join(""),
-      "#3A1A14",
-    ),
-    strokePath(createArcs(1.4, -3), "#00000040", 2.6, ROUND_STROKE),
-    strokePath(createArcs(0, 5), "#6B4A17", 3, ROUND_STROKE),
-    strokePath(createArcs(-0.3, 5), "#D9B25E", 2, ROUND_STROKE),
-    strokePath(createArcs(-0.8, 5), "#FFF6D2", 0.6, ROUND_STROKE),
-  ];
-}
-
-function drawTabs(sheet: Rect): SceneNode[] {
-  return splitIntoRows(
-    createRect(getRight(sheet) - 4, sheet.y + 16, 10, sheet.height - 32),
-    4,
-    2,
-  ).map((tab, index) =>
-    fillRect(tab, TAB_COLOURS[index], 3, createDropShadows(0.8, 0.5)),
-  );
-}
-
-function drawRibbon(x: number, length: number): SceneNode {
-  return fillPath(
-    formatPath`M${x} 0h9v${length}l-4.5-5-4.5 5Z`,
-    createHorizontalGradient(createRect(x, 0, 9, 1), [
-      "#B98A2E",
-      "#F0CF7A",
-      "#B07E25",
-    ]),
-    createDropShadows(1, 0.4),
-  );
 }
 
 function drawHeading(
@@ -170,9 +87,9 @@ function drawPage(page: CalendarPage): SceneNode[] {
     : trimRect(art, layout === "small" ? 19 : 24, 22, 4, 22);
   return [
     ...drawCover(frame),
-    ...(isSpread ? drawSheet(trimRect(art, 7, 1.5, 8, 8), false) : []),
+    ...(isSpread ? drawBoundSheet(trimRect(art, 7, 1.5, 8, 8), false) : []),
     ...drawTabs(sheet),
-    ...drawSheet(sheet, true),
+    ...drawBoundSheet(sheet, true),
     drawRibbon(isSpread ? 18 : frame.width - 28, layout === "large" ? 64 : 30),
     ...drawRings(spineX, sheet),
     drawHeading(page, headingFrame),
@@ -199,6 +116,81 @@ function getListStyle(): EventListStyle {
     ...drawEventText(event, trimRect(row, 0, 0, 0, 14), style),
   ];
   return { ...style, drawEvent };
+}
+
+function drawTaskList(): SceneNode[] {
+  return [
+    "Fresh flowers",
+    "Call home",
+    "A long walk",
+    "Read a chapter",
+  ].flatMap((task, index) => {
+    const y = 262 + index * 27;
+    return [
+      strokePath(formatPath`M54 ${y + 12}H166`, "#7A8BA680", 0.4),
+      ...(index === 2
+        ? [strokePath(formatPath`M70 ${y + 2}l62 -1.5`, "#FFD84D88", 9)]
+        : []),
+      strokePath(
+        formatPath`M56 ${y - 4}l8-.6 .4 8.4-8.2 .4-.3-9`,
+        PEN,
+        0.8,
+        ROUND_STROKE,
+      ),
+      ...(index < 2
+        ? [
+            strokePath(
+              formatPath`M57 ${y - 1}l3 4 7-11`,
+              OXBLOOD,
+              1.3,
+              ROUND_STROKE,
+            ),
+          ]
+        : []),
+      drawLabel(task, createPoint(71, y), {
+        font: HAND,
+        size: 15,
+        fill: PEN,
+        align: "left",
+      }),
+    ];
+  });
+}
+
+function drawWallpaper(bounds: Rect): SceneNode[] {
+  const sheet = createRect(36, 204, 140, 190);
+  const cover = createRect(-120, 196, 309, 207);
+  return [
+    drawWoodBoard(insetRect(bounds, -4), "#3E2A1E", 0, 4),
+    drawLightPool(createPoint(70, 270), 220, "#FFC98A", 0.2),
+    rotateNodes(getCenter(sheet), -9, [
+      fillRect(
+        cover,
+        createDiagonalGradient(cover, ["#8E2C37", "#57161F"]),
+        18,
+        createDropShadows(6, 0.7),
+      ),
+      strokePath(createRectPath(insetRect(cover, 3), 15), "#E7B98A90", 0.6, {
+        dash: [2.6, 1.6],
+      }),
+      ...drawBoundSheet(offsetRect(sheet, -143, 0), false),
+      ...drawTabs(sheet),
+      ...drawBoundSheet(sheet, true),
+      drawLabel("THIS WEEK", createPoint(55, 232), {
+        font: "Jost-Medium",
+        size: 10,
+        letterSpacing: 2,
+        fill: OXBLOOD,
+        align: "left",
+      }),
+      ...drawTaskList(),
+      translateNodes(createPoint(0, 204), [drawRibbon(148, 44)]),
+      ...drawRings(34.5, sheet),
+    ]),
+    translateNodes(createPoint(212, 318), [
+      rotateNodes(ORIGIN, 52, drawFountainPen()),
+    ]),
+  ];
 }
 
 export const plannerFace = defineCalendarFace({
@@ -228,17 +220,5 @@ export const plannerFace = defineCalendarFace({
     }),
     strokePath("M21 48C30 45 40 45 50 45", WHITE, 1.6, ROUND_STROKE),
   ],
-  drawWallpaper: (bounds) => {
-    const sheet = createRect(42, 208, 136, 190);
-    return [
-      ...drawMatteGround(bounds, "#7C2630", "#3F0F16", 2.2),
-      rotateNodes(getCenter(sheet), -9, [
-        ...drawSheet(offsetRect(sheet, -139, 0), false),
-        ...drawTabs(sheet),
-        ...drawSheet(sheet, true),
-        translateNodes(createPoint(0, 208), [drawRibbon(142, 110)]),
-        ...drawRings(40.5, sheet),
-      ]),
-    ];
-  },
+  drawWallpaper,
 });

@@ -1,4 +1,5 @@
 /** Timeline: the day as a steel rail under a strip of sky, with enamel sleeves for events and a rider for now. */
+import { isMonthFirstLocale } from "../../core/time/localeConventions";
 import type { FaceEvent, FaceInput } from "../FaceInput";
 import { getSizeForCapHeight, measureText } from "../fonts";
 import { WHITE } from "../primitives/colours";
@@ -37,8 +38,8 @@ import {
 } from "./parts/dayRail";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
-import type { EventListStyle } from "./parts/eventList";
 import { drawEventText } from "./parts/eventList";
+import type { EventListStyle } from "./parts/EventListStyle";
 import { drawPanorama, drawSkyStrip } from "./parts/panorama";
 
 const INK = "#14263B";
@@ -61,13 +62,26 @@ function getSkyFrame(page: Page & PageRegions): Rect {
 }
 
 function drawHeader(
-  { dayText, weekdayName, monthName }: CalendarText,
+  { dayText, weekdayName, monthName, locale }: CalendarText,
   frame: Rect,
 ): SceneNode[] {
   const numeralWidth =
     measureText(dayText, FONT, getSizeForCapHeight(FONT, frame.height)) + 2;
-  const names = trimRect(frame, 0, 0, 0, numeralWidth + 6);
   const isOneLine = frame.width > 290 || frame.height < 20;
+  const monthWidth =
+    measureText(
+      monthName.toUpperCase(),
+      FONT,
+      getSizeForCapHeight(FONT, frame.height),
+    ) +
+    monthName.length * 0.6;
+  const isMonthFirst = isOneLine && isMonthFirstLocale(locale);
+  const numeral = isMonthFirst
+    ? trimRect(frame, 0, 0, 0, monthWidth + 6)
+    : frame;
+  const names = isMonthFirst
+    ? frame
+    : trimRect(frame, 0, 0, 0, numeralWidth + 6);
   const style = {
     font: FONT,
     fill: INK,
@@ -76,7 +90,7 @@ function drawHeader(
   } as const;
   const [firstLine, secondLine] = splitIntoRows(names, 2, frame.height * 0.22);
   return [
-    drawFittedText(dayText, frame, { font: FONT, fill: RED, align: "left" }),
+    drawFittedText(dayText, numeral, { font: FONT, fill: RED, align: "left" }),
     drawFittedText(
       monthName.toUpperCase(),
       isOneLine ? names : firstLine,

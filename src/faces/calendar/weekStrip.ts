@@ -2,9 +2,10 @@
 import type { CalendarDate } from "../../core/time/calendarDate";
 import { getWeekday } from "../../core/time/calendarDate";
 import { getWeekdayName } from "../../core/time/formatting";
-import { darkenColour, lightenColour, WHITE } from "../primitives/colours";
+import { WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
+  createPoint,
   createRect,
   getBottom,
   getRectPoint,
@@ -12,57 +13,39 @@ import {
   offsetRect,
   splitIntoColumns,
 } from "../primitives/geometry";
-import {
-  createDiagonalGradient,
-  createVerticalGradient,
-} from "../primitives/gradients";
+import { createDiagonalGradient } from "../primitives/gradients";
 import { createDropShadows } from "../primitives/lighting";
-import { fillRect } from "../primitives/nodes";
+import { fillRect, rotateNodes } from "../primitives/nodes";
 import { splitAboveFooter } from "../primitives/page";
 import { drawMatteGround } from "../primitives/pageGrounds";
-import { drawFittedText, trimRect } from "../primitives/pageRegions";
+import {
+  drawFitted,
+  drawFittedText,
+  getBottomStrip,
+  getTopStrip,
+  splitIntoCells,
+  trimRect,
+} from "../primitives/pageRegions";
 import { drawLabel, drawText } from "../primitives/text";
-import type { Colour, Rect, SceneNode } from "../scene";
+import type { Rect, SceneNode } from "../scene";
 import type { CalendarPage } from "./parts/defineCalendarFace";
 import {
   abbreviateInCapitals,
   defineCalendarFace,
 } from "./parts/defineCalendarFace";
+import {
+  createTallFiller,
+  drawDefaultFiller,
+  MIN_MONTH_HEIGHT,
+} from "./parts/filler";
+import { drawKey } from "./parts/keycap";
 import { listWeekDates } from "./parts/monthGrid";
 
 const INK = "#1F3029";
 const CORAL = "#C8402A";
+const IVORY = "#F7F2E4";
+const WELL_COLOUR = "#3D5547";
 const FONT = "Jost-Medium";
-
-function drawKey(frame: Rect, colour: Colour, elevation: number): SceneNode[] {
-  const radius = Math.min(9, frame.width * 0.28);
-  const cap = trimRect(frame, 0, 0, elevation);
-  const dish = insetRect(cap, Math.min(3, frame.width * 0.1));
-  return [
-    fillRect(
-      frame,
-      darkenColour(colour, 0.3),
-      radius,
-      createDropShadows(elevation * 0.7, 0.42, "#10251B"),
-    ),
-    fillRect(
-      cap,
-      createDiagonalGradient(cap, [
-        lightenColour(colour, 0.22),
-        darkenColour(colour, 0.04),
-      ]),
-      radius,
-    ),
-    fillRect(
-      dish,
-      createVerticalGradient(dish, [
-        darkenColour(colour, 0.07),
-        lightenColour(colour, 0.08),
-      ]),
-      radius * 0.75,
-    ),
-  ];
-}
 
 function drawDayKey(
   date: CalendarDate,
@@ -72,7 +55,7 @@ function drawDayKey(
   const name = abbreviateInCapitals(getWeekdayName(getWeekday(date)));
   const fill = isToday ? WHITE : INK;
   return [
-    ...drawKey(frame, isToday ? CORAL : "#F7F2E4", isToday ? 7 : 3),
+    ...drawKey(frame, isToday ? CORAL : IVORY, isToday ? 7 : 3),
     drawLabel(
       frame.width < 28 ? name[0] : name,
       getRectPoint(frame, 0.5, 0.24),
@@ -105,11 +88,60 @@ function drawWeek(page: CalendarPage, well: Rect): SceneNode[] {
   const todayKey = trimRect(keys[todayIndex], -9, -extraWidth, -1);
   return [
     fillRect(offsetRect(well, 0.4, 0.9), "#FFFFFF80", 9),
-    fillRect(well, "#3D5547", 9),
+    fillRect(well, WELL_COLOUR, 9),
     ...dates.flatMap((date, index) =>
       index === todayIndex ? [] : drawDayKey(date, keys[index], false),
     ),
     ...drawDayKey(page.date, todayKey, true),
+  ];
+}
+
+/** On a narrow page, today is one big key above a row of seven small ones. */
+function drawCompactWeek(page: CalendarPage): SceneNode[] {
+  const { date, dayText, weekdayName, monthName } = page;
+  const todayKey = createRect(13, 13, 68, 68);
+  const names = createRect(89, 22, 70, 48);
+  const well = createRect(10, 88, 150, 37);
+  const keys = splitIntoColumns(insetRect(well, 2), 7, 1.2);
+  return [
+    fillRect(insetRect(todayKey, -2), WELL_COLOUR, 11),
+    ...drawKey(todayKey, CORAL, 6),
+    drawFittedText(dayText, trimRect(todayKey, 16, 8, 22, 8), {
+      font: "Jost-Bold",
+      fill: WHITE,
+    }),
+    drawFittedText(abbreviateInCapitals(weekdayName), getTopStrip(names, 22), {
+      font: "Jost-Bold",
+      fill: INK,
+      align: "left",
+    }),
+    drawFittedText(monthName, getBottomStrip(names, 14), {
+      font: FONT,
+      fill: INK,
+      align: "left",
+    }),
+    fillRect(well, WELL_COLOUR, 7),
+    ...listWeekDates(page).flatMap((keyDate, index) => {
+      const isToday = keyDate.day === date.day;
+      const style = {
+        font: FONT,
+        size: 10,
+        fill: isToday ? WHITE : INK,
+      } as const;
+      return [
+        ...drawKey(keys[index], isToday ? CORAL : IVORY, 2),
+        drawLabel(
+          getWeekdayName(getWeekday(keyDate))[0],
+          getRectPoint(keys[index], 0.5, 0.27),
+          style,
+        ),
+        drawLabel(String(keyDate.day), getRectPoint(keys[index], 0.5, 0.65), {
+          ...style,
+          font: "Jost-Bold",
+          size: 11,
+        }),
+      ];
+    }),
   ];
 }
 
@@ -119,7 +151,13 @@ function drawConsole(bounds: Rect): SceneNode[] {
 
 function drawPage(page: CalendarPage): SceneNode[] {
   const { frame, art, monthName, date, layout } = page;
-  const headerHeight = layout === "large" || layout === "tall" ? 17 : 11;
+  if (layout === "small" || layout === "tall") {
+    return [
+      ...drawConsole(frame),
+      drawFitted(art, 170, 127, drawCompactWeek(page)),
+    ];
+  }
+  const headerHeight = layout === "large" ? 17 : 11;
   const header = createRect(
     16,
     headerHeight + (frame.height < 140 ? -2 : 3),
@@ -148,14 +186,56 @@ function drawPage(page: CalendarPage): SceneNode[] {
   ];
 }
 
+/** Weeks of keys that run off the screen at an angle, with one raised in coral. */
+function drawWallpaper(bounds: Rect): SceneNode[] {
+  const well = createRect(-58, 226, 330, 270);
+  const keys = splitIntoCells(insetRect(well, 4), 7, 5, 3);
+  const todayIndex = 11;
+  const drawNumberedKey = (frame: Rect, index: number) => {
+    const isToday = index === todayIndex;
+    const isWeekend = index % 7 > 4;
+    return [
+      ...drawKey(
+        frame,
+        isToday ? CORAL : isWeekend ? "#B9CDB4" : IVORY,
+        isToday ? 11 : 4.5,
+      ),
+      drawLabel(String(index + 1), getRectPoint(frame, 0.5, 0.43), {
+        font: isToday ? "Jost-Bold" : FONT,
+        size: isToday ? 23 : 16,
+        fill: isToday ? WHITE : "#5B7365",
+      }),
+    ];
+  };
+  return [
+    ...drawMatteGround(bounds, "#6F9079", "#3F5C4B"),
+    rotateNodes(createPoint(100, 320), -14, [
+      fillRect(
+        insetRect(well, -9),
+        createDiagonalGradient(well, ["#DCE8D5", "#A9C1A8"]),
+        18,
+        createDropShadows(8, 0.5, "#10251B"),
+      ),
+      fillRect(well, "#24372C", 11),
+      ...keys.flatMap((key, index) =>
+        index === todayIndex ? [] : drawNumberedKey(key, index),
+      ),
+      ...drawNumberedKey(
+        trimRect(keys[todayIndex], -10, -2, 0, -2),
+        todayIndex,
+      ),
+    ]),
+  ];
+}
+
 export const weekStripFace = defineCalendarFace({
   background: "#BFD2BB",
   getRegions: (page) =>
     splitAboveFooter(page, {
-      small: 0.73,
+      small: 0.745,
       wide: 0.72,
       large: 0.56,
-      tall: 0.46,
+      tall: 0.4,
     }),
   drawPage,
   getListStyle: () => ({
@@ -165,6 +245,7 @@ export const weekStripFace = defineCalendarFace({
     ink: INK,
     accent: "#8A2413",
     ruleColour: "#1F302933",
+    drawFiller: createTallFiller(MIN_MONTH_HEIGHT, drawDefaultFiller),
   }),
   drawEmblem: (text) => {
     const todayIndex = listWeekDates(text).findIndex(
@@ -183,14 +264,5 @@ export const weekStripFace = defineCalendarFace({
       ),
     ];
   },
-  drawWallpaper: (bounds) => [
-    ...drawConsole(bounds),
-    fillRect(createRect(7, 262, 186, 106), "#3D5547", 10),
-    ...splitIntoColumns(createRect(10, 265, 180, 100), 7, 2).flatMap(
-      (key, index) =>
-        index === 4
-          ? drawKey(trimRect(key, -20), CORAL, 12)
-          : drawKey(key, "#F7F2E4", 4),
-    ),
-  ],
+  drawWallpaper,
 });

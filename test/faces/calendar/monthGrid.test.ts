@@ -105,9 +105,11 @@ test.each([
     const scene = createScene("calendar-week-strip", "2027-01-31T09:00:00Z", {
       locale,
     });
-    const days = listTextNodes(scene)
-      .filter(({ text }) => /^\d\d?$/.test(text))
-      .sort((first, second) => first.frame.x - second.frame.x);
+    const [todayKey, ...days] = listTextNodes(scene).filter(({ text }) =>
+      /^\d\d?$/.test(text),
+    );
+    days.sort((first, second) => first.frame.x - second.frame.x);
+    expect(todayKey.text).toBe("31");
     expect(days.map(({ text }) => Number(text))).toEqual(expectedDays);
   },
 );

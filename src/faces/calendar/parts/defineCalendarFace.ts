@@ -28,8 +28,9 @@ import {
 import type { TextStyle } from "../../primitives/text";
 import { drawText } from "../../primitives/text";
 import type { Composition, Layer, Rect, SceneNode, Size } from "../../scene";
-import type { EventListStyle } from "./eventList";
-import { drawEventList, getEventNote, getEventsKey } from "./eventList";
+import { drawEventList, getEventsKey } from "./eventList";
+import type { EventListStyle } from "./EventListStyle";
+import { getEventNote } from "./eventNote";
 import type { CalendarDay } from "./monthGrid";
 
 export interface CalendarText extends CalendarDay {

@@ -1,20 +1,15 @@
-/** The list of upcoming events, and the notes that replace it. */
+/** The list of upcoming events. */
 import type { FaceEvent } from "../../FaceInput";
-import { FACE_TEXT } from "../../faceText";
-import type { FontName } from "../../fonts";
 import { measureText } from "../../fonts";
 import {
   clamp,
   createCenteredRect,
-  createRect,
   getCenter,
   splitIntoColumns,
   splitIntoRows,
 } from "../../primitives/geometry";
-import { fillPath, ROUND_STROKE, strokePath } from "../../primitives/nodes";
+import { fillPath } from "../../primitives/nodes";
 import {
-  drawFitted,
-  getBottomStrip,
   getLeftStrip,
   getRightStrip,
   getTopStrip,
@@ -23,40 +18,17 @@ import {
 import { createRectPath } from "../../primitives/paths";
 import type { TextStyle } from "../../primitives/text";
 import { drawText } from "../../primitives/text";
-import type { Colour, Rect, SceneNode } from "../../scene";
+import type { Rect, SceneNode } from "../../scene";
+import type { EventListStyle } from "./EventListStyle";
+import { drawNotePanel, getEventNote } from "./eventNote";
+import { drawDefaultFiller } from "./filler";
 import type { CalendarDay } from "./monthGrid";
-import { drawMonthGrid, drawWeekGrid } from "./monthGrid";
-
-export interface EventListStyle {
-  titleFont: FontName;
-  captionFont: FontName;
-  ink: Colour;
-  accent: Colour;
-  /** Default 14. */
-  titleSize?: number;
-  /** Applies to a list with room for one event. Default "left". */
-  singleAlign?: "left" | "center";
-  /** Separates the rows, with or without an event in them. */
-  ruleColour?: Colour;
-  /** The font of the month or the week that fills the room above a note. Default `titleFont`. */
-  gridFont?: FontName;
-  /** Replaces the drawing of an event. */
-  drawEvent?: (event: FaceEvent, row: Rect, index: number) => SceneNode[];
-  /** Fills the room above a note with something other than a grid. */
-  drawAboveNote?: (today: CalendarDay, frame: Rect) => SceneNode[];
-  /** Replaces the drawing of a note, and of all that goes with it. */
-  drawNote?: (note: string, frame: Rect) => SceneNode[];
-}
 
 const MAX_ROW_COUNT = 3;
 const MIN_ROW_HEIGHT = 30;
 const MIN_COLUMN_WIDTH = 100;
-const MIN_MONTH_HEIGHT = 96;
-const MIN_TABLE_WIDTH = 228;
 
-export function getEventNote(events: FaceEvent[] | null): string {
-  return events ? FACE_TEXT.noEvents : FACE_TEXT.calendarOff;
-}
+const MIN_TABLE_WIDTH = 228;
 
 /** Returns the part of a layer key that names `events`. */
 export function getEventsKey(events: FaceEvent[] | null): string {
@@ -160,80 +132,6 @@ export function drawEventText(
   ];
 }
 
-/** A calendar leaf, struck through when the calendar is off and ticked when it has no events. */
-function drawNoteIcon(note: string, frame: Rect, colour: Colour): SceneNode {
-  const mark =
-    note === FACE_TEXT.calendarOff
-      ? "M0 0.5L12 12"
-      : "M3.8 7.8l1.6 1.5 2.8-2.8";
-  return drawFitted(frame, 12, 12, [
-    strokePath(
-      `${createRectPath(createRect(1, 2, 10, 9.5), 2)}M1 4.8h10M3.8 0.6v2M8.2 0.6v2${mark}`,
-      colour,
-      1,
-      ROUND_STROKE,
-    ),
-  ]);
-}
-
-function drawNoteLine(
-  note: string,
-  row: Rect,
-  { titleFont, titleSize = 14, ink, accent }: EventListStyle,
-): SceneNode[] {
-  const size = titleSize * 0.88;
-  const line = createCenteredRect(
-    getCenter(row),
-    Math.min(row.width, measureText(note, titleFont, size) + 19),
-    12,
-  );
-  return [
-    drawNoteIcon(note, getLeftStrip(line, 11), accent),
-    drawText(note, trimRect(line, 0, 0, 0, 16), {
-      font: titleFont,
-      size,
-      fill: ink,
-      align: "left",
-    }),
-  ];
-}
-
-function drawFillerGrid(
-  today: CalendarDay,
-  frame: Rect,
-  { titleFont, gridFont = titleFont, ink, accent }: EventListStyle,
-): SceneNode[] {
-  const style = { font: gridFont, todayFont: gridFont, ink, accent };
-  return frame.height >= MIN_MONTH_HEIGHT
-    ? drawMonthGrid(today, frame, style)
-    : drawWeekGrid(
-        today,
-        createCenteredRect(
-          getCenter(frame),
-          frame.width,
-          Math.min(frame.height, 48),
-        ),
-        style,
-      );
-}
-
-function drawNotePanel(
-  note: string,
-  today: CalendarDay,
-  frame: Rect,
-  style: EventListStyle,
-): SceneNode[] {
-  if (frame.height < 58) {
-    return drawNoteLine(note, frame, style);
-  }
-  const room = trimRect(frame, 0, 0, 22);
-  return [
-    ...(style.drawAboveNote?.(today, room) ??
-      drawFillerGrid(today, room, style)),
-    ...drawNoteLine(note, getBottomStrip(frame, 16), style),
-  ];
-}
-
 export function drawEventList(
   events: FaceEvent[] | null,
   today: CalendarDay,
@@ -241,14 +139,18 @@ export function drawEventList(
   style: EventListStyle,
 ): SceneNode[] {
   if (!events?.length) {
-    const note = getEventNote(events);
-    return (
-      style.drawNote?.(note, frame) ?? drawNotePanel(note, today, frame, style)
-    );
+    return drawNotePanel(getEventNote(events), today, frame, style);
   }
-  const { ruleColour, singleAlign, drawEvent } = style;
+  const {
+    ruleColour,
+    singleAlign,
+    drawEvent,
+    drawFiller = drawDefaultFiller,
+  } = style;
   const rows = layOutRows(frame);
+  const spareRow: Rect | undefined = rows[events.length];
   const rules = rows
+    .slice(0, events.length + 1)
     .filter((row) => row.y > frame.y)
     .map((row) => createRectPath(getTopStrip(row, 0.5)))
     .join("");
@@ -266,5 +168,12 @@ export function drawEventList(
             rows.length === 1 ? singleAlign : "left",
           ),
       ),
+    ...(spareRow
+      ? drawFiller(
+          today,
+          trimRect(frame, spareRow.y - frame.y + 2, 0, 0, spareRow.x - frame.x),
+          style,
+        )
+      : []),
   ];
 }

@@ -1,11 +1,5 @@
 /** The moon in gold leaf, and the names of its phases. */
-import {
-  getMoonAgeDays,
-  SYNODIC_MONTH_DAYS,
-} from "../../../core/astronomy/moon";
-import type { CalendarDate } from "../../../core/time/calendarDate";
-import { toEpochDay } from "../../../core/time/calendarDate";
-import { DAY_MS } from "../../../core/time/constants";
+import { SYNODIC_MONTH_DAYS } from "../../../core/astronomy/moon";
 import { withAlpha } from "../../primitives/colours";
 import { createCenteredRect, offsetPoint } from "../../primitives/geometry";
 import { createDiagonalGradient } from "../../primitives/gradients";
@@ -39,11 +33,6 @@ const CRATERS = [
   [-0.08, 0.3, 0.12],
   [0.22, 0.58, 0.08],
 ];
-
-/** Returns the moon's age at noon UTC on `date`. */
-export function getMoonAgeOn(date: CalendarDate): number {
-  return getMoonAgeDays((toEpochDay(date) + 0.5) * DAY_MS);
-}
 
 export function drawMoon(
   center: Point,
