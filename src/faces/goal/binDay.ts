@@ -1,5 +1,4 @@
 /** Bin Day: the due wheelie bins in their own colours against a sunlit fence, each with its label. */
-import { FACE_TEXT } from "../faceText";
 import {
   clamp,
   createCenteredRect,
@@ -24,7 +23,7 @@ import {
 import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import type { BinPage } from "./parts/defineBinFace";
-import { defineBinFace } from "./parts/defineBinFace";
+import { defineBinFace, drawSchedulePrompt } from "./parts/defineBinFace";
 import type { FaceBin } from "./parts/wheelieBin";
 import {
   drawBinLegend,
@@ -90,14 +89,7 @@ function drawHeading(
 ): SceneNode[] {
   if (!next) {
     return [
-      drawText(FACE_TEXT.noBinSchedule, frame, {
-        font: HEADING_FONT,
-        size: 21,
-        fill: INK,
-        align: "left",
-        maxLines: 3,
-        lineHeight: 1.1,
-      }),
+      drawSchedulePrompt(frame, { font: HEADING_FONT, size: 21, fill: INK }),
     ];
   }
   const dayHeight = layout === "small" ? 17 : clamp(frame.height - 20, 17, 28);

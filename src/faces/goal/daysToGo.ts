@@ -1,4 +1,5 @@
 /** Days To Go: one huge cut-paper numeral on vermilion, over a scale that fills as the date nears. */
+import { getSizeForCapHeight, measureText } from "../fonts";
 import { mixColours, WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -6,7 +7,6 @@ import {
   createRect,
   getRectPoint,
   getRight,
-  splitIntoRows,
 } from "../primitives/geometry";
 import { createDropShadows, createShadow } from "../primitives/lighting";
 import {
@@ -16,11 +16,11 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
 import { drawSurfaceGrain } from "../primitives/pageGrounds";
 import {
   getBand,
   getBottomStrip,
+  getLeftStrip,
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
@@ -30,10 +30,12 @@ import { drawLabel } from "../primitives/text";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
 import { defineGoalFace } from "./parts/defineGoalFace";
+import type { GoalText } from "./parts/goalStatus";
 import type { ReadoutFrames } from "./parts/readoutLayout";
 
 const CREAM = "#FFF6E4";
 const GOLD = "#FFE9A8";
+const NUMERAL_FONT = "Anton-Regular";
 const TICK_COUNT = 40;
 
 /** Rings that spread from `center`, each a slightly raised sheet. */
@@ -76,12 +78,11 @@ function drawPage({
   frame,
   layout,
   progress,
-  panel,
   targetText,
 }: GoalPage): SceneNode[] {
   const scale =
     layout === "wide"
-      ? createRect(panel.x, frame.height - 24, panel.width, 8)
+      ? createRect(20, frame.height - 20, frame.width - 40, 7)
       : createRect(
           18,
           frame.height - (layout === "small" ? 19 : 26),
@@ -113,20 +114,46 @@ function drawPage({
   ];
 }
 
-function getReadoutFrames({ layout, art, panel }: GoalPage): ReadoutFrames {
-  if (layout === "wide") {
-    const [unit, detail] = splitIntoRows(
-      getBand(panel, 0.54, 0.9),
-      2,
-      panel.height * 0.11,
-    );
+/** The unit, the detail and the title form a column that starts where the numeral ends. */
+function layOutWideReadout(
+  art: Rect,
+  panel: Rect,
+  { value, unit: unitText }: GoalText,
+): ReadoutFrames {
+  const widthPerCapHeight =
+    1.02 *
+    measureText(value, NUMERAL_FONT, getSizeForCapHeight(NUMERAL_FONT, 1));
+  const count = getLeftStrip(
+    art,
+    Math.min(art.height * widthPerCapHeight, art.width * 0.5),
+  );
+  const column = trimRect(panel, 0, 0, 0, count.width + 12);
+  const unit = getTopStrip(column, Math.min(24, art.height * 0.2));
+  const detailHeight = Math.min(12, art.height * 0.11);
+  if (!unitText) {
     return {
-      count: trimRect(art, 20, 8, 20, 16),
-      countAlign: "center",
-      title: getBand(panel, 0.02, 0.42),
+      count,
       unit,
-      detail,
+      title: getBand(column, 0.1, 0.64),
+      detail: getTopStrip(getBand(column, 0.7, 1), detailHeight),
+      prompt: panel,
     };
+  }
+  const body = trimRect(column, unit.height * 1.5);
+  return {
+    count,
+    unit,
+    detail: getTopStrip(body, detailHeight),
+    title: trimRect(body, detailHeight + 10, 0, -3),
+  };
+}
+
+function getReadoutFrames(
+  { layout, art, panel }: GoalPage,
+  text: GoalText,
+): ReadoutFrames {
+  if (layout === "wide") {
+    return layOutWideReadout(art, panel, text);
   }
   if (layout === "tall") {
     return {
@@ -170,8 +197,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 
 export const daysToGoFace = defineGoalFace({
   background: "#BE2A17",
-  getRegions: (page) => {
-    const { layout, frame } = page;
+  getRegions: ({ layout, frame }) => {
     if (layout !== "wide") {
       return {
         art: frame,
@@ -181,17 +207,14 @@ export const daysToGoFace = defineGoalFace({
             : trimRect(frame, 14, 18, 44, 18),
       };
     }
-    const { art, panel } = splitPage(
-      page,
-      { small: 0, large: 0, tall: 0, wide: 0.52 },
-      18,
-    );
-    return { art, panel: trimRect(panel, 0, 0, 14) };
+    const body = trimRect(frame, 20, 16, 33, 20);
+    return { art: body, panel: body };
   },
   getReadoutFrames,
   getReadoutStyle: () => ({
-    valueFont: "Anton-Regular",
+    valueFont: NUMERAL_FONT,
     textFont: "Inter-Bold",
+    maxTitleSize: 24,
     ink: CREAM,
     accent: GOLD,
     valueShadows: createDropShadows(3.5, 0.5, "#3D0400"),

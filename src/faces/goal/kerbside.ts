@@ -1,6 +1,5 @@
 /** Kerbside: a brick terrace with the due bins out on the pavement, and the following collection on the road. */
 import type { FaceBinCollection } from "../FaceInput";
-import { FACE_TEXT } from "../faceText";
 import { WHITE } from "../primitives/colours";
 import {
   clamp,
@@ -30,7 +29,11 @@ import { formatPath } from "../primitives/paths";
 import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import type { BinPage } from "./parts/defineBinFace";
-import { defineBinFace, formatBinLabels } from "./parts/defineBinFace";
+import {
+  defineBinFace,
+  drawSchedulePrompt,
+  formatBinLabels,
+} from "./parts/defineBinFace";
 import { drawRoad, drawSign, drawStreet } from "./parts/street";
 import { drawBinLegend, drawBinSilhouette } from "./parts/wheelieBin";
 
@@ -66,14 +69,7 @@ function drawNotice(
 ): SceneNode[] {
   if (!next) {
     return [
-      drawText(FACE_TEXT.noBinSchedule, frame, {
-        font: HEADING_FONT,
-        size: 18,
-        fill: INK,
-        align: "left",
-        maxLines: 2,
-        lineHeight: 1.1,
-      }),
+      drawSchedulePrompt(frame, { font: HEADING_FONT, size: 18, fill: INK }),
     ];
   }
   const isCrowded = next.bins.length > MAX_INLINE_BIN_COUNT;

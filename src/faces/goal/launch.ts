@@ -24,7 +24,6 @@ import {
   rotateNodes,
 } from "../primitives/nodes";
 import type { Page, PageRegions } from "../primitives/page";
-import { splitPage } from "../primitives/page";
 import {
   drawFitted,
   getBand,
@@ -39,10 +38,14 @@ import { drawSpeckles } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
 import { defineGoalFace } from "./parts/defineGoalFace";
-import type { GoalStatus } from "./parts/goalStatus";
+import type { GoalStatus, GoalText } from "./parts/goalStatus";
 import { AMBER, drawLaunchPad, PAD_SIZE } from "./parts/launchPad";
 import type { ReadoutFrames } from "./parts/readoutLayout";
-import { layOutCountColumn, layOutReadout } from "./parts/readoutLayout";
+import {
+  layOutCountColumn,
+  layOutReadout,
+  splitElongatedPage,
+} from "./parts/readoutLayout";
 
 const MONO = "IBMPlexMono-SemiBold";
 const STATUS_TEXT = {
@@ -121,12 +124,7 @@ function drawBoard(board: Rect, { state, progress }: GoalStatus): SceneNode[] {
 function getRegions(page: Page): PageRegions {
   const { layout, frame } = page;
   if (layout === "wide" || layout === "tall") {
-    const { art, panel } = splitPage(page, {
-      small: 0,
-      large: 0,
-      wide: 0.42,
-      tall: 0.56,
-    });
+    const { art, panel } = splitElongatedPage(page, 0.56);
     return { art, panel: trimRect(panel, 22, 7, 15, 7) };
   }
   const artWidth = frame.width * (layout === "small" ? 0.4 : 0.5);
@@ -148,11 +146,11 @@ function getRegions(page: Page): PageRegions {
   };
 }
 
-function getReadoutFrames({ panel }: GoalPage): ReadoutFrames {
+function getReadoutFrames({ panel }: GoalPage, text: GoalText): ReadoutFrames {
   const title = getTopStrip(panel, panel.height * 0.3);
   return panel.height > panel.width
     ? { ...layOutCountColumn(trimRect(panel, title.height + 7)), title }
-    : layOutReadout(panel);
+    : layOutReadout(panel, text.title);
 }
 
 function drawPage(page: GoalPage): SceneNode[] {

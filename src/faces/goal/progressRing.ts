@@ -1,17 +1,23 @@
-/** Progress Ring: three enamel rings in grooves of white porcelain, for the days, hours and minutes. */
+/** Progress Ring: three enamel rings in a gilt dial on cobalt, for the days, hours and minutes. */
 import type { FaceInput } from "../FaceInput";
 import { darkenColour, lightenColour, WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
+  createRange,
   createRect,
   getCenter,
+  getPolarPoint,
+  getRectPoint,
   insetRect,
-  offsetRect,
   splitIntoColumns,
 } from "../primitives/geometry";
-import { createVerticalGradient } from "../primitives/gradients";
-import { createDropShadows, drawLitGround } from "../primitives/lighting";
+import {
+  createRadialGradient,
+  createVerticalGradient,
+} from "../primitives/gradients";
+import { createDropShadows } from "../primitives/lighting";
+import { METALS } from "../primitives/metals";
 import {
   fillRect,
   ROUND_STROKE,
@@ -21,15 +27,19 @@ import {
 import { splitPage } from "../primitives/page";
 import {
   drawFitted,
-  getBand,
+  getBottomStrip,
   getFittedRect,
   getTopStrip,
   trimRect,
 } from "../primitives/pageRegions";
 import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
-import { createArcPath } from "../primitives/paths";
+import {
+  createArcPath,
+  createCirclePath,
+  createTickPath,
+} from "../primitives/paths";
 import { drawText } from "../primitives/text";
-import type { Layer, Rect, SceneNode } from "../scene";
+import type { Layer, Point, Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";
 import { defineGoalFace } from "./parts/defineGoalFace";
 import {
@@ -41,30 +51,48 @@ import {
   MINUTE_RING,
   RINGS,
 } from "./parts/enamelRings";
+import type { GoalText } from "./parts/goalStatus";
 import { hasArrived } from "./parts/goalStatus";
 import type { ReadoutFrames } from "./parts/readoutLayout";
-import { layOutCountColumn } from "./parts/readoutLayout";
 
-const INK = "#1F2140";
+const NAVY = "#14205C";
+const CREAM = "#FFF8E8";
 
 function getDial(art: Rect): Rect {
   return getFittedRect(
-    trimRect(art, 8, 8, art.width > art.height * 1.15 ? 3 : 8, 8),
+    trimRect(art, 9, 8, art.width > art.height * 1.15 ? 2 : 9, 8),
     1,
     1,
   );
 }
 
-/** The count and its detail sit inside the rings. */
-function getReadoutFrames({ art, panel, layout }: GoalPage): ReadoutFrames {
+/** The count and its unit sit inside the rings. */
+function getReadoutFrames(
+  { art, panel, layout }: GoalPage,
+  text: GoalText,
+): ReadoutFrames {
   const dial = getDial(art);
-  const hub = offsetRect(
-    createCenteredRect(getCenter(dial), dial.width * 0.45, dial.width * 0.39),
-    0,
-    -dial.width * 0.02,
-  );
-  const title = layout === "wide" ? getBand(panel, 0, 0.6) : panel;
-  return { ...layOutCountColumn(hub), title, prompt: title, align: "center" };
+  const getHubFrame = (y: number, width: number, height: number) =>
+    createCenteredRect(
+      getRectPoint(dial, 0.5, y),
+      dial.width * width,
+      dial.width * height,
+    );
+  const block = layout === "wide" ? trimRect(panel, 26, 0, 8) : panel;
+  const detail = getBottomStrip(block, layout === "small" ? 8 : 12);
+  return {
+    count: getHubFrame(text.unit ? 0.455 : 0.47, 0.39, 0.2),
+    unit: getHubFrame(0.635, 0.36, 0.06),
+    title: trimRect(
+      block,
+      layout === "small" ? 0 : 5,
+      0,
+      detail.height + (layout === "small" ? 5 : 8),
+    ),
+    detail,
+    prompt: block,
+    align: "center",
+  };
 }
 
 /** Names each ring beside a bead of its enamel. */
@@ -86,7 +114,7 @@ function drawRingLegend(row: Rect): SceneNode[] {
       drawText(name, trimRect(cell, 8), {
         font: "Nunito-Black",
         size: 10,
-        fill: INK,
+        fill: CREAM,
       }),
     ];
   });
@@ -121,8 +149,42 @@ function drawPlusSign(dial: Rect): SceneNode {
   ]);
 }
 
-function drawPorcelain(bounds: Rect): SceneNode {
-  return drawLitGround(bounds, "#EDEBFF", "#BDBDEB");
+/** Translucent enamel over rays and rings that are engraved around `dial`. */
+function drawCobalt(bounds: Rect, dial: Rect): SceneNode[] {
+  const center = getCenter(dial);
+  const reach = Math.hypot(bounds.width, bounds.height);
+  return [
+    fillRect(
+      bounds,
+      createRadialGradient(center, reach * 0.7, [
+        "#3A66F0",
+        [0.45, "#1F3FC0"],
+        "#101F78",
+      ]),
+    ),
+    strokePath(
+      createTickPath(center, dial.width / 2, reach, { count: 120 }),
+      "#050A301C",
+      1.2,
+    ),
+    strokePath(
+      createRange(Math.ceil(reach / 9))
+        .map((index) => createCirclePath(center, dial.width / 2 + index * 9))
+        .join(""),
+      "#FFFFFF12",
+      0.6,
+    ),
+  ];
+}
+
+function drawRosette(center: Point, radius: number): SceneNode {
+  const loops = createRange(36).map((index) =>
+    createCirclePath(
+      getPolarPoint(center, radius * 0.56, index * 10),
+      radius * 0.44,
+    ),
+  );
+  return strokePath(loops.join(""), METALS.brass.base, 0.4);
 }
 
 function drawPage(page: GoalPage): SceneNode[] {
@@ -132,11 +194,11 @@ function drawPage(page: GoalPage): SceneNode[] {
       ? [drawArc(dial, DAY_RING, (360 * page.remainingDays) / page.totalDays)]
       : [];
   return [
-    drawPorcelain(page.frame),
+    ...drawCobalt(page.frame, dial),
     ...drawDial(dial),
     ...(page.state === "unset" ? [drawPlusSign(dial)] : []),
     ...(page.layout === "wide"
-      ? drawRingLegend(getTopStrip(getBand(page.panel, 0.62, 1), 20))
+      ? drawRingLegend(getTopStrip(trimRect(page.panel, 6), 20))
       : []),
     ...(hasArrived(page)
       ? RINGS.map((ring) => drawArc(dial, ring, 360))
@@ -145,17 +207,18 @@ function drawPage(page: GoalPage): SceneNode[] {
 }
 
 export const progressRingFace = defineGoalFace({
-  background: "#ECEDF5",
+  background: "#1F3FC0",
   getRegions: (page) =>
-    splitPage(page, { small: 0.81, wide: 0.48, large: 0.8, tall: 0.66 }, 14),
+    splitPage(page, { small: 0.72, wide: 0.47, large: 0.73, tall: 0.62 }, 14),
   getReadoutFrames,
   getReadoutStyle: () => ({
     valueFont: "Nunito-Black",
     textFont: "Nunito-Black",
     maxTitleSize: 22,
-    ink: INK,
-    valueColour: DAY_RING.colour,
-    accent: "#08555E",
+    ink: CREAM,
+    valueColour: NAVY,
+    unitColour: NAVY,
+    accent: "#FFD978",
   }),
   drawPage,
   createLiveLayers,
@@ -182,9 +245,10 @@ export const progressRingFace = defineGoalFace({
   drawWallpaper: (bounds) => {
     const dial = createRect(16, 208, 168, 168);
     return [
-      drawPorcelain(bounds),
+      ...drawCobalt(bounds, dial),
       ...drawDial(dial),
       ...RINGS.map((ring, index) => drawArc(dial, ring, 290 - index * 65)),
+      drawRosette(getCenter(dial), dial.width * 0.22),
     ];
   },
 });

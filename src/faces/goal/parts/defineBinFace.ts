@@ -58,6 +58,16 @@ function formatShortBinLabels(collection: FaceBinCollection): string {
     : formatBinLabels(collection);
 }
 
+/** Asks for a schedule, on as many lines as `frame` holds. */
+export function drawSchedulePrompt(frame: Rect, style: TextStyle): SceneNode {
+  return drawText(FACE_TEXT.noBinSchedule, frame, {
+    align: "left",
+    maxLines: 3,
+    lineHeight: 1.1,
+    ...style,
+  });
+}
+
 function getCollectionsKey(input: FaceInput): string {
   return JSON.stringify([
     input.nextBinCollection ?? "",

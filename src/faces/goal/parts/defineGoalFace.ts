@@ -21,7 +21,7 @@ import {
 } from "../../primitives/pageVariants";
 import type { Stage } from "../../primitives/stage";
 import type { Composition, Layer, Rect, SceneNode, Size } from "../../scene";
-import type { GoalStatus } from "./goalStatus";
+import type { GoalStatus, GoalText } from "./goalStatus";
 import { getGoalStatus, getGoalText, getStatusKey } from "./goalStatus";
 import type { ReadoutStyle } from "./readout";
 import { createReadoutLayers } from "./readout";
@@ -35,7 +35,7 @@ export interface GoalPage extends Page, PageRegions, GoalStatus {
 export interface GoalDefinition extends PageDefinition {
   getRegions: (page: Page) => PageRegions;
   /** Default `layOutReadout(page.panel)`. `page.panel` excludes the desk clock's time. */
-  getReadoutFrames?: (page: GoalPage) => ReadoutFrames;
+  getReadoutFrames?: (page: GoalPage, text: GoalText) => ReadoutFrames;
   getReadoutStyle: () => ReadoutStyle;
   drawPage: (page: GoalPage) => SceneNode[];
   /** Layers that follow the hours and minutes. */
@@ -93,8 +93,12 @@ function composeColour(
   const { stage } = page;
   const style = definition.getReadoutStyle();
   const frames =
-    definition.getReadoutFrames?.({ ...page, panel }) ??
-    layOutReadout(panel, page.layout === "wide" ? "left" : "center");
+    definition.getReadoutFrames?.({ ...page, panel }, text) ??
+    layOutReadout(
+      panel,
+      text.title,
+      page.layout === "wide" ? "left" : "center",
+    );
   return {
     layers: [
       stage.createBackground(

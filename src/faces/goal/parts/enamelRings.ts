@@ -1,4 +1,4 @@
-/** Three enamel rings in the grooves of a porcelain dial. */
+/** Three enamel rings between the gold wires of a dial. */
 import {
   darkenColour,
   lightenColour,
@@ -17,11 +17,8 @@ import {
   createDiagonalGradient,
   createRadialGradient,
 } from "../../primitives/gradients";
-import {
-  createDropShadows,
-  createShadow,
-  drawBevel,
-} from "../../primitives/lighting";
+import { createDropShadows, drawBevel } from "../../primitives/lighting";
+import { createTurnedGradient, METALS } from "../../primitives/metals";
 import { fillCircle, strokeCircle, strokePath } from "../../primitives/nodes";
 import {
   createArcPath,
@@ -46,21 +43,21 @@ export interface Ring {
 }
 export const DAY_RING: Ring = {
   name: "days",
-  colour: "#4B3FD6",
-  radiusFraction: 0.925,
+  colour: "#E8452C",
+  radiusFraction: 0.87,
 };
 export const HOUR_RING: Ring = {
   name: "hours",
-  colour: "#0E9AA7",
-  radiusFraction: 0.8,
+  colour: "#F5B021",
+  radiusFraction: 0.735,
 };
 export const MINUTE_RING: Ring = {
   name: "minutes",
-  colour: "#F2803A",
-  radiusFraction: 0.675,
+  colour: "#19B8A6",
+  radiusFraction: 0.6,
 };
 export const RINGS = [DAY_RING, HOUR_RING, MINUTE_RING];
-const WIDTH_FRACTION = 0.095;
+const WIDTH_FRACTION = 0.112;
 
 /** Strokes `path`, an arc of `radius` about `center`, as a rounded bead of enamel. */
 function drawEnamel(
@@ -100,25 +97,14 @@ export function drawArc(
   );
 }
 
-function drawGroove(dial: Rect, { colour, radiusFraction }: Ring): SceneNode[] {
-  const center = getCenter(dial);
-  const radius = (dial.width / 2) * radiusFraction;
-  const width = (dial.width / 2) * (WIDTH_FRACTION + 0.015);
-  return [
-    strokeCircle(center, radius, mixColours("#DADBEA", colour, 0.16), width),
-    drawBevel(
-      createCirclePath(center, radius + width / 2),
-      dial,
-      width * 0.13,
-      -0.45,
-    ),
-    drawBevel(
-      createCirclePath(center, radius - width / 2),
-      createCenteredRect(center, 2 * radius),
-      width * 0.13,
-      0.45,
-    ),
-  ];
+function drawGroove(dial: Rect, { colour, radiusFraction }: Ring): SceneNode {
+  const dialRadius = dial.width / 2;
+  return strokeCircle(
+    getCenter(dial),
+    dialRadius * radiusFraction,
+    mixColours("#0A1240", colour, 0.17),
+    dialRadius * (WIDTH_FRACTION + 0.012),
+  );
 }
 
 export function drawDial(dial: Rect): SceneNode[] {
@@ -127,23 +113,25 @@ export function drawDial(dial: Rect): SceneNode[] {
   return [
     fillCircle(
       center,
-      radius * 1.02,
-      createDiagonalGradient(dial, [WHITE, "#E7E8F0"]),
-      [
-        ...createDropShadows(radius * 0.06, 0.3, "#2A2A60"),
-        createShadow(WHITE, radius * 0.12, -radius * 0.04, -radius * 0.05),
-      ],
-    ),
-    ...RINGS.flatMap((ring) => drawGroove(dial, ring)),
-    fillCircle(
-      center,
-      radius * 0.6,
-      createDiagonalGradient(insetRect(dial, radius * 0.4), ["#E9EAF3", WHITE]),
-      createDropShadows(radius * 0.02, 0.25, "#2A2A60"),
+      radius,
+      createTurnedGradient(center, METALS.brass),
+      createDropShadows(radius * 0.07, 0.6, "#050A30"),
     ),
     strokePath(
-      createTickPath(center, radius * 0.555, radius * 0.58, { count: 60 }),
-      "#1F214040",
+      createTickPath(center, radius * 0.955, radius * 0.99, { count: 120 }),
+      "#4A321088",
+      radius * 0.012,
+    ),
+    drawBevel(createCirclePath(center, radius), dial, radius * 0.018, 0.7),
+    ...RINGS.map((ring) => drawGroove(dial, ring)),
+    fillCircle(
+      center,
+      radius * 0.52,
+      createDiagonalGradient(insetRect(dial, radius * 0.5), [WHITE, "#EFE6D0"]),
+    ),
+    strokePath(
+      createTickPath(center, radius * 0.485, radius * 0.51, { count: 60 }),
+      "#14205C55",
       radius * 0.007,
     ),
   ];

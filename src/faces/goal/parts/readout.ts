@@ -23,6 +23,11 @@ import { drawText } from "../../primitives/text";
 import type { Colour, Layer, Rect, SceneNode, Shadow } from "../../scene";
 import type { GoalText } from "./goalStatus";
 import type { ReadoutFrames, TextAlign } from "./readoutLayout";
+import {
+  countFullWidthCharacters,
+  MIN_TEXT_SIZE,
+  TITLE_LINE_HEIGHT,
+} from "./readoutLayout";
 
 export interface ReadoutStyle {
   valueFont: FontName;
@@ -32,13 +37,14 @@ export interface ReadoutStyle {
   /** Default `ink`. */
   valueColour?: Colour;
   valueShadows?: Shadow[];
+  /** For a unit on a line of its own. Default `accent`. */
+  unitColour?: Colour;
   /** Multiplies the size of the text in `textFont`. Default 1. */
   textScale?: number;
   /** Default 19. */
   maxTitleSize?: number;
 }
 
-const MIN_TEXT_SIZE = 10;
 /** A taller count stands apart from its captions, so it is centred rather than set on their baseline. */
 const MAX_BASELINE_COUNT_HEIGHT = 80;
 
@@ -65,7 +71,9 @@ function drawTitle(
     align: titleAlign,
     maxLines: clamp(Math.floor(frame.height / 10), 1, 4),
     minScale: MIN_TEXT_SIZE / size,
-    lineHeight: 1.14 / textScale,
+    // `textScale` compensates for a small Latin font, which full-width characters do not use.
+    lineHeight:
+      TITLE_LINE_HEIGHT / (countFullWidthCharacters(title) > 0 ? 1 : textScale),
   });
 }
 
@@ -172,7 +180,10 @@ function createCountLayers(
             `unit-${text.unit}`,
             insetRect(unit, -2, -8),
             () => [
-              drawText(text.unit, unit, getCaptionStyle(unit, align, style)),
+              drawText(text.unit, unit, {
+                ...getCaptionStyle(unit, align, style),
+                fill: style.unitColour ?? style.accent,
+              }),
             ],
           ),
         ]

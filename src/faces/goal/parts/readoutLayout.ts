@@ -18,6 +18,7 @@ import {
   trimRect,
 } from "../../primitives/pageRegions";
 import type { Rect, TextNode } from "../../scene";
+import type { GoalText } from "./goalStatus";
 
 export type TextAlign = NonNullable<TextNode["align"]>;
 
@@ -34,6 +35,24 @@ export interface ReadoutFrames {
   countAlign?: TextAlign;
   /** Default "left". */
   align?: TextAlign;
+}
+
+export const MIN_TEXT_SIZE = 10;
+export const TITLE_LINE_HEIGHT = 1.14;
+
+/** Counts the Chinese, Japanese and Korean characters, each of which is one em wide and tall. */
+export function countFullWidthCharacters(text: string): number {
+  return text.match(/[\u2E80-\uD7AF\uFF00-\uFF60]/g)?.length ?? 0;
+}
+
+/** Returns the height that the full-width characters of `title` need at the smallest size. */
+function getMinTitleHeight(title: string, width: number): number {
+  const charactersPerLine = Math.floor(width / MIN_TEXT_SIZE);
+  return (
+    Math.ceil(countFullWidthCharacters(title) / charactersPerLine) *
+    MIN_TEXT_SIZE *
+    TITLE_LINE_HEIGHT
+  );
 }
 
 /** The count on the left of the panel's centre line, and its unit over the detail on the right. */
@@ -84,6 +103,7 @@ export function layOutCountColumn(frame: Rect): Omit<ReadoutFrames, "title"> {
 /** Stacks the title, the count and the detail in the middle of `panel`. */
 export function layOutReadout(
   panel: Rect,
+  title: string,
   align: TextAlign = "left",
 ): ReadoutFrames {
   if (panel.width > panel.height * 2.1) {
@@ -91,7 +111,10 @@ export function layOutReadout(
   }
   const gap = clamp(panel.height * 0.085, 6, 13);
   const detailHeight = clamp(panel.height * 0.1, 8, 12);
-  const titleHeight = clamp(panel.height * 0.25, 21, 34);
+  const titleHeight = Math.max(
+    clamp(panel.height * 0.25, 21, 34),
+    Math.min(getMinTitleHeight(title, panel.width), panel.height * 0.4),
+  );
   const countHeight = Math.min(
     panel.height - titleHeight - detailHeight - 2 * gap,
     panel.width * 0.4,
@@ -109,16 +132,24 @@ export function layOutReadout(
   };
 }
 
+/** Splits a wide or tall page, whose art is one upright object. */
+export function splitElongatedPage(
+  page: Page,
+  tallArtShare: number,
+): PageRegions {
+  return splitPage(page, {
+    small: 0,
+    large: 0,
+    wide: 0.42,
+    tall: tallArtShare,
+  });
+}
+
 /** Like `splitPage`, but a square page has its art at the lower left, which suits an upright object on a table. */
 export function splitBesideUprightArt(page: Page): PageRegions {
   const { layout, frame } = page;
   if (layout === "wide" || layout === "tall") {
-    const { art, panel } = splitPage(page, {
-      small: 0,
-      large: 0,
-      wide: 0.42,
-      tall: 0.6,
-    });
+    const { art, panel } = splitElongatedPage(page, 0.6);
     return {
       art,
       panel: layout === "wide" ? trimRect(panel, -4, 0, 12) : panel,
@@ -136,14 +167,12 @@ export function splitBesideUprightArt(page: Page): PageRegions {
 }
 
 /** Goes with `splitBesideUprightArt`: a square page has its title across the top. */
-export function layOutBesideUprightArt({
-  layout,
-  frame,
-  art,
-  panel,
-}: Page & PageRegions): ReadoutFrames {
+export function layOutBesideUprightArt(
+  { layout, frame, art, panel }: Page & PageRegions,
+  { title }: GoalText,
+): ReadoutFrames {
   if (layout === "wide" || layout === "tall") {
-    return layOutReadout(panel, layout === "tall" ? "center" : "left");
+    return layOutReadout(panel, title, layout === "tall" ? "center" : "left");
   }
   return {
     ...layOutCountColumn(panel),
