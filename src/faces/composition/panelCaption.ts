@@ -22,6 +22,7 @@ import {
 import { drawLabel, drawText } from "../primitives/text";
 import type { Colour, Composition, Rect } from "../scene";
 import type { PanelStage } from "./panelStage";
+import { createWeekStrip } from "./weekStrip";
 
 export interface PanelCaptionStyle {
   font: FontName;
@@ -83,7 +84,7 @@ function getSpareSpacing(
   );
 }
 
-/** Fills `stage.caption` with one line, or with a stack of lines where it is tall enough. `period` may be empty. */
+/** Fills `stage.caption` with one line, or with a stack of lines where it is tall enough, and `stage.week` if there is one. `period` may be empty. */
 export function composePanelCaption(
   input: FaceInput,
   stage: PanelStage,
@@ -171,6 +172,7 @@ export function composePanelCaption(
         insetRect(caption, -3),
         drawCaption,
       ),
+      ...(stage.week ? [createWeekStrip(stage, input, stage.week, style)] : []),
     ],
     seconds: showSeconds
       ? stage.createSeconds(secondsFrame, secondsStyle)

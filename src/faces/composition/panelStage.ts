@@ -18,9 +18,14 @@ interface PanelPlan {
   caption: Box;
   /** Holds hardware that is particular to the design. */
   accessory?: Box;
+  /** Holds the days of the week. */
+  week?: Box;
 }
 
-export type PanelPlans = Record<PanelShape, PanelPlan>;
+export type PanelPlans = Record<PanelShape, PanelPlan> & {
+  /** Replaces `square` on large surfaces. */
+  large?: PanelPlan;
+};
 
 export interface PanelStage extends Stage {
   shape: PanelShape;
@@ -33,6 +38,7 @@ export interface PanelStage extends Stage {
   caption: Rect;
   /** Equal to `caption` when the plan has no accessory. */
   accessory: Rect;
+  week?: Rect;
 }
 
 const STAGE_SIZES: Record<PanelShape, Size> = {
@@ -53,7 +59,14 @@ function selectShape(size: Size): PanelShape {
 
 function buildPanelStage(plans: PanelPlans, size: Size): PanelStage {
   const shape = selectShape(size);
-  const { hours, minutes, caption, accessory = caption } = plans[shape];
+  const isLarge = selectLayout(size) === "large";
+  const {
+    hours,
+    minutes,
+    caption,
+    accessory = caption,
+    week,
+  } = (isLarge ? plans.large : undefined) ?? plans[shape];
   const panels = [
     createRect(...hours),
     createRect(...minutes, hours[2], hours[3]),
@@ -61,11 +74,12 @@ function buildPanelStage(plans: PanelPlans, size: Size): PanelStage {
   return {
     ...createStage(size, STAGE_SIZES[shape].width, STAGE_SIZES[shape].height),
     shape,
-    isLarge: selectLayout(size) === "large",
+    isLarge,
     panels,
     display: getBoundingRect(panels),
     caption: createRect(...caption),
     accessory: createRect(...accessory),
+    week: week && createRect(...week),
   };
 }
 

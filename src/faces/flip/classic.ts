@@ -50,6 +50,12 @@ const PLANS: PanelPlans = {
     minutes: [88, 22],
     caption: [19, 135, 132, 18],
   },
+  large: {
+    hours: [9, 10, 73, 104],
+    minutes: [88, 10],
+    caption: [19, 128, 132, 10],
+    week: [15, 147, 140, 16],
+  },
   wide: {
     hours: [16, 13, 161, 124],
     minutes: [187, 13],

@@ -1,4 +1,5 @@
 /** Flip Dot: a matrix of two-sided discs that turn in a wave. */
+import { memoizeLatest } from "../../core/cache/memoizeLatest";
 import { getTimeParts } from "../../core/time/formatting";
 import {
   composePanelCaption,
@@ -9,13 +10,13 @@ import { createPanelStage } from "../composition/panelStage";
 import { composeWallpaper } from "../composition/wallpaper";
 import { defineFace } from "../defineFace";
 import type { FaceInput } from "../FaceInput";
-import { BLACK, darkenColour, WHITE, withAlpha } from "../primitives/colours";
-import { getTimeDigits } from "../primitives/digits";
+import { BLACK, darkenColour, WHITE } from "../primitives/colours";
 import {
+  createCenteredRect,
   createRange,
   createRect,
   getCenter,
-  insetRect,
+  getRectPoint,
   offsetPoint,
   ORIGIN,
   splitIntoColumns,
@@ -43,21 +44,23 @@ const DARK_COLOUR = "#222428";
 const BOARD_COLOUR = "#08090A";
 const GLYPH_COLUMN_COUNT = 6;
 const GLYPH_ROW_COUNT = 7;
-const PANEL_COLUMN_COUNT = 2 * GLYPH_COLUMN_COUNT + 1;
+const GLYPH_PITCH = GLYPH_COLUMN_COUNT + 1;
 
-/** The rows of each digit from the top, as six bits with the highest on the left. */
-const GLYPHS = [
-  [30, 51, 51, 51, 51, 51, 30],
-  [12, 28, 12, 12, 12, 12, 30],
-  [30, 51, 3, 6, 12, 24, 63],
-  [30, 51, 3, 14, 3, 51, 30],
-  [7, 15, 27, 51, 63, 3, 3],
-  [63, 48, 62, 3, 3, 51, 30],
-  [30, 48, 48, 62, 51, 51, 30],
-  [63, 3, 6, 12, 24, 24, 24],
-  [30, 51, 51, 30, 51, 51, 30],
-  [30, 51, 51, 31, 3, 3, 30],
-];
+/** The rows of each digit from the top, with "#" for a lit disc. */
+const GLYPHS: Record<string, string> = {
+  "0": ".####. ##..## ##..## ##..## ##..## ##..## .####.",
+  "1": "..##.. .###.. ..##.. ..##.. ..##.. ..##.. .####.",
+  "2": ".####. ##..## ....## ...##. ..##.. .##... ######",
+  "3": ".####. ##..## ....## ..###. ....## ##..## .####.",
+  "4": "...### ..#### .##.## ##..## ###### ....## ....##",
+  "5": "###### ##.... #####. ....## ....## ##..## .####.",
+  "6": ".####. ##.... ##.... #####. ##..## ##..## .####.",
+  "7": "###### ....## ...##. ..##.. .##... .##... .##...",
+  "8": ".####. ##..## ##..## .####. ##..## ##..## .####.",
+  "9": ".####. ##..## ##..## .##### ....## ....## .####.",
+};
+/** Moves a one-digit hour towards the centre, in whole discs. */
+const ONE_DIGIT_SHIFT = 3;
 
 /** Both panels lie on one grid of discs. */
 const PLANS: PanelPlans = {
@@ -83,15 +86,13 @@ const PLANS: PanelPlans = {
   },
 };
 
-/** Returns one row of `digits` as "1" for a lit disc and "0" for a dark one. */
-function getRowPattern(digits: string[], rowIndex: number): string {
+/** Returns one row of `digits`, with a dark disc between them. */
+function getRowPattern(digits: string, rowIndex: number): string {
+  const start = rowIndex * GLYPH_PITCH;
   return digits
-    .map((digit) =>
-      (digit === " " ? 0 : GLYPHS[Number(digit)][rowIndex])
-        .toString(2)
-        .padStart(GLYPH_COLUMN_COUNT, "0"),
-    )
-    .join("0");
+    .split("")
+    .map((digit) => GLYPHS[digit].slice(start, start + GLYPH_COLUMN_COUNT))
+    .join(".");
 }
 
 /** Flat discs, each with a pivot on its diagonal and a notch where it meets its magnet. */
@@ -114,9 +115,9 @@ function drawDiscs(
   ];
 }
 
-function listDiscCenters(pattern: string, strip: Rect, bit: string): Point[] {
+function listDiscCenters(pattern: string, strip: Rect, mark: string): Point[] {
   return splitIntoColumns(strip, pattern.length)
-    .filter((_, index) => pattern[index] === bit)
+    .filter((_, index) => pattern[index] === mark)
     .map(getCenter);
 }
 
@@ -124,12 +125,12 @@ function drawStrip(pattern: string, strip: Rect): SceneNode[] {
   return [
     fillRect(strip, BOARD_COLOUR),
     ...drawDiscs(
-      listDiscCenters(pattern, strip, "0"),
+      listDiscCenters(pattern, strip, "."),
       strip.height,
       DARK_COLOUR,
     ),
     ...drawDiscs(
-      listDiscCenters(pattern, strip, "1"),
+      listDiscCenters(pattern, strip, "#"),
       strip.height,
       LIT_COLOUR,
     ),
@@ -150,12 +151,8 @@ function listBoardCenters(bounds: Rect, anchor: Point, pitch: number): Point[] {
 }
 
 function drawBoard(stage: PanelStage): SceneNode[] {
-  const { bounds, panels, display, shape } = stage;
+  const { bounds, panels, shape } = stage;
   const pitch = panels[0].height / GLYPH_ROW_COUNT;
-  const colon =
-    panels[0].y === panels[1].y
-      ? [-1, 1].map((side) => offsetPoint(getCenter(display), 0, side * pitch))
-      : [];
   const plate = getCaptionBand(stage, shape === "square" ? 4 : 7);
   return [
     fillRect(bounds, BOARD_COLOUR),
@@ -164,7 +161,6 @@ function drawBoard(stage: PanelStage): SceneNode[] {
       pitch,
       DARK_COLOUR,
     ),
-    ...drawDiscs(colon, pitch, LIT_COLOUR),
     fillRect(plate, createVerticalGradient(plate, ["#D9DCDF", "#A4A9AF"]), 0, [
       createShadow(BLACK, 5),
     ]),
@@ -177,77 +173,109 @@ function drawBoard(stage: PanelStage): SceneNode[] {
   ];
 }
 
-/** A row of discs is one sprite. The desk clock has no layer budget, so there each digit turns alone. */
-function createStrips(input: FaceInput, stage: PanelStage): Layer[] {
-  const digits = getTimeDigits(input);
-  const groupSize = input.canAnimate ? 1 : 2;
-  const pitch = stage.panels[0].width / PANEL_COLUMN_COUNT;
-  return createRange(digits.length / groupSize).flatMap((groupIndex) => {
-    const first = groupIndex * groupSize;
-    const origin = offsetPoint(
-      stage.panels[Math.floor(first / 2)],
-      (first % 2) * (GLYPH_COLUMN_COUNT + 1) * pitch,
-      0,
-    );
-    return createRange(GLYPH_ROW_COUNT).map((rowIndex) => {
-      const pattern = getRowPattern(
-        digits.slice(first, first + groupSize),
-        rowIndex,
-      );
-      const frame = createRect(
-        origin.x,
-        origin.y + rowIndex * pitch,
-        pattern.length * pitch,
-        pitch,
-      );
-      return stage.createSprite(
-        `row-${pattern}`,
-        frame,
-        (strip) => drawStrip(pattern, strip),
-        {
-          motion: {
-            type: "flip",
-            id: `row-${first}-${rowIndex}`,
-            delayMs: 90 * first + 55 * rowIndex,
-          },
+/** A row of discs is one sprite. `digitIndex` is that of the first of `digits`, from 0 to 3. */
+function createStrips(
+  stage: PanelStage,
+  digits: string,
+  digitIndex: number,
+  columnShift: number,
+): Layer[] {
+  const panel = stage.panels[Math.floor(digitIndex / 2)];
+  const pitch = panel.height / GLYPH_ROW_COUNT;
+  const x = panel.x + ((digitIndex % 2) * GLYPH_PITCH + columnShift) * pitch;
+  return createRange(GLYPH_ROW_COUNT).map((rowIndex) => {
+    const pattern = getRowPattern(digits, rowIndex);
+    return stage.createSprite(
+      pattern,
+      createRect(x, panel.y + rowIndex * pitch, pattern.length * pitch, pitch),
+      (strip) => drawStrip(pattern, strip),
+      {
+        motion: {
+          type: "flip",
+          id: `row-${digitIndex}-${rowIndex}`,
+          delayMs: 90 * digitIndex + 55 * rowIndex,
         },
-      );
-    });
+      },
+    );
   });
+}
+
+/** The desk clock has no layer budget, so there each digit turns alone. */
+function createPanelLayers(
+  stage: PanelStage,
+  digits: string,
+  panelIndex: number,
+  columnShift: number,
+  canAnimate: boolean,
+): Layer[] {
+  const firstIndex = 2 * panelIndex + 2 - digits.length;
+  return (canAnimate ? digits.split("") : [digits]).flatMap((group, index) =>
+    createStrips(stage, group, firstIndex + index, columnShift),
+  );
+}
+
+const getHourLayers = memoizeLatest(createPanelLayers);
+
+function createColon(stage: PanelStage, columnShift: number): Layer {
+  const pitch = stage.display.height / GLYPH_ROW_COUNT;
+  const center = offsetPoint(getCenter(stage.display), columnShift * pitch, 0);
+  return stage.createSprite(
+    "colon",
+    createCenteredRect(center, pitch, 3 * pitch),
+    (frame) =>
+      drawDiscs(
+        [1 / 6, 5 / 6].map((fractionY) => getRectPoint(frame, 0.5, fractionY)),
+        pitch,
+        LIT_COLOUR,
+      ),
+  );
 }
 
 function composeColour(input: FaceInput, size: Size): Composition {
   const stage = createPanelStage(PLANS, size);
+  const { hours, minutes, period } = getTimeParts(
+    input.localDateTime,
+    input.hour24,
+  );
+  const isOneRow = stage.panels[0].y === stage.panels[1].y;
+  const hourShift = hours.length === 1 ? -ONE_DIGIT_SHIFT : 0;
   const caption = composePanelCaption(
     input,
     stage,
     { font: FONT, size: 11, colour: "#101214", letterSpacing: 0.6 },
-    getTimeParts(input.localDateTime, input.hour24).period,
+    period,
   );
   return {
     ...caption,
     layers: [
       stage.createBackground("board", () => drawBoard(stage)),
-      ...createStrips(input, stage),
+      ...getHourLayers(stage, hours, 0, hourShift, input.canAnimate),
+      ...(isOneRow ? [createColon(stage, hourShift)] : []),
+      ...createPanelLayers(
+        stage,
+        minutes,
+        1,
+        isOneRow ? hourShift : 0,
+        input.canAnimate,
+      ),
       ...caption.layers,
     ],
   };
 }
 
 function drawLockCard(card: Rect, digits: string): SceneNode[] {
-  return splitIntoRows(insetRect(card, 3, 7), GLYPH_ROW_COUNT).flatMap(
-    (strip, rowIndex) => {
-      const pattern = getRowPattern([...digits.padStart(2)], rowIndex);
-      return ["0", "1"]
-        .filter((bit) => pattern.includes(bit))
-        .map((bit) =>
-          drawDots(
-            listDiscCenters(pattern, strip, bit),
-            bit === "1" ? WHITE : withAlpha(WHITE, 0.14),
-            bit === "1" ? 5.6 : 4,
-          ),
-        );
-    },
+  const pitch = 5.1;
+  const area = createCenteredRect(
+    getCenter(card),
+    (digits.length * GLYPH_PITCH - 1) * pitch,
+    46,
+  );
+  return splitIntoRows(area, GLYPH_ROW_COUNT).map((strip, rowIndex) =>
+    drawDots(
+      listDiscCenters(getRowPattern(digits, rowIndex), strip, "#"),
+      WHITE,
+      5.6,
+    ),
   );
 }
 

@@ -55,6 +55,12 @@ const PLANS: PanelPlans = {
     minutes: [88, 49],
     caption: [18, 147, 134, 15],
   },
+  large: {
+    hours: [10, 40, 72, 74],
+    minutes: [88, 40],
+    caption: [18, 137, 134, 11],
+    week: [15, 150, 140, 16],
+  },
   wide: {
     hours: [64, 42, 114, 90],
     minutes: [186, 42],

@@ -55,6 +55,13 @@ const PLANS: PanelPlans = {
     caption: [18, 146, 134, 15],
     accessory: [132, -18, 40, 40],
   },
+  large: {
+    hours: [9, 12, 72, 108],
+    minutes: [89, 15],
+    caption: [18, 133, 134, 11],
+    week: [15, 148, 140, 16],
+    accessory: [132, -22, 40, 40],
+  },
   wide: {
     hours: [72, 9, 104, 130],
     minutes: [188, 10],

@@ -50,6 +50,12 @@ const PLANS: PanelPlans = {
     minutes: [88, 18],
     caption: [18, 145, 134, 15],
   },
+  large: {
+    hours: [10, 7, 72, 114],
+    minutes: [88, 7],
+    caption: [18, 134, 134, 11],
+    week: [15, 149, 140, 16],
+  },
   wide: {
     hours: [60, 9, 118, 128],
     minutes: [186, 9],

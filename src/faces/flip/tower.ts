@@ -1,11 +1,11 @@
-/** Tower: the hours above the minutes on a steel post, against an open sky. */
+/** Tower: the hours above the minutes on a steel post, lamplit against the dusk. */
 import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
+  createCenteredRect,
   createPoint,
   createRange,
   createRect,
-  getBottom,
   getCenter,
   getRectPoint,
   getRight,
@@ -13,16 +13,17 @@ import {
   listCorners,
   offsetPoint,
   offsetRect,
-  splitIntoColumns,
 } from "../primitives/geometry";
 import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
-import { createRulingPath, drawDots } from "../primitives/grids";
+import { drawDots } from "../primitives/grids";
 import {
-  createDropShadows,
+  createGlow,
   drawBevel,
+  drawGlassReflection,
+  drawInnerShadow,
   drawLightPool,
 } from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
@@ -31,16 +32,16 @@ import {
   fillRect,
   rotateNodes,
   strokePath,
-  translateNodes,
 } from "../primitives/nodes";
 import {
+  createEllipsePath,
   createLinePath,
+  createPolygonPath,
   createRectPath,
   createSectorPath,
   formatPath,
 } from "../primitives/paths";
-import { createRandom } from "../primitives/random";
-import type { Colour, Point, Rect, SceneNode } from "../scene";
+import type { Point, Rect, SceneNode } from "../scene";
 import type { CardContent } from "./parts/defineFlipFace";
 import { defineFlipFace, getHingeFrame } from "./parts/defineFlipFace";
 import {
@@ -51,122 +52,39 @@ import {
   splitLockCard,
 } from "./parts/flaps";
 import { drawLockNumerals, drawNumerals } from "./parts/numerals";
+import { drawCables, drawSky } from "./parts/towerSky";
 
 const FONT = "Inter-Bold";
+const LAMPLIGHT = "#FFE3AE";
+/** The offset from the front of the housing to its back, as seen from below and to the left. */
+const DEPTH = { x: -7, y: 4 };
 const SIGN_COLOUR = "#C8321E";
 
 const PLANS: PanelPlans = {
   square: {
-    hours: [74, 15, 83, 65],
-    minutes: [74, 89],
-    caption: [12, 57, 46, 56],
+    hours: [79, 23, 79, 61],
+    minutes: [79, 92],
+    caption: [11, 52, 45, 56],
   },
   wide: {
-    hours: [70, 12, 124, 69],
-    minutes: [70, 88],
+    hours: [78, 23, 116, 62],
+    minutes: [78, 93],
     caption: [222, 36, 100, 60],
   },
   tall: {
-    hours: [24, 34, 122, 102],
-    minutes: [24, 146],
+    hours: [30, 40, 118, 99],
+    minutes: [30, 148],
     caption: [22, 270, 120, 18],
   },
   banner: {
-    hours: [120, 5, 96, 57],
-    minutes: [120, 67],
+    hours: [124, 17, 90, 48],
+    minutes: [124, 71],
     caption: [246, 26, 120, 70],
   },
 };
 
 function createOutline(card: Rect): string {
   return createRectPath(card, 3);
-}
-
-function drawCloud(base: Point, scale: number): SceneNode {
-  const box = createRect(-40, -26, 80, 26);
-  return translateNodes(
-    base,
-    [
-      fillPath(
-        "M-40 0a9 9 0 0 1 9-9a12 12 0 0 1 16-8a15 15 0 0 1 28 1a10 10 0 0 1 15 7a9 9 0 0 1 12 9Z",
-        createVerticalGradient(box, ["#FFFFFFF2", "#E3F0FA99"]),
-      ),
-    ],
-    scale,
-  );
-}
-
-function drawSkyline(
-  bounds: Rect,
-  maxHeight: number,
-  colour: Colour,
-  seed: number,
-): SceneNode[] {
-  const random = createRandom(seed);
-  const blocks = splitIntoColumns(bounds, Math.round(bounds.width / 15)).map(
-    (column) => {
-      const height = maxHeight * random(0.35, 1);
-      return createRect(
-        column.x,
-        getBottom(bounds) - height,
-        column.width + 0.3,
-        height,
-      );
-    },
-  );
-  const roofs = blocks
-    .filter((_, index) => index % 3 === 1)
-    .map((block) => formatPath`M${block.x + 3} ${block.y}v-3h4l.5-7 .5 7h4v3Z`);
-  return [
-    fillPath(
-      blocks.map((block) => createRectPath(block)).join("") + roofs.join(""),
-      colour,
-    ),
-    strokePath(
-      blocks
-        .map((block) =>
-          createRulingPath(insetRect(block, 3, 3), 4, "horizontal"),
-        )
-        .join(""),
-      "#FFFFFF55",
-      1.4,
-      { dash: [1.8, 1.8] },
-    ),
-  ];
-}
-
-function drawSky(bounds: Rect, skylineHeight: number): SceneNode[] {
-  return [
-    fillRect(
-      bounds,
-      createVerticalGradient(bounds, ["#2476CC", [0.6, "#8CC6F0"], "#F3EBD8"]),
-    ),
-    drawLightPool(
-      offsetPoint(getRectPoint(bounds, 0.06, 1), 0, -skylineHeight * 1.5),
-      skylineHeight * 2.2,
-      "#FFF6D6",
-      0.8,
-    ),
-    drawCloud(
-      offsetPoint(getRectPoint(bounds, 0.1, 1), 0, -skylineHeight * 2.7),
-      0.8,
-    ),
-    drawCloud(
-      offsetPoint(getRectPoint(bounds, 0.94, 1), 0, -skylineHeight * 1.2),
-      1.2,
-    ),
-    drawCloud(
-      offsetPoint(getRectPoint(bounds, 0.05, 1), 0, -skylineHeight * 0.7),
-      1.1,
-    ),
-    ...drawSkyline(bounds, skylineHeight, "#9BBAD6", 2),
-    ...drawSkyline(
-      offsetRect(insetRect(bounds, -5, 0), 0, 4),
-      skylineHeight * 0.62,
-      "#5C84AC",
-      5,
-    ),
-  ];
 }
 
 /** Two legs braced by a zigzag lattice. */
@@ -182,13 +100,13 @@ function drawPost(post: Rect): SceneNode[] {
     createRect(x - 2, post.y, 4, post.height),
   );
   return [
-    strokePath(createLinePath(...braces), "#46505B", 2),
+    strokePath(createLinePath(...braces), "#252B42", 2),
     ...legs.map((leg) =>
       fillRect(
         leg,
         createRodGradient(
           leg,
-          { ...METALS.steel, shade: "#3C444E" },
+          { highlight: "#FFCFA0", base: "#6A6C88", shade: "#1C2038" },
           "vertical",
         ),
       ),
@@ -196,40 +114,87 @@ function drawPost(post: Rect): SceneNode[] {
   ];
 }
 
-/** Two sagging cables that leave each side of the post at `anchor`, with birds on the upper one. */
-function drawCables(anchor: Point, span: number): SceneNode[] {
-  const sag = 18;
-  const cables = [-1, 1].flatMap((side) =>
-    [0, 7].map(
-      (drop) =>
-        formatPath`M${anchor.x} ${anchor.y + drop}q${(side * span) / 2} ${2 * sag} ${side * span} 0`,
-    ),
-  );
-  const birds = [-0.36, -0.42, 0.5, 0.56, 0.7].map((fraction) => {
-    const perch = offsetPoint(
-      anchor,
-      span * fraction,
-      4 * sag * Math.abs(fraction) * (1 - Math.abs(fraction)),
-    );
-    return formatPath`M${perch}l-3.4 3 1.2-4q0-3 2.2-4a1.5 1.5 0 0 1 3-.6l1.4.5-1.4.6q.6 3.5-3 4.5Z`;
-  });
-  return [
-    strokePath(cables.join(""), "#28364A", 0.5),
-    fillPath(birds.join(""), "#1E2A3A"),
-  ];
-}
-
 function drawSignArm(arm: Rect, direction: number): SceneNode[] {
   const createArm = (rect: Rect) =>
     formatPath`M${rect}H${getRight(rect)}l${direction > 0 ? rect.height * 0.3 : 0} ${rect.height / 2}L${getRectPoint(rect, 1, 1)}H${rect.x}Z`;
+  const outline = createArm(arm);
   return [
     fillPath(
-      createArm(arm),
-      createVerticalGradient(arm, [SIGN_COLOUR, "#A32413"]),
-      createDropShadows(1.4, 0.35),
+      createArm(offsetRect(arm, -1.8, 1.2)),
+      createVerticalGradient(arm, ["#FF9A66", "#6E1410"]),
     ),
-    strokePath(createArm(insetRect(arm, 2)), WHITE, 0.9),
+    fillPath(outline, createDiagonalGradient(arm, ["#D23A22", "#85150F"])),
+    strokePath(createArm(insetRect(arm, 2)), "#FFF1DC", 0.9),
+    drawGlassReflection(outline, arm, 0.14),
+    drawBevel(outline, arm, 0.8, 0.5),
   ];
+}
+
+/** A riveted steel box, whose left side catches the sunset. */
+function drawHousing(housing: Rect): SceneNode[] {
+  const [topLeft, , bottomRight, bottomLeft] = listCorners(housing);
+  const toBack = (corner: Point) => offsetPoint(corner, DEPTH.x, DEPTH.y);
+  const louvres = createRange(Math.floor(housing.height / 5) - 5).map(
+    (index) =>
+      formatPath`M${offsetPoint(topLeft, -1.6, 15 + index * 5)}l-3.8 2.2`,
+  );
+  return [
+    fillPath(
+      createPolygonPath([
+        bottomLeft,
+        bottomRight,
+        toBack(bottomRight),
+        toBack(bottomLeft),
+      ]),
+      "#0D0F1E",
+    ),
+    fillPath(
+      createPolygonPath([
+        topLeft,
+        bottomLeft,
+        toBack(bottomLeft),
+        toBack(topLeft),
+      ]),
+      createVerticalGradient(housing, ["#6B6590", [0.6, "#D08E78"], "#F6B57C"]),
+    ),
+    strokePath(louvres.join(""), "#2A1E34A0", 1.1),
+    fillRect(
+      housing,
+      createVerticalGradient(housing, ["#77705F", [0.2, "#3A3E4E"], "#171A2B"]),
+      0.8,
+    ),
+    drawBevel(createRectPath(insetRect(housing, 0.5), 0.8), housing, 1, 0.7),
+    drawDots(listCorners(insetRect(housing, 2.8)), "#C9C2B4", 1.9),
+  ];
+}
+
+/** Two shaded lamps on goosenecks above `housing`. */
+function drawLamps(housing: Rect): SceneNode[] {
+  return [0.26, 0.74].flatMap((fractionX) => {
+    const bulb = offsetPoint(getRectPoint(housing, fractionX, 0), 0, -2);
+    const shade = createCenteredRect(bulb, 20, 12);
+    return [
+      strokePath(
+        formatPath`M${offsetPoint(bulb, -8, 3)}v-8q0-5 4-5t4 4`,
+        "#141829",
+        1.3,
+      ),
+      drawLightPool(offsetPoint(bulb, 0, 3), 20, LAMPLIGHT, 0.75),
+      fillPath(
+        formatPath`M${offsetPoint(bulb, -10, 0)}q2-6.5 10-6.5t10 6.5Z`,
+        createRodGradient(
+          shade,
+          { highlight: "#8FC4AE", base: "#24604F", shade: "#0E2A28" },
+          "vertical",
+        ),
+      ),
+      fillPath(
+        createEllipsePath(bulb, 10, 1.7),
+        "#FFF8E2",
+        createGlow(LAMPLIGHT, 4, 1),
+      ),
+    ];
+  });
 }
 
 function drawBackground(stage: PanelStage): SceneNode[] {
@@ -257,32 +222,29 @@ function drawBackground(stage: PanelStage): SceneNode[] {
       240,
     ),
     ...drawPost(post),
-    ...brackets.map((bracket) => strokePath(bracket, "#3C444E", 3.4)),
+    ...brackets.map((bracket) => strokePath(bracket, "#1C2038", 3.4)),
     ...drawSignArm(insetRect(caption, -4, -5), shape === "square" ? 0 : 1),
-    fillRect(
-      housing,
-      createDiagonalGradient(housing, ["#5A6571", "#232931"]),
-      6,
-      createDropShadows(2, 0.35),
-    ),
-    drawBevel(createRectPath(insetRect(housing, 0.6), 5.5), housing, 1.2, 0.6),
-    drawDots(listCorners(insetRect(housing, 3.2)), "#C9D0D7", 2),
+    ...drawHousing(housing),
+    ...drawLamps(housing),
     ...panels.flatMap((card) =>
-      drawFallenCards(card, createOutline, "#D5D9DD").slice(1),
+      drawFallenCards(card, createOutline, "#B9B2AC").slice(1),
     ),
   ];
 }
 
-function drawCard(card: Rect, { digits }: CardContent): SceneNode[] {
+function drawCard(card: Rect, { digits, index }: CardContent): SceneNode[] {
+  // The lamps' light fades down the two cards.
+  const paper = index === 0 ? ["#FFF6DA", "#EFE0C4"] : ["#EADCC6", "#BDB8C2"];
   return [
-    fillPath(createOutline(card), "#FBFCFD"),
+    fillPath(createOutline(card), createVerticalGradient(card, paper)),
     drawNumerals(card, digits, {
       font: FONT,
       fill: "#12161C",
       heightFraction: 0.7,
       widthFraction: 0.86,
     }),
-    drawFlapShading(createOutline(card), card, "#39424D"),
+    drawFlapShading(createOutline(card), card, "#2A2638", 0.2),
+    drawInnerShadow(createOutline(card), card, 1.4),
   ];
 }
 
@@ -305,7 +267,8 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
     ...drawSky(bounds, 64),
     ...drawCables(createPoint(141, 316), 200),
     ...drawPost(createRect(130, 214, 22, bounds.height)),
-    fillRect(createRect(125, 210, 32, 6), "#3C444E", 1.5),
+    fillRect(createRect(125, 210, 32, 6), "#1C2038", 1.5),
+    drawLightPool(lamp, 30, "#FF5A3C", 0.7),
     fillPath(
       createSectorPath(offsetPoint(lamp, 0, 4), 0, 9, -90, 90),
       SIGN_COLOUR,
@@ -322,7 +285,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 }
 
 export const towerFace = defineFlipFace({
-  backgroundColour: "#2F6FB5",
+  backgroundColour: "#22366F",
   plans: PLANS,
   caption: { font: FONT, size: 11, colour: WHITE, letterSpacing: 0.4 },
   drawBackground,

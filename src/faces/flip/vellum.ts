@@ -46,6 +46,12 @@ const PLANS: PanelPlans = {
     minutes: [87, 26],
     caption: [18, 144, 134, 14],
   },
+  large: {
+    hours: [9, 14, 74, 104],
+    minutes: [87, 14],
+    caption: [18, 135, 134, 11],
+    week: [15, 150, 140, 16],
+  },
   wide: {
     hours: [48, 11, 130, 122],
     minutes: [186, 11],

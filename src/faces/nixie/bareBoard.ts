@@ -195,6 +195,6 @@ export const bareBoardFace = defineNixieFace({
   },
   tubeArt: TUBE_ART,
   drawBackground,
-  drawLockTube,
+  lock: { drawLockTube },
   drawWallpaper,
 });

@@ -216,12 +216,14 @@ export const bellJarFace = defineNixieFace({
       ),
     ],
   },
-  drawLockTube: (tube, digit, index) => [
-    drawLockCathode(
-      digit,
-      offsetRect(getLockCathodeBox(tube), index % 2 === 0 ? 5 : -5, 0),
-    ),
-  ],
-  drawLockSurround,
+  lock: {
+    drawLockTube: (tube, digit, index) => [
+      drawLockCathode(
+        digit,
+        offsetRect(getLockCathodeBox(tube), index % 2 === 0 ? 5 : -5, 0),
+      ),
+    ],
+    drawLockSurround,
+  },
   drawWallpaper,
 });

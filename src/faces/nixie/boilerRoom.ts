@@ -215,28 +215,30 @@ export const boilerRoomFace = defineNixieFace({
   },
   tubeArt: TUBE_ART,
   drawBackground,
-  drawLockTube: (tube, digit) => [
-    strokePath(createCagePath(tube), withAlpha(WHITE, 0.5), 1.8),
-    strokePath(
-      formatPath`M30 ${tube.height - 7}v8M0 ${tube.height - 8}H60`,
-      WHITE,
-      4.5,
-    ),
-    drawLockCathode(
-      digit,
-      offsetRect(insetRect(getLockCathodeBox(tube), 2, 2), 0, -2),
-    ),
-  ],
-  drawLockSurround: (display) => [
-    fillRect(
-      createBand(
-        insetRect(display, -2, 0),
-        getBottom(display),
-        getBottom(display) + 2.6,
+  lock: {
+    drawLockTube: (tube, digit) => [
+      strokePath(createCagePath(tube), withAlpha(WHITE, 0.5), 1.8),
+      strokePath(
+        formatPath`M30 ${tube.height - 7}v8M0 ${tube.height - 8}H60`,
+        WHITE,
+        4.5,
       ),
-      WHITE,
-      1.3,
-    ),
-  ],
+      drawLockCathode(
+        digit,
+        offsetRect(insetRect(getLockCathodeBox(tube), 2, 2), 0, -2),
+      ),
+    ],
+    drawLockSurround: (display) => [
+      fillRect(
+        createBand(
+          insetRect(display, -2, 0),
+          getBottom(display),
+          getBottom(display) + 2.6,
+        ),
+        WHITE,
+        1.3,
+      ),
+    ],
+  },
   drawWallpaper,
 });

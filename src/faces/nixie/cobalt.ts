@@ -58,9 +58,9 @@ const PLANS: PanelPlans = {
     caption: [18, 151, 134, 13],
   },
   wide: {
-    hours: [50, 6, 114, 127],
+    hours: [50, 6, 114, 119],
     minutes: [200, 6],
-    caption: [70, 155, 224, 12],
+    caption: [70, 152, 224, 12],
   },
   tall: {
     hours: [36, 10, 98, 130],
@@ -68,7 +68,7 @@ const PLANS: PanelPlans = {
     caption: [18, 319, 134, 13],
   },
   banner: {
-    hours: [62, 4, 92, 105],
+    hours: [62, 4, 92, 101],
     minutes: [180, 4],
     caption: [350, 22, 112, 80],
   },
@@ -145,9 +145,9 @@ function drawSlab(row: Rect, overhang: number): SceneNode[] {
   return [
     drawSpill(
       createCenteredRect(
-        offsetPoint(getCenter(lampStrip), 0, 4),
+        offsetPoint(getCenter(lampStrip), 0, 1),
         front.width * 1.5,
-        26,
+        17,
       ),
       LAMP_COLOUR,
       0.9,
@@ -241,6 +241,6 @@ export const cobaltFace = defineNixieFace({
   },
   tubeArt: TUBE_ART,
   drawBackground,
-  drawLockTube,
+  lock: { drawLockTube },
   drawWallpaper,
 });

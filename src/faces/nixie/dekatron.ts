@@ -2,7 +2,6 @@
 import { padTwoDigits, toHour12 } from "../../core/time/formatting";
 import type { PanelPlans } from "../composition/panelStage";
 import type { FaceInput } from "../FaceInput";
-import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
   createPoint,
@@ -45,14 +44,10 @@ import { drawDialLabels } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
 import type { Layer, Point, Rect, SceneNode } from "../scene";
 import type { GlowColours } from "./parts/cathodes";
-import {
-  drawGlowingPath,
-  drawLitCathode,
-  drawLockCathode,
-  drawUnlitCathodes,
-} from "./parts/cathodes";
+import { drawGlowingPath, drawLitCathode } from "./parts/cathodes";
 import type { NixieStage, TubeArt } from "./parts/defineNixieFace";
 import { defineNixieFace } from "./parts/defineNixieFace";
+import { composeDekatronLock } from "./parts/dekatronLock";
 
 const FONT = "BarlowCondensed-SemiBold";
 const GLOW: GlowColours = {
@@ -60,6 +55,7 @@ const GLOW: GlowColours = {
   sheath: "#FF8AD8",
   halo: "#C62BFF",
 };
+const IVORY_STOPS = ["#FBF5E4", "#CFC4A8"];
 /** The radius of a bezel in the units that a counter is drawn in. */
 const COUNTER_RADIUS = 70;
 const PIN_RADIUS = 46;
@@ -69,6 +65,11 @@ const READOUT_WIDTH = 68;
 /** The panels are the readouts, each at the centre of its counter. */
 const PLANS: PanelPlans = {
   square: {
+    hours: [26, 31, 53, 43],
+    minutes: [91, 96],
+    caption: [7, 108, 60, 53],
+  },
+  large: {
     hours: [29.5, 34, 44, 35],
     minutes: [96.5, 101],
     caption: [8, 106, 60, 54],
@@ -95,7 +96,7 @@ function getBox(tube: Rect): Rect {
 }
 
 const TUBE_ART: TubeArt = {
-  drawRear: (tube) => [drawUnlitCathodes(getBox(tube))],
+  drawRear: () => [],
   drawLit: (tube, digit) => drawLitCathode(digit, getBox(tube), GLOW, 6.8),
 };
 
@@ -105,14 +106,14 @@ function listPins(pinCount: number): Point[] {
   );
 }
 
-/** A counter centred on the origin. */
-function drawCounter(labels: string[], pinCount: number): SceneNode[] {
+/** The ivory scale around a counter. */
+function drawScale(labels: string[]): SceneNode[] {
   const bezel = createCenteredRect(ORIGIN, 2 * COUNTER_RADIUS);
   return [
     fillCircle(
       ORIGIN,
       COUNTER_RADIUS,
-      createDiagonalGradient(bezel, ["#FBF5E4", "#CFC4A8"]),
+      createDiagonalGradient(bezel, IVORY_STOPS),
       createDropShadows(4, 0.6),
     ),
     ...drawBezel(ORIGIN, COUNTER_RADIUS + 1, 2.6, METALS.chrome),
@@ -128,6 +129,25 @@ function drawCounter(labels: string[], pinCount: number): SceneNode[] {
       "#A0308A",
       1.6,
     ),
+  ];
+}
+
+/** Takes the place of the scale on a small widget, where its numbers could not be read. */
+function drawNarrowScale(): SceneNode[] {
+  return [
+    fillCircle(
+      ORIGIN,
+      58.5,
+      createDiagonalGradient(createCenteredRect(ORIGIN, 117), IVORY_STOPS),
+      createDropShadows(4, 0.6),
+    ),
+    strokePath(createTickPath(ORIGIN, 54, 58.5, { count: 12 }), "#1B1720", 1.6),
+  ];
+}
+
+/** The end of a counting tube, centred on the origin. */
+function drawTube(pinCount: number): SceneNode[] {
+  return [
     fillCircle(
       ORIGIN,
       53,
@@ -227,9 +247,14 @@ function drawBackground({
   caption,
   display,
   shape,
+  isLarge,
 }: NixieStage): SceneNode[] {
   const hourLabels = createRange(12).map((index) => String(toHour12(index)));
   const minuteLabels = createRange(12).map((index) => padTwoDigits(index * 5));
+  const drawCounter = (labels: string[], pinCount: number) => [
+    ...(shape === "square" && !isLarge ? drawNarrowScale() : drawScale(labels)),
+    ...drawTube(pinCount),
+  ];
   const screws =
     shape === "square"
       ? [createPoint(152, 18)]
@@ -277,7 +302,8 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
     translateNodes(
       createPoint(100, 296),
       [
-        ...drawCounter([], 30),
+        ...drawScale([]),
+        ...drawTube(30),
         drawLightPool(ORIGIN, 52, GLOW.halo, 0.4),
         fillCircle(ORIGIN, 22, createTurnedGradient(ORIGIN, METALS.gunmetal)),
         ...glows,
@@ -288,27 +314,11 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
   ];
 }
 
-/** Each digit carries half of its counter's ring of pins. */
-function drawLockTube(tube: Rect, digit: string, index: number): SceneNode[] {
-  const side = index % 2 === 0 ? -1 : 1;
-  const center = createPoint(30 - side * 32, tube.height / 2);
-  const pins = createRange(12).map((step) => {
-    const { x, y } = getPolarPoint(ORIGIN, 1, side * (7.5 + step * 15));
-    return offsetPoint(center, x * 61, y * tube.height * 0.5);
-  });
-  return [
-    drawDots(pins, withAlpha(WHITE, 0.75), 4),
-    drawLockCathode(
-      digit,
-      createCenteredRect(offsetPoint(center, side * 21, 0), 28, 50),
-    ),
-  ];
-}
-
 export const dekatronFace = defineNixieFace({
   backgroundColour: "#2B3547",
   plans: PLANS,
   gapFraction: 0.02,
+  isHourCentered: true,
   caption: {
     font: FONT,
     size: 12,
@@ -319,6 +329,6 @@ export const dekatronFace = defineNixieFace({
   tubeArt: TUBE_ART,
   drawBackground,
   createIndicators,
-  drawLockTube,
+  lock: composeDekatronLock,
   drawWallpaper,
 });

@@ -58,6 +58,12 @@ const PLANS: PanelPlans = {
     minutes: [91, 28],
     caption: [18, 140, 134, 15],
   },
+  large: {
+    hours: [7, 11, 73, 110],
+    minutes: [91, 11],
+    caption: [18, 133, 134, 11],
+    week: [15, 148, 140, 16],
+  },
   wide: {
     hours: [26, 12, 148, 120],
     minutes: [192, 12],
@@ -303,6 +309,6 @@ export const edgeLitFace = defineNixieFace({
   },
   tubeArt: TUBE_ART,
   drawBackground,
-  drawLockTube,
+  lock: { drawLockTube },
   drawWallpaper,
 });

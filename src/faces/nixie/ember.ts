@@ -65,6 +65,12 @@ const PLANS: PanelPlans = {
     minutes: [89, 24],
     caption: [22, 136, 126, 15],
   },
+  large: {
+    hours: [10, 5, 71, 106],
+    minutes: [89, 5],
+    caption: [22, 123, 126, 11],
+    week: [15, 138, 140, 16],
+  },
   wide: {
     hours: [38, 5, 130, 130],
     minutes: [196, 5],
@@ -180,7 +186,12 @@ function drawWalnutBase(row: Rect, height: number): SceneNode[] {
 
 function drawBackground(stage: NixieStage): SceneNode[] {
   const { bounds, rows, shape } = stage;
-  const baseHeight = { square: 38, wide: 30, tall: 32, banner: 16 }[shape];
+  const baseHeight = {
+    square: stage.isLarge ? 50 : 38,
+    wide: 30,
+    tall: 32,
+    banner: 16,
+  }[shape];
   return [
     ...drawRoom(bounds, createBand(bounds, bounds.y, getBottom(stage.display))),
     ...rows.flatMap((row, index) =>
@@ -246,6 +257,6 @@ export const emberFace = defineNixieFace({
   },
   tubeArt: TUBE_ART,
   drawBackground,
-  drawLockTube,
+  lock: { drawLockTube },
   drawWallpaper,
 });

@@ -48,6 +48,12 @@ const PLANS: PanelPlans = {
     minutes: [89, 48],
     caption: [18, 143, 134, 15],
   },
+  large: {
+    hours: [19, 28, 62, 64],
+    minutes: [89, 28],
+    caption: [18, 126, 134, 11],
+    week: [15, 146, 140, 16],
+  },
   wide: {
     hours: [56, 30, 114, 84],
     minutes: [190, 30],
@@ -296,14 +302,16 @@ export const fluoroFace = defineNixieFace({
       insetRect(getBoundingRect(rows.map(getEnvelopeBounds)), -1),
     draw: ({ rows }) => rows.flatMap(drawEnvelopeFront),
   },
-  drawLockTube: (tube, digit) => [
-    strokePath(
-      createRectPath(insetRect(tube, 1), 3),
-      withAlpha(WHITE, 0.45),
-      1.4,
-    ),
-    fillPath(createDigitPath("8", tube, 9), withAlpha(WHITE, 0.12)),
-    fillPath(createDigitPath(digit, tube, 9), WHITE),
-  ],
+  lock: {
+    drawLockTube: (tube, digit) => [
+      strokePath(
+        createRectPath(insetRect(tube, 1), 3),
+        withAlpha(WHITE, 0.45),
+        1.4,
+      ),
+      fillPath(createDigitPath("8", tube, 9), withAlpha(WHITE, 0.12)),
+      fillPath(createDigitPath(digit, tube, 9), WHITE),
+    ],
+  },
   drawWallpaper,
 });

@@ -273,6 +273,6 @@ export const laboratoryFace = defineNixieFace({
       ),
     ],
   },
-  drawLockTube,
+  lock: { drawLockTube },
   drawWallpaper,
 });

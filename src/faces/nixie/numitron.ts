@@ -71,6 +71,12 @@ const PLANS: PanelPlans = {
     minutes: [91, 24],
     caption: [20, 143, 130, 15],
   },
+  large: {
+    hours: [8, 7, 71, 114],
+    minutes: [91, 7],
+    caption: [20, 133, 130, 11],
+    week: [15, 148, 140, 16],
+  },
   wide: {
     hours: [36, 10, 134, 124],
     minutes: [194, 10],
@@ -262,6 +268,6 @@ export const numitronFace = defineNixieFace({
   },
   tubeArt: TUBE_ART,
   drawBackground,
-  drawLockTube,
+  lock: { drawLockTube },
   drawWallpaper,
 });

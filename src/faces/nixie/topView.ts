@@ -12,6 +12,7 @@ import {
   insetRect,
   listCorners,
   offsetPoint,
+  splitIntoColumns,
 } from "../primitives/geometry";
 import {
   createDiagonalGradient,
@@ -31,8 +32,13 @@ import {
   fillPath,
   fillRect,
   strokeCircle,
+  strokePath,
 } from "../primitives/nodes";
-import { createArcPath, createCirclePath } from "../primitives/paths";
+import {
+  createArcPath,
+  createCirclePath,
+  createRectPath,
+} from "../primitives/paths";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Point, Rect, SceneNode } from "../scene";
 import {
@@ -233,9 +239,27 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 function drawLockTube(tube: Rect, digit: string): SceneNode[] {
   const center = getCenter(tube);
   return [
-    fillCircle(center, 31, withAlpha(WHITE, 0.12)),
-    strokeCircle(center, 31, withAlpha(WHITE, 0.8), 2.2),
-    drawLockCathode(digit, createCenteredRect(center, 25, 40), 6),
+    fillCircle(center, 31, withAlpha(WHITE, 0.24)),
+    strokeCircle(center, 31, withAlpha(WHITE, 0.6), 2),
+    drawLockCathode(digit, createCenteredRect(center, 25, 41), 7.5),
+  ];
+}
+
+/** The drilled panel around a row of tubes. The circle has no room for it. */
+function drawLockSurround(display: Rect): SceneNode[] {
+  if (display.width < 2 * display.height) {
+    return [];
+  }
+  const panel = insetRect(display, -4.5, -2);
+  const vents = [0.08, 0.92].flatMap((fractionY) =>
+    splitIntoColumns(insetRect(display, 12, 0), 17).map((column) =>
+      getRectPoint(column, 0.5, fractionY),
+    ),
+  );
+  return [
+    strokePath(createRectPath(panel, 8), WHITE, 1.4),
+    drawDots(vents, withAlpha(WHITE, 0.55), 2.6),
+    drawDots(listCorners(insetRect(panel, 7)), WHITE, 4),
   ];
 }
 
@@ -252,6 +276,10 @@ export const topViewFace = defineNixieFace({
   },
   tubeArt: TUBE_ART,
   drawBackground,
-  drawLockTube,
+  lock: {
+    circleDisplay: { x: 8, y: 8, width: 60, height: 60 },
+    drawLockSurround,
+    drawLockTube,
+  },
   drawWallpaper,
 });

@@ -64,6 +64,12 @@ const PLANS: PanelPlans = {
     minutes: [89, 30],
     caption: [22, 136, 126, 16],
   },
+  large: {
+    hours: [9, 6, 72, 102],
+    minutes: [89, 6],
+    caption: [22, 124, 126, 11],
+    week: [15, 141, 140, 16],
+  },
   wide: {
     hours: [28, 9, 140, 121],
     minutes: [196, 9],
@@ -174,7 +180,8 @@ function drawPlinth(row: Rect, height: number): SceneNode[] {
 function drawBackground(stage: NixieStage): SceneNode[] {
   const { bounds, rows, display, caption, shape } = stage;
   const plaque = insetRect(caption, -7, -1);
-  const plinthHeight = shape === "square" ? 38 : 28;
+  const squarePlinthHeight = stage.isLarge ? 49 : 38;
+  const plinthHeight = shape === "square" ? squarePlinthHeight : 28;
   return [
     ...drawRoom(bounds, getCenter(display)),
     fillRect(
@@ -240,11 +247,13 @@ export const veridianFace = defineNixieFace({
   },
   tubeArt: TUBE_ART,
   drawBackground,
-  drawLockTube: (tube, digit) => [
-    fillPath(createEnvelopePath(tube), withAlpha(WHITE, 0.12)),
-    strokePath(createEnvelopePath(tube), withAlpha(WHITE, 0.6), 2),
-    fillRect(createRect(-1, tube.height - 6, 62, 7), WHITE, 2),
-    drawLockCathode(digit, getLockCathodeBox(tube)),
-  ],
+  lock: {
+    drawLockTube: (tube, digit) => [
+      fillPath(createEnvelopePath(tube), withAlpha(WHITE, 0.12)),
+      strokePath(createEnvelopePath(tube), withAlpha(WHITE, 0.6), 2),
+      fillRect(createRect(-1, tube.height - 6, 62, 7), WHITE, 2),
+      drawLockCathode(digit, getLockCathodeBox(tube)),
+    ],
+  },
   drawWallpaper,
 });

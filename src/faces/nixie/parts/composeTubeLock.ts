@@ -23,8 +23,10 @@ import type { Composition, Rect, SceneNode, Size } from "../../scene";
 import { drawInTubeUnits } from "./tubeUnits";
 
 export interface TubeLockArt {
-  /** `tube` is 60 wide, and 80 to 125 tall. `digit` is a space in an unlit tube. `index` runs from 0 to 3. */
+  /** `tube` is 60 wide, and 60 to 125 tall. `digit` is a space in an unlit tube. `index` runs from 0 to 3. */
   drawLockTube: (tube: Rect, digit: string, index: number) => SceneNode[];
+  /** The box of the four tubes in the circle. Default: one for upright tubes. */
+  circleDisplay?: Rect;
   /** Draws what the tubes share. `display` is their bounding box, in points. */
   drawLockSurround?: (display: Rect) => SceneNode[];
 }
@@ -42,14 +44,18 @@ export function composeTubeLock(
   input: FaceInput,
   size: Size,
   font: FontName,
-  { drawLockTube, drawLockSurround }: TubeLockArt,
+  {
+    drawLockTube,
+    drawLockSurround,
+    circleDisplay = createRect(16, 9, 44, 58),
+  }: TubeLockArt,
 ): Composition {
   const stage = createLockStage(size);
   const isRectangle = isLockRectangle(stage);
   const margin = composeLockMargin(input, stage, font);
   const panels = isRectangle
     ? splitIntoColumns(createRect(7, 7, margin ? 137 : 158, 61), 2, 11)
-    : splitIntoRows(createRect(16, 9, 44, 58), 2, 2);
+    : splitIntoRows(circleDisplay, 2, 2);
   const frames = panels.flatMap((panel) => splitIntoColumns(panel, 2, 2.5));
   const tubes = getTimeDigits(input).map((digit, index) =>
     stage.createSprite(

@@ -8,9 +8,14 @@ import { composeWallpaper } from "../../composition/wallpaper";
 import type { Face } from "../../defineFace";
 import { defineFace } from "../../defineFace";
 import type { FaceInput } from "../../FaceInput";
+import type { FontName } from "../../fonts";
 import { isLightColour } from "../../primitives/colours";
 import { createDigitSprites, getTimeDigits } from "../../primitives/digits";
-import { splitIntoColumns } from "../../primitives/geometry";
+import {
+  createCenteredRect,
+  getCenter,
+  splitIntoColumns,
+} from "../../primitives/geometry";
 import type {
   Colour,
   Composition,
@@ -39,11 +44,19 @@ export interface TubeArt {
   drawFront?: (tube: Rect) => SceneNode[];
 }
 
-interface NixieDesign extends TubeLockArt {
+type ComposeLock = (
+  input: FaceInput,
+  size: Size,
+  font: FontName,
+) => Composition;
+
+interface NixieDesign {
   backgroundColour: Colour;
   plans: PanelPlans;
   /** The space between the two tubes of a panel, as a fraction of the panel's width. */
   gapFraction: number;
+  /** Centres a one-digit hour in its panel. The tubes must then have no rear or front. */
+  isHourCentered?: boolean;
   caption: PanelCaptionStyle;
   tubeArt: TubeArt;
   drawBackground: (stage: NixieStage) => SceneNode[];
@@ -54,7 +67,7 @@ interface NixieDesign extends TubeLockArt {
     getFrame: (stage: NixieStage) => Rect;
     draw: (stage: NixieStage) => SceneNode[];
   };
-
+  lock: TubeLockArt | ComposeLock;
   drawWallpaper: (bounds: Rect) => SceneNode[];
 }
 
@@ -88,6 +101,15 @@ function createNixieStage(design: NixieDesign, size: Size): NixieStage {
   };
 }
 
+function centerHourTube({ tubes, panels }: NixieStage): Rect[] {
+  const hourTube = createCenteredRect(
+    getCenter(panels[0]),
+    tubes[1].width,
+    tubes[1].height,
+  );
+  return [tubes[0], hourTube, tubes[2], tubes[3]];
+}
+
 function composeColour(
   design: NixieDesign,
   input: FaceInput,
@@ -104,6 +126,7 @@ function composeColour(
     design.caption,
     getTimeParts(input.localDateTime, input.hour24).period,
   );
+  const digits = getTimeDigits(input);
   const drawDigit = (digit: string, frame: Rect) =>
     digit === " "
       ? []
@@ -118,8 +141,10 @@ function composeColour(
       ...createDigitSprites(
         stage,
         "digit",
-        getTimeDigits(input),
-        tubes,
+        digits,
+        design.isHourCentered && digits[0] === " "
+          ? centerHourTube(stage)
+          : tubes,
         drawDigit,
         {
           motionType: "fade",
@@ -152,7 +177,7 @@ function composeColour(
 }
 
 export function defineNixieFace(design: NixieDesign): Face {
-  const background = design.backgroundColour;
+  const { backgroundColour: background, caption, lock } = design;
   return defineFace({
     fallbackColours: {
       background,
@@ -160,7 +185,9 @@ export function defineNixieFace(design: NixieDesign): Face {
     },
     composeColour: (input, size) => composeColour(design, input, size),
     composeLock: (input, size) =>
-      composeTubeLock(input, size, design.caption.font, design),
+      typeof lock === "function"
+        ? lock(input, size, caption.font)
+        : composeTubeLock(input, size, caption.font, lock),
     composeWallpaper: (_input, size) =>
       composeWallpaper(size, design.drawWallpaper),
   });
