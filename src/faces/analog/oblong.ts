@@ -222,7 +222,11 @@ export const oblongFace = defineAnalogFace({
     digitColour: "#6A2360",
     groundColour: "#F5EDDE",
     rimColour: "#D9A184",
-    registerCenters: { wide: { x: 134, y: 34 }, tall: { x: 48, y: 140 } },
+    registerCenters: {
+      wide: { x: 134, y: 34 },
+      tall: { x: 0, y: 182 },
+      small: { x: 85, y: 85 },
+    },
     handColour: "#9A3A8A",
     handLength: 64,
   },

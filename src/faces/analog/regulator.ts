@@ -165,6 +165,27 @@ function createHourMarker(stage: Stage, { localDateTime }: FaceInput): Layer[] {
   ];
 }
 
+/** The hour dial is too small to read on the lock screen, so a numeral takes the place of the seconds dial. */
+function createLockHourNumeral(
+  stage: Stage,
+  { localDateTime }: FaceInput,
+): Layer[] {
+  const label = HOUR_LABELS[localDateTime.hour % 12];
+  return [
+    stage.createLayer(
+      `hour-numeral-${label}`,
+      createCenteredRect(SECONDS_CENTER, 84),
+      () => [
+        drawLabel(label, SECONDS_CENTER, {
+          font: "EBGaramond-Bold",
+          size: 70,
+          fill: WHITE,
+        }),
+      ],
+    ),
+  ];
+}
+
 export const regulatorFace = defineAnalogFace({
   fallbackColours: { background: "#E4E4E0", foreground: INK },
   font: "EBGaramond-Bold",
@@ -220,8 +241,8 @@ export const regulatorFace = defineAnalogFace({
       drawDisc(42, LOCK_FAINT),
       drawTicks(12, 35, 42, WHITE, 2.6),
     ]),
-    translateNodes(SECONDS_CENTER, [drawRing(26, LOCK_MEDIUM, 2.4)]),
   ],
+  createLockIndicators: createLockHourNumeral,
   drawWallpaper: (bounds) => [
     drawLitGround(bounds, "#1E443C", "#07120F"),
     ...drawGrain(bounds, 0.12),

@@ -53,7 +53,7 @@ const SKY_LAYOUTS = {
   wide: {
     sun: { x: -170, y: -76 },
     moon: { x: 172, y: 76 },
-    caption: { x: -170, y: 68 },
+    caption: { x: -170, y: 62 },
   },
   tall: {
     sun: { x: -50, y: -164 },

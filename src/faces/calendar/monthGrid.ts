@@ -17,6 +17,7 @@ import { splitPage } from "../primitives/page";
 import {
   drawFittedText,
   getBand,
+  getLeftStrip,
   getTopStrip,
   splitIntoCells,
   trimRect,
@@ -26,7 +27,8 @@ import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
-import { createTallFiller, MIN_MONTH_HEIGHT } from "./parts/filler";
+import type { EventListStyle } from "./parts/EventListStyle";
+import { createTallFiller, drawYearProgress } from "./parts/filler";
 import type { CalendarDay } from "./parts/monthGrid";
 import { drawMonthGrid, layOutMonth } from "./parts/monthGrid";
 
@@ -117,6 +119,25 @@ function drawLargeDate({ date }: CalendarDay, frame: Rect): SceneNode[] {
   ];
 }
 
+/** The large date, with the year's progress beside it where `frame` is long and low. */
+function drawFiller(
+  today: CalendarDay,
+  frame: Rect,
+  style: EventListStyle,
+): SceneNode[] {
+  if (frame.width < 2.8 * frame.height) {
+    return drawLargeDate(today, frame);
+  }
+  return [
+    ...drawLargeDate(today, getLeftStrip(frame, frame.width * 0.36)),
+    ...drawYearProgress(
+      today,
+      trimRect(frame, 10, 0, 0, frame.width * 0.4),
+      style,
+    ),
+  ];
+}
+
 function drawEmblem(text: CalendarText): SceneNode[] {
   const { cells } = layOutMonth(text, createRect(1, 14, 58, 46));
   return [
@@ -174,7 +195,7 @@ export const monthGridFace = defineCalendarFace({
     ink: INK,
     accent: RED,
     ruleColour: "#12121245",
-    drawFiller: createTallFiller(MIN_MONTH_HEIGHT, drawLargeDate),
+    drawFiller: createTallFiller(60, drawFiller),
   }),
   drawEmblem,
   drawWallpaper,

@@ -186,11 +186,11 @@ function drawPage(page: CalendarPage): SceneNode[] {
   ];
 }
 
-/** Weeks of keys that run off the screen at an angle, with one raised in coral. */
+/** A month of keys on a tilted console, with one raised in coral. */
 function drawWallpaper(bounds: Rect): SceneNode[] {
-  const well = createRect(-58, 226, 330, 270);
-  const keys = splitIntoCells(insetRect(well, 4), 7, 5, 3);
-  const todayIndex = 11;
+  const well = createRect(8, 238, 184, 146);
+  const keys = splitIntoCells(insetRect(well, 3), 7, 5, 1.8);
+  const todayIndex = 17;
   const drawNumberedKey = (frame: Rect, index: number) => {
     const isToday = index === todayIndex;
     const isWeekend = index % 7 > 4;
@@ -198,30 +198,30 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
       ...drawKey(
         frame,
         isToday ? CORAL : isWeekend ? "#B9CDB4" : IVORY,
-        isToday ? 11 : 4.5,
+        isToday ? 7 : 3,
       ),
-      drawLabel(String(index + 1), getRectPoint(frame, 0.5, 0.43), {
+      drawLabel(String((index % 31) + 1), getRectPoint(frame, 0.5, 0.43), {
         font: isToday ? "Jost-Bold" : FONT,
-        size: isToday ? 23 : 16,
+        size: isToday ? 15 : 10.5,
         fill: isToday ? WHITE : "#5B7365",
       }),
     ];
   };
   return [
     ...drawMatteGround(bounds, "#6F9079", "#3F5C4B"),
-    rotateNodes(createPoint(100, 320), -14, [
+    rotateNodes(createPoint(100, 312), -8, [
       fillRect(
-        insetRect(well, -9),
+        insetRect(well, -7),
         createDiagonalGradient(well, ["#DCE8D5", "#A9C1A8"]),
-        18,
+        15,
         createDropShadows(8, 0.5, "#10251B"),
       ),
-      fillRect(well, "#24372C", 11),
+      fillRect(well, "#24372C", 9),
       ...keys.flatMap((key, index) =>
         index === todayIndex ? [] : drawNumberedKey(key, index),
       ),
       ...drawNumberedKey(
-        trimRect(keys[todayIndex], -10, -2, 0, -2),
+        trimRect(keys[todayIndex], -7, -1.5, 0, -1.5),
         todayIndex,
       ),
     ]),

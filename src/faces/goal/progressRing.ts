@@ -78,7 +78,7 @@ function getReadoutFrames(
       dial.width * width,
       dial.width * height,
     );
-  const block = layout === "wide" ? trimRect(panel, 26, 0, 8) : panel;
+  const block = layout === "wide" ? trimRect(panel, 31, 0, 6) : panel;
   const detail = getBottomStrip(block, layout === "small" ? 8 : 12);
   return {
     count: getHubFrame(text.unit ? 0.455 : 0.47, 0.39, 0.2),

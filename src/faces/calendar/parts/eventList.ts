@@ -115,7 +115,7 @@ export function drawEventText(
     ];
   }
   const canWrap = row.height >= 44;
-  const isLong = canWrap && titleWidth > row.width;
+  const isLong = canWrap && titleWidth * 0.85 > row.width;
   const block = createCenteredRect(getCenter(row), row.width, isLong ? 36 : 22);
   return [
     drawText(whenText.toUpperCase(), getTopStrip(block, 7), {

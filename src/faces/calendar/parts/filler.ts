@@ -30,7 +30,7 @@ const MAX_WEEK_HEIGHT = 46;
 const PROGRESS_HEIGHT = 18;
 
 /** Draws the day of the year and the days that remain, over a bar with a segment for each month. */
-function drawYearProgress(
+export function drawYearProgress(
   { date }: CalendarDay,
   frame: Rect,
   { titleFont, gridFont = titleFont, ink, accent }: EventListStyle,
