@@ -18,6 +18,8 @@ export interface PaintJob<Result> {
 export interface PaintQueue {
   /** Returns a function that cancels the job: its `finally` blocks run, and neither callback does. */
   enqueueJob<Result>(job: PaintJob<Result>): () => void;
+  /** Runs nothing for `durationMs`, counted from the latest call. */
+  pauseFor(durationMs: number): void;
 }
 
 /** Leaves half of a 60 Hz frame for taps, scroll events and renders. */
@@ -36,7 +38,7 @@ export function runToCompletion<Result>(
 /** Runs jobs in time slices, by priority and then in order of arrival. */
 export function createPaintQueue(): PaintQueue {
   let jobs: PaintJob<unknown>[] = [];
-  let isSliceScheduled = false;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function removeJob(job: PaintJob<unknown>): void {
     jobs = jobs.filter((other) => other !== job);
@@ -56,7 +58,7 @@ export function createPaintQueue(): PaintQueue {
   }
 
   function runSlice(): void {
-    isSliceScheduled = false;
+    timeoutId = undefined;
     const startMs = Date.now();
     while (jobs.length > 0 && Date.now() - startMs < TIME_SLICE_MS) {
       runStep(jobs[0]);
@@ -65,10 +67,14 @@ export function createPaintQueue(): PaintQueue {
   }
 
   function scheduleSlice(): void {
-    if (jobs.length > 0 && !isSliceScheduled) {
-      isSliceScheduled = true;
-      setTimeout(runSlice, 0);
+    if (jobs.length > 0) {
+      timeoutId ??= setTimeout(runSlice, 0);
     }
+  }
+
+  function pauseFor(durationMs: number): void {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(runSlice, durationMs);
   }
 
   function enqueueJob(job: PaintJob<unknown>): () => void {
@@ -84,5 +90,5 @@ export function createPaintQueue(): PaintQueue {
     };
   }
 
-  return { enqueueJob };
+  return { enqueueJob, pauseFor };
 }

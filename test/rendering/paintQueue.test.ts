@@ -75,3 +75,12 @@ test("a failure is reported and does not stop later jobs", () => {
   jest.runAllTimers();
   expect(events).toEqual(["Invalid path", "start a", "clean up a", "finish a"]);
 });
+
+test("a pause holds back a job that arrives during it", () => {
+  queue.pauseFor(100);
+  enqueueJob("a");
+  jest.advanceTimersByTime(99);
+  expect(events).toEqual([]);
+  jest.runAllTimers();
+  expect(getFinishEvents()).toEqual(["finish a"]);
+});

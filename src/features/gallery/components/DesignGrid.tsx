@@ -9,6 +9,7 @@ import { useContentPadding } from "../../../hooks/useContentPadding";
 import { useContentWidth } from "../../../hooks/useContentWidth";
 import type { Design } from "../../../models/Design";
 import type { Surface } from "../../../models/Surface";
+import { useFlingHandler } from "../../../rendering/useFlingHandler";
 import { usePreviewContext } from "../hooks/usePreviewContext";
 import type { GalleryItem } from "../services/galleryLayout";
 import { layOutGallery } from "../services/galleryLayout";
@@ -34,6 +35,7 @@ export function DesignGrid({
   ref,
 }: DesignGridProps) {
   const context = usePreviewContext();
+  const handleScroll = useFlingHandler();
   const { paddingBottom } = useContentPadding();
   const gridWidth = useContentWidth() - 2 * spacing.page;
   const items = useMemo(
@@ -72,6 +74,7 @@ export function DesignGrid({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       drawDistance={DRAW_DISTANCE}
+      onScroll={handleScroll}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
