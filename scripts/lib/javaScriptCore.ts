@@ -43,9 +43,18 @@ export async function withWidgetScript<Result>(
   function runSource(source: string, ...scriptArguments: string[]): string[] {
     const sourcePath = join(directory, "driver.js");
     writeFileSync(sourcePath, source);
+    // On Linux a process's peak memory starts at its parent's size, so a shell forks jsc rather than Node.
     return execFileSync(
-      "jsc",
-      ["--useJIT=false", sourcePath, "--", ...scriptArguments],
+      "sh",
+      [
+        "-c",
+        'jsc "$@"; exit $?',
+        "sh",
+        "--useJIT=false",
+        sourcePath,
+        "--",
+        ...scriptArguments,
+      ],
       { encoding: "utf8", maxBuffer: 16_000_000 },
     ).split("\n");
   }
