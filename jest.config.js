@@ -58,8 +58,8 @@ module.exports = {
       ...nodeProject,
       displayName: "e2e",
       testMatch: [`${FLOW_TESTS}**/*.test.[jt]s`],
-      globalSetup: "<rootDir>/test/e2e/support/startPreview.mjs",
-      globalTeardown: "<rootDir>/test/e2e/support/stopPreview.mjs",
+      globalSetup: "<rootDir>/test/e2e/support/startPreview.ts",
+      globalTeardown: "<rootDir>/test/e2e/support/stopPreview.ts",
     },
   ],
 };

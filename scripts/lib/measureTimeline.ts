@@ -108,13 +108,21 @@ export function measureTimeline(
   };
 }
 
+export function measureLayerBytes(
+  renderer: Renderer,
+  timeline: Timeline,
+): number[] {
+  return timeline.layers.map((layer) =>
+    Buffer.byteLength(renderer.encodeLayer(layer).base64, "base64"),
+  );
+}
+
 export function measureEncodedBytes(
   renderer: Renderer,
   timeline: Timeline,
 ): number {
-  return timeline.layers.reduce(
-    (sum, layer) =>
-      sum + Buffer.byteLength(renderer.encodeLayer(layer).base64, "base64"),
+  return measureLayerBytes(renderer, timeline).reduce(
+    (sum, bytes) => sum + bytes,
     0,
   );
 }

@@ -1,4 +1,4 @@
-import { press, readDevice } from "./support/openPreview";
+import { press, readDevice } from "../../dev/automation/openPreview";
 import { setUpFlows } from "./support/setUpFlows";
 
 const openApp = setUpFlows();

@@ -1,4 +1,4 @@
-import { pickValue, press } from "./support/openPreview";
+import { pickValue, press } from "../../dev/automation/openPreview";
 import { setUpFlows } from "./support/setUpFlows";
 
 const openApp = setUpFlows();

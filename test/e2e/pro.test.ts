@@ -1,4 +1,4 @@
-import { press, updateDevice } from "./support/openPreview";
+import { press, updateDevice } from "../../dev/automation/openPreview";
 import { setUpFlows } from "./support/setUpFlows";
 
 const openApp = setUpFlows();

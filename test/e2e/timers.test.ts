@@ -3,7 +3,7 @@ import {
   press,
   readDevice,
   setAppState,
-} from "./support/openPreview";
+} from "../../dev/automation/openPreview";
 import { setUpFlows } from "./support/setUpFlows";
 
 const openApp = setUpFlows();

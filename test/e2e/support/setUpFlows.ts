@@ -1,5 +1,5 @@
-import { launchBrowser } from "./launchBrowser";
-import { openPreview } from "./openPreview";
+import { launchBrowser } from "../../../dev/automation/launchBrowser";
+import { openPreview } from "../../../dev/automation/openPreview";
 
 /** Shares one browser within a test file and returns `openApp(options)`. An uncaught page error fails the test. */
 export function setUpFlows() {
