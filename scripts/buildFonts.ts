@@ -64,6 +64,22 @@ function capitalise(word: string): string {
   return word[0].toUpperCase() + word.slice(1);
 }
 
+/**
+ * Points the default script in the GSUB table of `source` at the Latin script's features.
+ * Text of digits alone is shaped with the default script, for which Zilla Slab lists no lining figures.
+ */
+function applyLatinFeaturesByDefault(source: Buffer): Buffer {
+  const font = Buffer.from(source);
+  // A table record is a tag, a checksum and an offset. A script record is a tag and an offset.
+  const tableOffset = font.readUInt32BE(font.indexOf("GSUB") + 8);
+  const findScriptOffset = (tag: string) => font.indexOf(tag, tableOffset) + 4;
+  font.writeUInt16BE(
+    font.readUInt16BE(findScriptOffset("latn")),
+    findScriptOffset("DFLT"),
+  );
+  return font;
+}
+
 async function readGoogleFonts(): Promise<Buffer[]> {
   const subsets: Buffer[] = [];
   for (const [family, styles] of Object.entries(GOOGLE_FONT_STYLES)) {
@@ -86,7 +102,13 @@ async function readGoogleFonts(): Promise<Buffer[]> {
       subsets.push(
         family === "ibm-plex-mono"
           ? source
-          : await subsetFont(source, SUBSET_TEXT, SUBSET_OPTIONS),
+          : await subsetFont(
+              family === "zilla-slab"
+                ? applyLatinFeaturesByDefault(source)
+                : source,
+              SUBSET_TEXT,
+              SUBSET_OPTIONS,
+            ),
       );
     }
   }

@@ -5,7 +5,7 @@ const SUBSTITUTES: [pattern: RegExp, substitute: FontName][] = [
   [/^(Anton|Oswald-Medium)/, "BarlowCondensed-SemiBold"],
   [/^Oswald-Light/, "BarlowCondensed-Regular"],
   [/^(Cinzel-Regular|Fraunces-Regular)/, "EBGaramond-Medium"],
-  [/^(Cinzel|Fraunces|Zilla)/, "EBGaramond-Bold"],
+  [/^(Cinzel|Fraunces)/, "EBGaramond-Bold"],
   [/^(Caveat|Pacifico)/, "EBGaramond-MediumItalic"],
   [/^Michroma/, "Inter-Medium"],
   [/^SpecialElite/, "IBMPlexMono-Regular"],

@@ -106,3 +106,11 @@ test.each([
   expect(right).toBeLessThanOrEqual(86);
   expect(right - left).toBeGreaterThan(30);
 });
+
+test("Zilla Slab draws digit-only text with lining figures", () => {
+  const font = "ZillaSlab-Bold";
+  const { top, bottom } = getInkBounds(
+    paint(drawText("0", FRAME, { ...TEXT_STYLE, font })),
+  );
+  expect(Math.abs(bottom - top - getCapHeight(font, 40))).toBeLessThan(2);
+});
