@@ -1,4 +1,5 @@
 /** Brass Works: ivory cards in an open brass frame, beside the gear train that drives them. */
+import { memoizeLatest } from "../../core/cache/memoizeLatest";
 import type { PanelPlans, PanelStage } from "../composition/panelStage";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
@@ -176,13 +177,15 @@ function drawCard(card: Rect, { digits }: CardContent): SceneNode[] {
   ];
 }
 
+const getLockRimPath = memoizeLatest(
+  (card: Rect) =>
+    createTeethPath(getCenter(card), 33) +
+    createCirclePath(getCenter(card), 29.5),
+);
+
 function drawLockCard(card: Rect, digits: string): SceneNode[] {
-  const center = getCenter(card);
   return [
-    fillPathWithHoles(
-      createTeethPath(center, 33) + createCirclePath(center, 29.5),
-      withAlpha(WHITE, 0.85),
-    ),
+    fillPathWithHoles(getLockRimPath(card), withAlpha(WHITE, 0.85)),
     splitLockCard(card, [drawLockNumerals(card, digits, FONT, 0.64)], 1.2),
   ];
 }

@@ -13,19 +13,19 @@ import type { FaceInput } from "../FaceInput";
 import { BLACK, darkenColour, WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
+  createPoint,
   createRange,
   createRect,
   getCenter,
   getRectPoint,
   offsetPoint,
   ORIGIN,
-  splitIntoColumns,
   splitIntoRows,
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
-import { drawDots, listGridPoints } from "../primitives/grids";
+import { createDotsPath, drawDots, listGridPoints } from "../primitives/grids";
 import { createShadow } from "../primitives/lighting";
-import { fillRect } from "../primitives/nodes";
+import { fillRect, strokePath, translateNodes } from "../primitives/nodes";
 import { drawBrushMarks } from "../primitives/textures";
 import type {
   Colour,
@@ -89,10 +89,10 @@ const PLANS: PanelPlans = {
 /** Returns one row of `digits`, with a dark disc between them. */
 function getRowPattern(digits: string, rowIndex: number): string {
   const start = rowIndex * GLYPH_PITCH;
-  return digits
-    .split("")
-    .map((digit) => GLYPHS[digit].slice(start, start + GLYPH_COLUMN_COUNT))
-    .join(".");
+  const firstRow = GLYPHS[digits[0]].slice(start, start + GLYPH_COLUMN_COUNT);
+  return digits.length > 1
+    ? `${firstRow}.${getRowPattern(digits.slice(1), rowIndex)}`
+    : firstRow;
 }
 
 /** Flat discs, each with a pivot on its diagonal and a notch where it meets its magnet. */
@@ -104,21 +104,24 @@ function drawDiscs(
   if (centers.length === 0) {
     return [];
   }
-  const diameter = pitch * 0.9;
-  const offsetCenters = (dx: number, dy: number) =>
-    centers.map((center) => offsetPoint(center, dx * pitch, dy * pitch));
+  const path = createDotsPath(centers);
+  // Each part of a disc is a dot, with its offset and diameter in pitches.
+  const drawPart = (dx: number, dy: number, diameter: number, paint: Colour) =>
+    translateNodes(createPoint(dx * pitch, dy * pitch), [
+      strokePath(path, paint, diameter * pitch, { cap: "round" }),
+    ]);
   return [
-    drawDots(offsetCenters(0.02, 0.035), darkenColour(colour, 0.55), diameter),
-    drawDots(centers, colour, diameter),
-    drawDots(offsetCenters(-0.3, -0.3), BOARD_COLOUR, pitch * 0.2),
-    drawDots(offsetCenters(0.36, -0.36), "#4A4E54", pitch * 0.12),
+    drawPart(0.02, 0.035, 0.9, darkenColour(colour, 0.55)),
+    drawPart(0, 0, 0.9, colour),
+    drawPart(-0.3, -0.3, 0.2, BOARD_COLOUR),
+    drawPart(0.36, -0.36, 0.12, "#4A4E54"),
   ];
 }
 
 function listDiscCenters(pattern: string, strip: Rect, mark: string): Point[] {
-  return splitIntoColumns(strip, pattern.length)
-    .filter((_, index) => pattern[index] === mark)
-    .map(getCenter);
+  return createRange(pattern.length)
+    .filter((index) => pattern[index] === mark)
+    .map((index) => getRectPoint(strip, (index + 0.5) / pattern.length, 0.5));
 }
 
 function drawStrip(pattern: string, strip: Rect): SceneNode[] {

@@ -1,4 +1,5 @@
 /** Grand Tourer: a chrome-rimmed speedometer in a walnut dashboard. The needle reads minutes and the odometer the time. */
+import { memoizeLatest } from "../../core/cache/memoizeLatest";
 import { formatDayAndMonth } from "../../core/time/formatting";
 import {
   createCaption,
@@ -28,6 +29,7 @@ import {
   strokePath,
 } from "../primitives/nodes";
 import type { Stage } from "../primitives/stage";
+import type { SubStageOrigin } from "../primitives/subStage";
 import { createSubStage, drawAtOrigin } from "../primitives/subStage";
 import { drawLabel } from "../primitives/text";
 import type { Layer } from "../scene";
@@ -90,25 +92,33 @@ function createOdometer({ stage, input }: ClockContext): Layer[] {
   );
 }
 
-function createPointer(stage: Stage, name: string, fraction: number): Layer[] {
-  const needle = createNeedle({
+const getNeedle = memoizeLatest(() =>
+  createNeedle({
     length: 66,
     tailLength: 17,
     width: 5,
     colour: "#FF6A3D",
     elevation: 2.5,
-  });
+  }),
+);
+
+function createPointer(stage: Stage, name: string, fraction: number): Layer[] {
   return [
     ...createHandLayers(
       stage,
       name,
-      needle,
+      getNeedle(),
       ORIGIN,
       getSweepDegrees(SWEEP, fraction),
     ),
     createHubLayer(stage, 9, METALS.chrome),
   ];
 }
+
+const getWeekdayPointer = memoizeLatest(
+  (stage: Stage, origin: SubStageOrigin, weekday: number) =>
+    createPointer(createSubStage(stage, origin), "weekday", (weekday - 1) / 6),
+);
 
 function composeClock(context: ClockContext): CompositionPart[] {
   const { stage, layout, input } = context;
@@ -181,11 +191,7 @@ function composeClock(context: ClockContext): CompositionPart[] {
       createPoint(0, 44),
       { font: FONT, size: 18, fill: IVORY },
     ),
-    createPointer(
-      createSubStage(stage, weekday),
-      "weekday",
-      (localDateTime.weekday - 1) / 6,
-    ),
+    getWeekdayPointer(stage, weekday, localDateTime.weekday),
   ];
 }
 
