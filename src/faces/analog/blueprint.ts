@@ -1,5 +1,6 @@
 /** Blueprint: a working drawing of a clock, whose hand angles are dimensioned live. */
 import type { FaceInput } from "../FaceInput";
+import { createGridPath, listSteps } from "../primitives/alignedGrids";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -35,7 +36,7 @@ import type { DialDate, Orientation } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
 import { createDimensionLayers } from "./parts/dimensionArcs";
 import { createWheelPath } from "./parts/gears";
-import { createGridPath, drawMottling, listSteps } from "./parts/grounds";
+import { drawMottling } from "./parts/grounds";
 import { createSyringeShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
 

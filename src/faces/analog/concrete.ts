@@ -1,5 +1,6 @@
 /** Concrete: a cast disc with recessed marks, on a board-formed wall that has the date cast into it. */
 import { padTwoDigits } from "../../core/time/formatting";
+import { listSteps } from "../primitives/alignedGrids";
 import { mixColours, WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -40,12 +41,7 @@ import {
 } from "./parts/dialShapes";
 import type { DialDate } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
-import {
-  drawMottling,
-  getBand,
-  listGridCells,
-  listSteps,
-} from "./parts/grounds";
+import { drawMottling, getBand, listGridCells } from "./parts/grounds";
 import { createBatonShape } from "./parts/handShapes";
 import { LOCK_FAINT } from "./parts/lockLayout";
 

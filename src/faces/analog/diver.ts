@@ -1,4 +1,5 @@
 /** Diver: a steel diving watch with a toothed bezel, on its bracelet under water. */
+import { listSteps } from "../primitives/alignedGrids";
 import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -36,7 +37,6 @@ import {
 } from "./parts/dialShapes";
 import type { DialDate, DialView } from "./parts/dialView";
 import { CENTERED_FRAMING } from "./parts/dialView";
-import { listSteps } from "./parts/grounds";
 import { createArrowShape, createSwordShape } from "./parts/handShapes";
 import { LOCK_FAINT } from "./parts/lockLayout";
 import { drawWater } from "./parts/underwater";

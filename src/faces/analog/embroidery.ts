@@ -1,4 +1,5 @@
 /** Embroidery: linen in a beech hoop, with stitched flowers for marks and needles for hands. */
+import { listSteps } from "../primitives/alignedGrids";
 import { lightenColour, WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -24,7 +25,7 @@ import {
 } from "./parts/dialShapes";
 import type { DialDate } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
-import { drawWeave, listSteps } from "./parts/grounds";
+import { drawWeave } from "./parts/grounds";
 import { drawGingham, drawHoop, drawSpool } from "./parts/haberdashery";
 import type { HandShape } from "./parts/handShapes";
 import { createHandShape } from "./parts/handShapes";

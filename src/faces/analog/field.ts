@@ -1,4 +1,5 @@
 /** Field: an olive service watch on a webbing strap, with its issue tag, on canvas. */
+import { createRowsPath } from "../primitives/alignedGrids";
 import { BLACK, WHITE, withAlpha } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -44,7 +45,7 @@ import {
   turnNodes,
 } from "./parts/dialShapes";
 import { placeCompanion } from "./parts/dialView";
-import { createRowsPath, drawWeave, getBand } from "./parts/grounds";
+import { drawWeave, getBand } from "./parts/grounds";
 import { createCathedralShape, createSyringeShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
 import { drawCrown, drawLugs } from "./parts/watchCase";

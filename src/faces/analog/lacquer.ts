@@ -1,4 +1,5 @@
 /** Lacquer: a vermilion sun rising from gold-dust waves on black, with cranes in flight. */
+import { listSteps } from "../primitives/alignedGrids";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -40,7 +41,7 @@ import {
 import type { DialDate, DialView } from "./parts/dialView";
 import { placeCompanion } from "./parts/dialView";
 import { createLeafPath } from "./parts/furniture";
-import { getBand, listSteps } from "./parts/grounds";
+import { getBand } from "./parts/grounds";
 import { createDauphineShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
 

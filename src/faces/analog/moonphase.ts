@@ -12,7 +12,7 @@ import {
   drawLightPool,
   drawLitGround,
 } from "../primitives/lighting";
-import { createMoonPhasePath } from "../primitives/moon";
+import { createMoonPhasePath, getPhaseName } from "../primitives/moon";
 import {
   clipNodes,
   fillPath,
@@ -50,16 +50,6 @@ const GILT = "#EFD594";
 const MOON_CENTER = { x: 0, y: 41 };
 const LUNATION_CENTERS = { wide: { x: 234, y: 0 }, tall: { x: 0, y: 220 } };
 const LUNATION_STEP_COUNT = 16;
-const PHASE_NAMES = [
-  "New moon",
-  "Waxing crescent",
-  "First quarter",
-  "Waxing gibbous",
-  "Full moon",
-  "Waning gibbous",
-  "Last quarter",
-  "Waning crescent",
-];
 
 function drawAventurine(bounds: Rect): SceneNode[] {
   return [
@@ -140,9 +130,7 @@ function drawLunation(): SceneNode[] {
 }
 
 function drawTonight(ageDays: number): SceneNode[] {
-  const phase = ageDays / SYNODIC_MONTH_DAYS;
-  const name =
-    PHASE_NAMES[Math.round(phase * PHASE_NAMES.length) % PHASE_NAMES.length];
+  const name = getPhaseName(ageDays);
   return [
     drawLightPool(ORIGIN, 74, "#9FB0FF", 0.4),
     ...drawMoon(47, ageDays),

@@ -1,4 +1,5 @@
 /** Neon Diner: a chrome-rimmed clock with two neon rings, over a chequered dado beside a neon sign. */
+import { createColumnsPath } from "../primitives/alignedGrids";
 import { lightenColour, WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -43,12 +44,7 @@ import {
   turnNodes,
 } from "./parts/dialShapes";
 import { placeCompanion } from "./parts/dialView";
-import {
-  createChequerPath,
-  createColumnsPath,
-  createSparklePath,
-  getBand,
-} from "./parts/grounds";
+import { createChequerPath, createSparklePath, getBand } from "./parts/grounds";
 import { createDauphineShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
 

@@ -1,4 +1,5 @@
 /** Pilot: a navigator's watch with outer minutes and inner hours, strapped across an air chart. */
+import { createGridPath } from "../primitives/alignedGrids";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -38,7 +39,7 @@ import {
 } from "./parts/dialShapes";
 import type { DialView } from "./parts/dialView";
 import { CENTERED_FRAMING } from "./parts/dialView";
-import { createGridPath, drawFalloff } from "./parts/grounds";
+import { drawFalloff } from "./parts/grounds";
 import { createSwordShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
 import {

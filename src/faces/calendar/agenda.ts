@@ -1,4 +1,14 @@
 /** Agenda: a large date on a yellow file divider, beside a dark list of colour-tabbed events. */
+import { splitPage } from "../composition/page";
+import {
+  drawFittedText,
+  getBand,
+  getBottomStrip,
+  getLeftStrip,
+  getRightStrip,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
 import type { FaceEvent } from "../FaceInput";
 import { darkenColour, lightenColour, WHITE } from "../primitives/colours";
 import {
@@ -13,23 +23,13 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { drawSurfaceGrain } from "../primitives/grounds";
 import {
   createDropShadows,
   createShadow,
   drawLitGround,
 } from "../primitives/lighting";
 import { clipNodes, fillPath, fillRect } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import { drawSurfaceGrain } from "../primitives/pageGrounds";
-import {
-  drawFittedText,
-  getBand,
-  getBottomStrip,
-  getLeftStrip,
-  getRightStrip,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import type { Colour, Rect, SceneNode } from "../scene";

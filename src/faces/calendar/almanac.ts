@@ -2,6 +2,16 @@
 import { SYNODIC_MONTH_DAYS } from "../../core/astronomy/moon";
 import { getDaysInMonth } from "../../core/time/calendarDate";
 import { formatDate } from "../../core/time/formatting";
+import { splitPage } from "../composition/page";
+import {
+  drawFitted,
+  drawFittedText,
+  getBottomStrip,
+  getFittedRect,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../composition/pageVariants";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -17,7 +27,11 @@ import {
   drawLightPool,
   drawLitGround,
 } from "../primitives/lighting";
-import { createMoonPhasePath, getNoonMoonAgeDays } from "../primitives/moon";
+import {
+  createMoonPhasePath,
+  getNoonMoonAgeDays,
+  getPhaseName,
+} from "../primitives/moon";
 import {
   fillCircle,
   fillPath,
@@ -25,16 +39,6 @@ import {
   strokeCircle,
   strokePath,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import {
-  drawFitted,
-  drawFittedText,
-  getBottomStrip,
-  getFittedRect,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import { createRectPath, createTickPath } from "../primitives/paths";
 import { drawLabel, drawText } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
@@ -42,7 +46,7 @@ import type { Rect, SceneNode } from "../scene";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";
 import { defineCalendarFace } from "./parts/defineCalendarFace";
 import { createTallFiller } from "./parts/filler";
-import { drawMoon, getPhaseName, GOLD } from "./parts/giltMoon";
+import { drawMoon, GOLD } from "./parts/giltMoon";
 import type { CalendarDay } from "./parts/monthGrid";
 import { drawWeekdayInitials, layOutMonth } from "./parts/monthGrid";
 

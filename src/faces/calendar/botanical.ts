@@ -1,4 +1,14 @@
 /** Botanical: a tinted engraving of a different plant each month, on a foxed plate. */
+import { splitPage } from "../composition/page";
+import {
+  drawFitted,
+  drawFittedText,
+  getBand,
+  getBottomStrip,
+  getLeftStrip,
+  getRightStrip,
+  trimRect,
+} from "../composition/pageRegions";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -8,19 +18,9 @@ import {
   getRectPoint,
   insetRect,
 } from "../primitives/geometry";
+import { drawMatteGround } from "../primitives/grounds";
 import { drawLightPool } from "../primitives/lighting";
 import { fillPath, strokePath } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import { drawMatteGround } from "../primitives/pageGrounds";
-import {
-  drawFitted,
-  drawFittedText,
-  getBand,
-  getBottomStrip,
-  getLeftStrip,
-  getRightStrip,
-  trimRect,
-} from "../primitives/pageRegions";
 import { createArcPath, createRectPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import { drawLabel, drawText } from "../primitives/text";

@@ -1,4 +1,14 @@
 /** Broadsheet: a newspaper's front page, with the weekday as its masthead and the events as headlines. */
+import type { Page, PageRegions } from "../composition/page";
+import {
+  drawFittedText,
+  getBottomStrip,
+  getLeftStrip,
+  getTopStrip,
+  splitIntoCells,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_SECONDARY_COLOUR } from "../composition/pageVariants";
 import { WHITE } from "../primitives/colours";
 import {
   clamp,
@@ -14,6 +24,7 @@ import {
   splitIntoColumns,
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
+import { drawMatteGround } from "../primitives/grounds";
 import {
   fillPath,
   fillRect,
@@ -21,17 +32,6 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import type { Page, PageRegions } from "../primitives/page";
-import { drawMatteGround } from "../primitives/pageGrounds";
-import {
-  drawFittedText,
-  getBottomStrip,
-  getLeftStrip,
-  getTopStrip,
-  splitIntoCells,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_SECONDARY_COLOUR } from "../primitives/pageVariants";
 import {
   createRectPath,
   formatPath,

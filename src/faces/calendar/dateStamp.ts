@@ -3,6 +3,14 @@ import type { CalendarDate } from "../../core/time/calendarDate";
 import { addDays } from "../../core/time/calendarDate";
 import { formatDayAndMonth } from "../../core/time/formatting";
 import { isMonthFirstLocale } from "../../core/time/localeConventions";
+import { splitPage } from "../composition/page";
+import {
+  drawFitted,
+  drawFittedText,
+  getTopStrip,
+  splitIntoCells,
+  trimRect,
+} from "../composition/pageRegions";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -17,6 +25,7 @@ import {
   createDiagonalGradient,
   createHorizontalGradient,
 } from "../primitives/gradients";
+import { drawMatteGround, drawSurfaceGrain } from "../primitives/grounds";
 import { createDropShadows, createShadow } from "../primitives/lighting";
 import {
   fillPath,
@@ -24,15 +33,6 @@ import {
   rotateNodes,
   strokePath,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import { drawMatteGround, drawSurfaceGrain } from "../primitives/pageGrounds";
-import {
-  drawFitted,
-  drawFittedText,
-  getTopStrip,
-  splitIntoCells,
-  trimRect,
-} from "../primitives/pageRegions";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import { drawLabel, drawText } from "../primitives/text";

@@ -1,10 +1,16 @@
 /** Dateline: the date in a fine serif over a double rule, with the next event beneath. */
 import { formatDate } from "../../core/time/formatting";
+import {
+  createLockPage,
+  LOCK_SECONDARY_COLOUR,
+} from "../composition/pageVariants";
+import { composeWallpaper } from "../composition/wallpaper";
 import { defineFace } from "../defineFace";
 import type { FaceEvent, FaceInput } from "../FaceInput";
 import { WHITE } from "../primitives/colours";
 import { createPoint, createRange, createRect } from "../primitives/geometry";
 import { createRadialGradient } from "../primitives/gradients";
+import { drawMatteGround } from "../primitives/grounds";
 import { createGlow } from "../primitives/lighting";
 import {
   clipNodes,
@@ -12,12 +18,6 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import { drawMatteGround } from "../primitives/pageGrounds";
-import {
-  composeStaticWallpaper,
-  createLockPage,
-  LOCK_SECONDARY_COLOUR,
-} from "../primitives/pageVariants";
 import {
   createCirclePath,
   createEllipsePath,
@@ -147,6 +147,5 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 export const datelineFace = defineFace({
   fallbackColours: { background: "#16222B", foreground: "#F6F1E7" },
   composeLock,
-  composeWallpaper: (_input, size) =>
-    composeStaticWallpaper(size, drawWallpaper),
+  composeWallpaper: (_input, size) => composeWallpaper(size, drawWallpaper),
 });

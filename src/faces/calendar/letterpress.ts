@@ -1,4 +1,14 @@
 /** Letterpress: the day's numeral pressed deep into cotton paper, under a red month. */
+import { splitPage } from "../composition/page";
+import {
+  drawFittedText,
+  getBand,
+  getBottomStrip,
+  getFittedRect,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_SECONDARY_COLOUR } from "../composition/pageVariants";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -9,6 +19,7 @@ import {
   offsetPoint,
 } from "../primitives/geometry";
 import { createDiagonalGradient } from "../primitives/gradients";
+import { drawSurfaceGrain } from "../primitives/grounds";
 import { drawLitGround } from "../primitives/lighting";
 import {
   fillPath,
@@ -17,17 +28,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import { drawSurfaceGrain } from "../primitives/pageGrounds";
-import {
-  drawFittedText,
-  getBand,
-  getBottomStrip,
-  getFittedRect,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_SECONDARY_COLOUR } from "../primitives/pageVariants";
 import { createRectPath } from "../primitives/paths";
 import type { TextStyle } from "../primitives/text";
 import { drawLabel } from "../primitives/text";

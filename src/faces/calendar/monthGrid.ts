@@ -1,6 +1,15 @@
 /** Month Grid: a strict modernist grid on white, with today on a red disc. */
 import { getWeekday } from "../../core/time/calendarDate";
 import { formatDayAndMonth, getWeekdayName } from "../../core/time/formatting";
+import { splitPage } from "../composition/page";
+import {
+  drawFittedText,
+  getBand,
+  getLeftStrip,
+  getTopStrip,
+  splitIntoCells,
+  trimRect,
+} from "../composition/pageRegions";
 import { WHITE } from "../primitives/colours";
 import {
   clamp,
@@ -13,15 +22,6 @@ import {
 } from "../primitives/geometry";
 import { drawLitGround } from "../primitives/lighting";
 import { fillCircle, fillPath, fillRect } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import {
-  drawFittedText,
-  getBand,
-  getLeftStrip,
-  getTopStrip,
-  splitIntoCells,
-  trimRect,
-} from "../primitives/pageRegions";
 import { createRectPath } from "../primitives/paths";
 import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";

@@ -1,5 +1,13 @@
 /** Perpetual: two maple date cubes over a month bar, in a walnut cradle on a shelf. */
 import { padTwoDigits } from "../../core/time/formatting";
+import { splitPage } from "../composition/page";
+import {
+  drawFitted,
+  drawFittedText,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../composition/pageVariants";
 import {
   darkenColour,
   lightenColour,
@@ -18,17 +26,9 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { drawMatteGround, drawWoodBoard } from "../primitives/grounds";
 import { drawSoftShape } from "../primitives/lighting";
 import { fillRect, ROUND_STROKE, strokePath } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import { drawMatteGround, drawWoodBoard } from "../primitives/pageGrounds";
-import {
-  drawFitted,
-  drawFittedText,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { drawLabel, drawText } from "../primitives/text";
 import type { Colour, PathNode, Rect, SceneNode } from "../scene";

@@ -1,4 +1,11 @@
 /** Pinboard: a date card and handwritten notes, pinned to cork. */
+import { splitPage } from "../composition/page";
+import {
+  drawFitted,
+  drawFittedText,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../composition/pageVariants";
 import type { FaceEvent } from "../FaceInput";
 import { WHITE } from "../primitives/colours";
 import {
@@ -19,13 +26,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import {
-  drawFitted,
-  drawFittedText,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import type { CalendarPage, CalendarText } from "./parts/defineCalendarFace";

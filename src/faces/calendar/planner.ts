@@ -1,4 +1,10 @@
 /** Planner: ring-bound pages in an oxblood leather cover, with the events written by hand. */
+import { splitPage } from "../composition/page";
+import {
+  drawFitted,
+  drawFittedText,
+  trimRect,
+} from "../composition/pageRegions";
 import type { FaceEvent } from "../FaceInput";
 import { WHITE } from "../primitives/colours";
 import {
@@ -10,6 +16,7 @@ import {
   ORIGIN,
 } from "../primitives/geometry";
 import { createDiagonalGradient } from "../primitives/gradients";
+import { drawMatteGround, drawWoodBoard } from "../primitives/grounds";
 import { createDropShadows, drawLightPool } from "../primitives/lighting";
 import {
   fillPath,
@@ -19,13 +26,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import { drawMatteGround, drawWoodBoard } from "../primitives/pageGrounds";
-import {
-  drawFitted,
-  drawFittedText,
-  trimRect,
-} from "../primitives/pageRegions";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { drawLabel, drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";

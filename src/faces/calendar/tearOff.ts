@@ -1,6 +1,12 @@
 /** Tear-Off: a day pad with a red binding, torn stubs and a lifting corner, hung on a teal wall. */
 import type { CalendarDate } from "../../core/time/calendarDate";
 import { countDaysBetween, getWeekday } from "../../core/time/calendarDate";
+import { splitPage } from "../composition/page";
+import {
+  drawFitted,
+  drawFittedText,
+  trimRect,
+} from "../composition/pageRegions";
 import { WHITE } from "../primitives/colours";
 import {
   clamp,
@@ -8,6 +14,7 @@ import {
   createRange,
   createRect,
 } from "../primitives/geometry";
+import { drawMatteGround } from "../primitives/grounds";
 import { createDropShadows } from "../primitives/lighting";
 import {
   fillPath,
@@ -16,13 +23,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import { drawMatteGround } from "../primitives/pageGrounds";
-import {
-  drawFitted,
-  drawFittedText,
-  trimRect,
-} from "../primitives/pageRegions";
 import {
   createCirclePath,
   createRectPath,

@@ -1,5 +1,14 @@
 /** Timeline: the day as a steel rail under a strip of sky, with enamel sleeves for events and a rider for now. */
 import { isMonthFirstLocale } from "../../core/time/localeConventions";
+import type { Page, PageRegions } from "../composition/page";
+import { splitAboveFooter } from "../composition/page";
+import {
+  drawFittedText,
+  getBottomStrip,
+  getLeftStrip,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_SECONDARY_COLOUR } from "../composition/pageVariants";
 import type { FaceEvent, FaceInput } from "../FaceInput";
 import { getSizeForCapHeight, measureText } from "../fonts";
 import { WHITE } from "../primitives/colours";
@@ -13,17 +22,8 @@ import {
   splitIntoRows,
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
+import { drawMatteGround } from "../primitives/grounds";
 import { fillRect, ROUND_STROKE, strokePath } from "../primitives/nodes";
-import type { Page, PageRegions } from "../primitives/page";
-import { splitAboveFooter } from "../primitives/page";
-import { drawMatteGround } from "../primitives/pageGrounds";
-import {
-  drawFittedText,
-  getBottomStrip,
-  getLeftStrip,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_SECONDARY_COLOUR } from "../primitives/pageVariants";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
 import type { Layer, Rect, SceneNode } from "../scene";

@@ -2,6 +2,15 @@
 import type { CalendarDate } from "../../core/time/calendarDate";
 import { getWeekday } from "../../core/time/calendarDate";
 import { getWeekdayName } from "../../core/time/formatting";
+import { splitAboveFooter } from "../composition/page";
+import {
+  drawFitted,
+  drawFittedText,
+  getBottomStrip,
+  getTopStrip,
+  splitIntoCells,
+  trimRect,
+} from "../composition/pageRegions";
 import { WHITE } from "../primitives/colours";
 import {
   createCenteredRect,
@@ -14,18 +23,9 @@ import {
   splitIntoColumns,
 } from "../primitives/geometry";
 import { createDiagonalGradient } from "../primitives/gradients";
+import { drawMatteGround } from "../primitives/grounds";
 import { createDropShadows } from "../primitives/lighting";
 import { fillRect, rotateNodes } from "../primitives/nodes";
-import { splitAboveFooter } from "../primitives/page";
-import { drawMatteGround } from "../primitives/pageGrounds";
-import {
-  drawFitted,
-  drawFittedText,
-  getBottomStrip,
-  getTopStrip,
-  splitIntoCells,
-  trimRect,
-} from "../primitives/pageRegions";
 import { drawLabel, drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import type { CalendarPage } from "./parts/defineCalendarFace";

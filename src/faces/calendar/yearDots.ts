@@ -1,6 +1,13 @@
 /** Year Dots: a graphite plate drilled with a lamp for each day of the year, lit up to today. */
 import { getDaysInMonth } from "../../core/time/calendarDate";
 import { formatDayAndMonth } from "../../core/time/formatting";
+import { splitPage } from "../composition/page";
+import {
+  drawFittedText,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../composition/pageVariants";
 import { WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -8,6 +15,7 @@ import {
   getPolarPoint,
   getRectPoint,
 } from "../primitives/geometry";
+import { createDotsPath } from "../primitives/grids";
 import { drawLightPool, drawLitGround } from "../primitives/lighting";
 import {
   fillCircle,
@@ -15,14 +23,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import {
-  drawFittedText,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
-import { formatPath } from "../primitives/paths";
 import { drawLabel, drawText } from "../primitives/text";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Point, Rect, SceneNode } from "../scene";
@@ -33,10 +33,6 @@ import { getDayOfYear } from "./parts/monthGrid";
 const AMBER = "#FFB13B";
 const INK = "#F2F0EA";
 const FONT = "IBMPlexMono-SemiBold";
-
-function createDotsPath(points: Point[]): string {
-  return points.map((point) => formatPath`M${point}h.01`).join("");
-}
 
 /** Returns a point for each day: a row for each month, or a column for each month in an upright `frame`. */
 function layOutYear(year: number, frame: Rect): Point[] {

@@ -2,6 +2,12 @@
 import type { CalendarDate } from "../../core/time/calendarDate";
 import { getDaysInMonth } from "../../core/time/calendarDate";
 import { getMonthName } from "../../core/time/formatting";
+import { splitPage } from "../composition/page";
+import {
+  drawFitted,
+  drawFittedText,
+  trimRect,
+} from "../composition/pageRegions";
 import {
   darkenColour,
   lightenColour,
@@ -19,6 +25,7 @@ import {
   offsetPoint,
 } from "../primitives/geometry";
 import { createDiagonalGradient } from "../primitives/gradients";
+import { drawMatteGround } from "../primitives/grounds";
 import {
   createDropShadows,
   createShadow,
@@ -39,13 +46,6 @@ import {
   strokeCircle,
   strokePath,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import { drawMatteGround } from "../primitives/pageGrounds";
-import {
-  drawFitted,
-  drawFittedText,
-  trimRect,
-} from "../primitives/pageRegions";
 import {
   createCirclePath,
   createPolygonPath,

@@ -4,6 +4,7 @@ import type { ClockContext, CompositionPart } from "../composition/clockFace";
 import { defineClockFace } from "../composition/clockFace";
 import type { Numerals, TimeArea } from "../composition/timeNumerals";
 import { createTimeLayers, layOutGlyphs } from "../composition/timeNumerals";
+import { createGridPath } from "../primitives/alignedGrids";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -27,7 +28,6 @@ import {
   SMALL_GLYPHS,
 } from "./parts/bitmapFonts";
 import { composeNumeralLock } from "./parts/lockLayout";
-import { createGridPath } from "./parts/patterns";
 
 const FLOOR = "#A6E6CF";
 const SHADOW = "#1B7F7A";

@@ -8,6 +8,7 @@ import type { ClockContext, CompositionPart } from "../composition/clockFace";
 import { defineClockFace } from "../composition/clockFace";
 import type { FaceInput } from "../FaceInput";
 import { measureText } from "../fonts";
+import { createGridPath } from "../primitives/alignedGrids";
 import { WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -32,7 +33,6 @@ import type { Stage } from "../primitives/stage";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";
 import type { Colour, Layer, Rect, SceneNode } from "../scene";
-import { createGridPath } from "./parts/patterns";
 import { getSentencePhrases } from "./parts/timeWording";
 
 const FONT = "EBGaramond-MediumItalic";

@@ -4,6 +4,7 @@ import type { ClockContext, CompositionPart } from "../composition/clockFace";
 import { defineClockFace } from "../composition/clockFace";
 import type { Numerals } from "../composition/timeNumerals";
 import { createTimeLayers } from "../composition/timeNumerals";
+import { createRowsPath } from "../primitives/alignedGrids";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   createPoint,
@@ -43,7 +44,6 @@ import { drawSpeckles } from "../primitives/textures";
 import type { Colour, Point, Rect, SceneNode, Shadow } from "../scene";
 import { createBitmapNumerals, LARGE_DIGITS } from "./parts/bitmapFonts";
 import { composeNumeralLock } from "./parts/lockLayout";
-import { createRowLinesPath } from "./parts/patterns";
 
 const FONT = "IBMPlexMono-SemiBold";
 const PHOSPHOR = "#4DFF7C";
@@ -80,7 +80,7 @@ function drawPhosphorGround(screen: Rect): SceneNode[] {
         ["#0F3A1C", [0.7, "#082211"], "#020A05"],
       ),
     ),
-    strokePath(createRowLinesPath(screen, 2), "#00000047", 0.8),
+    strokePath(createRowsPath(screen, 2), "#00000047", 0.8),
   ];
 }
 

@@ -22,7 +22,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
-import { createGridPath } from "../primitives/grids";
+import { createRuledGridPath } from "../primitives/grids";
 import {
   createDropShadows,
   createShadow,
@@ -154,7 +154,7 @@ function drawCone(tip: Point, scale: number, flavours: Colour[]): SceneNode {
       clipNodes(cone, [
         rotateNodes(ORIGIN, 45, [
           strokePath(
-            createGridPath(createRect(-56, -56, 60, 60), 5.5),
+            createRuledGridPath(createRect(-56, -56, 60, 60), 5.5),
             "#96581EAA",
             0.8,
           ),
@@ -178,7 +178,7 @@ function drawCone(tip: Point, scale: number, flavours: Colour[]): SceneNode {
 function drawTiledWall(bounds: Rect): SceneNode[] {
   return [
     drawLitGround(bounds, "#9FE0DA", "#5FBDBB"),
-    strokePath(createGridPath(bounds, 17), "#FFFFFF55", 0.8),
+    strokePath(createRuledGridPath(bounds, 17), "#FFFFFF55", 0.8),
   ];
 }
 

@@ -11,7 +11,7 @@ import {
   insetRect,
   offsetPoint,
 } from "../primitives/geometry";
-import { createGridPath } from "../primitives/grids";
+import { createRuledGridPath } from "../primitives/grids";
 import {
   createDropShadows,
   createShadow,
@@ -140,7 +140,7 @@ function drawChip(center: Point, radius: number, colour: Colour): SceneNode[] {
 
 function drawCardBack(card: Rect): SceneNode[] {
   const panel = insetRect(card, 5);
-  const lattice = createGridPath(insetRect(card, -card.height / 2), 4.5);
+  const lattice = createRuledGridPath(insetRect(card, -card.height / 2), 4.5);
   return [
     fillRect(card, "#F8F4E8", 6, createDropShadows(1.6, 0.5)),
     clipNodes(createRectPath(panel, 3), [

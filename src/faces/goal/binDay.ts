@@ -1,5 +1,15 @@
 /** Bin Day: the due wheelie bins in their own colours against a sunlit fence, each with its label. */
 import {
+  drawFittedText,
+  getBand,
+  getBottomStrip,
+  getLeftStrip,
+  getSizeForLongestWord,
+  getTopStrip,
+  splitIntoCells,
+  trimRect,
+} from "../composition/pageRegions";
+import {
   clamp,
   createCenteredRect,
   createRect,
@@ -10,16 +20,6 @@ import {
 } from "../primitives/geometry";
 import { createDropShadows } from "../primitives/lighting";
 import { fillRect } from "../primitives/nodes";
-import {
-  drawFittedText,
-  getBand,
-  getBottomStrip,
-  getLeftStrip,
-  getSizeForLongestWord,
-  getTopStrip,
-  splitIntoCells,
-  trimRect,
-} from "../primitives/pageRegions";
 import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";
 import type { BinPage } from "./parts/defineBinFace";

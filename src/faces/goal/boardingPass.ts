@@ -1,4 +1,12 @@
 /** Boarding Pass: the goal is the destination, and the countdown is printed on the perforated stub. */
+import type { Page, PageRegions } from "../composition/page";
+import {
+  getBottomStrip,
+  getLeftStrip,
+  getRightStrip,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
 import { WHITE } from "../primitives/colours";
 import {
   clamp,
@@ -21,14 +29,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import type { Page, PageRegions } from "../primitives/page";
-import {
-  getBottomStrip,
-  getLeftStrip,
-  getRightStrip,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
 import { createCirclePath, createRectPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import { drawText } from "../primitives/text";

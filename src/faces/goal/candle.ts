@@ -1,4 +1,11 @@
 /** Candle: a beeswax pillar in a brass chamberstick, which burns down to the date. */
+import {
+  drawFitted,
+  getFittedRect,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_SECONDARY_COLOUR } from "../composition/pageVariants";
 import { BLACK, WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -12,6 +19,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { drawMatteGround } from "../primitives/grounds";
 import {
   createGlow,
   createShadow,
@@ -27,14 +35,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { drawMatteGround } from "../primitives/pageGrounds";
-import {
-  drawFitted,
-  getFittedRect,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_SECONDARY_COLOUR } from "../primitives/pageVariants";
 import { createEllipsePath, formatPath } from "../primitives/paths";
 import type { Point, Rect, SceneNode } from "../scene";
 import type { GoalPage } from "./parts/defineGoalFace";

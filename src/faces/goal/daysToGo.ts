@@ -1,4 +1,12 @@
 /** Days To Go: one huge cut-paper numeral on vermilion, over a scale that fills as the date nears. */
+import {
+  getBand,
+  getBottomStrip,
+  getLeftStrip,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../composition/pageVariants";
 import { getSizeForCapHeight, measureText } from "../fonts";
 import { mixColours, WHITE } from "../primitives/colours";
 import {
@@ -8,6 +16,7 @@ import {
   getRectPoint,
   getRight,
 } from "../primitives/geometry";
+import { drawSurfaceGrain } from "../primitives/grounds";
 import { createDropShadows, createShadow } from "../primitives/lighting";
 import {
   fillCircle,
@@ -16,15 +25,6 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import { drawSurfaceGrain } from "../primitives/pageGrounds";
-import {
-  getBand,
-  getBottomStrip,
-  getLeftStrip,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import { createTickPath, formatPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import type { Colour, Point, Rect, SceneNode } from "../scene";

@@ -1,10 +1,17 @@
 /** Hourglass: blown glass between turned walnut posts, whose sand levels follow the progress. */
+import {
+  drawFitted,
+  getFittedRect,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
 import { TRANSPARENT, WHITE } from "../primitives/colours";
 import { createPoint, createRect, getBottom } from "../primitives/geometry";
 import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { drawMatteGround, drawWoodBoard } from "../primitives/grounds";
 import { drawLightPool, drawSoftShape } from "../primitives/lighting";
 import {
   clipNodes,
@@ -14,13 +21,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { drawMatteGround, drawWoodBoard } from "../primitives/pageGrounds";
-import {
-  drawFitted,
-  getFittedRect,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
 import { formatPath } from "../primitives/paths";
 import { drawSpeckles } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";

@@ -1,4 +1,12 @@
 /** Kerbside: a brick terrace with the due bins out on the pavement, and the following collection on the road. */
+import type { PageRegions } from "../composition/page";
+import {
+  drawFittedText,
+  getBottomStrip,
+  getLeftStrip,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
 import type { FaceBinCollection } from "../FaceInput";
 import { WHITE } from "../primitives/colours";
 import {
@@ -17,14 +25,6 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import type { PageRegions } from "../primitives/page";
-import {
-  drawFittedText,
-  getBottomStrip,
-  getLeftStrip,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
 import { formatPath } from "../primitives/paths";
 import { drawText } from "../primitives/text";
 import type { Rect, SceneNode } from "../scene";

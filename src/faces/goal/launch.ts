@@ -1,4 +1,13 @@
 /** Launch: a floodlit rocket on its pad, beside an amber mission board. It lifts off on the day. */
+import type { Page, PageRegions } from "../composition/page";
+import {
+  drawFitted,
+  getBand,
+  getFittedRect,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_SECONDARY_COLOUR } from "../composition/pageVariants";
 import { WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -23,15 +32,6 @@ import {
   fillRect,
   rotateNodes,
 } from "../primitives/nodes";
-import type { Page, PageRegions } from "../primitives/page";
-import {
-  drawFitted,
-  getBand,
-  getFittedRect,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_SECONDARY_COLOUR } from "../primitives/pageVariants";
 import { createCirclePath, createRectPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import { drawSpeckles } from "../primitives/textures";

@@ -1,4 +1,11 @@
 /** Little Doors: a card house front whose numbered doors open on a small gift as the days pass. */
+import { splitPage } from "../composition/page";
+import {
+  getTopStrip,
+  splitIntoCells,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../composition/pageVariants";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
   clamp,
@@ -15,6 +22,7 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
+import { drawMatteGround, drawSurfaceGrain } from "../primitives/grounds";
 import { createDropShadows } from "../primitives/lighting";
 import {
   clipNodes,
@@ -25,14 +33,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import { drawMatteGround, drawSurfaceGrain } from "../primitives/pageGrounds";
-import {
-  getTopStrip,
-  splitIntoCells,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import { createCirclePath, formatPath } from "../primitives/paths";
 import { drawSpeckles } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";

@@ -1,4 +1,11 @@
 /** Milestone: the title, the days and the hours over a thin bar that ends at a pennant. */
+import {
+  createLockPage,
+  getFallbackColours,
+  LOCK_FAINT_COLOUR,
+  LOCK_SECONDARY_COLOUR,
+} from "../composition/pageVariants";
+import { composeWallpaper } from "../composition/wallpaper";
 import { defineFace } from "../defineFace";
 import type { FaceInput } from "../FaceInput";
 import { darkenColour, WHITE } from "../primitives/colours";
@@ -22,13 +29,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  composeStaticWallpaper,
-  createLockPage,
-  getFallbackColours,
-  LOCK_FAINT_COLOUR,
-  LOCK_SECONDARY_COLOUR,
-} from "../primitives/pageVariants";
 import { createArcPath, formatPath } from "../primitives/paths";
 import type { Stage } from "../primitives/stage";
 import type {
@@ -165,6 +165,5 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
 export const milestoneFace = defineFace({
   fallbackColours: getFallbackColours("#2B4436"),
   composeLock,
-  composeWallpaper: (_input, size) =>
-    composeStaticWallpaper(size, drawWallpaper),
+  composeWallpaper: (_input, size) => composeWallpaper(size, drawWallpaper),
 });

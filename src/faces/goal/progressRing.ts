@@ -1,4 +1,13 @@
 /** Progress Ring: three enamel rings in a gilt dial on cobalt, for the days, hours and minutes. */
+import { splitPage } from "../composition/page";
+import {
+  drawFitted,
+  getBottomStrip,
+  getFittedRect,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../composition/pageVariants";
 import type { FaceInput } from "../FaceInput";
 import { darkenColour, lightenColour, WHITE } from "../primitives/colours";
 import {
@@ -24,15 +33,6 @@ import {
   strokeCircle,
   strokePath,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import {
-  drawFitted,
-  getBottomStrip,
-  getFittedRect,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import {
   createArcPath,
   createCirclePath,

@@ -1,4 +1,13 @@
 /** Summit: a climber follows a switchback trail to the flag on a peak at dawn. */
+import { splitPage } from "../composition/page";
+import {
+  drawFitted,
+  getBand,
+  getLeftStrip,
+  getTopStrip,
+  trimRect,
+} from "../composition/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../composition/pageVariants";
 import { WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -21,15 +30,6 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import {
-  drawFitted,
-  getBand,
-  getLeftStrip,
-  getTopStrip,
-  trimRect,
-} from "../primitives/pageRegions";
-import { LOCK_FAINT_COLOUR } from "../primitives/pageVariants";
 import {
   createLinePath,
   createRectPath,

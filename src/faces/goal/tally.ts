@@ -1,4 +1,6 @@
 /** Tally: chalk marks on a slate in an oak frame, struck off as the days pass. */
+import { splitPage } from "../composition/page";
+import { splitIntoCells, trimRect } from "../composition/pageRegions";
 import {
   darkenColour,
   lightenColour,
@@ -15,6 +17,7 @@ import {
   insetRect,
 } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
+import { drawMatteGround, drawWoodBoard } from "../primitives/grounds";
 import {
   createDropShadows,
   drawBevel,
@@ -27,9 +30,6 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../primitives/nodes";
-import { splitPage } from "../primitives/page";
-import { drawMatteGround, drawWoodBoard } from "../primitives/pageGrounds";
-import { splitIntoCells, trimRect } from "../primitives/pageRegions";
 import { createRectPath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import { drawSpeckles } from "../primitives/textures";

@@ -12,7 +12,7 @@ import {
   createVerticalGradient,
 } from "../primitives/gradients";
 import {
-  createGridPath,
+  createRuledGridPath,
   createRulingPath,
   drawDots,
 } from "../primitives/grids";
@@ -104,7 +104,10 @@ const TUBE_ART: TubeArt = {
     ...drawLitCathode(digit, getBox(tube), NEON_GLOW, 4.5),
   ],
   drawFront: (tube) => [
-    drawMesh(createGridPath(tube, 2.8), createRectPath(insetRect(tube, 9), 14)),
+    drawMesh(
+      createRuledGridPath(tube, 2.8),
+      createRectPath(insetRect(tube, 9), 14),
+    ),
     drawGlassReflection(createEnvelope(tube), tube, 0.09),
     strokePath(
       createEnvelope(tube),

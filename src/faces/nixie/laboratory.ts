@@ -18,7 +18,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
-import { createGridPath, createRulingPath } from "../primitives/grids";
+import { createRuledGridPath, createRulingPath } from "../primitives/grids";
 import {
   createDropShadows,
   drawGlassReflection,
@@ -225,7 +225,7 @@ function drawWallpaper(bounds: Rect): SceneNode[] {
       ROUND_STROKE,
     ),
     ...drawFilterWindow(filter),
-    strokePath(createGridPath(filter, 16), "#FF5A4030", 0.5),
+    strokePath(createRuledGridPath(filter, 16), "#FF5A4030", 0.5),
     ...drawGlowingPath(createLinePath(...wave), GLOW, 1.6),
     drawGlassReflection(createRectPath(filter, 3), filter),
     ...drawControls(createRect(16, 338, 168, 42)),

@@ -15,7 +15,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
 } from "../primitives/gradients";
-import { createGridPath, createRulingPath } from "../primitives/grids";
+import { createRuledGridPath, createRulingPath } from "../primitives/grids";
 import {
   createDropShadows,
   drawLightPool,
@@ -97,7 +97,7 @@ const TUBE_ART: TubeArt = {
   drawFront: (tube) => {
     const cage = insetRect(getCathodeBox(tube), -6);
     return [
-      drawMesh(createGridPath(cage, 3.6), createRectPath(cage)),
+      drawMesh(createRuledGridPath(cage, 3.6), createRectPath(cage)),
       ...drawFrontGlass(createEnvelopePath(tube), tube),
       ...drawCollar(tube, METALS.bronze, 8),
     ];

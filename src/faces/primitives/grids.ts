@@ -50,7 +50,7 @@ export function drawDots(
   return strokePath(createDotsPath(points), paint, diameter, { cap: "round" });
 }
 
-export function createGridPath(area: Rect, step: number): string {
+export function createRuledGridPath(area: Rect, step: number): string {
   return (
     createRulingPath(area, step, "horizontal") +
     createRulingPath(area, step, "vertical")

@@ -28,3 +28,26 @@ export function createMoonPhasePath(
 export function getNoonMoonAgeDays(date: CalendarDate): number {
   return getMoonAgeDays((toEpochDay(date) + 0.5) * DAY_MS);
 }
+
+const PHASE_NAMES = [
+  "New moon",
+  "Waxing crescent",
+  "First quarter",
+  "Waxing gibbous",
+  "Full moon",
+  "Waning gibbous",
+  "Last quarter",
+  "Waning crescent",
+];
+
+/** A principal phase lasts for the day nearest to it. */
+export function getPhaseName(ageDays: number): string {
+  const quarterDays = SYNODIC_MONTH_DAYS / 4;
+  const nearestQuarter = Math.round(ageDays / quarterDays);
+  const isPrincipal = Math.abs(ageDays - nearestQuarter * quarterDays) <= 0.5;
+  return PHASE_NAMES[
+    isPrincipal
+      ? (2 * nearestQuarter) % 8
+      : 2 * Math.floor(ageDays / quarterDays) + 1
+  ];
+}

@@ -1,4 +1,5 @@
 /** A classroom wall and its blackboard. */
+import { createColumnsPath } from "../../primitives/alignedGrids";
 import {
   createCenteredRect,
   createPoint,
@@ -25,7 +26,7 @@ import { drawText } from "../../primitives/text";
 import { drawSpeckles } from "../../primitives/textures";
 import type { Rect, SceneNode } from "../../scene";
 import { moveNodes } from "./dialShapes";
-import { createColumnsPath, drawGrain, drawMottling, getBand } from "./grounds";
+import { drawGrain, drawMottling, getBand } from "./grounds";
 
 const CHALK = "#F3F1E7";
 

@@ -1,4 +1,5 @@
 /** Wheels, jewels and bridges of a movement. */
+import { listSteps } from "../../primitives/alignedGrids";
 import { BLACK, withAlpha } from "../../primitives/colours";
 import { createRange, getBottom, ORIGIN } from "../../primitives/geometry";
 import { createVerticalGradient } from "../../primitives/gradients";
@@ -22,7 +23,7 @@ import {
   getDialPoint,
   moveNodes,
 } from "./dialShapes";
-import { getBand, listSteps } from "./grounds";
+import { getBand } from "./grounds";
 import { GOLD } from "./watchCase";
 
 const RUBY: Metal = { highlight: "#FF9DB4", base: "#C3134A", shade: "#55041E" };

@@ -1,4 +1,5 @@
 /** Materials that fill a rectangle. */
+import { createGridPath, createRowsPath } from "../../primitives/alignedGrids";
 import { BLACK, TRANSPARENT, WHITE, withAlpha } from "../../primitives/colours";
 import {
   createRange,
@@ -33,30 +34,6 @@ export function listGridCells(
     const row = firstRow + Math.floor(index / columnCount);
     return { x: column * width, y: row * height, column, row };
   });
-}
-
-/** Returns the multiples of `pitch` from just before `start` to `end`. */
-export function listSteps(start: number, end: number, pitch: number): number[] {
-  const firstIndex = Math.floor(start / pitch);
-  return createRange(Math.ceil(end / pitch) - firstIndex + 1).map(
-    (index) => (firstIndex + index) * pitch,
-  );
-}
-
-export function createRowsPath(bounds: Rect, pitch: number): string {
-  return listSteps(bounds.y, getBottom(bounds), pitch)
-    .map((y) => formatPath`M${bounds.x} ${y}h${bounds.width}`)
-    .join("");
-}
-
-export function createColumnsPath(bounds: Rect, pitch: number): string {
-  return listSteps(bounds.x, getRight(bounds), pitch)
-    .map((x) => formatPath`M${x} ${bounds.y}v${bounds.height}`)
-    .join("");
-}
-
-export function createGridPath(bounds: Rect, pitch: number): string {
-  return createRowsPath(bounds, pitch) + createColumnsPath(bounds, pitch);
 }
 
 export function createChequerPath(bounds: Rect, pitch: number): string {

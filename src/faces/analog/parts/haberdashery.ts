@@ -1,4 +1,8 @@
 /** Gingham, hoops and spools. */
+import {
+  createColumnsPath,
+  createRowsPath,
+} from "../../primitives/alignedGrids";
 import { darkenColour, lightenColour } from "../../primitives/colours";
 import {
   createCenteredRect,
@@ -28,12 +32,7 @@ import {
   moveNodes,
   turnNodes,
 } from "./dialShapes";
-import {
-  createColumnsPath,
-  createRowsPath,
-  drawFalloff,
-  drawWeave,
-} from "./grounds";
+import { drawFalloff, drawWeave } from "./grounds";
 import { createCylinderGradient, drawCrown } from "./watchCase";
 
 const BEECH: Metal = {

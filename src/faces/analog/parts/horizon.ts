@@ -1,4 +1,5 @@
 /** A mountain range by day, over a lake that reflects it by night. */
+import { listSteps } from "../../primitives/alignedGrids";
 import { withAlpha } from "../../primitives/colours";
 import { createRect, getRight, ORIGIN } from "../../primitives/geometry";
 import { createVerticalGradient } from "../../primitives/gradients";
@@ -16,7 +17,7 @@ import { drawBrushMarks } from "../../primitives/textures";
 import type { Colour, Point, Rect, SceneNode } from "../../scene";
 import { drawSnailing } from "./dialMarks";
 import { drawDisc, drawMoulding, moveNodes, repeatAround } from "./dialShapes";
-import { drawStars, getBand, listSteps } from "./grounds";
+import { drawStars, getBand } from "./grounds";
 import { drawMoon } from "./lunarSurface";
 import { GOLD } from "./watchCase";
 

@@ -1,4 +1,5 @@
 /** Polished marble and its veins. */
+import { listSteps } from "../../primitives/alignedGrids";
 import { WHITE, withAlpha } from "../../primitives/colours";
 import {
   createPoint,
@@ -25,7 +26,7 @@ import { createLinePath } from "../../primitives/paths";
 import type { Random } from "../../primitives/random";
 import { createRandom } from "../../primitives/random";
 import type { Colour, Point, Rect, SceneNode } from "../../scene";
-import { drawFalloff, drawMottling, listSteps } from "./grounds";
+import { drawFalloff, drawMottling } from "./grounds";
 
 /** A crack that wanders from `start` and forks until `depth` runs out. */
 function listVeins(

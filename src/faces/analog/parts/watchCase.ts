@@ -1,4 +1,5 @@
 /** Crowns, lugs, straps and chains. Straps run vertically; `orientStrap` turns them for the wide layout. */
+import { createColumnsPath } from "../../primitives/alignedGrids";
 import {
   BLACK,
   darkenColour,
@@ -26,7 +27,7 @@ import {
 import { createRectPath, formatPath } from "../../primitives/paths";
 import type { Colour, Gradient, Rect, SceneNode } from "../../scene";
 import type { DialView } from "./dialView";
-import { createColumnsPath, drawGrain } from "./grounds";
+import { drawGrain } from "./grounds";
 
 export const GOLD: Metal = {
   highlight: "#FFF4C9",

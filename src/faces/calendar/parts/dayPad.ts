@@ -11,10 +11,10 @@ import {
   createLinearGradient,
   createVerticalGradient,
 } from "../../primitives/gradients";
+import { drawSurfaceGrain } from "../../primitives/grounds";
 import { createDropShadows, createShadow } from "../../primitives/lighting";
 import { drawScrew, METALS } from "../../primitives/metals";
 import { fillPath, fillRect, translateNodes } from "../../primitives/nodes";
-import { drawSurfaceGrain } from "../../primitives/pageGrounds";
 import { createPolygonPath, formatPath } from "../../primitives/paths";
 import { createRandom } from "../../primitives/random";
 import type { SceneNode, Shadow } from "../../scene";

@@ -5,26 +5,26 @@ import {
   getMonthName,
   getWeekdayName,
 } from "../../../core/time/formatting";
-import type { Face } from "../../defineFace";
-import type { FaceEvent, FaceInput } from "../../FaceInput";
-import { WHITE } from "../../primitives/colours";
-import { createRect, insetRect } from "../../primitives/geometry";
-import { fillRect } from "../../primitives/nodes";
-import type { Page, PageRegions } from "../../primitives/page";
-import { createPage } from "../../primitives/page";
+import type { Page, PageRegions } from "../../composition/page";
+import { createPage } from "../../composition/page";
 import {
   createClockLayers,
   reserveClockFrame,
-} from "../../primitives/pageClock";
-import { getTopStrip, trimRect } from "../../primitives/pageRegions";
-import type { PageDefinition } from "../../primitives/pageVariants";
+} from "../../composition/pageClock";
+import { getTopStrip, trimRect } from "../../composition/pageRegions";
+import type { PageDefinition } from "../../composition/pageVariants";
 import {
   createLockPage,
   definePageFace,
   drawEmblemInFrame,
   LOCK_FAINT_COLOUR,
   LOCK_SECONDARY_COLOUR,
-} from "../../primitives/pageVariants";
+} from "../../composition/pageVariants";
+import type { Face } from "../../defineFace";
+import type { FaceEvent, FaceInput } from "../../FaceInput";
+import { WHITE } from "../../primitives/colours";
+import { createRect, insetRect } from "../../primitives/geometry";
+import { fillRect } from "../../primitives/nodes";
 import type { TextStyle } from "../../primitives/text";
 import { drawText } from "../../primitives/text";
 import type { Composition, Layer, Rect, SceneNode, Size } from "../../scene";

@@ -1,4 +1,10 @@
 /** The list of upcoming events. */
+import {
+  getLeftStrip,
+  getRightStrip,
+  getTopStrip,
+  trimRect,
+} from "../../composition/pageRegions";
 import type { FaceEvent } from "../../FaceInput";
 import { measureText } from "../../fonts";
 import {
@@ -9,12 +15,6 @@ import {
   splitIntoRows,
 } from "../../primitives/geometry";
 import { fillPath } from "../../primitives/nodes";
-import {
-  getLeftStrip,
-  getRightStrip,
-  getTopStrip,
-  trimRect,
-} from "../../primitives/pageRegions";
 import { createRectPath } from "../../primitives/paths";
 import type { TextStyle } from "../../primitives/text";
 import { drawText } from "../../primitives/text";

@@ -1,4 +1,10 @@
 /** The note that replaces an empty list of events. */
+import {
+  drawFitted,
+  getBottomStrip,
+  getLeftStrip,
+  trimRect,
+} from "../../composition/pageRegions";
 import type { FaceEvent } from "../../FaceInput";
 import { FACE_TEXT } from "../../faceText";
 import { measureText } from "../../fonts";
@@ -8,12 +14,6 @@ import {
   getCenter,
 } from "../../primitives/geometry";
 import { ROUND_STROKE, strokePath } from "../../primitives/nodes";
-import {
-  drawFitted,
-  getBottomStrip,
-  getLeftStrip,
-  trimRect,
-} from "../../primitives/pageRegions";
 import { createRectPath } from "../../primitives/paths";
 import { drawText } from "../../primitives/text";
 import type { Colour, Rect, SceneNode } from "../../scene";

@@ -3,6 +3,12 @@ import {
   countDaysBetween,
   getDaysInMonth,
 } from "../../../core/time/calendarDate";
+import {
+  getBottomStrip,
+  getLeftStrip,
+  getTopStrip,
+  trimRect,
+} from "../../composition/pageRegions";
 import { withAlpha } from "../../primitives/colours";
 import {
   createCenteredRect,
@@ -10,12 +16,6 @@ import {
   splitIntoColumns,
 } from "../../primitives/geometry";
 import { fillPath } from "../../primitives/nodes";
-import {
-  getBottomStrip,
-  getLeftStrip,
-  getTopStrip,
-  trimRect,
-} from "../../primitives/pageRegions";
 import { createRectPath } from "../../primitives/paths";
 import { drawText } from "../../primitives/text";
 import type { Colour, Rect, SceneNode } from "../../scene";

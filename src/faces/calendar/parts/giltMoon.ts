@@ -1,5 +1,4 @@
 /** The moon in gold leaf, and the names of its phases. */
-import { SYNODIC_MONTH_DAYS } from "../../../core/astronomy/moon";
 import { withAlpha } from "../../primitives/colours";
 import { createCenteredRect, offsetPoint } from "../../primitives/geometry";
 import { createDiagonalGradient } from "../../primitives/gradients";
@@ -15,16 +14,6 @@ import { drawSpeckles } from "../../primitives/textures";
 import type { Point, SceneNode } from "../../scene";
 
 export const GOLD = "#EBCB86";
-const PHASE_NAMES = [
-  "New moon",
-  "Waxing crescent",
-  "First quarter",
-  "Waxing gibbous",
-  "Full moon",
-  "Waning gibbous",
-  "Last quarter",
-  "Waning crescent",
-];
 const CRATERS = [
   [-0.3, -0.35, 0.24],
   [0.18, -0.42, 0.16],
@@ -64,17 +53,5 @@ export function drawMoon(
           ]),
         ]
       : []),
-  ];
-}
-
-/** A principal phase lasts for the day nearest to it. */
-export function getPhaseName(ageDays: number): string {
-  const quarterDays = SYNODIC_MONTH_DAYS / 4;
-  const nearestQuarter = Math.round(ageDays / quarterDays);
-  const isPrincipal = Math.abs(ageDays - nearestQuarter * quarterDays) <= 0.5;
-  return PHASE_NAMES[
-    isPrincipal
-      ? (2 * nearestQuarter) % 8
-      : 2 * Math.floor(ageDays / quarterDays) + 1
   ];
 }

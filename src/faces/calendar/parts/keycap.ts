@@ -1,4 +1,5 @@
 /** A dished keycap that stands `elevation` above its console. */
+import { trimRect } from "../../composition/pageRegions";
 import { darkenColour, lightenColour } from "../../primitives/colours";
 import { insetRect } from "../../primitives/geometry";
 import {
@@ -7,7 +8,6 @@ import {
 } from "../../primitives/gradients";
 import { createDropShadows } from "../../primitives/lighting";
 import { fillRect } from "../../primitives/nodes";
-import { trimRect } from "../../primitives/pageRegions";
 import type { Colour, Rect, SceneNode } from "../../scene";
 
 export function drawKey(

@@ -1,4 +1,5 @@
 /** The sheets, rings, tabs and ribbon of a ring binder. */
+import { splitIntoCells } from "../../composition/pageRegions";
 import {
   createPoint,
   createRect,
@@ -20,7 +21,6 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../../primitives/nodes";
-import { splitIntoCells } from "../../primitives/pageRegions";
 import type { CornerRadii } from "../../primitives/paths";
 import {
   createCirclePath,

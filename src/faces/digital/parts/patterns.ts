@@ -27,20 +27,6 @@ export function listMultiples(
   );
 }
 
-export function createRowLinesPath(bounds: Rect, pitch: number): string {
-  return listMultiples(bounds.y, bounds.height, pitch)
-    .map((y) => formatPath`M${bounds.x} ${y}h${bounds.width}`)
-    .join("");
-}
-
-/** The lines pass through (0, 0). */
-export function createGridPath(bounds: Rect, pitch: number): string {
-  const columns = listMultiples(bounds.x, bounds.width, pitch).map(
-    (x) => formatPath`M${x} ${bounds.y}v${bounds.height}`,
-  );
-  return columns.join("") + createRowLinesPath(bounds, pitch);
-}
-
 /** Round dots `pitch` apart, one of them centred on `origin`. They extend up to one pitch beyond `bounds`. */
 export function drawDotGrid(
   bounds: Rect,

@@ -1,5 +1,6 @@
 /** Pixel's landscape, sprites and controls. */
 import type { ClockLayout } from "../../composition/clockFace";
+import { createGridPath } from "../../primitives/alignedGrids";
 import { withAlpha } from "../../primitives/colours";
 import {
   createCenteredRect,
@@ -26,7 +27,6 @@ import { formatPath } from "../../primitives/paths";
 import { drawLabel } from "../../primitives/text";
 import type { Colour, Point, Rect, SceneNode } from "../../scene";
 import { createPixelPath, parseBitmap } from "./bitmapFonts";
-import { createGridPath } from "./patterns";
 
 export const SHADES = ["#D3E58A", "#9CBF4E", "#4C7F3A", "#16351F"];
 export const PITCH = 2;

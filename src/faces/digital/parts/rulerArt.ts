@@ -1,5 +1,6 @@
 /** Ruler's cutting mat, steel scale and slider. */
 import { padTwoDigits } from "../../../core/time/formatting";
+import { createGridPath } from "../../primitives/alignedGrids";
 import { WHITE, withAlpha } from "../../primitives/colours";
 import {
   createPoint,
@@ -43,7 +44,7 @@ import { createRectPath, formatPath } from "../../primitives/paths";
 import { drawLabel } from "../../primitives/text";
 import { drawBrushMarks } from "../../primitives/textures";
 import type { Colour, Point, Rect, SceneNode } from "../../scene";
-import { createGridPath, drawRecess } from "./patterns";
+import { drawRecess } from "./patterns";
 
 export const FONT = "BarlowCondensed-SemiBold";
 const CURSOR_RED = "#E0261C";

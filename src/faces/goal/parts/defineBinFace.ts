@@ -1,22 +1,22 @@
 /** Assembles a bin design: a scene painted once a day, and the time on the desk clock. */
 import { parseIsoDate } from "../../../core/time/calendarDate";
 import { formatDayAndMonth } from "../../../core/time/formatting";
+import type { Page } from "../../composition/page";
+import { createPage } from "../../composition/page";
+import { createClockLayers } from "../../composition/pageClock";
+import type { PageDefinition } from "../../composition/pageVariants";
+import {
+  createLockPage,
+  definePageFace,
+  drawEmblemInFrame,
+  LOCK_SECONDARY_COLOUR,
+} from "../../composition/pageVariants";
 import type { Face } from "../../defineFace";
 import type { FaceBinCollection, FaceInput } from "../../FaceInput";
 import { FACE_TEXT, formatCount } from "../../faceText";
 import type { FontName } from "../../fonts";
 import { WHITE } from "../../primitives/colours";
 import { createRect } from "../../primitives/geometry";
-import type { Page } from "../../primitives/page";
-import { createPage } from "../../primitives/page";
-import { createClockLayers } from "../../primitives/pageClock";
-import type { PageDefinition } from "../../primitives/pageVariants";
-import {
-  createLockPage,
-  definePageFace,
-  drawEmblemInFrame,
-  LOCK_SECONDARY_COLOUR,
-} from "../../primitives/pageVariants";
 import type { TextStyle } from "../../primitives/text";
 import { drawText } from "../../primitives/text";
 import type { Colour, Composition, Rect, SceneNode, Size } from "../../scene";

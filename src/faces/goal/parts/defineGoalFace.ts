@@ -1,24 +1,24 @@
 /** Assembles a countdown: art painted once a step of progress, the readout over it, and the time on the desk clock. */
+import type { Page, PageRegions } from "../../composition/page";
+import { createPage } from "../../composition/page";
+import {
+  createClockLayers,
+  reserveClockFrame,
+} from "../../composition/pageClock";
+import { drawFittedText } from "../../composition/pageRegions";
+import type { PageDefinition } from "../../composition/pageVariants";
+import {
+  createLockPage,
+  definePageFace,
+  drawEmblemInFrame,
+  LOCK_SECONDARY_COLOUR,
+} from "../../composition/pageVariants";
 import type { Face } from "../../defineFace";
 import type { FaceInput } from "../../FaceInput";
 import { FACE_TEXT } from "../../faceText";
 import type { FontName } from "../../fonts";
 import { WHITE } from "../../primitives/colours";
 import { createRect, insetRect } from "../../primitives/geometry";
-import type { Page, PageRegions } from "../../primitives/page";
-import { createPage } from "../../primitives/page";
-import {
-  createClockLayers,
-  reserveClockFrame,
-} from "../../primitives/pageClock";
-import { drawFittedText } from "../../primitives/pageRegions";
-import type { PageDefinition } from "../../primitives/pageVariants";
-import {
-  createLockPage,
-  definePageFace,
-  drawEmblemInFrame,
-  LOCK_SECONDARY_COLOUR,
-} from "../../primitives/pageVariants";
 import type { Stage } from "../../primitives/stage";
 import type { Composition, Layer, Rect, SceneNode, Size } from "../../scene";
 import type { GoalStatus, GoalText } from "./goalStatus";

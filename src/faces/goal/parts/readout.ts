@@ -1,4 +1,10 @@
 /** The text of a countdown: its title, its count, and the hours and minutes in a small layer of their own. */
+import {
+  drawFittedText,
+  getLeftStrip,
+  getSizeForLongestWord,
+  trimRect,
+} from "../../composition/pageRegions";
 import { FACE_TEXT } from "../../faceText";
 import type { FontName } from "../../fonts";
 import { getCapHeight, getSizeForCapHeight, measureText } from "../../fonts";
@@ -11,12 +17,6 @@ import {
   getRight,
   insetRect,
 } from "../../primitives/geometry";
-import {
-  drawFittedText,
-  getLeftStrip,
-  getSizeForLongestWord,
-  trimRect,
-} from "../../primitives/pageRegions";
 import type { Stage } from "../../primitives/stage";
 import type { TextStyle } from "../../primitives/text";
 import { drawText } from "../../primitives/text";

@@ -1,4 +1,12 @@
 /** Where a countdown's title, count and remaining hours and minutes go. */
+import type { Page, PageRegions } from "../../composition/page";
+import { splitPage } from "../../composition/page";
+import {
+  getBottomStrip,
+  getLeftStrip,
+  getTopStrip,
+  trimRect,
+} from "../../composition/pageRegions";
 import {
   clamp,
   createCenteredRect,
@@ -9,14 +17,6 @@ import {
   splitIntoColumns,
   splitIntoRows,
 } from "../../primitives/geometry";
-import type { Page, PageRegions } from "../../primitives/page";
-import { splitPage } from "../../primitives/page";
-import {
-  getBottomStrip,
-  getLeftStrip,
-  getTopStrip,
-  trimRect,
-} from "../../primitives/pageRegions";
 import type { Rect, TextNode } from "../../scene";
 import type { GoalText } from "./goalStatus";
 

@@ -1,4 +1,5 @@
 /** The pavement in front of a terrace, and what stands on it. */
+import { getBottomStrip, trimRect } from "../../composition/pageRegions";
 import {
   createRange,
   createRect,
@@ -9,10 +10,9 @@ import {
   createDiagonalGradient,
   createVerticalGradient,
 } from "../../primitives/gradients";
+import { drawMatteGround } from "../../primitives/grounds";
 import { createDropShadows } from "../../primitives/lighting";
 import { clipNodes, fillRect, strokePath } from "../../primitives/nodes";
-import { drawMatteGround } from "../../primitives/pageGrounds";
-import { getBottomStrip, trimRect } from "../../primitives/pageRegions";
 import { createRectPath, formatPath } from "../../primitives/paths";
 import type { Rect, SceneNode } from "../../scene";
 import { drawTerrace } from "./houseFront";

@@ -1,4 +1,5 @@
 /** The card, barcode and flight path of a boarding pass. */
+import { getTopStrip, trimRect } from "../../composition/pageRegions";
 import { WHITE } from "../../primitives/colours";
 import {
   clamp,
@@ -27,7 +28,6 @@ import {
   strokePath,
   translateNodes,
 } from "../../primitives/nodes";
-import { getTopStrip, trimRect } from "../../primitives/pageRegions";
 import {
   createCirclePath,
   createLinePath,

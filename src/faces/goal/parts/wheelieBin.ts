@@ -1,4 +1,11 @@
 /** A wheelie bin seen from the front, and the lists that label bins. */
+import {
+  drawFitted,
+  getTopStrip,
+  splitIntoCells,
+  trimRect,
+} from "../../composition/pageRegions";
+import { LOCK_FAINT_COLOUR } from "../../composition/pageVariants";
 import type { FaceBinCollection } from "../../FaceInput";
 import type { FontName } from "../../fonts";
 import {
@@ -29,13 +36,6 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../../primitives/nodes";
-import {
-  drawFitted,
-  getTopStrip,
-  splitIntoCells,
-  trimRect,
-} from "../../primitives/pageRegions";
-import { LOCK_FAINT_COLOUR } from "../../primitives/pageVariants";
 import { createEllipsePath } from "../../primitives/paths";
 import { drawText } from "../../primitives/text";
 import type { Colour, Rect, SceneNode } from "../../scene";

@@ -1,4 +1,5 @@
 /** The fence, flowers and pavement behind a row of bins. */
+import { getTopStrip, trimRect } from "../../composition/pageRegions";
 import { darkenColour } from "../../primitives/colours";
 import {
   createPoint,
@@ -6,6 +7,7 @@ import {
   offsetPoint,
 } from "../../primitives/geometry";
 import { createVerticalGradient } from "../../primitives/gradients";
+import { drawSurfaceGrain } from "../../primitives/grounds";
 import { drawLitGround } from "../../primitives/lighting";
 import {
   fillPath,
@@ -13,8 +15,6 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../../primitives/nodes";
-import { drawSurfaceGrain } from "../../primitives/pageGrounds";
-import { getTopStrip, trimRect } from "../../primitives/pageRegions";
 import {
   createCirclePath,
   createLinePath,

@@ -2,12 +2,12 @@
 import { formatTime } from "../../core/time/formatting";
 import type { FaceInput } from "../FaceInput";
 import { getSizeForCapHeight } from "../fonts";
+import { insetRect } from "../primitives/geometry";
+import type { Stage } from "../primitives/stage";
+import type { TextStyle } from "../primitives/text";
+import { drawText } from "../primitives/text";
 import type { Layer, Rect } from "../scene";
-import { insetRect } from "./geometry";
 import { getBottomStrip, getRightStrip, trimRect } from "./pageRegions";
-import type { Stage } from "./stage";
-import type { TextStyle } from "./text";
-import { drawText } from "./text";
 
 const CLOCK_SIZE = { width: 58, height: 24 };
 

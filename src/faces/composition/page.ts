@@ -1,11 +1,11 @@
 /** A page is a stage that takes the scene's own proportions, for faces that lay out text beside their art. */
+import { clamp } from "../primitives/geometry";
+import type { Layout } from "../primitives/layout";
+import { isSpacious, selectLayout } from "../primitives/layout";
+import type { Stage } from "../primitives/stage";
+import { createStage } from "../primitives/stage";
 import type { Rect, Size } from "../scene";
-import { clamp } from "./geometry";
-import type { Layout } from "./layout";
-import { isSpacious, selectLayout } from "./layout";
 import { getLeftStrip, getTopStrip, trimRect } from "./pageRegions";
-import type { Stage } from "./stage";
-import { createStage } from "./stage";
 
 export interface Page {
   layout: Layout;

@@ -1,7 +1,6 @@
 /** Divides rectangles into regions, and scales drawings and text to fill them. */
 import type { FontName } from "../fonts";
 import { getSizeForCapHeight, measureText } from "../fonts";
-import type { Rect, SceneNode, TextNode } from "../scene";
 import {
   clamp,
   createRect,
@@ -9,10 +8,11 @@ import {
   getRight,
   splitIntoColumns,
   splitIntoRows,
-} from "./geometry";
-import { translateNodes } from "./nodes";
-import type { TextStyle } from "./text";
-import { drawText } from "./text";
+} from "../primitives/geometry";
+import { translateNodes } from "../primitives/nodes";
+import type { TextStyle } from "../primitives/text";
+import { drawText } from "../primitives/text";
+import type { Rect, SceneNode, TextNode } from "../scene";
 
 export function getTopStrip(rect: Rect, height: number): Rect {
   return { ...rect, height };

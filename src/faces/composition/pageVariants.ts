@@ -2,6 +2,8 @@
 import type { Face } from "../defineFace";
 import { defineFace } from "../defineFace";
 import type { FaceInput } from "../FaceInput";
+import { isLightColour } from "../primitives/colours";
+import { selectLayout } from "../primitives/layout";
 import type {
   Colour,
   Composition,
@@ -10,11 +12,10 @@ import type {
   SceneNode,
   Size,
 } from "../scene";
-import { isLightColour } from "./colours";
-import { selectLayout } from "./layout";
+import { createLockStage } from "./lockStage";
 import type { Page } from "./page";
 import { drawFitted } from "./pageRegions";
-import { createStage } from "./stage";
+import { composeWallpaper } from "./wallpaper";
 
 export const LOCK_SECONDARY_COLOUR = "#FFFFFFC4";
 export const LOCK_FAINT_COLOUR = "#FFFFFF47";
@@ -23,24 +24,13 @@ const EMBLEM_SIDE = 60;
 
 export function createLockPage(size: Size): Page {
   const layout = selectLayout(size);
-  const stage = createStage(size, layout === "wide" ? 172 : 76, 76);
+  const stage = createLockStage(size);
   return { layout, stage, frame: stage.frame };
 }
 
 /** Scales a lock-screen emblem, drawn in a box of 60 by 60, to fit `frame`. */
 export function drawEmblemInFrame(frame: Rect, nodes: SceneNode[]): SceneNode {
   return drawFitted(frame, EMBLEM_SIDE, EMBLEM_SIDE, nodes);
-}
-
-/** `draw` works on a stage of 200 by 420 and must fill `bounds`. */
-export function composeStaticWallpaper(
-  size: Size,
-  draw: (bounds: Rect) => SceneNode[],
-): Composition {
-  const stage = createStage(size, 200, 420);
-  return {
-    layers: [stage.createBackground("wallpaper", () => draw(stage.bounds))],
-  };
 }
 
 export function getFallbackColours(background: Colour): FallbackColours {
@@ -72,6 +62,6 @@ export function definePageFace<Definition extends PageDefinition>(
     composeColour: (input, size) => composeColour(definition, input, size),
     composeLock: (input, size) => composeLock(definition, input, size),
     composeWallpaper: (_input, size) =>
-      composeStaticWallpaper(size, definition.drawWallpaper),
+      composeWallpaper(size, definition.drawWallpaper),
   });
 }
