@@ -25,17 +25,18 @@ import {
 } from "./parts/architecture";
 import { drawBicycle } from "./parts/bicycle";
 import { drawBirds } from "./parts/figures";
+import { drawFlowerBorder } from "./parts/flowerBorder";
 import {
   CAST_SHADOW,
-  createSteps,
   drawCornices,
   drawOpenings,
   drawPinnacles,
   drawSquareTower,
   drawTowerClock,
 } from "./parts/monuments";
-import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import { createCornerShading, createRoundShading, SNOW } from "./parts/shading";
+import { drawPaving } from "./parts/stonework";
 import { drawStringLights } from "./parts/streetLife";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
@@ -45,6 +46,8 @@ type Gable = "step" | "neck" | "bell" | "spout";
 type CanalHouse = [x: number, eavesY: number, gable: Gable, colour: Colour];
 
 const WATER_Y = 152;
+/** Leaves a gap between houses, which separates them in the lock screen's silhouette. */
+const HOUSE_WIDTH_RATIO = 0.93;
 const TRIM = "#FBF5E6";
 const IRON = "#1E2A2C";
 /** Each outline is 26 units wide and starts at the left end of the eaves. */
@@ -130,6 +133,7 @@ function drawCanalHouse(
         colour: "#22403C",
       }),
     ],
+    scale * HOUSE_WIDTH_RATIO,
     scale,
   );
 }
@@ -197,7 +201,10 @@ function drawCanalFront(context: ArtContext): SceneNode[] {
 function drawFlowerBox(x: number, { season }: ArtContext): SceneNode[] {
   return [
     fillRect(createRect(x - 8, 141, 16, 4), IRON),
-    ...drawLeafMass(createPoint(x, 139), 10, 3.6, "#3F8A48"),
+    strokePath(formatPath`M${x - 7} 139.4h15`, "#2F6E44", 5.6, {
+      cap: "round",
+      dash: [0.01, 3.5],
+    }),
     ...FLOWER_COLOURS[season].map((colour, index) =>
       strokePath(
         formatPath`M${x - 8 + index * 2} ${138 + index}q8-5 16 0`,
@@ -225,28 +232,20 @@ function drawHouseboat(): SceneNode {
 }
 
 function drawNearQuay(context: ArtContext): SceneNode[] {
-  const quay = "M236 192q24-9 56-9H402v9Z";
-  const tulips = FLOWER_COLOURS[context.season].flatMap((colour, row) => [
-    strokePath(
-      formatPath`M${352 + row * 3} ${183 + row * 3}H402`,
-      "#3F8A48",
-      14,
-      { dash: [0.9, 5.1] },
-    ),
-    fillPath(
-      createSteps(352.4 + row * 3, 400.4 + row * 3, 9)
-        .map(
-          (x, index) =>
-            formatPath`M${x} ${178 + row * 4 - (index % 2)}q-3 0-2.2-5l1.3 1.2.9-1.6.9 1.6 1.3-1.2q.8 5-2.2 5Z`,
-        )
-        .join(""),
-      colour,
-    ),
-  ]);
+  const quay = "M214 192q18-15 62-16H402v16Z";
   return [
-    fillPath(quay, context.isSnowy ? SNOW : "#B9A898"),
-    markFloodlit([drawBicycle(createPoint(322, 187), "#FFF6E2", -2.3)]),
-    ...(context.isSnowy ? [] : tulips),
+    ...drawPaving(quay, createRect(214, 176, 186, 14), "#B9A090", context),
+    strokePath("M250 185v-8m22 6v-8", "#5A2A26", 2.2, { cap: "round" }),
+    markFloodlit([drawBicycle(createPoint(314, 187), "#FFF6E2", -2.3)]),
+    ...(context.isSnowy
+      ? []
+      : drawFlowerBorder(
+          createRect(350, 172, 50, 6),
+          "cup",
+          FLOWER_COLOURS[context.season],
+        )),
+    fillPath("M347 181h53v8h-51Z", "#22403C"),
+    strokePath("M346 181h54", context.isSnowy ? SNOW : TRIM, 1.2),
   ];
 }
 
@@ -286,7 +285,7 @@ export const amsterdamFace = defineCity({
   groundY: WATER_Y,
   waterColour: "#2E6A78",
   hasSnow: true,
-  drawBackdrop: () => [fillPath("M0 116H400v36H0Z", "#5A4A52")],
+  drawBackdrop: () => [fillPath("M0 112H200V86h46V74H400v78H0Z", "#3E343C")],
   drawLandmarks: drawCanalFront,
   drawForeground,
 });

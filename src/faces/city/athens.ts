@@ -23,11 +23,12 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
-import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import type { RoofscapeStyle } from "./parts/roofscape";
 import { drawRoofscape } from "./parts/roofscape";
 import { applyHaze, createCornerShading, shadeColour } from "./parts/shading";
 import { drawBlossoms } from "./parts/streetLife";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markFloodlit } from "./scene/grading";
@@ -207,7 +208,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       createCornerShading(applyHaze("#A8A078", 0.36), 70, 0.12),
     ),
     markFloodlit([fillPath("M65 89.5v-3h2a2 2.4 0 0 1 4 0h2v3Z", WHITE)]),
-    ...drawLeafMass(createPoint(70, 120), 36, 8, applyHaze("#4A7A52", 0.4)),
+    ...drawTreeLine(createRect(36, 118, 70, 8), 6, applyHaze("#4A7A52", 0.4)),
     ...[
       [127, 8, 0.45],
       [135, 11, 0.25],
@@ -255,8 +256,9 @@ function drawForeground(context: ArtContext): SceneNode[] {
   }[season];
   return [
     fillPath("M0 166q70-4 130-20t270-4v48H0Z", shadeColour(grass, 0.18)),
-    ...drawLeafMass(createPoint(162, 144), 44, 12, FOLIAGE.evergreen[season]),
-    ...drawLeafMass(createPoint(340, 142), 66, 13, FOLIAGE.evergreen[season]),
+    ...[createRect(122, 141, 80, 16), createRect(282, 138, 118, 18)].flatMap(
+      (area) => drawTreeLine(area, 11, FOLIAGE.evergreen[season]),
+    ),
     markFloodlit(drawOdeon()),
     ...[
       [188, 44],

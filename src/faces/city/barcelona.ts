@@ -36,7 +36,7 @@ import {
   drawPinnacles,
   drawSquareTower,
 } from "./parts/monuments";
-import { drawLeafMass, drawPalm, drawTree, FOLIAGE } from "./parts/plants";
+import { drawPalm, drawTree, FOLIAGE } from "./parts/plants";
 import type { RoofscapeStyle } from "./parts/roofscape";
 import { drawRoofscape } from "./parts/roofscape";
 import {
@@ -45,6 +45,7 @@ import {
   createRoundShading,
 } from "./parts/shading";
 import { drawBlossoms, drawStringLights } from "./parts/streetLife";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -305,10 +306,9 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
-    ...drawLeafMass(
-      createPoint(270, 153),
-      80,
-      11,
+    ...drawTreeLine(
+      createRect(196, 146, 150, 8),
+      9,
       FOLIAGE.evergreen[context.season],
     ),
     ...drawTree(

@@ -268,7 +268,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       ROOFSCAPE,
       context,
     ),
-    ...[14, 90, 150, 168].flatMap((x) =>
+    ...[90, 156].flatMap((x) =>
       drawTree(createPoint(x, 140), 22, FOLIAGE.cherry, context),
     ),
   ];
@@ -281,20 +281,18 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...(context.isSnowy
       ? [fillPath(iceFloes, SNOW)]
       : [drawSailboat(createPoint(116, 183), 0.9, "#D2452F")]),
-    ...[236, 252, 334, 350].flatMap((x) =>
-      drawTree(createPoint(x, 139), 22, FOLIAGE.cherry, context),
-    ),
-    ...drawChainBridge(),
-    fillPath("M286 190l14-13 100-9v22Z", shadeColour(BRIDGE_STONE, 0.2)),
+    strokePath("M34 171h48", "#FFFFFF90", 0.9, { dash: [14, 2, 6, 3] }),
+    fillPath("M0 178q26 2 44 12H0Z", getGrassColour(context)),
+    fillPath("M280 190l14-17 106-5v22Z", shadeColour(BRIDGE_STONE, 0.2)),
     strokePath(
-      "M286 190l14-13 100-9",
+      "M280 190l14-17 106-5",
       context.isSnowy ? SNOW : BRIDGE_STONE,
       2,
     ),
     ...drawStreetLamp(createPoint(322, 186), 40),
     ...drawFigures([304, 311], 189, 15, context),
     markFloodlit([drawLion(context)]),
-    ...drawTree(createPoint(6, 204), 66, FOLIAGE.maple, context),
+    ...drawTree(createPoint(8, 186), 50, FOLIAGE.maple, context),
     drawBough(
       createPoint(402, 26),
       0.95,
@@ -312,6 +310,12 @@ export const budapestFace = defineCity({
   waterColour: "#2E70A8",
   hasSnow: true,
   drawBackdrop,
-  drawLandmarks: (context) => [markFloodlit([drawParliament(context)])],
+  drawLandmarks: (context) => [
+    markFloodlit([drawParliament(context)]),
+    ...[244, 342].flatMap((x) =>
+      drawTree(createPoint(x, 139), 24, FOLIAGE.cherry, context),
+    ),
+    ...drawChainBridge(),
+  ],
   drawForeground,
 });

@@ -20,7 +20,7 @@ import { drawCamel } from "./parts/camel";
 import { drawStripes } from "./parts/curtainWalls";
 import { drawFeatherPalm } from "./parts/featherPalm";
 import { drawBirds } from "./parts/figures";
-import { drawFloweringShrub } from "./parts/floweringShrub";
+import { drawHotAirBalloon } from "./parts/hotAirBalloon";
 import {
   createSteps,
   drawCornices,
@@ -29,6 +29,7 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
+import { drawTree } from "./parts/plants";
 import {
   createCornerShading,
   createRoundShading,
@@ -36,6 +37,7 @@ import {
 } from "./parts/shading";
 import { drawStringLights } from "./parts/streetLife";
 import { drawHills } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markFloodlit } from "./scene/grading";
@@ -44,6 +46,13 @@ const WATER_Y = 150;
 const DESERT_Y = 132;
 const LIMESTONE = "#F0C47C";
 const MOSQUE_STONE = "#EAD2A6";
+/** Jacaranda, flame tree and cassia blossom. */
+const BANK_FOLIAGE = {
+  spring: "#B08AE8",
+  summer: "#EC4E2A",
+  autumn: "#F4B830",
+  winter: "#4E9456",
+};
 
 function drawPyramid(
   apex: Point,
@@ -281,37 +290,37 @@ function drawPapyrus(): SceneNode[] {
 function drawForeground(context: ArtContext): SceneNode[] {
   const { season } = context;
   const fruitColour = season === "autumn" ? "#D8452A" : undefined;
-  const blossomColour = {
-    spring: "#B08AE8",
-    summer: "#EC4E2A",
-    autumn: "#F4B830",
-    winter: null,
-  }[season];
+
   return [
     ...[
       [16, 34],
       [34, 26],
       [84, 24],
       [98, 31],
-      [316, 26],
     ].flatMap(([x, height]) =>
       drawFeatherPalm(createPoint(x, 148), height, { fruitColour }),
     ),
+    ...drawTreeLine(createRect(0, 145, 112, 2), 6, "#3A7F48"),
     ...[
-      [24, 30],
-      [92, 22],
-      [286, 26],
-      [366, 20],
-    ].flatMap(([x, radius]) =>
-      drawFloweringShrub(createPoint(x, 146), radius, 5.5, blossomColour),
+      [58, 26],
+      [272, 32],
+      [326, 48],
+    ].flatMap(([x, height]) =>
+      drawTree(createPoint(x, 149), height, BANK_FOLIAGE, context),
     ),
+    ...(season === "winter"
+      ? [
+          drawHotAirBalloon(createPoint(200, 40), 1.1, "#D8452A"),
+          drawHotAirBalloon(createPoint(306, 52), 0.7, "#1F7A78"),
+        ]
+      : []),
     drawCamel(createPoint(132, 143), 0.5, "#C8302E", true),
     drawCamel(createPoint(150, 144), 0.5, "#1F7A78"),
     drawFelucca(createPoint(116, 166), 0.42),
-    drawFelucca(createPoint(294, 176), 1),
+    drawFelucca(createPoint(292, 183), 0.92),
     fillPath("M0 180q36-2 74 10H0Z", "#4A7A44"),
     ...drawPapyrus(),
-    drawBirds(createRect(176, 52, 44, 18), season === "winter" ? 9 : 3, WHITE),
+    drawBirds(createRect(176, 58, 40, 14), 3, WHITE),
   ];
 }
 

@@ -95,9 +95,9 @@ function drawTableMountain({ season }: ArtContext): SceneNode[] {
         "#28485838",
       ),
     ]),
-    fillPath("M319 52v-3h5v3Z", "#E8E0D4"),
-    strokePath("M321 51Q312 84 292 104", "#3A3C50", 0.3),
-    drawGondolaCabin(createPoint(312.6, 74), 0.4, "#D8352B"),
+    fillPath("M319 53v-4h5v4Z", "#E8E0D4"),
+    strokePath("M321 51Q312 84 288 117", "#3A3C50", 0.3),
+    drawGondolaCabin(createPoint(313, 73), 0.4, "#D8352B"),
   ];
 }
 

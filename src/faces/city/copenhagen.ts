@@ -1,11 +1,6 @@
-/** Copenhagen's harbour: Nyhavn's painted fronts and wooden ships, the Little Mermaid and Our Saviour's spiral spire. */
-import { lightenColour, WHITE } from "../primitives/colours";
-import {
-  createPoint,
-  createRange,
-  createRect,
-  ORIGIN,
-} from "../primitives/geometry";
+/** Copenhagen's harbour: Nyhavn's painted fronts, wooden ships and memorial anchor, with Our Saviour's spiral spire. */
+import { WHITE } from "../primitives/colours";
+import { createPoint, createRange, createRect } from "../primitives/geometry";
 import {
   fillCircle,
   fillPath,
@@ -14,13 +9,9 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  createEllipsePath,
-  createTickPath,
-  formatPath,
-} from "../primitives/paths";
+import { createTickPath, formatPath } from "../primitives/paths";
 import type { Colour, Point, SceneNode } from "../scene";
-import { drawStreetLamp, drawWindows } from "./parts/architecture";
+import { drawWindows } from "./parts/architecture";
 import { drawBicycle } from "./parts/bicycle";
 import { drawSailboat } from "./parts/boats";
 import { drawBirds, drawStatue } from "./parts/figures";
@@ -36,13 +27,7 @@ import {
 import { drawNordicFlag, NORDIC_FLAGS } from "./parts/nordicFlag";
 import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
 import { drawRoofscape } from "./parts/roofscape";
-import {
-  applyHaze,
-  createCornerShading,
-  createRoundShading,
-  shadeColour,
-  SNOW,
-} from "./parts/shading";
+import { applyHaze, createCornerShading } from "./parts/shading";
 import { drawPaving } from "./parts/stonework";
 import { drawStringLights } from "./parts/streetLife";
 import type { Townhouse } from "./parts/townhouses";
@@ -55,14 +40,16 @@ const WATER_Y = 146;
 const COPPER = "#62B49C";
 const GILT = "#F0C040";
 const SPAR = "#5A3424";
+/** The gap between houses, which separates them in the lock screen's silhouette. */
+const HOUSE_GAP = 2;
 const NYHAVN_HOUSES: Townhouse[] = [
-  [24, 46, "dormered", "#E8823A"],
-  [22, 54, "gable", "#F6C62E"],
-  [30, 50, "dormered", "#5AA4DC"],
-  [22, 56, "gable", "#CC3A2C"],
-  [28, 52, "dormered", "#F4BC48"],
-  [22, 48, "gable", "#EE9E8E"],
-  [30, 56, "dormered", "#4E9A86"],
+  [22, 38, "dormered", "#E8823A"],
+  [21, 54, "gable", "#F6C62E"],
+  [28, 42, "dormered", "#5AA4DC"],
+  [21, 58, "scrolled", "#CC3A2C"],
+  [26, 44, "dormered", "#F4BC48"],
+  [21, 54, "gable", "#EE9E8E"],
+  [22, 46, "dormered", "#4E9A86"],
 ];
 
 function drawBackdrop(context: ArtContext): SceneNode[] {
@@ -75,6 +62,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
   return [
     strokePath(blades.join(""), "#F2F6FA", 0.8),
     fillPath("M0 138H400v8H0Z", applyHaze(getGrassColour(context), 0.45)),
+    fillPath("M236 102h34v-7h130v49H236Z", "#4A3A3C"),
     markFloodlit([
       drawRoundTower(104, "0,80 0.6,85 2.4,87 2.4,94", GILT),
       ...drawRibbedDome(
@@ -135,20 +123,18 @@ function drawSpiralSpire(): SceneNode[] {
 /** The row is sheared and stretched about the quay, so that it rises towards the viewer. */
 function drawNyhavn(context: ArtContext): SceneNode[] {
   const awnings = "M222 134H400";
+  const style = { roofColour: "#B8482E", bayWidth: 7.4, storeyHeight: 10 };
+  const houses = NYHAVN_HOUSES.flatMap((house, index) => {
+    const x = NYHAVN_HOUSES.slice(0, index).reduce(
+      (sum, [width]) => sum + width + HOUSE_GAP,
+      0,
+    );
+    return drawTerrace(createPoint(x, 0), [house], style, context);
+  });
   return [
-    groupNodes(
-      [
-        markFloodlit(
-          drawTerrace(
-            ORIGIN,
-            NYHAVN_HOUSES,
-            { roofColour: "#B8482E", bayWidth: 7.4, storeyHeight: 10 },
-            context,
-          ),
-        ),
-      ],
-      { transform: [1.08, -0.06, 0, 1.06, 218, 143] },
-    ),
+    groupNodes([markFloodlit(houses)], {
+      transform: [1.08, -0.06, 0, 1.06, 218, 143],
+    }),
     fillPath("M218 143 400 132v11Z", "#4A3A3C"),
     markEmissive([fillPath("M218 143 400 132v11Z", "#E89A48")]),
     fillPath(
@@ -175,7 +161,7 @@ function drawKetch(
   return translateNodes(
     position,
     [
-      fillPath("M-32 0h66l-6 7h-54Z", "#14284450"),
+      fillPath("M-32 0h66l-4 4h-58Z", "#14284450"),
       strokePath(
         `${stays}M-12-74-38-13M-12-74l-8 64m8-64 8 64M22-56l-6 46m6-46 6 46`,
         "#2A2630",
@@ -219,75 +205,65 @@ function drawKetch(
   );
 }
 
-function drawLittleMermaid({ isSnowy }: ArtContext): SceneNode {
-  const bronze = "#4C8476";
+function drawMemorialAnchor(): SceneNode {
+  return translateNodes(createPoint(92, 187), [
+    fillPath("M-14 0v-3h28v3Z", "#807A7E"),
+    strokePath(
+      "M0-4v-24m-2-2a2 2 0 1 0 4 0a2 2 0 1 0-4 0M-11-12Q-8-4 0-4t11-8m-22 3v-3l3 1M11-9v-3l-3 1",
+      "#262A34",
+      1.9,
+      ROUND_STROKE,
+    ),
+    strokePath("M-9-24H9", SPAR, 2.6),
+  ]);
+}
+
+function drawCanalBoat(): SceneNode {
   return translateNodes(
-    createPoint(194, 141),
+    createPoint(262, 176),
     [
-      strokePath("M-38 35h22M8 36h30", "#FFFFFF90", 1, ROUND_STROKE),
-      fillPath(
-        "M-34 34q0-13 14-14q12 0 14 14ZM2 35q2-15 17-14q13 2 13 14Z",
-        "#666470",
-      ),
-      fillPath("M-18 35q-2-14 15-15q17 0 17 15Z", "#807A7E"),
+      fillPath("M-34 0h68l-5 5h-58Z", "#14284450"),
       markFloodlit([
-        fillPath(
-          "M-19 12Q-20-1-6-1H8Q20 1 20 14Q16 25 0 24Q-17 24-19 12Z",
-          createRoundShading("#B09C88", 0, 20),
-        ),
-        ...(isSnowy
-          ? [strokePath("M-18 6Q-15-1-6 0H8q8 1 10 7", SNOW, 2.6, ROUND_STROKE)]
-          : []),
-        fillPath(
-          "M-3-28.5l.2 2.5q-4 .6-4.6 3q-2 3-.2 4.6L-5.4-12Q-5-10-7-9Q-15-7-17-3q-1 4 4 4.4L6 3q7 1 10 7l1-4 5 1Q18 1 10-1.4Q12-6 7-11Q4-14 5.4-20Q6-25 1.4-26.4L1-30Z",
-          createCornerShading(bronze, 2.5),
-        ),
-        strokePath(
-          "M-6.4-23l-3.6 9-3 13",
-          shadeColour(bronze, 0.2),
-          2.3,
-          ROUND_STROKE,
-        ),
-        strokePath(
-          "M3.4-23 2-13.6-7-8.4",
-          lightenColour(bronze, 0.2),
-          2.3,
-          ROUND_STROKE,
-        ),
-        strokePath("M-14-1.6Q-4-3 9-.6", shadeColour(bronze, 0.5), 0.6),
-        fillPath(
-          createEllipsePath(createPoint(-2.2, -31.6), 3, 3.7),
-          lightenColour(bronze, 0.2),
-        ),
-        fillPath(
-          "M-5.4-33q1-4 5-2.6q4 2 2.6 6q2 3 1.4 6Q-1-26-1-31Z",
-          shadeColour(bronze, 0.35),
-        ),
+        strokePath("M-22-6H17", "#D2202F", 5, {
+          cap: "round",
+          dash: [0.01, 12.9],
+        }),
+        strokePath("M-15.5-6H17", "#F6C62E", 5, {
+          cap: "round",
+          dash: [0.01, 12.9],
+        }),
+        strokePath("M-22-10H17", "#E8B48E", 2.8, {
+          cap: "round",
+          dash: [0.01, 6.45],
+        }),
+        fillPath("M-38-6H22v-7h9l2 7h3l-2 7h-64Z", "#FBF5E6"),
+        strokePath("M-32-1.4H34M24-10h6", "#1E4C8C", 2.2),
       ]),
     ],
-    1.36,
+    1.3,
   );
 }
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
-    drawSailboat(createPoint(122, 158), 1, "#D2202F"),
+    drawSailboat(createPoint(66, 156), 0.8, "#D2202F"),
+    drawCanalBoat(),
 
     ...drawPaving(
-      "M-2 168q70 2 124 24H-2Z",
-      createRect(0, 168, 122, 22),
+      "M-2 168q90 0 136 24H-2Z",
+      createRect(0, 168, 134, 22),
       "#BCB0A0",
       context,
     ),
     ...drawTree(createPoint(16, 180), 62, FOLIAGE.cherry, context),
-    drawBicycle(createPoint(58, 186), "#D2202F", 1.7),
-    ...drawStreetLamp(createPoint(86, 186), 40),
-    drawBirds(createRect(170, 60, 40, 22), 4, WHITE, 7),
+    drawBicycle(createPoint(50, 186), "#D2202F", 1.7),
+    drawMemorialAnchor(),
+    drawBirds(createRect(250, 42, 44, 18), 4, WHITE, 7),
   ];
 }
 
 export const copenhagenFace = defineCity({
-  focusX: 260,
+  focusX: 252,
   horizonY: 126,
   groundY: WATER_Y,
   waterColour: "#2678A8",
@@ -296,11 +272,8 @@ export const copenhagenFace = defineCity({
   drawLandmarks: (context) => [
     markFloodlit(drawSpiralSpire()),
     ...drawNyhavn(context),
-    ...[150, 230].flatMap((x) =>
-      drawTree(createPoint(x, 146), 32, FOLIAGE.cherry, context),
-    ),
-    drawKetch(createPoint(332, 172), 1.42, "#1E3454", context),
-    drawLittleMermaid(context),
+    ...drawTree(createPoint(268, 143), 30, FOLIAGE.cherry, context),
+    drawKetch(createPoint(174, 152), -1.05, "#1E3454", context),
   ],
   drawForeground,
 });

@@ -23,7 +23,7 @@ import {
   drawSquareTower,
 } from "./parts/monuments";
 import type { Foliage } from "./parts/plants";
-import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,
@@ -32,6 +32,7 @@ import {
 } from "./parts/shading";
 import { drawStoneCourses } from "./parts/stonework";
 import { drawStringLights } from "./parts/streetLife";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -238,7 +239,6 @@ function drawKite(
     position,
     [
       rotateNodes(ORIGIN, degrees, [
-        strokePath("M0 0Q-4 30-18 50", "#FFFFFF70", 0.3),
         fillPath("M0-7-7 0 0 7ZM0 6l-2.4 4h4.8Z", left),
         fillPath("M0-7 7 0 0 7Z", right),
         strokePath("M-7 0Q0-6 7 0", "#00000040", 0.4),
@@ -246,6 +246,21 @@ function drawKite(
     ],
     scale,
   );
+}
+
+/** The strings end behind the tree line. */
+function drawKites(): SceneNode[] {
+  return [
+    strokePath(
+      "M192 34Q176 100 128 138M308 26q2 70-8 112M374 48q-6 56-20 90M200 72q-2 40-12 66",
+      "#FFFFFF80",
+      0.3,
+    ),
+    drawKite(createPoint(192, 34), 18, 1.3, ["#F0408A", "#FAD020"]),
+    drawKite(createPoint(308, 26), -8, 0.9, [SAFFRON, WHITE]),
+    drawKite(createPoint(374, 48), 22, 1.1, ["#FAD020", GREEN]),
+    drawKite(createPoint(200, 72), 10, 0.7, [WHITE, "#E2382E"]),
+  ];
 }
 
 function drawForeground(context: ArtContext): SceneNode[] {
@@ -296,10 +311,6 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...drawFigures([156, 164, 208], 184, 17, context),
     ...drawFigures([244, 248, 264], 158, 8, context),
     drawAutoRickshaw(createPoint(286, 186)),
-    drawKite(createPoint(192, 34), 18, 1.3, ["#F0408A", "#FAD020"]),
-    drawKite(createPoint(308, 26), -8, 0.9, [SAFFRON, WHITE]),
-    drawKite(createPoint(374, 48), 22, 1.1, ["#FAD020", GREEN]),
-    drawKite(createPoint(196, 72), 10, 0.7, [WHITE, "#E2382E"]),
   ];
 }
 
@@ -309,13 +320,11 @@ export const delhiFace = defineCity({
   groundY: LAWN_Y,
   drawBackdrop: ({ season }) => [
     fillPath("M0 140H400v10H0Z", applyHaze("#3D7B4D", 0.5)),
-    ...[60, 170, 340].flatMap((x) =>
-      drawLeafMass(
-        createPoint(x, 138),
-        70,
-        11,
-        applyHaze(FOLIAGE.evergreen[season], season === "winter" ? 0.7 : 0.45),
-      ),
+    ...drawKites(),
+    ...drawTreeLine(
+      createRect(0, 135, 400, 7),
+      11,
+      applyHaze(FOLIAGE.evergreen[season], season === "winter" ? 0.7 : 0.45),
     ),
   ],
   drawLandmarks: () => [

@@ -84,7 +84,7 @@ function drawHarpBridge(): SceneNode[] {
   return [
     strokePath(stays.join(""), IRON, 0.4),
     strokePath(
-      "M100 130Q102 102 72 84M36 129h66M88 129v23",
+      "M100 130Q102 102 72 84M36 130h75M91 130v22M42 130v22",
       IRON,
       2,
       ROUND_STROKE,
@@ -139,10 +139,8 @@ function drawQuayFront(context: ArtContext): SceneNode[] {
   return [
     fillPath("M290 96h28v46h-28Z", "#8A8CA0"),
     ...drawTerrace(
-      createPoint(60, QUAY_Y),
+      createPoint(112, QUAY_Y),
       [
-        [24, 14, "parapet", "#B97A62"],
-        [28, 18, "parapet", "#DDBE7A"],
         [28, 30, "parapet", "#A8604C"],
         [28, 42, "parapet", "#4C8A78"],
       ],

@@ -12,10 +12,15 @@ import {
   fillPath,
   fillPathWithHoles,
   fillRect,
+  ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createTickPath, formatPath } from "../primitives/paths";
+import {
+  createEllipsePath,
+  createTickPath,
+  formatPath,
+} from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 import {
@@ -36,6 +41,7 @@ import {
 import { drawPiper } from "./parts/piper";
 import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
 import { drawRoofscape } from "./parts/roofscape";
+import { drawRossFountain } from "./parts/rossFountain";
 import {
   applyHaze,
   createCornerShading,
@@ -50,6 +56,7 @@ import {
   drawMarketStall,
 } from "./parts/streetLife";
 import { drawMountainRange } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -58,6 +65,8 @@ const SANDSTONE = "#C2A884";
 const SOOT = "#4C3E38";
 const SLATE = "#505A70";
 const RECESS = "#3C3848";
+const ROCK_OUTLINE =
+  "M128 160l20-30 8-18 9-13 12-3 14 5 14-4 13-7 14 3 15-4 14 7 17-2 14 5 18-1 3 12-1 14 3 14 6 22";
 
 function drawBackdrop(context: ArtContext): SceneNode[] {
   const spire = applyHaze(SOOT, 0.25);
@@ -87,10 +96,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
         roughness: 0.6,
       },
     ),
-    fillPath(
-      "M26 114q40-15 86-11l8 8-9-2-4 3-7-4-5 3-8-3-6 3-7-2-8 3-9-1-8 3-9-1Z",
-      "#8E9094",
-    ),
+
     markFloodlit([
       drawSquareTower(136, "0,80 3.4,104 4.4,104 4.4,134", spire, 1),
       drawPinnacles([132, 140], 106, 1.4, 10, spire),
@@ -168,11 +174,13 @@ function drawCastle(context: ArtContext): SceneNode[] {
     strokePath("M236 44V20", "#ECE8E0", 0.6),
     fillPath("M236 20h15v9.6h-15Z", "#1464C0"),
     strokePath("M236.4 20.4l14.2 8.8m0-8.8-14.2 8.8", WHITE, 1.5),
-    ...drawBarracks(createRect(268, 60, 32, 28), context),
-    ...drawBarracks(createRect(240, 52, 27, 28), context),
-    ...drawBarracks(createRect(198, 54, 33, 28), context),
-    drawRoundTower(236, "5,40 5,44 4,45 4,78", SANDSTONE),
-    strokePath("M231 39.2h10", SANDSTONE, 2, { dash: [1.5, 1.33] }),
+    ...drawBarracks(createRect(274, 64, 26, 24), context),
+    ...drawBarracks(createRect(245, 54, 24, 26), context),
+    ...drawBarracks(createRect(200, 56, 26, 26), context),
+    drawRoundTower(200, "0,38 4,49 3,49 3,72", SANDSTONE),
+    drawRoundTower(200, "0,37 4.2,49", SLATE),
+    drawRoundTower(236, "5,36 5,40 4,41 4,78", SANDSTONE),
+    strokePath("M231 35.2h10", SANDSTONE, 2, { dash: [1.5, 1.33] }),
     strokePath("M235 48v22", RECESS, 1.4, { dash: [3, 5] }),
     fillPath(rampart, "#A68E70"),
     strokePath(parapet, "#A68E70", 4, { dash: [2.6, 1.6] }),
@@ -192,8 +200,7 @@ function drawCastle(context: ArtContext): SceneNode[] {
 }
 
 function drawCastleRock(context: ArtContext): SceneNode[] {
-  const outline =
-    "M128 160l20-30 8-18 9-13 12-3 14 5 14-4 13-7 14 3 15-4 14 7 17-2 14 5 18-1 3 12-1 14 3 14 6 22Z";
+  const outline = `${ROCK_OUTLINE}Z`;
   const random = createRandom(5);
   const createFissurePath = () =>
     createRange(46)
@@ -229,11 +236,11 @@ function drawCastleRock(context: ArtContext): SceneNode[] {
       ),
     ]),
     fillPath(
-      "M146 132q12-14 28-9l-8 5q16-2 26 3q12-12 24-7l-6 5q20-5 34 3q14-8 30-2q22 4 44 14l12 18H126ZM190 108q8-5 16-3l-5 4ZM226 112q9-6 18-2l-8 4ZM262 110q8-5 17-1l-9 3Z",
+      "M146 132q12-14 28-9l-8 5q16-2 26 3q12-12 24-7l-6 5q20-5 34 3q14-8 30-2q22 4 44 14l12 18H126Z",
       shadeColour(getGrassColour(context), 0.16),
     ),
     ...(context.season === "spring"
-      ? drawBlossoms(createRect(180, 130, 110, 10), ["#F8D838"], 1.7)
+      ? drawBlossoms(createRect(190, 134, 90, 8), ["#F8D838"], 1.7)
       : []),
   ];
 }
@@ -317,6 +324,18 @@ function drawFireworks(): SceneNode {
   );
 }
 
+function drawFloralClock([rimColour, dialColour]: Colour[]): SceneNode[] {
+  const rim = createEllipsePath(createPoint(60, 175), 36, 10);
+  const dial = createEllipsePath(createPoint(60, 175), 26, 6.6);
+  return [
+    fillPath(rim, "#2F6E44"),
+    strokePath(rim, "#24543A", 5),
+    strokePath(rim, rimColour, 3, { cap: "round", dash: [0.01, 3.4] }),
+    strokePath(dial, dialColour, 2.6, { dash: [2.4, 6.9] }),
+    strokePath("M48 172l12 3 17-4", "#FBF8F0", 1.5, ROUND_STROKE),
+  ];
+}
+
 function drawForeground(context: ArtContext): SceneNode[] {
   const flowerColours = {
     spring: ["#F8D838", WHITE],
@@ -325,15 +344,23 @@ function drawForeground(context: ArtContext): SceneNode[] {
     winter: [],
   }[context.season];
   return [
-    fillPath("M0 160q150-10 400 0v30H0Z", getGrassColour(context)),
+    ...drawTreeLine(
+      createRect(0, 153, 310, 2),
+      9,
+      shadeColour(FOLIAGE.evergreen[context.season], 0.1),
+    ),
+    fillPath("M0 160q150-8 400 0v30H0Z", getGrassColour(context)),
+    strokePath(
+      "M0 164q150-8 400 0M0 173q150-8 400 0M0 185q150-8 400 0",
+      "#1E503018",
+      4.4,
+    ),
     ...[
-      [14, 34],
-      [58, 28],
-      [128, 32],
-      [164, 38],
-      [252, 32],
-      [288, 40],
-      [390, 48],
+      [16, 36],
+      [120, 32],
+      [172, 38],
+      [296, 34],
+      [390, 46],
     ].flatMap(([x, height], index) =>
       drawTree(
         createPoint(x, 163),
@@ -343,20 +370,25 @@ function drawForeground(context: ArtContext): SceneNode[] {
       ),
     ),
     fillPath(
-      "M60 190Q200 170 318 165h40Q280 174 250 190Z",
+      "M110 190q40-16 110-19t100-6h38q-40 8-56 25Z",
       context.isSnowy ? "#D4DEEE" : "#DCC8A4",
     ),
-    ...drawStreetLamp(createPoint(112, 180), 34),
-    ...drawStreetLamp(createPoint(272, 180), 30),
-    ...drawFigures([150, 157, 300], 177, 15, context),
+    ...drawStreetLamp(createPoint(132, 180), 34),
+    drawRossFountain(createPoint(258, 181), context),
+    ...drawFigures([160, 167, 302], 182, 15, context),
     ...(context.isSnowy
       ? [
           drawMarketStall(createPoint(360, 186), 1.3, context),
           drawFestiveTree(40, 186, 1),
         ]
-      : [0, 304].flatMap((x) =>
-          drawFlowerBorder(createRect(x, 175, 96, 11), "tuft", flowerColours),
-        )),
+      : [
+          ...drawFloralClock(flowerColours),
+          ...drawFlowerBorder(
+            createRect(326, 177, 74, 9),
+            "tuft",
+            flowerColours,
+          ),
+        ]),
     drawPiper(createPoint(204, 186)),
     ...(context.season === "summer" ? [drawFireworks()] : []),
   ];
@@ -367,10 +399,20 @@ export const edinburghFace = defineCity({
   horizonY: 116,
   groundY: 158,
   hasSnow: true,
-  drawBackdrop,
-  drawLandmarks: (context) => [
-    markFloodlit(drawCastle(context)),
+  drawBackdrop: (context) => [
+    ...drawBackdrop(context),
     ...drawCastleRock(context),
+  ],
+  drawLandmarks: (context) => [
+    clipNodes(`${ROCK_OUTLINE}V0H128Z`, [markFloodlit(drawCastle(context))]),
+    // The opaque rock is in the backdrop, so that it is fainter than the castle in the silhouette.
+    fillPath(
+      `${ROCK_OUTLINE}Z`,
+      createVerticalGradient(createRect(0, 90, 1, 68), [
+        "#4A486078",
+        "#4A486018",
+      ]),
+    ),
     markFloodlit([drawScottMonument()]),
   ],
   drawForeground,

@@ -4,6 +4,7 @@ import { createPoint, createRect } from "../primitives/geometry";
 import {
   clipNodes,
   fillPath,
+  ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
@@ -147,7 +148,7 @@ function drawUspenski(): SceneNode[] {
     drawTentRoofTower(356, 84, 1.15),
     ...[338, 374, 388].map((x) => drawTentRoofTower(x, 102, 0.62)),
     drawSquareTower(358, "12,103 26,112", COPPER, 8),
-    fillPath("M332 112h62v30h-62Z", createCornerShading(BRICK, 378)),
+    fillPath("M332 112h62v33h-62Z", createCornerShading(BRICK, 378)),
     fillPath(
       createOpeningPath(createRect(347, 103, 18, 30)),
       lightenColour(BRICK, 0.14),
@@ -186,7 +187,10 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       ...drawTowerClock(createPoint(140.6, 98), 2, "#C8A090"),
     ]),
     strokePath(rim + createTickPath(hub, 0, 25, { count: 20 }), PLASTER, 0.5),
-    strokePath("M29 152l11-42 11 42", PLASTER, 1.4),
+    strokePath("M26 145l14-35 14 35M30.4 134h19.2", "#3A4C6C", 2, {
+      join: "round",
+    }),
+    fillPath("M20 139h40v6H20Z", "#1E5CB8"),
     strokePath(rim, "#1E5CB8", 3.8, { cap: "round", dash: [0.01, 7.84] }),
     drawStringLights(rim, 3.92, 1.1, "#8AD0FF"),
   ];
@@ -194,7 +198,13 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
 
 function drawTram(): SceneNode {
   return translateNodes(createPoint(262, 156), [
-    strokePath("M-14-16l5-4-4-3", "#2A2C38", 0.7),
+    strokePath(
+      "M-14-16l5-4-4-3.4M-66-23.4H62M-66-1v-24M62-1v-24",
+      "#2A2C38",
+      0.6,
+    ),
+    strokePath("M-262-.6H138M-262 1.6H138", "#6A6470", 0.7),
+    strokePath("M-23-.6h.1m6 0h.1M17-.6h.1m6 0h.1", "#2A2C38", 4, ROUND_STROKE),
     markFloodlit([
       fillPath("M-32-1l1.6-13q.4-2 3-2h55q2.6 0 3 2L32-1Z", "#F8D048"),
       fillPath("M-31.4-7h62.8l.8 6h-64.4Z", "#12844E"),
@@ -206,7 +216,7 @@ function drawTram(): SceneNode {
       colour: "#2C3A4E",
       litRatio: 1,
     }),
-    strokePath("M0-16v15M-28-.4h56", "#2A2C38", 1.3),
+    strokePath("M0-16v15M-31-1h62", "#2A2C38", 1.3),
   ]);
 }
 
@@ -272,9 +282,8 @@ function drawForeground(context: ArtContext): SceneNode[] {
   const style = { roofColour: "#4E6068", bayWidth: 6, storeyHeight: 9 };
   return [
     ...[
-      [190, 138],
+      [190, 140],
       [330, 146],
-      [396, 146],
     ].flatMap(([x, y]) =>
       drawTree(
         createPoint(x, y),
@@ -302,7 +311,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...[16, 150, 180, 210, 322, 352, 382].map((x) =>
       drawMarketTent(x, context),
     ),
-    ...drawFigures([44, 50, 112, 128, 232, 302], 165, 13, context),
+    ...drawFigures([36, 104, 112, 128, 226, 302], 165, 13, context),
     ...drawHarbour(context),
     drawGull(),
     drawBirds(createRect(306, 30, 50, 18), 4, WHITE, 7),

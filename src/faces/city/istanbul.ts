@@ -212,7 +212,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       applyHaze(getGrassColour(context), 0.55),
     ),
     strokePath(`${cables}H-4`, "#E4E8F0", 0.7),
-    strokePath("M12 100v42M80 100v42M0 121h100", "#E4E8F0", 1.6),
+    strokePath("M12 100v42M80 100v42M0 121h112", "#E4E8F0", 1.6),
     drawStringLights(`${cables}H-4`, 2.4, 0.9, "#FF5A6A"),
   ];
 }
@@ -235,16 +235,16 @@ function drawShore(context: ArtContext): SceneNode[] {
       style,
       context,
     ),
-    ...[232, 272, 326, 388].flatMap((x) =>
-      drawTree(createPoint(x, 141), x > 380 ? 32 : 24, JUDAS_TREE, context),
+    ...[232, 272, 326].flatMap((x) =>
+      drawTree(createPoint(x, 141), 24, JUDAS_TREE, context),
     ),
-    ...[220, 253, 346].map((x) => drawCypress(createPoint(x, 138), 27)),
+    ...[220, 253, 346, 388].map((x) => drawCypress(createPoint(x, 138), 27)),
     ...drawRoofscape(
       {
         from: createPoint(92, 132),
         to: createPoint(400, 135),
-        houseWidth: 12,
-        wallHeight: 8.5,
+        houseWidth: 15,
+        wallHeight: 9,
       },
       style,
       context,
@@ -269,17 +269,48 @@ function drawMaidensTower(): SceneNode {
   ]);
 }
 
+/** A planted parapet with a frieze of İznik tiles. */
+function drawGardenWall({ season, isSnowy }: ArtContext): SceneNode[] {
+  const flowerColours = {
+    spring: [FLAG_RED, "#F8D030", "#F58AB8"],
+    summer: ["#F060A8"],
+    autumn: ["#E8862A"],
+    winter: [],
+  }[season];
+  return [
+    ...(isSnowy
+      ? []
+      : drawFlowerBorder(
+          createRect(196, 172, 66, 2),
+          season === "spring" ? "cup" : "tuft",
+          flowerColours,
+        )),
+    fillPath("M192 174.6h73l-2 7h-69Z", "#B8583A"),
+    strokePath("M191 175h75", isSnowy ? SNOW : "#D8784E", 1.6),
+    strokePath("M0 186H400", "#F6F2E8", 9),
+    strokePath("M0 186.6H400", "#1E56A8", 5.4, {
+      cap: "round",
+      dash: [0.01, 7.99],
+    }),
+    strokePath("M0 186.6H400", "#4CC8C8", 2.4, {
+      cap: "round",
+      dash: [0.01, 3.99],
+    }),
+    strokePath("M0 181.6H400", isSnowy ? SNOW : "#D8C4A0", 2.6),
+  ];
+}
+
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
     ...drawShore(context),
     drawMaidensTower(),
-    drawSteamer(createPoint(246, 168), 1.3, {
+    drawSteamer(createPoint(264, 162), 1.12, {
       hullColour: WHITE,
       funnelColour: WHITE,
       stripeColour: "#EDA818",
     }),
-    translateNodes(createPoint(296, 142), [
-      strokePath("M0 0v18", STONE, 0.6),
+    translateNodes(createPoint(307, 138), [
+      strokePath("M0 0v19", STONE, 0.6),
       markFloodlit([
         fillPath("M0 0q4-1.4 7.5 0T15 0v10q-4 1.4-7.5 0T0 10Z", FLAG_RED),
         fillPath(
@@ -288,14 +319,8 @@ function drawForeground(context: ArtContext): SceneNode[] {
         ),
       ]),
     ]),
+    ...drawGardenWall(context),
     drawTeaTable(createPoint(352, 184)),
-    ...(context.season === "spring"
-      ? drawFlowerBorder(createRect(236, 181, 64, 6), "cup", [
-          FLAG_RED,
-          "#F8D030",
-          "#F58AB8",
-        ])
-      : []),
     drawBirds(createRect(120, 146, 70, 20), 4, WHITE, 10),
     drawBirds(createRect(208, 22, 26, 18), 3, WHITE),
   ];

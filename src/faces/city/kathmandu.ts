@@ -383,14 +383,14 @@ function drawMonk(x: number, y: number): SceneNode {
   return translateNodes(createPoint(x, y), [
     fillPath("M-2.6 0l.4-10.500q2.2-2 4.4 0L2.8 0Z", "#8C1E2C"),
     strokePath("M-1.8-10.4 2-6", "#F4A428", 1.3),
-    fillCircle(createPoint(0, -12.8), 1.4, "#C48C64"),
+    fillCircle(createPoint(0, -12.8), 1.5, "#6A4028"),
   ]);
 }
 
 function drawForeground(context: ArtContext): SceneNode[] {
   const square = createRect(0, GROUND_Y, 400, 22);
   const cords = [
-    [130, 126, 18],
+    [134, 128, 18],
     [164, 140, 12],
     [194, 142, 4],
     [350, 142, 4],

@@ -31,12 +31,7 @@ import {
   drawOpenings,
   drawSquareTower,
 } from "./parts/monuments";
-import {
-  drawLeafMass,
-  drawTree,
-  FOLIAGE,
-  getGrassColour,
-} from "./parts/plants";
+import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
 import type { RoofscapeStyle } from "./parts/roofscape";
 import { drawRoofscape } from "./parts/roofscape";
 import {
@@ -46,6 +41,7 @@ import {
   shadeColour,
 } from "./parts/shading";
 import { drawBlossoms, drawStringLights } from "./parts/streetLife";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -88,10 +84,10 @@ function drawBridgeTower(
 }
 
 function drawSuspensionBridge(): SceneNode[] {
-  const cable = "M14 106Q44 98 62 81Q142 136 208 50Q240 94 300 106";
+  const cable = "M-8 104Q38 101 62 81Q142 136 208 50Q240 94 300 106";
   return [
-    clipNodes(`${cable}V108H14Z`, [
-      strokePath("M14 78H300", BRIDGE_RED, 60, { dash: [0.3, 3.2] }),
+    clipNodes(`${cable}V108H-8Z`, [
+      strokePath("M0 78H300", BRIDGE_RED, 60, { dash: [0.3, 3.2] }),
     ]),
     strokePath(cable, BRIDGE_RED, 1),
     strokePath("M0 107 300 105M0 109.6 300 110", BRIDGE_RED, 1.1),
@@ -116,7 +112,7 @@ function drawCastle(): SceneNode[] {
       }),
       strokePath(formatPath`M${x - 1.5} 50v3`, "#6A5848", 1),
     ]),
-    strokePath("M328 45V32", "#59525A", 0.5),
+    strokePath("M328 45V32", TRAM_WHITE, 0.5),
     fillPath("M328 32h3.4v5.4H328Z", "#1E7A45"),
     fillPath("M331.4 32h5v5.4h-5Z", "#D8302A"),
   ];
@@ -131,9 +127,8 @@ function drawHillside(context: ArtContext): SceneNode[] {
   ];
   return [
     markFloodlit(drawCastle()),
-    ...drawLeafMass(
-      createPoint(338, 67),
-      52,
+    ...drawTreeLine(
+      createRect(303, 65, 62, 8),
       9,
       FOLIAGE.evergreen[context.season],
     ),
@@ -250,13 +245,17 @@ function drawTiledHouse(): SceneNode[] {
 }
 
 function drawBackdrop(context: ArtContext): SceneNode[] {
+  const grass = getGrassColour(context);
   return [
+    fillPath("M0 114q60-5 110 0t290 4v10H0Z", applyHaze(grass, 0.55)),
     fillPath(
-      "M0 112q30-5 70 2t110 4l220 2v8H0Z",
-      applyHaze(getGrassColour(context), 0.55),
+      "M0 99q18-4 34 0q10 10 22 16t30 13H0Z",
+      applyHaze(shadeColour(grass), 0.36),
     ),
-    drawSquareTower(22, "2,91 3,112", "#E4E8EC"),
-    strokePath("M22 91v-9M18.5 84.5h7", "#E4E8EC", 1.3, ROUND_STROKE),
+    markFloodlit([
+      fillPath("M15 99l1-12h4l1 12h-2.2v-9h-1.6v9Z", TRAM_WHITE),
+      strokePath("M18 87v-7M15 82h6", TRAM_WHITE, 1.3, ROUND_STROKE),
+    ]),
   ];
 }
 
@@ -310,7 +309,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       ),
     ]),
     strokePath(
-      "M186 190Q236 174 300 152M238 190Q272 170 330 152",
+      "M150 191 251 167.4 320 152M198 191 281 168.6 352 152.6",
       "#4A4654",
       1.3,
     ),
@@ -342,7 +341,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       ),
     ]),
     drawTram(),
-    ...drawStreetLamp(createPoint(146, 181), 40),
+    ...drawStreetLamp(createPoint(146, 184), 42),
     ...drawFigures([346, 356], 180, 24, context),
     drawBirds(createRect(226, 52, 44, 16), 4, WHITE),
   ];

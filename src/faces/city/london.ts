@@ -86,7 +86,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       },
       context,
     ),
-    ...[296, 318, 372, 394].flatMap((x) =>
+    ...[290, 366, 392].flatMap((x) =>
       drawTree(createPoint(x, 147), 30, FOLIAGE.cherry, context),
     ),
   ];
@@ -154,7 +154,7 @@ function drawPavilion(x: number): SceneNode[] {
 function drawPalace({ isSnowy }: ArtContext): SceneNode[] {
   return [
     drawSquareTower(180, "8,58 8,62", SLATE),
-    strokePath("M180 60V40", SLATE, 0.5),
+    strokePath("M180 60V40", WHITE, 0.6),
     fillPath("M180 40h8v4.6h-8Z", "#27408B"),
     strokePath("M180 42.3h8M184 40v4.6M180 40l8 4.6m0-4.6-8 4.6", WHITE, 0.8),
     strokePath("M180 42.3h8M184 40v4.6", "#D22F2F", 0.7),

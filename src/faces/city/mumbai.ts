@@ -79,7 +79,6 @@ function drawBackdrop(): SceneNode[] {
     [142, 86],
     [155, 98],
     [168, 80],
-    [282, 104],
   ];
   return [
     fillPath("M0 143H400v5H0Z", applyHaze("#6A8A84", 0.5)),
@@ -264,6 +263,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ].flatMap(([x, height]) =>
       drawTree(createPoint(x, 144), height, GULMOHAR, context),
     ),
+    fillPath("M96 149l5-5h32v5Z", "#8C9494"),
     fillPath(seaWall, "#8A7868"),
     drawStoneCourses(seaWall, createRect(132, 143, 268, 7), 2.3),
     strokePath("M228 143v8", "#D8BE94", 46, { dash: [1.1, 0.8] }),

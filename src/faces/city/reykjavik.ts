@@ -1,4 +1,4 @@
-/** Reykjavík from the rainbow street: Hallgrímskirkja above coloured roofs, with Esja and the Sun Voyager across the bay. */
+/** Reykjavík from the rainbow street: Hallgrímskirkja above coloured roofs, with the harbour light and Esja across the bay. */
 import { WHITE } from "../primitives/colours";
 import {
   createPoint,
@@ -14,18 +14,17 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import {
-  createEllipsePath,
-  createTickPath,
-  formatPath,
-} from "../primitives/paths";
+import { createTickPath, formatPath } from "../primitives/paths";
 import { drawBrushMarks } from "../primitives/textures";
 import type { SceneNode } from "../scene";
-import { createOpeningPath, drawStreetLamp } from "./parts/architecture";
-import { drawSailboat } from "./parts/boats";
+import {
+  createOpeningPath,
+  drawLampGlow,
+  drawStreetLamp,
+} from "./parts/architecture";
 import { drawFigures } from "./parts/figures";
 import { drawFlowerBorder } from "./parts/flowerBorder";
-import { createSteps, drawOpenings, drawSquareTower } from "./parts/monuments";
+import { drawOpenings, drawSquareTower } from "./parts/monuments";
 import { drawNordicFlag, NORDIC_FLAGS } from "./parts/nordicFlag";
 import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
 import { applyHaze, shadeColour, SNOW } from "./parts/shading";
@@ -123,7 +122,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
     }),
     ...drawEsja(context),
     fillPath(
-      "M0 164q70 2 104-8q14-14 60-15H400v49H0Z",
+      "M0 164q70 2 104-8q14-14 60-15l236-4v53H0Z",
       context.isSnowy ? SNOW : shadeColour(getGrassColour(context), 0.08),
     ),
   ];
@@ -225,26 +224,32 @@ function drawRainbowStreet(context: ArtContext): SceneNode[] {
   ];
 }
 
-function drawSunVoyager(): SceneNode {
-  const steel = "#E4EAF0";
-  const ribs = createSteps(-18, 18, 5)
-    .map((x) => formatPath`M${x - 8} 0q1-8 8-8t8 8`)
-    .join("");
-  const tridents = createSteps(-14, 14, 4)
-    .map((x) => formatPath`M${x} -8v-15m-2.4 1q0 6 2.4 6t2.4-6`)
-    .join("");
-  return translateNodes(createPoint(54, 172), [
-    fillPath(createEllipsePath(ORIGIN, 44, 5), "#5E6474"),
+function drawHarbourLight(): SceneNode {
+  return translateNodes(createPoint(26, 170), [
+    fillPath("M-26 2v-5l8-3 7 1 8-2 10 1 7 2 6 6Z", "#4A4E62"),
     markFloodlit([
-      strokePath(ribs, shadeColour(steel, 0.2), 1.2),
-      strokePath(tridents, steel, 1.1),
-      strokePath(
-        "M-35-32Q-38-8-18-8h36Q38-8 34-28M-40-28q0 9 5 10M-30-28q0 8-4 10M39-25q0 7-5 8M29-25q0 6 4 8",
-        steel,
-        1.7,
-        ROUND_STROKE,
+      drawSquareTower(
+        0,
+        "4.6,-34 4.6,-27 7.6,-27 7.6,-25 6,-24 7.4,-5",
+        "#F8C828",
+        2.4,
       ),
+      drawSquareTower(0, "0,-40 6.4,-34", "#D23A30", 1),
     ]),
+    strokePath("M-3.4-30.6h7M-2.6-9v4", RECESS, 4),
+    drawLampGlow(createPoint(0, -30.6), 2),
+  ]);
+}
+
+function drawTrawler(): SceneNode {
+  return translateNodes(createPoint(74, 153), [
+    strokePath("M-9-6v-19l-11 16M-9-25 8-16v-6", "#2A2C38", 0.7),
+    markFloodlit([
+      fillPath("M2-5v-11h11l1 11Z", "#FBF4E4"),
+      fillPath("M-21-10Q-4-4 20-6L18 0h-33Z", "#D23A30"),
+      strokePath("M-21-10Q-4-4 20-6M-18 .4h44", WHITE, 0.9),
+    ]),
+    strokePath("M3.4-12.6h9", RECESS, 2.6, { dash: [2, 1] }),
   ]);
 }
 
@@ -280,7 +285,8 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...NEAR_HOUSES.map((house) => drawTimberHouse(house, context)),
     ...[236, 318].flatMap((x) => drawStreetLamp(createPoint(x, 174), 26)),
     drawNordicFlag(createPoint(346, 98), 28, NORDIC_FLAGS.iceland, 1.1),
-    drawSunVoyager(),
+    drawTrawler(),
+    drawHarbourLight(),
     ...(context.isSnowy
       ? [drawFestiveTree(128, 188, 0.9)]
       : [
@@ -291,7 +297,6 @@ function drawForeground(context: ArtContext): SceneNode[] {
           ),
           drawPuffin(),
         ]),
-    drawSailboat(createPoint(104, 136), 0.7, "#D23A30"),
   ];
 }
 

@@ -1,12 +1,6 @@
 /** Rome from the Via dei Fori Imperiali: the Colosseum under umbrella pines, with St Peter's beyond the roofs. */
-import { createPoint, createRect } from "../primitives/geometry";
-import {
-  clipNodes,
-  fillPath,
-  strokePath,
-  translateNodes,
-} from "../primitives/nodes";
-import { formatPath } from "../primitives/paths";
+import { createPoint, createRect, ORIGIN } from "../primitives/geometry";
+import { fillPath, strokePath, translateNodes } from "../primitives/nodes";
 import type { SceneNode } from "../scene";
 import { drawStreetLamp } from "./parts/architecture";
 import {
@@ -20,7 +14,6 @@ import { drawBirds, drawFigures } from "./parts/figures";
 import { drawCypress, drawUmbrellaPine } from "./parts/mediterraneanTrees";
 import {
   CAST_SHADOW,
-  createSteps,
   drawColumns,
   drawCornices,
   drawOpenings,
@@ -28,17 +21,15 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
-import {
-  drawLeafMass,
-  drawTree,
-  FOLIAGE,
-  getGrassColour,
-} from "./parts/plants";
+import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
+import { drawArchOfConstantine, drawForumRuins } from "./parts/romanForum";
 import type { RoofscapeStyle } from "./parts/roofscape";
 import { drawRoofscape } from "./parts/roofscape";
 import { drawScooter } from "./parts/scooter";
 import { applyHaze, createCornerShading } from "./parts/shading";
+import { drawPaving } from "./parts/stonework";
 import { drawBlossoms } from "./parts/streetLife";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markFloodlit } from "./scene/grading";
@@ -96,7 +87,6 @@ function drawTempleRuin(): SceneNode[] {
       "M68 156h40v3h5v7H63v-7h5Z",
       createCornerShading(ROMAN_BRICK, 102),
     ),
-    fillPath("M118 166v-15l3 2 2-1v14ZM127 166v-7l5 1v6Z", marble),
   ];
 }
 
@@ -104,7 +94,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
   return [
     fillPath("M0 112q40-10 90-2t130 4 180-4v44H0Z", applyHaze("#5E8A6A", 0.6)),
     ...[52, 128, 140].map((x) =>
-      drawUmbrellaPine(createPoint(x, 116), 18, applyHaze("#3F7A45", 0.45)),
+      drawUmbrellaPine(createPoint(x, 119), 18, applyHaze("#3F7A45", 0.45)),
     ),
     ...drawRoofscape(
       {
@@ -122,7 +112,8 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
 }
 
 function drawForeground(context: ArtContext): SceneNode[] {
-  const road = "M132 190Q210 165 400 163v10q-70 3-104 17Z";
+  const road = "M160 190Q230 165 400 163v27Z";
+  const hedgeColour = FOLIAGE.evergreen[context.season];
   const flowers = {
     spring: ["#E23B2E", "#FFF3F0"],
     summer: ["#F26FA0"],
@@ -145,57 +136,34 @@ function drawForeground(context: ArtContext): SceneNode[] {
       context.season === "summer" ? "#B5B45A" : getGrassColour(context),
     ),
     fillPath("M208 152H386l14 5H230Z", CAST_SHADOW),
-    fillPath("M110 190Q190 160 400 159v19q-50 2-80 12Z", "#E6D4B2"),
-    fillPath(road, "#77717E"),
-    clipNodes(road, [
-      strokePath(
-        createSteps(0, 27, 10)
-          .map(
-            (offset) =>
-              formatPath`M${110 + offset * 3} 190Q${200 + offset * 3} ${162 + offset * 0.5} 400 ${160 + offset * 0.6}`,
-          )
-          .join(""),
-        "#9A939C",
-        1.3,
-        { dash: [3, 0.9] },
-      ),
-    ]),
-    fillPath(
-      "M104 176h30v3h4v4h-40v-4h6ZM146 174v-7h13v7ZM163 171v-4h7v4Z",
-      "#E4D2B0",
-    ),
-    strokePath("M104 179h30M98 183h40M146 174h13M163 171h7", CAST_SHADOW, 1.2),
-    ...drawLeafMass(
-      createPoint(356, 190),
-      52,
-      11,
-      FOLIAGE.evergreen[context.season],
-    ),
-    ...drawBlossoms(createRect(316, 183, 84, 7), flowers),
+    fillPath("M0 168q80-8 150-7t250-3v32H0Z", "#E2CCA2"),
+    ...drawPaving(road, createRect(160, 163, 240, 27), "#837C88", context),
+    ...drawTreeLine(createRect(0, 151, 206, 4), 7, hedgeColour),
     ...drawTree(
-      createPoint(196, 162),
-      42,
+      createPoint(200, 161),
+      38,
       { ...FOLIAGE.broadleaf, spring: "#E58AC0" },
       context,
     ),
     ...[
-      [140, 44],
-      [151, 34],
+      [112, 50],
+      [177, 38],
       [52, 50],
     ].map(([x, height]) => drawCypress(createPoint(x, 163), height)),
-    markFloodlit(drawTempleRuin()),
+    markFloodlit([
+      ...drawTempleRuin(),
+      drawArchOfConstantine(createPoint(142, 168)),
+      drawForumRuins(createPoint(58, 177)),
+    ]),
     ...drawFigures([232, 236, 300, 318, 322], 161, 8, context),
-    drawScooter(createPoint(296, 180), context),
-    ...drawStreetLamp(createPoint(346, 186), 30),
+    translateNodes(createPoint(290, 186), [drawScooter(ORIGIN, context)], 1.5),
+    ...drawStreetLamp(createPoint(338, 163), 30),
     drawUmbrellaPine(createPoint(22, 182), 96),
     drawUmbrellaPine(createPoint(384, 194), 166, "#376F42", -1),
-    ...drawLeafMass(
-      createPoint(50, 188),
-      66,
-      12,
-      FOLIAGE.evergreen[context.season],
-    ),
-    ...drawBlossoms(createRect(0, 180, 104, 10), flowers),
+    ...[0, 346].flatMap((x) => [
+      ...drawTreeLine(createRect(x, 184, 58, 6), 10, hedgeColour),
+      ...drawBlossoms(createRect(x, 181, 56, 9), flowers),
+    ]),
     drawBirds(createRect(226, 40, 60, 16), 7, "#34405A", 3.6),
   ];
 }

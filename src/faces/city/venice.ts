@@ -280,7 +280,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ].flatMap(([x, height]) =>
       drawTree(createPoint(x, 142), height, wisteria, context),
     ),
-    fillPath("M116 141H400v2H116Z", "#D8CCBA"),
+    fillPath("M0 141H400v2H0Z", "#D8CCBA"),
     ...drawFigures([196, 200, 226, 252, 256, 300, 340], 141, 5.5, context),
     ...(context.season === "winter"
       ? [

@@ -210,7 +210,7 @@ function drawGuildHouses(context: ArtContext): SceneNode[] {
 
 function drawTram(): SceneNode {
   return translateNodes(createPoint(262, 157.6), [
-    strokePath("M8-16l6-4-5-3", "#2A2C38", 0.7),
+    strokePath("M8-16l6-4-5-3M-47 0v-24m0 1H52m0-1V2", "#2A2C38", 0.6),
     markFloodlit([
       fillPath("M-42 0q-1-15 6-16h72q6 1 6 16Z", WHITE),
       fillPath("M-42.2-5.6h84.2V0h-84ZM-39-14.6l3-1.8h72l3 1.8Z", TRAM_BLUE),
@@ -247,7 +247,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ...drawTree(createPoint(270, 158), 38, FOLIAGE.cherry, context),
     drawSwissFlag(createPoint(346, 108)),
     drawTram(),
-    ...drawFigures([70, 76, 134, 326], 155, 12, context),
+    ...drawFigures([70, 76, 134], 155, 12, context),
     ...drawArchBridge(BRIDGE),
     markEmissive([strokePath(createBridgeArchPath(BRIDGE), "#FFC86A70", 2.4)]),
     ...[48, 108, 174, 380].flatMap((x) =>
