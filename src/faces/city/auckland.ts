@@ -79,7 +79,11 @@ function drawWaterfront(): SceneNode[] {
       colour: "#5A9CC0",
       outline: "M176 146V98q7-6 15-4v52Z",
     }),
-    strokePath("M176 93a8 2 -14 1 0 15-4a8 2 -14 1 0-15 4", "#E8F0F4", 0.8),
+    strokePath(
+      "M176 93a8 2 -14 1 0 15-4a8 2 -14 1 0-15 4M177 93v5M190 89v5",
+      "#E8F0F4",
+      0.8,
+    ),
     ...drawOfficeBlock(createRect(194, 106, 14, 40), "#E8DCC8"),
     ...drawCurtainWall(createRect(211, 98, 15, 48), { colour: "#3F8C9C" }),
     ...drawCurtainWall(createRect(248, 90, 17, 56), {
@@ -254,7 +258,7 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
         leafColour,
       ),
     ),
-    drawBirds(createRect(176, 52, 44, 18), 4, WHITE),
+    drawBirds(createRect(176, 52, 44, 18), 3, WHITE),
   ];
 }
 

@@ -24,12 +24,13 @@ import {
 import { drawSkyline, drawStripes } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
 import type { Foliage } from "./parts/plants";
-import { drawLeafMass, drawPalm, drawTree,FOLIAGE } from "./parts/plants";
+import { drawPalm, drawTree, FOLIAGE } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,
   createRoundShading,
 } from "./parts/shading";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -168,9 +169,9 @@ function drawWatArun(): SceneNode[] {
   const terraces = "M-17-55h34M-27-27h54";
   return [
     ...[-40, 40].map((x) =>
-      translateNodes(createPoint(x, -8), drawPrang(5), 0.38, 0.46),
+      translateNodes(createPoint(x, -8), drawPrang(4), 0.38, 0.46),
     ),
-    ...drawPrang(17),
+    ...drawPrang(14),
     strokePath(terraces, "#FFF8E8", 3),
     strokePath(terraces, "#9C4C3C", 1.4, { dash: [0.8, 1.2] }),
     fillPath(stairs, "#B89880"),
@@ -186,7 +187,7 @@ function drawWatArun(): SceneNode[] {
     strokePath("M-1.8-62-5 0M1.8-62 5 0", "#FFF8E8", 0.9),
     drawNiche(-2, 1.7),
     ...[-62, 62].map((x) =>
-      translateNodes(createPoint(x, 0), drawPrang(7), 0.42, 0.55),
+      translateNodes(createPoint(x, 0), drawPrang(5), 0.42, 0.55),
     ),
   ];
 }
@@ -254,16 +255,14 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
   return [
     ...drawSkyline(createRect(-2, 106, 190, 46), "#C6CCDC", 11),
     ...drawSkyline(createRect(340, 104, 62, 48), "#C6CCDC", 10),
-    ...drawLeafMass(
-      createPoint(90, 140),
-      96,
-      12,
+    ...drawTreeLine(
+      createRect(0, 136, 196, 10),
+      11,
       applyHaze(FOLIAGE.evergreen[context.season], 0.25),
     ),
-    ...drawLeafMass(
-      createPoint(350, 136),
-      54,
-      16,
+    ...drawTreeLine(
+      createRect(300, 130, 102, 16),
+      12,
       applyHaze(FOLIAGE.evergreen[context.season], 0.15),
     ),
     ...drawPalm(createPoint(12, 150), 46, 4),
@@ -351,8 +350,9 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ]),
     ...drawTree(createPoint(184, 150), 38, TREE_FOLIAGE, context),
     ...drawTree(createPoint(360, 150), 42, TREE_FOLIAGE, context),
-    ...drawLeafMass(createPoint(240, 146), 13, 5, "#3A8450"),
-    ...drawLeafMass(createPoint(304, 146), 13, 5, "#3A8450"),
+    ...[230, 294].flatMap((x) =>
+      drawTreeLine(createRect(x, 144, 22, 2), 6, "#3A8450"),
+    ),
     ...(context.season === "autumn" ? drawKrathongs() : []),
     drawFruitBoat(createPoint(84, 168), "#F6CC30"),
     drawFruitBoat(createPoint(40, 182), "#F0508C"),

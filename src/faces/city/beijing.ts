@@ -18,12 +18,12 @@ import {
 } from "../primitives/nodes";
 import { createEllipsePath, formatPath } from "../primitives/paths";
 import type { Point, SceneNode } from "../scene";
-import { drawWindows,LAMPLIGHT } from "./parts/architecture";
+import { drawWindows, LAMPLIGHT } from "./parts/architecture";
 import { drawPrunedPine } from "./parts/boughs";
 import { drawStripes } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
-import { drawLanterns,drawLanternString } from "./parts/lanterns";
-import { drawTree,FOLIAGE } from "./parts/plants";
+import { drawLanterns, drawLanternString } from "./parts/lanterns";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,
@@ -34,7 +34,7 @@ import { drawMountainRange } from "./parts/terrain";
 import { drawTiledRoof, drawTimberWall } from "./parts/tiledRoofs";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive, markFloodlit } from "./scene/grading";
+import { markDaylit, markEmissive, markFloodlit } from "./scene/grading";
 
 const GROUND_Y = 166;
 const HALL_X = 248;
@@ -363,17 +363,20 @@ function drawForeground(context: ArtContext): SceneNode[] {
     strokePath("M0 170H400M0 176H400M0 184H400", "#4A445830", 0.4),
     fillPath("M230 166h36l22 24h-80Z", "#F4F0E690"),
     ...drawFigures([146, 204, 210, 282, 300, 306], 177, 11, context),
-    markFloodlit([drawSwallowKite()]),
+    markDaylit([drawSwallowKite()]),
     ...drawTree(createPoint(134, 170), 40, FOLIAGE.ginkgo, context),
     ...drawTree(createPoint(342, 182), 44, FOLIAGE.cherry, context),
     drawPrunedPine(createPoint(386, 194), 1.25, context),
     ...drawTree(createPoint(18, 192), 62, FOLIAGE.cherry, context),
     ...(context.season === "winter"
-      ? drawLanternString(
-          { from: createPoint(290, 126), to: createPoint(400, 120), sag: 9 },
-          7,
-          3,
-        )
+      ? [
+          strokePath("M318 178v-52", "#8C2822", 1.2, ROUND_STROKE),
+          ...drawLanternString(
+            { from: createPoint(318, 127), to: createPoint(400, 120), sag: 9 },
+            6,
+            3,
+          ),
+        ]
       : []),
   ];
 }

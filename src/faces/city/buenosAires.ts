@@ -305,10 +305,10 @@ function drawForeground(context: ArtContext): SceneNode[] {
       1.4,
     ),
     fillPath(
-      createEllipsePath(createPoint(244, 151), 34, 4),
+      createEllipsePath(createPoint(258, 152), 48, 5),
       getGrassColour(context),
     ),
-    fillPath("M216 190Q250 168 298 162l102 8v20Z", "#D8B898"),
+    fillPath("M216 190Q250 168 298 162l102 8v20Z", "#A88C80"),
     strokePath("M216 190Q250 168 298 162", "#F4E8D4", 1.6),
     strokePath("M216 151V104", "#E8ECF0", 0.7),
     markFloodlit([

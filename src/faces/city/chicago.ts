@@ -1,40 +1,45 @@
-/** Chicago from the river: an elevated train passes under the Willis and Hancock towers and Marina City. */
-import { WHITE } from "../primitives/colours";
-import { createPoint, createRange, createRect } from "../primitives/geometry";
-import { createVerticalGradient } from "../primitives/gradients";
+/** Chicago from the river: an elevated train passes under the Willis and Hancock towers, with Buckingham Fountain on the bank. */
+import { WHITE, withAlpha } from "../primitives/colours";
+import {
+  createPoint,
+  createRange,
+  createRect,
+  ORIGIN,
+} from "../primitives/geometry";
 import { drawLightPool } from "../primitives/lighting";
 import {
-  clipNodes,
   fillPath,
   fillRect,
   ROUND_STROKE,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createEllipsePath,formatPath } from "../primitives/paths";
-import type { SceneNode } from "../scene";
+import { createEllipsePath, formatPath } from "../primitives/paths";
+import type { Colour, SceneNode } from "../scene";
 import { drawWindows } from "./parts/architecture";
 import {
   drawCurtainWall,
   drawLitFloors,
   drawSkyline,
 } from "./parts/curtainWalls";
-import { drawElevatedTrain,RIVER_Y } from "./parts/elevatedTrain";
+import { drawElevatedTrain, RIVER_Y } from "./parts/elevatedTrain";
 import { drawFigures } from "./parts/figures";
 import { drawMasonryTower, drawTowerRow } from "./parts/highRises";
 import {
-  CAST_SHADOW,
   drawCornices,
   drawPinnacles,
   drawRoundTower,
   drawSquareTower,
   drawTowerClock,
 } from "./parts/monuments";
-import { drawTree,FOLIAGE } from "./parts/plants";
-import { createRoundShading,SNOW } from "./parts/shading";
+import { drawTree, FOLIAGE } from "./parts/plants";
+import { drawQuay } from "./parts/quay";
+import { createRoundShading, shadeColour, SNOW } from "./parts/shading";
+import { drawStringLights } from "./parts/streetLife";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive,markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 function drawWillisTower(): SceneNode[] {
   return [
@@ -126,31 +131,58 @@ function drawWrigleyBuilding(): SceneNode[] {
   ];
 }
 
-function drawCloudGate(): SceneNode[] {
-  const outline =
-    "M-30 0C-48-6-42-34-2-35 38-36 50-8 32 0 22 2 18-13 1-13S-20 2-30 0Z";
+function drawBuckinghamFountain({ isSnowy }: ArtContext): SceneNode[] {
+  const marble = "#E8B8A4";
+  const basins = [
+    [9, -31],
+    [19, -21],
+    [31, -10],
+  ];
+  const jets =
+    "M0-32v-38M0-32q-3-52-9-8M0-32q3-52 9-8M-40-3q8-34 20-19M40-3q-8-34-20-19M-17-22q4-22 10-10M17-22q-4-22-10-10";
+  const cascades = "M-9-26H9M-19-15.5h38M-31-4h62";
+  const drawWater = (colour: Colour) => [
+    fillPath("M-5-32Q-4-62 0-73 4-62 5-32Z", withAlpha(colour, 0.5)),
+    strokePath(jets, colour, 0.9, ROUND_STROKE),
+    strokePath(cascades, withAlpha(colour, 0.7), 8, { dash: [0.6, 2.4] }),
+  ];
   return [
-    fillPath(createEllipsePath(createPoint(2, 0), 40, 2.6), CAST_SHADOW),
-    fillPath("M-26-1q4-16 27-16T28-1q-26-7-54 0Z", "#4A5670"),
+    fillPath(createEllipsePath(ORIGIN, 52, 8), shadeColour(marble, 0.15)),
+    fillPath(
+      createEllipsePath(createPoint(0, -1), 49, 6),
+      isSnowy ? "#DCE8F6" : "#4CB8CC",
+    ),
     markFloodlit([
-      fillPath(
-        outline,
-        createVerticalGradient(createRect(0, -35, 0, 35), [
-          "#F2F8FF",
-          [0.3, "#8CBCE8"],
-          [0.62, "#DCEAF6"],
-          [0.66, "#8A90A0"],
-          "#D8D8DC",
-        ]),
-      ),
-      clipNodes(outline, [
-        fillPath(
-          "M-42-8l3-10 4 1 2-7 4 1v5l4-1 2-9h4v8h4v-5h5v4h4v-9h4v9h5v-6h5l1 7h4v-7l4 1 2 8 4-3 4 3 4 9Q0-24-42-8Z",
-          "#4E6690",
+      ...basins.map(([radius, y]) =>
+        drawRoundTower(
+          0,
+          `${radius},${y} ${radius - 1},${y + 3} ${radius - 6},${y + 6} ${radius - 5},${y + 11}`,
+          marble,
         ),
-      ]),
-      strokePath("M-30-25q10-7 26-7.5", WHITE, 1.3, ROUND_STROKE),
+      ),
+      strokePath(
+        "M-9-31H9M-19-21h38M-31-10h62",
+        isSnowy ? SNOW : "#FBE6D8",
+        1.6,
+        ROUND_STROKE,
+      ),
+      ...[-1, 1].map((side) =>
+        translateNodes(
+          ORIGIN,
+          [
+            fillPath(
+              "M35 1q4-3 3-7l-3 1v-2l4-3q4 2 3 8l4-3q1 5-3 6Z",
+              "#2E7C6C",
+            ),
+          ],
+          side,
+        ),
+      ),
     ]),
+    // The fountain is drained and strung with lights in winter.
+    ...(isSnowy
+      ? [drawStringLights(jets, 2.4)]
+      : [...drawWater(WHITE), markEmissive(drawWater("#FFC8E8"))]),
   ];
 }
 
@@ -161,7 +193,7 @@ function drawBackdrop(): SceneNode[] {
     ...drawTowerRow(
       [
         [16, 96, 18, "#7CA4C4"],
-        [118, 92, 17, "#6A9CB0"],
+        [67, 92, 22, "#3C6C94"],
         [146, 84, 16, "#8AB0D0"],
         [312, 72, 13, "#8CB8D8"],
         [380, 62, 18, "#6E9CC4"],
@@ -179,12 +211,12 @@ function drawBackdrop(): SceneNode[] {
       RIVER_Y,
       "masonry",
     ),
-    ...drawCurtainWall(createRect(68, 88, 18, 72), {
+    ...drawCurtainWall(createRect(117, 88, 18, 72), {
       colour: "#E4E8EC",
-      outline: "M68 160V102l9-14 9 14v58Z",
+      outline: "M117 160V102l9-14 9 14v58Z",
     }),
-    fillPath("M68 102l9-14 9 14-9 12Z", "#6A8CB8"),
-    strokePath("M77 88v26", WHITE, 0.7),
+    fillPath("M117 102l9-14 9 14-9 12Z", "#6A8CB8"),
+    strokePath("M126 88v26", WHITE, 0.7),
   ];
 }
 
@@ -219,11 +251,15 @@ function drawForeground(context: ArtContext): SceneNode[] {
     fillPath("M0 166h132l44 24H0Z", context.isSnowy ? SNOW : "#DCD0BC"),
     strokePath("M0 166h132l44 24", "#A89C90", 1.4),
     ...drawTree(createPoint(14, 172), 48, FOLIAGE.ginkgo, context),
-    translateNodes(createPoint(78, 180), drawCloudGate(), 1.05),
-    ...drawFigures([30, 76, 128, 136], 185, 10, context),
+    translateNodes(createPoint(78, 178), drawBuckinghamFountain(context)),
+    ...drawFigures([22, 136, 143], 187, 10, context),
     fillPath("M330 190l20-14h50v14Z", context.isSnowy ? SNOW : "#CCC0AC"),
     ...drawTree(createPoint(388, 186), 56, FOLIAGE.cherry, context),
-    ...drawTree(createPoint(358, 186), 36, FOLIAGE.maple, context),
+    ...drawTreeLine(
+      createRect(348, 184, 52, 4),
+      8,
+      FOLIAGE.maple[context.season] ?? SNOW,
+    ),
   ];
 }
 
@@ -234,6 +270,7 @@ function drawLandmarks(): SceneNode[] {
     translateNodes(createPoint(342, RIVER_Y), drawHancockCenter()),
     translateNodes(createPoint(276, RIVER_Y), drawMarinaTower(), 1.1),
     translateNodes(createPoint(301, RIVER_Y), drawMarinaTower(), 1.16),
+    ...drawQuay(0, 400, RIVER_Y - 1),
     ...drawElevatedTrain(),
   ];
 }

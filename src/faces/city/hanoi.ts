@@ -1,4 +1,4 @@
-/** Hanoi's Hoàn Kiếm Lake: Turtle Tower on its islet, the red Húc Bridge, and a flower seller on the shore. */
+/** Hanoi's Hoàn Kiếm Lake: Turtle Tower on its islet and the red Húc Bridge, before the cathedral and the Flag Tower. */
 import type { Season } from "../../core/astronomy/season";
 import {
   createPoint,
@@ -20,6 +20,7 @@ import {
   createCirclePath,
   createEllipsePath,
   createPolygonPath,
+  createTickPath,
   formatPath,
 } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
@@ -27,7 +28,6 @@ import type { Colour, Rect, SceneNode } from "../scene";
 import {
   createOpeningPath,
   drawStreetLamp,
-  drawWindows,
   LAMPLIGHT,
   listOpeningPaths,
 } from "./parts/architecture";
@@ -36,9 +36,18 @@ import { drawBough, drawWillow } from "./parts/boughs";
 import { drawSkyline } from "./parts/curtainWalls";
 import type { Cord } from "./parts/lanterns";
 import { createCordPath, getCordPoint } from "./parts/lanterns";
+import {
+  drawCornices,
+  drawOpenings,
+  drawPinnacles,
+  drawRoundTower,
+  drawSquareTower,
+} from "./parts/monuments";
 import { drawLeafMass, FOLIAGE, getGrassColour } from "./parts/plants";
+import { drawQuay } from "./parts/quay";
 import { applyHaze, createCornerShading, shadeColour } from "./parts/shading";
 import { drawTiledRoof } from "./parts/tiledRoofs";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -166,20 +175,19 @@ function drawHucBridge(): SceneNode[] {
   const posts = createRange(25)
     .map((index) => formatPath`M${getCordPoint(deck, index / 24)}v-10`)
     .join("");
-  const drawSpan = (colour: Colour) => [
-    strokePath(piers, shadeColour(colour, 0.25), 1.2),
-    strokePath(deckPath, colour, 3),
-    strokePath(posts, colour, 1.2, ROUND_STROKE),
-    ...[-4.5, -8].map((y) =>
-      translateNodes(createPoint(0, y), [strokePath(deckPath, colour, 1)]),
-    ),
-  ];
   return [
-    ...drawSpan(BRIDGE_RED),
-    markEmissive([
-      ...drawSpan("#FF4A2C"),
-      strokePath(deckPath, "#FFC070", 0.8),
+    markFloodlit([
+      strokePath(piers, shadeColour(BRIDGE_RED, 0.25), 1.2),
+      strokePath(deckPath, BRIDGE_RED, 3),
+      strokePath(posts, BRIDGE_RED, 1.2, ROUND_STROKE),
+      ...[-4.5, -8].map((y) =>
+        translateNodes(createPoint(0, y), [
+          strokePath(deckPath, BRIDGE_RED, 1),
+        ]),
+      ),
     ]),
+    markEmissive([strokePath(deckPath, "#FFC070", 0.8)]),
+    fillPath("M240 143v-8h8l12 5v3Z", createCornerShading(STUCCO, 248)),
   ];
 }
 
@@ -204,63 +212,74 @@ function drawTempleGate(): SceneNode[] {
   ];
 }
 
-/** Narrow houses with balconies, shutters and rooftop water tanks. */
-function drawTubeHouses(): SceneNode[] {
-  const colours = ["#F0C040", "#E8D8BC", "#E8B858", "#8CC0B4", "#F2DC94"];
-  const random = createRandom(6);
-  return createRange(11).flatMap((index) => {
-    const [x, y] = [142 + index * 10.5, random(84, 104)];
-    const hasTerrace = index % 3 === 1;
-    return [
-      fillRect(
-        createRect(x, y, 10.5, 44),
-        createCornerShading(applyHaze(colours[index % 5], 0.2), x + 8.5, 0.2),
+/** St Joseph's Cathedral: two square towers of weathered stone beside a gable with a rose window. */
+function drawCathedral(): SceneNode[] {
+  const stone = "#B4B4B0";
+  const recess = "#4C5468";
+  return [
+    fillPath("M-8 0v-44l8-10 8 10V0Z", shadeColour(stone, 0.1)),
+    strokePath("M0-54v-7M-2-58.5h4", stone, 0.9),
+    fillCircle(createPoint(0, -36), 4.6, "#E4E0D4"),
+    fillCircle(createPoint(0, -36), 3.6, recess),
+    strokePath(
+      createTickPath(createPoint(0, -36), 0, 3.6, { count: 8 }),
+      "#E4E0D4",
+      0.4,
+    ),
+    ...[-13, 13].flatMap((x) => [
+      drawSquareTower(x, "6,-62 6.6,0", stone, 3.6),
+      drawPinnacles([x - 5, x, x + 5], -62, 2, 4, stone),
+      ...drawCornices(x, "6.8,-62 7,-45 7,-31", "#D8D6CC"),
+      drawOpenings(
+        createRect(x - 5, -60, 8.6, 28),
+        { columns: 2, rows: 2, shape: "pointed", heightRatio: 0.72 },
+        recess,
       ),
-      hasTerrace
-        ? fillPath(
-            formatPath`M${x + 2} ${y}v-1.500h-1v-3h6v3h-1v1.500Z`,
-            "#C4CCD6",
-          )
-        : fillPath(
-            formatPath`M${x - 1.5} ${y - 1}q3 0 4-4h6q1 4 4 4l-1 1.600h-12Z`,
-            "#B0644C",
-          ),
-      ...drawWindows(createRect(x + 0.5, y + 1, 8, 28), {
-        columns: 2,
-        rows: 4,
-        colour: "#3C7868",
-        widthRatio: 0.7,
-      }),
-      strokePath(formatPath`M${x + 4.3} ${y + 6}v24`, "#FBF4E0", 9.4, {
-        dash: [1.2, 5.8],
-      }),
-    ];
-  });
+    ]),
+  ];
 }
 
-function drawFlag(): SceneNode {
+/** The citadel's octagonal brick tower on three terraces. */
+function drawFlagTower(): SceneNode[] {
+  const brick = "#B87858";
   const star = createRange(5).map((index) =>
-    getPolarPoint(createPoint(7, -21.5), 2.8, index * 144),
+    getPolarPoint(createPoint(9, -92), 3.6, index * 144),
   );
-  return translateNodes(createPoint(199, 94), [
-    strokePath("M0 8v-35", "#E8E4DC", 0.6),
-    fillPath("M0-26q4-1.6 7 0t7 0v9q-4 1.6-7 0t-7 0Z", "#DA251D"),
+  return [
+    strokePath("M0-76v-23", "#E8E4DC", 0.6),
+    fillPath("M0-98q5-2 9 0t9 0v12q-5 2-9 0t-9 0Z", "#DA251D"),
     fillPath(createPolygonPath(star), "#FFDE30"),
-  ]);
+    drawRoundTower(0, "2,-79 6,-76 6,-68 4.4,-67 6,-38", brick),
+    drawSquareTower(0, "9,-38 10,-29 16,-29 17,-19 23,-19 25,0", brick, 6),
+    ...drawCornices(0, "6.8,-76 6.8,-68 10,-38 17,-29 24,-19", "#DCB898"),
+    strokePath("M-4.4-72h9", "#44303C", 3.6, { dash: [1.8, 1.6] }),
+    strokePath("M-.5-62v22", "#44303C", 1.4, { cap: "round", dash: [0.01, 6] }),
+    fillPath(createOpeningPath(createRect(-3, -36, 4, 7)), "#44303C"),
+  ];
 }
 
 function drawBackdrop({ season }: ArtContext): SceneNode[] {
   const woodColour = FOLIAGE.evergreen[season];
   return [
     ...drawSkyline(createRect(280, 96, 122, 46), "#C4D0DA", 12),
-    markFloodlit([drawFlag()]),
-    ...drawTubeHouses(),
+    markFloodlit([
+      translateNodes(createPoint(180, 134), drawCathedral()),
+      translateNodes(createPoint(236, 134), drawFlagTower()),
+    ]),
     fillRect(
       createRect(0, 126, 400, 16),
       applyHaze(shadeColour(woodColour), 0.35),
     ),
-    ...drawLeafMass(createPoint(190, 128), 90, 13, applyHaze(woodColour, 0.55)),
-    ...drawLeafMass(createPoint(344, 124), 66, 17, applyHaze(woodColour, 0.3)),
+    ...drawTreeLine(
+      createRect(104, 124, 170, 8),
+      10,
+      applyHaze(woodColour, 0.55),
+    ),
+    ...drawTreeLine(
+      createRect(274, 118, 130, 14),
+      12,
+      applyHaze(woodColour, 0.3),
+    ),
     ...drawLeafMass(createPoint(48, 114), 62, 28, applyHaze(woodColour, 0.08)),
     markEmissive([
       strokePath("M260 140H400", LAMPLIGHT, 1.2, {
@@ -328,9 +347,9 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
     ),
     ...(season === "summer"
       ? [
-          [340, 176],
-          [368, 180],
-          [388, 174],
+          [330, 178],
+          [352, 184],
+          [376, 175],
         ].map(([x, y]) =>
           fillPath(
             formatPath`M${x} ${y}q-6-1-6-6l4 2 2-5 2 5 4-2q0 5-6 6Z`,
@@ -349,17 +368,13 @@ export const hanoiFace = defineCity({
   waterColour: "#3C9478",
   drawBackdrop,
   drawLandmarks: (context) => [
+    ...drawQuay(0, 400, WATER_Y, "#B8B498"),
     ...drawHucBridge(),
     markFloodlit([
       translateNodes(createPoint(96, WATER_Y), drawTempleGate()),
       translateNodes(createPoint(312, 144), drawTurtleTower(), 1.14),
     ]),
-    ...drawLeafMass(
-      createPoint(248, 133),
-      13,
-      10,
-      FOLIAGE.evergreen[context.season],
-    ),
+
     fillPath("M262 150q4 4 50 4t52-4l-8-4h-86Z", "#6C6450"),
     fillPath(
       "M262 149q6-6 18-6h64q14 0 20 6-50 6-102 0Z",

@@ -1,7 +1,7 @@
 /** Havana on the Malecón: a finned convertible passes pastel arcades under the Capitolio, with El Morro across the bay. */
 import type { Season } from "../../core/astronomy/season";
-import { lightenColour,WHITE } from "../primitives/colours";
-import { createPoint, createRect,toRadians } from "../primitives/geometry";
+import { lightenColour, WHITE } from "../primitives/colours";
+import { createPoint, createRect, toRadians } from "../primitives/geometry";
 import {
   createHorizontalGradient,
   createVerticalGradient,
@@ -14,7 +14,7 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createEllipsePath,formatPath } from "../primitives/paths";
+import { createEllipsePath, formatPath } from "../primitives/paths";
 import { drawSpeckles } from "../primitives/textures";
 import type { Colour, SceneNode } from "../scene";
 import {
@@ -24,7 +24,7 @@ import {
   drawWindows,
 } from "./parts/architecture";
 import { drawFeatherPalm } from "./parts/featherPalm";
-import { drawBirds,drawFigures } from "./parts/figures";
+import { drawBirds, drawFigures } from "./parts/figures";
 import {
   CAST_SHADOW,
   createSteps,
@@ -37,7 +37,7 @@ import {
   drawSquareTower,
 } from "./parts/monuments";
 import { drawNationalFlag } from "./parts/nationalFlags";
-import { drawTree,FOLIAGE } from "./parts/plants";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import {
   createCornerShading,
   createRoundShading,
@@ -45,7 +45,7 @@ import {
 } from "./parts/shading";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive,markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 const WATER_Y = 140;
 const LIMESTONE = "#F6EAD0";
@@ -282,7 +282,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ].flatMap(([x, y, height]) => drawStreetLamp(createPoint(x, y), height)),
     ...drawFigures([66, 74], 180, 14, context),
     ...drawTree(createPoint(204, 148), 34, FOLIAGE.flameTree, context),
-    drawNationalFlag("cuba", createPoint(326, 56), 27, 1.5),
+    drawNationalFlag("cuba", createPoint(326, 56), 29, 1.5),
     ...drawFeatherPalm(createPoint(392, 186), 134, {
       lean: -6,
       frondLength: 31,

@@ -1,6 +1,6 @@
 /** Honolulu from Waikiki: an outrigger and a surfer ride the break below Diamond Head. */
 import type { Season } from "../../core/astronomy/season";
-import { mixColours,withAlpha } from "../primitives/colours";
+import { mixColours, withAlpha } from "../primitives/colours";
 import {
   createPoint,
   createRange,
@@ -37,15 +37,16 @@ import {
 } from "./parts/architecture";
 import { drawFeatherPalm } from "./parts/featherPalm";
 import { drawTowerRow } from "./parts/highRises";
-import { drawLitArcade,drawSquareTower } from "./parts/monuments";
-import { drawLeafMass, drawPalm,drawTree } from "./parts/plants";
+import { drawLitArcade, drawSquareTower } from "./parts/monuments";
+import { drawLeafMass, drawPalm, drawTree } from "./parts/plants";
 import { createCornerShading } from "./parts/shading";
 import { drawStringLights } from "./parts/streetLife";
 import { drawOutrigger, drawSurfBreak } from "./parts/surfCraft";
 import { drawMountainRange } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive,markFloodlit } from "./scene/grading";
+import { markDaylit, markEmissive, markFloodlit } from "./scene/grading";
 
 const WATER_Y = 126;
 
@@ -185,7 +186,7 @@ function drawWaikiki(context: ArtContext): SceneNode[] {
       "glass",
     ),
     ...(context.season === "winter" || context.season === "spring"
-      ? drawRainbow()
+      ? [markDaylit(drawRainbow())]
       : []),
   ];
 }
@@ -202,7 +203,7 @@ function drawShore(): SceneNode[] {
       WATER_Y,
       "glass",
     ),
-    ...drawLeafMass(createPoint(270, 122), 124, 4.5, "#2C7C50"),
+    ...drawTreeLine(createRect(150, 120, 250, 2), 6, "#2C7C50"),
     translateNodes(createPoint(122, WATER_Y - 1), drawPinkHotel()),
     ...[88, 220, 340].flatMap((x, index) =>
       drawPalm(

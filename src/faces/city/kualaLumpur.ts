@@ -37,13 +37,14 @@ import {
   drawStripes,
 } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
-import { drawLeafMass, drawPalm, drawTree,FOLIAGE } from "./parts/plants";
+import { drawLeafMass, drawPalm, drawTree, FOLIAGE } from "./parts/plants";
 import {
+  applyHaze,
   createCornerShading,
   createRoundShading,
-  shadeColour,
 } from "./parts/shading";
 import { drawHills } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -286,22 +287,32 @@ function drawBackdrop({ season }: ArtContext): SceneNode[] {
       colour: "#E4E0D8",
       outline: "M368 156q5-14 4-50l5-4 5 4q-1 36 4 50Z",
     }),
+    ...drawTreeLine(
+      createRect(150, 149, 252, 3),
+      9,
+      applyHaze(FOLIAGE.evergreen[season], 0.25),
+    ),
     fillRect(
       createRect(0, 154, 400, 36),
       createVerticalGradient(createRect(0, 154, 0, 36), [
+        "#A4CC6C",
         FOLIAGE.evergreen[season],
-        shadeColour(FOLIAGE.evergreen[season]),
       ]),
+    ),
+    fillPath("M0 181q90-5 190 3v6H0ZM300 160q60 2 100 10v-8Z", "#1E5C3C38"),
+    fillPath(
+      "M0 166h160q50-5 110-4t130 8v4q-70-9-130-8t-106 8H0ZM76 174h12l10 16H64Z",
+      "#EADCC0",
     ),
   ];
 }
 
 function drawFountains(): SceneNode[] {
-  const lake = "M176 190q0-26 50-27h70q44 2 50 27Z";
+  const lake = "M172 192q-2-9 18-11 8-11 50-12 56-2 78 5 14 4 10 9 16 3 16 9Z";
   const jets = createRange(9)
     .map(
       (index) =>
-        formatPath`M${222 + index * 10} 177q${(index - 4) * 0.6} ${-42 + Math.abs(index - 4) * 7} ${(index - 4) * 2} -2`,
+        formatPath`M${222 + index * 10} 182q${(index - 4) * 0.6} ${-46 + Math.abs(index - 4) * 7} ${(index - 4) * 2} -2`,
     )
     .join("");
   return [
@@ -310,7 +321,7 @@ function drawFountains(): SceneNode[] {
       createVerticalGradient(createRect(0, 163, 0, 27), ["#9CDCE4", "#2C90B4"]),
     ),
     strokePath(lake, "#EDE4D0", 1.4),
-    strokePath("M239 166v24M285 166v24", "#FFFFFF40", 20, { dash: [1.2, 1.4] }),
+    strokePath("M239 171v19M285 172v18", "#FFFFFF40", 20, { dash: [1.2, 1.4] }),
     strokePath(jets, "#FFFFFFD0", 0.9, ROUND_STROKE),
     markEmissive([
       strokePath(
@@ -330,8 +341,13 @@ function drawFountains(): SceneNode[] {
 
 function drawMonorail(): SceneNode[] {
   return [
-    strokePath("M322 146v44M372 146v44", "#B8B4B0", 3.4),
-    strokePath("M300 146H400", "#DAD6CE", 3),
+    strokePath(
+      "M178 147v13M216 147v12M308 147v13M348 147v15M388 147v18",
+      "#B8B4B0",
+      2.6,
+    ),
+    strokePath("M156 147.6H400", "#8C8C98", 2),
+    strokePath("M156 146H400", "#E4E0D8", 2),
     markFloodlit([
       fillPath("M312 145q1-9 9-9h79v9Z", "#F8F6F0"),
       fillPath("M312 145l.6-2.600H400v2.600Z", "#D8342C"),
@@ -369,7 +385,6 @@ function drawHibiscus(center: Point, scale: number): SceneNode {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
-    fillPath("M0 166h170l-2 8H0ZM76 174h12l10 16H64Z", "#DCCCB0"),
     strokePath("M0 177h72M92 177h70", "#24603C", 4, ROUND_STROKE),
     strokePath(
       "M0 176.400h72M92 176.400h70",
@@ -377,17 +392,16 @@ function drawForeground(context: ArtContext): SceneNode[] {
       1.6,
       { cap: "round", dash: [0.01, 2.6] },
     ),
-    markFloodlit([
-      translateNodes(createPoint(82, 168), drawSultanAbdulSamad()),
-    ]),
+
     ...drawFountains(),
     ...drawMonorail(),
-    ...drawTree(createPoint(204, 166), 54, TREE_FOLIAGE, context),
-    ...drawTree(createPoint(306, 166), 30, TREE_FOLIAGE, context),
+    ...drawTree(createPoint(194, 174), 54, TREE_FOLIAGE, context),
+    ...drawLeafMass(createPoint(340, 174), 15, 7, TREE_FOLIAGE[context.season]),
     ...drawPalm(createPoint(164, 186), 52, -4),
     ...drawPalm(createPoint(12, 190), 62, 5),
-    ...drawFigures([48, 56, 104, 132], 174, 9, context),
-    ...drawLeafMass(createPoint(376, 184), 38, 18, "#2F7D48"),
+    ...drawFigures([48, 56, 112], 173, 9, context),
+    ...drawFigures([296, 302], 166, 8, context),
+    ...drawTreeLine(createRect(346, 178, 56, 12), 13, "#2F7D48"),
     markFloodlit([
       drawHibiscus(createPoint(384, 172), 1.05),
       drawHibiscus(createPoint(355, 181), 0.8),
@@ -401,6 +415,9 @@ export const kualaLumpurFace = defineCity({
   groundY: GROUND_Y,
   drawBackdrop,
   drawLandmarks: () => [
+    markFloodlit([
+      translateNodes(createPoint(82, 168), drawSultanAbdulSamad()),
+    ]),
     translateNodes(createPoint(342, GROUND_Y), drawKlTower()),
     translateNodes(createPoint(262, GROUND_Y), drawTwinTowers()),
   ],

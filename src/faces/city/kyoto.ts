@@ -28,7 +28,7 @@ import { drawLampGlow, drawWindows } from "./parts/architecture";
 import { drawPrunedPine } from "./parts/boughs";
 import { drawStripes } from "./parts/curtainWalls";
 import { drawLanterns } from "./parts/lanterns";
-import { drawLeafMass, drawTree,FOLIAGE } from "./parts/plants";
+import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,
@@ -175,7 +175,7 @@ function drawTownhouse(
 function drawTorii(colour: Colour): SceneNode[] {
   return [
     fillPath(
-      "M-24 0l3-66h5L-18 0ZM24 0l-3-66h-5L18 0ZM-31-55h62v4.600h-62ZM-2-66h4v12h-4ZM-33-69q33 4 66 0l-1.5 5q-31.5 3-63 0Z",
+      "M-24 0l3-66h5L-18 0ZM18 0l-2-66h5L24 0ZM-31-55h62v4.600h-62ZM-2-66h4v12h-4ZM-33-69q33 4 66 0l-1.5 5q-31.5 3-63 0Z",
       colour,
     ),
     fillPath(

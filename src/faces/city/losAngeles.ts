@@ -1,6 +1,6 @@
 /** Los Angeles from Griffith Park: the observatory on its hill among fan palms, above the basin and downtown. */
 import type { Season } from "../../core/astronomy/season";
-import { mixColours,WHITE } from "../primitives/colours";
+import { mixColours, WHITE } from "../primitives/colours";
 import { createPoint, createRect } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
 import { drawLightPool } from "../primitives/lighting";
@@ -12,7 +12,7 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createEllipsePath,formatPath } from "../primitives/paths";
+import { createEllipsePath, formatPath } from "../primitives/paths";
 import type { Colour, SceneNode } from "../scene";
 import { drawLampGlow, drawStreetLamp } from "./parts/architecture";
 import {
@@ -34,14 +34,14 @@ import {
   drawSquareTower,
 } from "./parts/monuments";
 import { drawFanPalm } from "./parts/pacificTrees";
-import { drawLeafMass, drawTree,FOLIAGE } from "./parts/plants";
+import { drawLeafMass, drawTree, FOLIAGE } from "./parts/plants";
 import { drawRoofscape } from "./parts/roofscape";
 import { applyHaze } from "./parts/shading";
-import { drawBlossoms,drawStringLights } from "./parts/streetLife";
+import { drawBlossoms, drawStringLights } from "./parts/streetLife";
 import { drawMountainRange } from "./parts/terrain";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive,markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 const LAWN_Y = 142;
 const STUCCO = "#FBF4E4";
@@ -258,18 +258,19 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ),
     ...drawTree(createPoint(346, 160), 40, FOLIAGE.jacaranda, context),
     ...drawTree(createPoint(140, 164), 28, FOLIAGE.jacaranda, context),
-    ...drawLeafMass(
-      createPoint(372, 184),
-      38,
-      12,
-      FLOWER_COLOURS[context.season],
-    ),
+
     ...drawFanPalm(createPoint(22, 180), 84, -3),
     ...drawFanPalm(createPoint(76, 178), 80, 2, 10),
     ...drawFanPalm(createPoint(186, 163), 129, -4, 12),
     ...drawFanPalm(createPoint(168, 166), 98, 3, 10),
     ...drawFanPalm(createPoint(372, 180), 156, 5, 13),
     ...drawFanPalm(createPoint(390, 180), 128, 2, 12),
+    ...drawLeafMass(
+      createPoint(372, 184),
+      38,
+      12,
+      FLOWER_COLOURS[context.season],
+    ),
   ];
 }
 

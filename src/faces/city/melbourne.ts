@@ -344,8 +344,8 @@ function drawForeground(context: ArtContext): SceneNode[] {
 
     strokePath("M116 165V127q68 8 136 0v38", "#22283A", 0.5),
     drawTram(),
-    ...drawFigures([46, 272, 284, 306, 314, 336], 168, 14, context),
-    drawBicycle(createPoint(380, 186), "#DC3A2C", 1),
+    ...drawFigures([46, 272, 284, 306, 314], 165, 14, context),
+    drawBicycle(createPoint(372, 165), "#DC3A2C", 0.7),
     ...(season === "autumn"
       ? [
           drawHotAirBalloon(createPoint(334, 34), 0.9, "#DC3A2C"),

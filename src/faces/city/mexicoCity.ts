@@ -12,7 +12,7 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createEllipsePath,formatPath } from "../primitives/paths";
+import { createEllipsePath, formatPath } from "../primitives/paths";
 import type { Colour, Point, SceneNode } from "../scene";
 import { drawIndependenceColumn } from "./parts/angelOfIndependence";
 import {
@@ -28,7 +28,7 @@ import {
 } from "./parts/curtainWalls";
 import { drawFigures, drawStatue } from "./parts/figures";
 import type { Cord } from "./parts/lanterns";
-import { createCordPath,getCordPoint } from "./parts/lanterns";
+import { createCordPath, getCordPoint } from "./parts/lanterns";
 import {
   CAST_SHADOW,
   drawColumns,
@@ -39,12 +39,12 @@ import {
   drawSquareTower,
 } from "./parts/monuments";
 import { drawNationalFlag } from "./parts/nationalFlags";
-import { drawTree,FOLIAGE, getGrassColour } from "./parts/plants";
+import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
 import { createCornerShading } from "./parts/shading";
 import { drawMountainRange } from "./parts/terrain";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive,markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 const STREET_Y = 158;
 const MARBLE = "#F8F0E2";
@@ -238,9 +238,9 @@ function drawPaperBunting(
   colours: Colour[],
 ): SceneNode[] {
   const createFlagPath = (index: number) =>
-    formatPath`M${getCordPoint(cord, index / count)}h7v8l-1.75-1.2-1.75 1.2-1.75-1.2-1.75 1.2Zm3.5 1.6 1.5 2-1.5 2-1.5-2Z`;
+    formatPath`M${getCordPoint(cord, (index + 0.2) / count)}h7v8l-1.75-1.2-1.75 1.2-1.75-1.2-1.75 1.2Zm3.5 1.6 1.5 2-1.5 2-1.5-2Z`;
   return [
-    strokePath(createCordPath(cord), "#F4EEE0", 0.3),
+    strokePath(createCordPath(cord), "#27303A", 0.5),
     ...colours.map((colour, colourIndex) =>
       fillPathWithHoles(
         createRange(count)
@@ -301,15 +301,23 @@ function drawForeground(context: ArtContext): SceneNode[] {
         context,
       ),
     ),
-    ...drawFigures([60, 66, 132, 296, 303, 340], 165, 9, context),
+    ...drawFigures([48, 132, 296, 303, 340], 165, 9, context),
     ...[274, 358].flatMap((x) => drawStreetLamp(createPoint(x, 165), 30)),
     translateNodes(createPoint(326, 185), drawBeetleTaxi(), 1.15),
     translateNodes(createPoint(92, 183), drawBeetleTaxi(), -1),
-    drawNationalFlag("mexico", createPoint(116, 98), 36, 1.6),
-    ...drawPaperBunting(
-      { from: createPoint(-2, 104), to: createPoint(116, 112), sag: 6 },
-      12,
-      BUNTING_COLOURS[context.season],
+    drawNationalFlag("mexico", createPoint(116, 98), 42, 1.6),
+    strokePath(
+      "M8 165v-50M62 165v-50M116 165v-50",
+      "#27303A",
+      1.1,
+      ROUND_STROKE,
+    ),
+    ...[8, 62].flatMap((x) =>
+      drawPaperBunting(
+        { from: createPoint(x, 116), to: createPoint(x + 54, 116), sag: 4 },
+        5,
+        BUNTING_COLOURS[context.season],
+      ),
     ),
     strokePath("M252 163h22M354 163h46", FLOWER_COLOURS[context.season], 4, {
       cap: "round",

@@ -11,7 +11,7 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createTickPath,formatPath } from "../primitives/paths";
+import { createTickPath, formatPath } from "../primitives/paths";
 import type { Colour, SceneNode } from "../scene";
 import {
   createDomePath,
@@ -20,22 +20,19 @@ import {
 } from "./parts/architecture";
 import { drawSailboat } from "./parts/boats";
 import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
-import { drawBirds,drawFigures } from "./parts/figures";
+import { drawBirds, drawFigures } from "./parts/figures";
 import { drawMasonryTower, drawTowerRow } from "./parts/highRises";
-import { createSteps,drawCornices, drawRoundTower } from "./parts/monuments";
+import { createSteps, drawCornices, drawRoundTower } from "./parts/monuments";
 import { drawNationalFlag } from "./parts/nationalFlags";
-import {
-  drawLeafMass,
-  drawTree,
-  FOLIAGE,
-  getGrassColour,
-} from "./parts/plants";
+import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
+import { drawQuay } from "./parts/quay";
 import { createCornerShading } from "./parts/shading";
 import { drawLiberty, drawPedestal } from "./parts/statueOfLiberty";
 import { drawSuspensionSpan } from "./parts/suspensionSpan";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive,markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 const WATER_Y = 152;
 const CROWN_LIGHTS: Record<Season, Colour> = {
@@ -178,8 +175,17 @@ function drawBrooklynBridge(): SceneNode[] {
       0.9,
     ),
     strokePath(stays.join(""), "#5A4A54", 0.25),
-    strokePath("M0 137H186l14 3", "#5A4A48", 3),
+    strokePath("M0 137H186", "#5A4A48", 3),
     strokePath("M0 137H186", "#B89C80", 1.4, { dash: [1.4, 1] }),
+    markFloodlit([
+      fillPath(
+        "M174 152l1-20h17l1 3 20 9v8Z",
+        createCornerShading("#B88C68", 192),
+      ),
+      strokePath("M174 132h19l20 11", "#DCB890", 1.2),
+      strokePath("M183 144v6M197 146v4", "#54404C", 5, ROUND_STROKE),
+    ]),
+    ...drawQuay(0, 400, WATER_Y),
     translateNodes(createPoint(84, 159), drawBrooklynTower()),
   ];
 }
@@ -233,10 +239,9 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       WATER_Y,
       "masonry",
     ),
-    ...drawLeafMass(
-      createPoint(40, 149),
-      44,
-      5,
+    ...drawTreeLine(
+      createRect(0, 147, 150, 2),
+      7,
       FOLIAGE.evergreen[context.season],
     ),
   ];
@@ -244,8 +249,8 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
-    ...[204, 242, 262].flatMap((x) =>
-      drawTree(createPoint(x, WATER_Y), 18, FOLIAGE.cherry, context),
+    ...[222, 246, 266].flatMap((x) =>
+      drawTree(createPoint(x, WATER_Y - 2), 18, FOLIAGE.cherry, context),
     ),
     translateNodes(createPoint(158, 176), drawStatenIslandFerry()),
     drawSailboat(createPoint(44, 180), 1),

@@ -29,15 +29,16 @@ import {
   drawSkyline,
   drawStripes,
 } from "./parts/curtainWalls";
-import { drawBirds,drawFigures } from "./parts/figures";
+import { drawBirds, drawFigures } from "./parts/figures";
 import { drawUmbrellaPine } from "./parts/mediterraneanTrees";
-import { createSteps,drawSquareTower } from "./parts/monuments";
-import { drawTree,FOLIAGE } from "./parts/plants";
+import { createSteps, drawSquareTower } from "./parts/monuments";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import { drawRoofscape } from "./parts/roofscape";
-import { applyHaze, createCornerShading,shadeColour } from "./parts/shading";
-import { drawBlossoms,drawStringLights } from "./parts/streetLife";
+import { applyHaze, createCornerShading, shadeColour } from "./parts/shading";
+import { drawBlossoms, drawStringLights } from "./parts/streetLife";
 import { drawSuspensionSpan } from "./parts/suspensionSpan";
 import { drawHills } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markFloodlit } from "./scene/grading";
@@ -122,9 +123,9 @@ function drawGoldenGate(): SceneNode[] {
       ORANGE,
       width,
     );
-  const truss = createRange(56).map((index) => {
-    const x = 60 + index * 6.2;
-    return formatPath`M${getDeckPoint(x)}l3.1 ${2 + index * 0.085}L${getDeckPoint(x + 6.2)}`;
+  const truss = createRange(43).map((index) => {
+    const x = 60 + index * 8;
+    return formatPath`M${getDeckPoint(x)}l4 ${2 + index * 0.11}L${getDeckPoint(x + 8)}`;
   });
   return [
     markFloodlit([
@@ -142,6 +143,20 @@ function drawGoldenGate(): SceneNode[] {
       ...drawSpan(createPoint(327, 13), createPoint(402, 78), 7, 10, 1.6),
     ]),
     drawStringLights("M64 125 400 114.5", 9, 1.4, "#FFB84A"),
+  ];
+}
+
+/** The wooded headland on which the deck lands, with the anchorage and Fort Point. */
+function drawPresidio({ season }: ArtContext): SceneNode[] {
+  return [
+    fillPath("M0 118q36-6 62 6l14 8 10 9 26 3v3H0Z", "#8A6C58"),
+    fillPath("M0 118q36-6 62 6l10 7q-30 10-72 9Z", HEADLAND_COLOURS[season]),
+    markFloodlit([
+      drawSquareTower(71, "3,119 3,122 4.4,122 5,143", "#E0D0B8", 2),
+      fillPath("M80 145v-10h24v10Z", createCornerShading("#B8664C", 99)),
+      strokePath("M82 138h20M82 142h20", "#4C3038", 1.6, { dash: [1.4, 2] }),
+    ]),
+    ...drawTreeLine(createRect(0, 118, 58, 7), 5, "#3C7458"),
   ];
 }
 
@@ -168,6 +183,11 @@ function drawPyramid(): SceneNode[] {
 
 function drawCity(context: ArtContext): SceneNode[] {
   return [
+    strokePath(
+      "M35 106l3.5-15-1.5-10M45 106l-3.5-15 1.5-10M40 106V80M36 85h8M38 91h4M37 97h6",
+      "#C8584C",
+      0.8,
+    ),
     drawHills(
       [
         [0, 112],
@@ -181,11 +201,7 @@ function drawCity(context: ArtContext): SceneNode[] {
       WATER_Y,
       applyHaze(HEADLAND_COLOURS[context.season], 0.6),
     ),
-    strokePath(
-      "M36 100l2.5-10-1.5-9M44 100l-2.5-10 1.5-9M40 100V80M36 84h8M38 90h4",
-      "#C86A60",
-      0.6,
-    ),
+
     ...drawCurtainWall(createRect(170, 72, 14, 68), {
       colour: "#A8C4DC",
       outline: "M170 140V100q0-20 3.5-27 3.5-2 7 0 3.5 7 3.5 27v40Z",
@@ -194,9 +210,9 @@ function drawCity(context: ArtContext): SceneNode[] {
     ...[124, 131].flatMap((y) =>
       drawRoofscape(
         {
-          from: createPoint(-2, y - 6),
+          from: createPoint(60, y - 5),
           to: createPoint(400, y + 2),
-          houseWidth: 9,
+          houseWidth: 11,
           wallHeight: 16,
           haze: 0.25,
         },
@@ -215,7 +231,7 @@ function drawCity(context: ArtContext): SceneNode[] {
 function drawFogBank(left: Point, opacity: number): SceneNode {
   return translateNodes(left, [
     fillPath(
-      "M0 6q8-7 20-5 6-9 20-6 10-8 24-2 14-5 22 2 14-7 28-1 12-6 24 1 14-3 22 4 22-3 40 7v12H0Z",
+      "M-18 18Q-12 6 0 6q8-7 20-5 6-9 20-6 10-8 24-2 14-5 22 2 14-7 28-1 12-6 24 1 14-3 22 4 22-3 40 7q12 2 18 12Z",
       createVerticalGradient(createRect(0, -10, 0, 28), [
         withAlpha(WHITE, opacity),
         [0.4, withAlpha("#EEF2FA", opacity * 0.9)],
@@ -278,14 +294,12 @@ function drawCableCarHill(context: ArtContext): SceneNode[] {
 function drawForeground(context: ArtContext): SceneNode[] {
   const { season } = context;
   return [
-    ...[
-      createPoint(-30, 134),
-      createPoint(120, 138),
-      createPoint(236, 144),
-    ].map((left) => drawFogBank(left, FOG_OPACITY[season])),
+    ...[createPoint(124, 136), createPoint(236, 144)].map((left) =>
+      drawFogBank(left, FOG_OPACITY[season]),
+    ),
     drawSailboat(createPoint(196, 174), 1.1, "#F2C230"),
     drawSailboat(createPoint(236, 166), -0.7),
-    drawBirds(createRect(232, 22, 44, 16), 4, WHITE),
+    drawBirds(createRect(180, 24, 40, 16), 3, WHITE),
     fillPath("M250 190l22-9 30-3 34-12 22-16 42-12v52Z", "#7A5648"),
     fillPath("M272 190l34-8 32-13 22-18 40-13v52Z", HEADLAND_COLOURS[season]),
     fillPath(
@@ -309,9 +323,10 @@ export const sanFranciscoFace = defineCity({
   groundY: WATER_Y,
   waterColour: "#22789A",
   drawBackdrop: drawCity,
-  drawLandmarks: () => [
+  drawLandmarks: (context) => [
     translateNodes(createPoint(212, WATER_Y), drawPyramid(), 1.06),
     ...drawGoldenGate(),
+    ...drawPresidio(context),
   ],
   drawForeground,
 });

@@ -1,4 +1,4 @@
-/** Santiago from a vineyard: the Gran Torre against the Andes, with San Cristóbal hill and its cable car. */
+/** Santiago from a vineyard: the Gran Torre against the Andes, with the cathedral, La Moneda and San Cristóbal hill. */
 import { WHITE } from "../primitives/colours";
 import { createPoint, createRect, interpolate } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
@@ -14,7 +14,6 @@ import {
 import { createLinePath, formatPath } from "../primitives/paths";
 import { createRandom } from "../primitives/random";
 import type { Point, SceneNode } from "../scene";
-import { drawOfficeBlock } from "./parts/architecture";
 import { drawCityLights } from "./parts/cityLights";
 import {
   drawCurtainWall,
@@ -132,22 +131,68 @@ function drawSanCristobal({ season }: ArtContext): SceneNode[] {
       drawSquareTower(183, "3,98 4,105", "#E8E2D4", 1),
       fillPath(
         "M180.4 98l.8-8-2.6 1.4-.4-1 3.4-3.4q-.6-3.6 1.4-3.6t1.4 3.6l3.4 3.4-.4 1-2.6-1.4.8 8Z",
-        WHITE,
+        createCornerShading("#FFF4DC", 183, 0.4),
       ),
     ]),
   ];
 }
 
+function drawCathedral(): SceneNode[] {
+  const stone = "#E8CCA0";
+  return [
+    ...[-13, 13].flatMap((x) => [
+      strokePath(formatPath`M${x}-52v-6m-1.5 2h3`, "#5A5460", 0.5),
+      drawRoundTower(x, "0.8,-53 1.2,-50 3.2,-48 4,-45", "#7C9490"),
+      drawSquareTower(x, "3.6,-45 3.6,-36 5.2,-36 5.2,-22", stone, 2.2),
+      ...drawCornices(x, "4.4,-45 6,-36", "#FBF0DA"),
+      strokePath(
+        formatPath`M${x - 0.5}-42v3.4m0 6v5`,
+        "#54404C",
+        2.4,
+        ROUND_STROKE,
+      ),
+    ]),
+    fillPath("M-19 0v-23h12l7-6 7 6h12V0Z", createCornerShading(stone, 16)),
+    strokePath("M0-29v-4", "#FBF0DA", 1.6, ROUND_STROKE),
+    strokePath(
+      "M-20-23h13l7-6 7 6h13M-19-20h38M-17-20V0M-8-20V0M7-20V0M16-20V0",
+      "#FBF0DA",
+      1.1,
+    ),
+    strokePath("M-12.5-12V0M-.5-14V0M11.5-12V0", "#54404C", 4.6, ROUND_STROKE),
+  ];
+}
+
+function drawLaMoneda(): SceneNode[] {
+  const stucco = "#F6F2E8";
+  return [
+    drawSquareTower(0, "52,-20 52,0", stucco, 48),
+    strokePath("M-52-21.5H52", stucco, 3, { dash: [0.8, 1] }),
+    strokePath("M-52-23H52M-52-19H52", "#C8C4C4", 0.7),
+    strokePath("M-48-14.5H48M-48-7H48", "#4C5470", 4.4, { dash: [2.4, 3.8] }),
+    fillPath("M-11 0v-27h6l5-4 5 4h6V0Z", createCornerShading(WHITE, 9)),
+    strokePath(
+      "M-12-26h24M-12-16h24M-8-25V0M-5-25V0M4-25V0M7-25V0",
+      "#B0B0BC",
+      0.7,
+    ),
+    strokePath("M-.5-11V0M-.5-22v2.5", "#44384C", 4, ROUND_STROKE),
+  ];
+}
+
 function drawDowntown(): SceneNode[] {
   return [
-    ...drawSkyline(createRect(0, 132, 400, 26), "#DCD8D4", 9),
-    ...drawCurtainWall(createRect(224, 96, 17, 60), {
+    ...drawSkyline(createRect(276, 130, 126, 28), "#DCD8D4", 9),
+    fillPath("M242 158v-14h40v14Z", createCornerShading("#E4E0D8", 274)),
+    strokePath("M243 147h38M243 151h38", "#4A7C9C", 1.6),
+    ...drawCurtainWall(createRect(282, 96, 17, 60), {
       colour: "#6A9CBC",
-      outline: "M224 156v-52q8-9 17-7v59Z",
+      outline: "M282 156v-52q8-9 17-7v59Z",
     }),
-    ...drawCurtainWall(createRect(282, 108, 15, 48), { colour: "#5AA4B0" }),
-    ...drawOfficeBlock(createRect(300, 120, 17, 36), "#E8D8BC"),
-    ...drawOfficeBlock(createRect(206, 126, 15, 30), "#E8D8BC"),
+    markFloodlit([
+      translateNodes(createPoint(84, GROUND_Y), drawLaMoneda()),
+      translateNodes(createPoint(222, GROUND_Y), drawCathedral(), 1.08),
+    ]),
   ];
 }
 
@@ -268,6 +313,8 @@ function drawForeground(context: ArtContext): SceneNode[] {
   }[context.season];
   return [
     strokePath("M0 96 178 112", "#2A3040", 0.45),
+    fillPath("M174 117v-7h8v7Z", createCornerShading("#E8E2D4", 180)),
+    strokePath("M173 110h10", "#C8482E", 1.4),
     drawGondolaCabin(createPoint(44, 100), 1.35, "#DC3A2C"),
     drawGondolaCabin(createPoint(98, 104.8), 0.95, "#2A9A68"),
     drawGondolaCabin(createPoint(136, 108.2), 0.65, "#2278D0"),
@@ -285,7 +332,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       [302, 46],
       [392, 54],
     ].map(([x, height]) => drawCypress(createPoint(x, 167), height, poplar)),
-    ...drawTree(createPoint(212, 166), 30, FOLIAGE.cherry, context),
+    ...drawTree(createPoint(184, 166), 30, FOLIAGE.cherry, context),
     drawCondor(),
   ];
 }
@@ -332,7 +379,7 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
       ],
       { baseY: 158, colour: "#8E7890" },
     ),
-    drawCityLights(createRect(0, 124, 400, 22), 160),
+    drawCityLights(createRect(0, 132, 400, 20), 120),
     fillRect(createRect(0, 154, 400, 10), "#3F6A50"),
   ];
 }

@@ -1,25 +1,27 @@
-/** Seattle: the Space Needle before downtown and Mount Rainier, with a ferry on Elliott Bay and the market's neon sign. */
+/** Seattle: the Space Needle before downtown and Mount Rainier, with a ferry and a dock of floating homes. */
 import type { Season } from "../../core/astronomy/season";
-import { WHITE } from "../primitives/colours";
+import { WHITE, withAlpha } from "../primitives/colours";
 import { createPoint, createRect } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
-import { drawLightPool } from "../primitives/lighting";
 import {
   clipNodes,
-  fillCircle,
   fillPath,
   ROUND_STROKE,
   strokeCircle,
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createTickPath,formatPath } from "../primitives/paths";
-import type { SceneNode } from "../scene";
-import { drawLampGlow,drawWindows, LAMPLIGHT } from "./parts/architecture";
-import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
-import { drawBirds,drawFigures } from "./parts/figures";
+import { createTickPath } from "../primitives/paths";
+import type { Colour, SceneNode } from "../scene";
+import { drawLampGlow, drawWindows, LAMPLIGHT } from "./parts/architecture";
+import {
+  drawCurtainWall,
+  drawSkyline,
+  drawStripes,
+} from "./parts/curtainWalls";
+import { drawBirds, drawFigures } from "./parts/figures";
 import { drawMasonryTower, drawTowerRow } from "./parts/highRises";
-import { createSteps,drawOpenings, drawRoundTower } from "./parts/monuments";
+import { drawOpenings, drawRoundTower } from "./parts/monuments";
 import { drawFir, drawFirWood } from "./parts/pacificTrees";
 import {
   drawLeafMass,
@@ -27,15 +29,16 @@ import {
   FOLIAGE,
   getGrassColour,
 } from "./parts/plants";
-import { createCornerShading,SNOW } from "./parts/shading";
-import { drawMarketStall } from "./parts/streetLife";
+import { drawQuay } from "./parts/quay";
+import { createCornerShading, SNOW } from "./parts/shading";
 import { createSnowCapPath, drawHills } from "./parts/terrain";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive,markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 const WATER_Y = 146;
-const NEON_RED = "#E8342E";
+
 const SNOW_LINES: Record<Season, number> = {
   spring: 92,
   summer: 78,
@@ -161,9 +164,12 @@ function drawDowntown(context: ArtContext): SceneNode[] {
       "#E8603C",
       0.9,
     ),
-    ...[160, 204, 268].flatMap((x) =>
-      drawTree(createPoint(x, WATER_Y + 2), 20, FOLIAGE.cherry, context),
+    ...drawTreeLine(
+      createRect(144, 141, 140, 2),
+      5,
+      FOLIAGE.cherry[context.season] ?? "#6C7C78",
     ),
+    ...drawQuay(106, 400, WATER_Y),
   ];
 }
 
@@ -197,42 +203,61 @@ function drawFerry(): SceneNode[] {
   ];
 }
 
-function drawMarketSign(context: ArtContext): SceneNode[] {
-  const lettering =
-    "M20 135v-10h3a2.8 2.8 0 0 1 0 5.6h-3M29 125v7a3 3 0 0 0 6 0v-7M38.5 130h3a2.5 2.5 0 0 1 0 5h-3v-10h2.6a2.5 2.5 0 0 1 0 5M47.5 125v10h5M56 125v10M66 127c-2-4-6.5-2-6.5 3s4.5 7 6.5 3" +
-    "M17 148v-10l3.5 7 3.5-7v10M27 148l3.2-10 3.2 10M28 145h4.4M36.5 148v-10h3a2.7 2.7 0 0 1 0 5.4h-3m2.5 0 3.4 4.6M45.5 138v10m5.5-10-5.5 5.6m1.8-1.6 4 6M59.5 138h-5v10h5m-5-5h4.4M62.5 138h7m-3.5 0v10";
+/** A shingled house on a log raft, 36 units wide. `outline` is its front wall and `roof` the top edge of that wall. */
+function drawFloatingHome(
+  outline: string,
+  roof: string,
+  colour: Colour,
+  context: ArtContext,
+): SceneNode[] {
   return [
-    translateNodes(createPoint(0, -30), [
-      strokePath(
-        createSteps(18, 98, 5)
-          .map((x) => formatPath`M${x} 122v68`)
-          .join("") +
-          "M14 123h88M14 136.5h88M14 150h88M18 188l20-39 20 39 20-39 20 39",
-        "#34404A",
-        0.5,
+    fillPath("M-16 2h32l-2 9h-28Z", withAlpha(colour, 0.3)),
+    fillPath(outline, createCornerShading(colour, 10)),
+    clipNodes(outline, [
+      drawStripes(
+        createRect(-15, -40, 30, 38),
+        "horizontal",
+        "#20243C28",
+        0.4,
+        2,
       ),
-      strokePath(lettering, NEON_RED, 1.7, ROUND_STROKE),
-      markEmissive([
-        drawLightPool(createPoint(46, 137), 44, NEON_RED, 0.4),
-        strokePath(lettering, "#FF8A76", 1.5, ROUND_STROKE),
-      ]),
-      fillCircle(createPoint(85, 136), 11, NEON_RED),
-      fillCircle(createPoint(85, 136), 9.4, "#FBF6E8"),
-      strokePath(
-        createTickPath(createPoint(85, 136), 7, 8.6, { count: 12 }) +
-          "M81 133l4 3 6-4",
-        NEON_RED,
-        0.9,
-      ),
-      markEmissive([strokeCircle(createPoint(85, 136), 10.4, "#FF7A66", 1.2)]),
     ]),
-    fillPath("M0 158h112v32H0Z", createCornerShading("#E8DCBC", 104)),
-    strokePath("M0 159h114", "#2A6650", 3.4),
-    fillPath("M0 184h150l12 6H0Z", "#A86A54"),
-    ...[18, 52, 86].map((x) =>
-      drawMarketStall(createPoint(x, 186), 1.3, context),
+    strokePath(roof, "#F6F2E8", 1.8, ROUND_STROKE),
+    strokePath("M-11-11h19M-6-23H4", "#F6F2E8", 8.4),
+    strokePath("M-10-11H7M-5-23H3", "#2C4460", 6.6, { dash: [3.5, 1] }),
+    markEmissive([
+      strokePath("M-10-11H7M-5-23H3", LAMPLIGHT, 6.6, { dash: [3.5, 1] }),
+    ]),
+    strokePath("M-17 .5h35", "#54382A", 3.2, {
+      cap: "round",
+      dash: [0.01, 3.4],
+    }),
+    strokePath("M-19-2h38", "#C8A078", 1.8),
+    strokePath(
+      "M-16-4h8M8-4h8",
+      FOLIAGE.cherry[context.season] ?? "#44705A",
+      3,
+      { cap: "round", dash: [0.01, 2.4] },
     ),
-    ...drawFigures([35, 69, 118, 126], 188, 12, context),
+  ];
+}
+
+function drawFloatingHomes(context: ArtContext): SceneNode[] {
+  const homes = [
+    ["M-15-2v-22L0-38l15 14v22Z", "M-17-22 0-38l17 16", "#C8483C"],
+    ["M-15-2v-22q15-18 30 0v22Z", "M-16-23q16-20 32 0", "#E8B440"],
+    ["M-15-2v-32l30 6v26Z", "M-17-34.5l34 7", "#3C8C94"],
+  ];
+  return [
+    ...homes.map(([outline, roof, colour], index) =>
+      translateNodes(
+        createPoint(20 + index * 39, 172),
+        drawFloatingHome(outline, roof, colour, context),
+      ),
+    ),
+    strokePath("M0 184h128", "#54382A", 8, { dash: [1.6, 14] }),
+    strokePath("M0 182h130", "#C8A078", 2.4),
+    ...drawFigures([40, 116, 123], 181, 12, context),
   ];
 }
 
@@ -240,7 +265,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
   return [
     translateNodes(createPoint(334, 163), drawFerry(), 0.9),
     drawBirds(createRect(272, 28, 34, 14), 3, WHITE),
-    ...drawMarketSign(context),
+    ...drawFloatingHomes(context),
     fillPath("M150 190q30-14 90-14t90 14Z", getGrassColour(context)),
     drawFir(createPoint(180, 186), 58, context),
     drawFir(createPoint(198, 190), 42, context),

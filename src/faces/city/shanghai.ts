@@ -1,5 +1,5 @@
 /** Shanghai from the Bund: the Oriental Pearl and Pudong's three towers across the Huangpu, beside the Custom House. */
-import { createPoint, createRect,ORIGIN } from "../primitives/geometry";
+import { createPoint, createRect, ORIGIN } from "../primitives/geometry";
 import {
   createRadialGradient,
   createVerticalGradient,
@@ -32,12 +32,13 @@ import {
   drawStripes,
 } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
-import { drawLeafMass, drawTree,FOLIAGE } from "./parts/plants";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import {
   createCornerShading,
   createRoundShading,
   shadeColour,
 } from "./parts/shading";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -353,10 +354,9 @@ function drawForeground(context: ArtContext): SceneNode[] {
     ].flatMap(([x, height]) =>
       drawTree(createPoint(x, 150), height, TREE_FOLIAGE, context),
     ),
-    ...drawLeafMass(
-      createPoint(322, 147),
-      76,
-      3.5,
+    ...drawTreeLine(
+      createRect(246, 146, 154, 1),
+      5,
       FOLIAGE.evergreen[context.season],
     ),
     strokePath("M100 150.500H400", "#D6D0C8", 1.4),

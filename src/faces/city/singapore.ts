@@ -1,6 +1,6 @@
-/** Singapore across Marina Bay: the three towers under their SkyPark, the Supertrees, and the Merlion's fountain. */
+/** Singapore across Marina Bay: the three towers under their SkyPark, the Supertrees, and shophouses on the quay. */
 import type { Season } from "../../core/astronomy/season";
-import { WHITE } from "../primitives/colours";
+import { WHITE, withAlpha } from "../primitives/colours";
 import { createPoint, createRange, createRect } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
 import { drawLightPool } from "../primitives/lighting";
@@ -8,7 +8,6 @@ import {
   clipNodes,
   fillCircle,
   fillPath,
-  fillRect,
   ROUND_STROKE,
   strokeCircle,
   strokePath,
@@ -24,11 +23,14 @@ import {
 } from "./parts/curtainWalls";
 import { drawLanterns, drawLanternString } from "./parts/lanterns";
 import { drawLeafMass, FOLIAGE } from "./parts/plants";
+import { drawQuay } from "./parts/quay";
 import {
   applyHaze,
   createCornerShading,
   createRoundShading,
 } from "./parts/shading";
+import { drawBlossoms } from "./parts/streetLife";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -117,9 +119,9 @@ function drawSupertree(
   height: number,
   flowerColour: Colour,
 ): SceneNode {
-  const ribs = createRange(15)
+  const ribs = createRange(11)
     .map((index) => {
-      const spread = Math.sin((index - 7) / 4.8);
+      const spread = Math.sin((index - 5) / 3.4);
       return formatPath`M${spread * 2.6} -28Q${spread * 3} -50 ${spread * 17} -55l${spread * 6 - 1.2} -4.500m${1.2 - spread * 6} 4.500l${spread * 6 + 1.2} -3`;
     })
     .join("");
@@ -136,7 +138,7 @@ function drawSupertree(
       clipNodes(trunk, [
         drawSpeckles(createRect(-5, -40, 10, 40), {
           colour: flowerColour,
-          count: 44,
+          count: 26,
           width: 1.3,
           seed: height,
         }),
@@ -155,51 +157,52 @@ function drawSupertree(
   );
 }
 
-function drawMerlion(): SceneNode[] {
-  const body = "M-13 0Q-19-16-11-34H9Q15-16 9 0Z";
-  const scales = createRange(8)
-    .map(
-      (row) =>
-        formatPath`M${-20 + (row % 2) * 2} ${-30 + row * 3.8}${"q2 4 4 0".repeat(9)}`,
-    )
-    .join("");
+/** A Peranakan shophouse, 26 units wide, with louvred shutters above its covered walkway. */
+function drawShophouse(colour: Colour, shutterColour: Colour): SceneNode[] {
+  const shutters =
+    "M3.5-27v-11q2.5-4 5 0v11ZM10.5-27v-11q2.5-4 5 0v11ZM17.5-27v-11q2.5-4 5 0v11Z";
+  const walkway = "M3 0v-12q10-9 20 0V0Z";
   return [
-    strokePath("M16-43Q42-54 58 8", "#FFFFFF60", 3.4, ROUND_STROKE),
-    strokePath("M16-43Q42-54 58 8M16-43Q38-50 53 8", WHITE, 0.9, {
-      cap: "round",
-      dash: [7, 1.6],
-    }),
-    fillPath("M46 9q2-6 5-2 2-7 5-1 4-6 5 0 4-2 5 3Z", "#FFFFFFD0"),
-    fillPath(
-      "M-8 0Q-26 0-25-15l-6-8q7-1 9 4 1-6 7-7-1 7-4 11 1 5 8 4Z",
-      "#D8D8DC",
+    fillPath("M0-46l2-9h22l2 9Z", "#C45C38"),
+    strokePath("M2-50.5h22", "#7C302860", 9, { dash: [0.5, 1.5] }),
+    markFloodlit([
+      fillPath("M0 0v-46h26V0Z", colour),
+      strokePath(
+        `${shutters}M1 0v-46M25 0v-46M0-45h26M0-20h26`,
+        "#FFFBF0",
+        1.7,
+      ),
+      fillPath(shutters, shutterColour),
+      strokePath("M13-37v10", withAlpha(colour, 0.6), 19, { dash: [0.4, 1.1] }),
+      strokePath("M4-23.4h19", shutterColour, 2, { dash: [2, 1.2] }),
+    ]),
+    fillPath(walkway, "#44344C"),
+    markEmissive([fillPath(walkway, "#F0A048")]),
+    strokePath("M13 0v-11", shutterColour, 6),
+    strokePath("M0-18.5h26", "#2E8468", 2, { dash: [1.4, 0.4] }),
+  ];
+}
+
+function drawShophouseQuay(): SceneNode[] {
+  const colours = [
+    ["#F4A0B4", "#2C8478"],
+    ["#7CD0C4", "#C84468"],
+    ["#F8D068", "#3468B0"],
+    ["#A8B0EC", "#A83C48"],
+  ];
+  return [
+    fillPath("M0 170h112l12 9v6H0Z", "#9C9088"),
+    fillPath("M0 168h110l14 11H0Z", "#E8DCC4"),
+    ...colours.map(([colour, shutterColour], index) =>
+      translateNodes(
+        createPoint(index * 26, 172),
+        drawShophouse(colour, shutterColour),
+      ),
     ),
-    fillPath(body, createRoundShading(CLADDING, -2, 14)),
-    clipNodes(body, [strokePath(scales, "#8C94AC", 0.5)]),
-    fillPath(
-      "M-15-26Q-18-42-13-51-7-61 4-58l4 3Q2-44 11-25l-5-3-2 5-4-4-3 5-3-5-5 3-2-5Z",
-      createCornerShading("#E8E6E2", 2, 0.16),
+    ...drawLanterns(
+      [26, 52, 78].map((x) => createPoint(x, 158)),
+      2.2,
     ),
-    fillPath(
-      "M2-56q6-1 8 3l1 1.6 6 1.600q2 1 1 4l-2 1.6-6-.4-1 1 1.4 2.4 6 .400q0 4-4 4.400L5-38Q-1-46 2-56Z",
-      "#FFFDF6",
-    ),
-    strokePath(
-      "M2-56Q-1-46 5-38M-2-56q-6 8-2 15t1 13M-6-55q-7 9-3 16t0 11M-11-51q-4 8-2 13t0 8M1-42q0 7 4 12M6-52.600l4 .400M12-47.400h.01M13.6-47h.01",
-      "#8C94AC",
-      0.6,
-      ROUND_STROKE,
-    ),
-    fillPath("M-1-55q-1-5 3-5 2 1 1 5Z", "#FFFDF6"),
-    fillPath(
-      "M6.6-51.400l3.4.4-1.6 1.400ZM15.4-50.200l3 1.2-1.4 1.800ZM10-44.600l6 .4-1 1.4-1-.8.4 2.6-4-.200L9-43.600Z",
-      "#4A5068",
-    ),
-    fillPath(
-      "M-22 6q-3-9 5-8 3-5 8-1 5-4 9 0 6-4 9 1 9-1 7 8Z",
-      createCornerShading("#3C9CC8", 6),
-    ),
-    strokePath("M-19 3q3-4 6 0 4-5 8 0 4-5 8 0 4-5 9 0", "#DDF4FF", 0.8),
   ];
 }
 
@@ -229,13 +232,11 @@ function drawBackdrop({ season }: ArtContext): SceneNode[] {
     ),
     ...drawSkyline(createRect(100, 128, 302, 16), "#C0D2DE", 10),
     ...drawFlyer(),
-    ...drawLeafMass(
-      createPoint(130, 141),
-      50,
-      5,
+    ...drawTreeLine(
+      createRect(100, 139, 90, 2),
+      6,
       applyHaze(FOLIAGE.evergreen[season], 0.25),
     ),
-    fillRect(createRect(0, 142.5, 400, 1.5), "#D8D4C8"),
   ];
 }
 
@@ -258,16 +259,17 @@ function drawForeground({ season }: ArtContext): SceneNode[] {
   const flowerColour = FLOWER_COLOURS[season];
   return [
     drawBumboat(),
-    fillPath("M0 190v-16q60-4 92 6l4 10Z", "#C8BCA8"),
-    strokePath("M0 174q60-4 92 6", "#F2EADA", 1.4),
-    markFloodlit([translateNodes(createPoint(48, 174), drawMerlion(), 1.45)]),
-    ...drawLeafMass(createPoint(4, 184), 22, 12, flowerColour),
-    ...drawLeafMass(createPoint(376, 184), 44, 14, FOLIAGE.evergreen[season]),
-    ...drawLeafMass(createPoint(340, 189), 24, 9, flowerColour),
+    ...drawShophouseQuay(),
+    ...drawTreeLine(createRect(304, 138, 98, 4), 6, FOLIAGE.evergreen[season]),
+    ...drawBlossoms(createRect(304, 136, 96, 6), [flowerColour]),
+    ...drawQuay(104, 400, WATER_Y),
+    fillPath("M304 190q30-12 96-14v14Z", "#D8CCB0"),
+    ...drawLeafMass(createPoint(382, 182), 30, 14, FOLIAGE.evergreen[season]),
+    ...drawLeafMass(createPoint(346, 187), 20, 9, flowerColour),
     ...(season === "winter"
       ? drawLanternString(
-          { from: createPoint(316, 120), to: createPoint(400, 116), sag: 7 },
-          8,
+          { from: createPoint(341, 122), to: createPoint(380, 120), sag: 5 },
+          5,
           2.2,
         )
       : []),
@@ -281,8 +283,6 @@ function drawGardens({ season }: ArtContext): SceneNode[] {
     drawSupertree(createPoint(362, WATER_Y), 40, flowerColour),
     strokePath("M340 114q20 3 40-4", "#F0B030", 1.2),
     drawSupertree(createPoint(341, WATER_Y), 64, flowerColour),
-    ...drawLeafMass(createPoint(364, 140), 42, 7, FOLIAGE.evergreen[season]),
-    ...drawLeafMass(createPoint(318, 137), 20, 8, flowerColour),
   ];
 }
 

@@ -15,7 +15,7 @@ import {
   strokePath,
   translateNodes,
 } from "../primitives/nodes";
-import { createLinePath,formatPath } from "../primitives/paths";
+import { createLinePath, formatPath } from "../primitives/paths";
 import type { Colour, SceneNode } from "../scene";
 import {
   createOpeningPath,
@@ -33,13 +33,9 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./parts/monuments";
-import { drawOperaHouse,SANDSTONE } from "./parts/operaHouse";
-import {
-  drawLeafMass,
-  drawTree,
-  FOLIAGE,
-  getGrassColour,
-} from "./parts/plants";
+import { drawOperaHouse, SANDSTONE } from "./parts/operaHouse";
+import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
+import { drawQuay } from "./parts/quay";
 import { drawRoofscape } from "./parts/roofscape";
 import {
   applyHaze,
@@ -47,12 +43,12 @@ import {
   createRoundShading,
   shadeColour,
 } from "./parts/shading";
-import { drawBlossoms,drawStringLights } from "./parts/streetLife";
+import { drawBlossoms, drawStringLights } from "./parts/streetLife";
 import { drawHills } from "./parts/terrain";
 import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive,markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 const WATER_Y = 142;
 const BRIDGE = { left: 201, right: 365, deckY: 92 };
@@ -82,10 +78,26 @@ function drawSydneyTower(): SceneNode[] {
   ];
 }
 
+/** Warehouses, and the block under Sydney Tower that hides the end of the bridge's deck. */
+function drawCircularQuay(): SceneNode[] {
+  return [
+    ...drawCurtainWall(createRect(155, 84, 23, 58), {
+      colour: "#7C9CBC",
+      outline: "M155 142V88h4v-4h16v4h3v54Z",
+    }),
+    markFloodlit([
+      fillPath("M144 142v-13l6-5 6 5 6-5 6 5 6-5 6 5 6-5 6 5v13Z", SANDSTONE),
+      strokePath("M144 129l6-5 6 5 6-5 6 5 6-5 6 5 6-5 6 5", "#6C5C60", 1),
+      strokePath("M149 131h42M149 137h42", "#5C4844", 3, { dash: [2, 4] }),
+    ]),
+    ...drawQuay(0, 400, WATER_Y, SANDSTONE),
+  ];
+}
+
 function drawCityCentre(): SceneNode[] {
   return [
     ...drawSkyline(createRect(-2, 100, 160, 42), "#BCCADC", 9),
-    translateNodes(createPoint(170, WATER_Y), drawSydneyTower()),
+
     ...drawCurtainWall(createRect(132, 80, 16, 62), {
       colour: "#A4CCE4",
       outline: "M132 142q-1-40 7-60l5-2q6 26 4 62Z",
@@ -109,14 +121,7 @@ function drawCityCentre(): SceneNode[] {
       "M88 142V92q7.5-4 15 0v50Z",
       "#F0EADC",
     ),
-    ...drawTowerRow(
-      [
-        [108, 94, 16, "#4C6C90"],
-        [0, 110, 14, "#8CB0C8"],
-      ],
-      WATER_Y,
-      "glass",
-    ),
+    ...drawTowerRow([[108, 94, 16, "#4C6C90"]], WATER_Y, "glass"),
     ...drawTowerRow(
       [
         [28, 116, 22, "#D8B484"],
@@ -161,7 +166,8 @@ function drawBackdrop(context: ArtContext): SceneNode[] {
     ),
     ...drawTreeLine(createRect(322, 137, 78, 3), 5, applyHaze(woodColour, 0.2)),
     ...drawCityCentre(),
-    ...drawLeafMass(createPoint(70, 139), 80, 5, applyHaze(woodColour, 0.15)),
+    translateNodes(createPoint(167, 130), drawSydneyTower()),
+    ...drawTreeLine(createRect(0, 137, 144, 2), 7, applyHaze(woodColour, 0.15)),
     ...(context.season === "summer"
       ? [
           drawFirework(createPoint(222, 26), 16, "#FF7AB0"),
@@ -219,7 +225,7 @@ function drawHarbourBridge(): SceneNode[] {
       strokePath(createLinePath(...upperChord), STEEL, 2, ROUND_STROKE),
       strokePath(createLinePath(...lowerChord), STEEL, 2.6, ROUND_STROKE),
       fillRect(
-        createRect(142, BRIDGE.deckY, 258, 3.4),
+        createRect(176, BRIDGE.deckY, 224, 3.4),
         shadeColour(STEEL, 0.2),
       ),
       strokePath("M279 42v-8M286 42v-8", STEEL, 0.4),
@@ -228,11 +234,11 @@ function drawHarbourBridge(): SceneNode[] {
       ...drawPylon(BRIDGE.left - 5),
       ...drawPylon(BRIDGE.right + 5),
     ]),
-    strokePath("M158 95v44M180 95v44M390 95v44", "#B8A88C", 2.4),
+    strokePath("M390 95v47", "#B8A88C", 2.4),
     drawStringLights(createLinePath(...upperChord), 4, 0.9, "#D8F0FF"),
     drawStringLights(createLinePath(...lowerChord), 4, 0.7, "#D8F0FF"),
     markEmissive([
-      strokePath(formatPath`M152 ${BRIDGE.deckY - 0.6}H400`, LAMPLIGHT, 1, {
+      strokePath(formatPath`M180 ${BRIDGE.deckY - 0.6}H400`, LAMPLIGHT, 1, {
         cap: "round",
         dash: [0.01, 5],
       }),
@@ -314,7 +320,7 @@ function drawGardenShore(context: ArtContext): SceneNode[] {
       [FLOWER_COLOURS[context.season]],
       2,
     ),
-    translateNodes(createPoint(354, 180), drawCockatoo(), 0.8),
+    translateNodes(createPoint(356, 182.5), drawCockatoo(), 0.8),
   ];
 }
 
@@ -326,6 +332,7 @@ export const sydneyFace = defineCity({
   drawBackdrop,
   drawLandmarks: () => [
     ...drawHarbourBridge(),
+    ...drawCircularQuay(),
     translateNodes(createPoint(24, 14), drawOperaHouse(), 0.98, 0.98),
   ],
   drawForeground: (context) => [

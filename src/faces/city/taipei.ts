@@ -23,9 +23,9 @@ import {
   drawWindows,
 } from "./parts/architecture";
 import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
-import { drawLanterns,drawLanternString, LANTERN_RED } from "./parts/lanterns";
+import { drawLanterns, drawLanternString, LANTERN_RED } from "./parts/lanterns";
 import type { Foliage } from "./parts/plants";
-import { drawLeafMass, drawPalm, drawTree,FOLIAGE } from "./parts/plants";
+import { drawLeafMass, drawPalm, drawTree, FOLIAGE } from "./parts/plants";
 import { applyHaze, createCornerShading, shadeColour } from "./parts/shading";
 import { drawHills, drawMountainRange } from "./parts/terrain";
 import { drawTiledRoof, drawTimberWall } from "./parts/tiledRoofs";

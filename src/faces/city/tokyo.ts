@@ -25,10 +25,11 @@ import {
   drawStripes,
 } from "./parts/curtainWalls";
 import { drawLanterns } from "./parts/lanterns";
-import { drawTree,FOLIAGE } from "./parts/plants";
-import { createCornerShading, createRoundShading,SNOW } from "./parts/shading";
+import { drawTree, FOLIAGE } from "./parts/plants";
+import { createCornerShading, createRoundShading, SNOW } from "./parts/shading";
 import { createSnowCapPath, drawHills } from "./parts/terrain";
 import { drawTiledRoof, drawTimberWall } from "./parts/tiledRoofs";
+import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
 import { markEmissive, markFloodlit } from "./scene/grading";
@@ -75,8 +76,8 @@ function createLatticePath(levels: [number, number][]): string {
 }
 
 function drawTowerSteel(paint: Paint): SceneNode[] {
-  const levels = createRange(19).map((index): [number, number] => {
-    const fraction = index / 18;
+  const levels = createRange(16).map((index): [number, number] => {
+    const fraction = index / 15;
     return [
       2.2 + 5 * fraction + 12 * fraction ** 4,
       -112 + 92 * fraction * (0.75 + 0.25 * fraction),
@@ -348,13 +349,13 @@ function drawZojoji({ isSnowy }: ArtContext): SceneNode[] {
 function drawForeground(context: ArtContext): SceneNode[] {
   const colour = FOLIAGE.cherry[context.season];
   return [
-    ...[188, 228, 356].flatMap((x) =>
-      drawTree(
-        createPoint(x, 158),
-        36,
-        x === 228 ? FOLIAGE.ginkgo : FOLIAGE.cherry,
-        context,
-      ),
+    ...[196, 356].flatMap((x) =>
+      drawTree(createPoint(x, 158), 36, FOLIAGE.cherry, context),
+    ),
+    ...drawTreeLine(
+      createRect(208, 150, 130, 3),
+      6,
+      FOLIAGE.ginkgo[context.season] ?? FOLIAGE.evergreen.winter,
     ),
     ...drawBulletTrain(),
     markFloodlit(drawZojoji(context)),

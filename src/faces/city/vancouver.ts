@@ -1,7 +1,7 @@
 /** Vancouver: a seaplane climbs over the sails of Canada Place and the North Shore peaks, seen from Stanley Park. */
 import type { Season } from "../../core/astronomy/season";
 import { WHITE } from "../primitives/colours";
-import { createPoint, createRect,ORIGIN } from "../primitives/geometry";
+import { createPoint, createRect, ORIGIN } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
 import {
   fillPath,
@@ -13,20 +13,21 @@ import {
 } from "../primitives/nodes";
 import { createEllipsePath } from "../primitives/paths";
 import type { Colour, SceneNode } from "../scene";
-import { drawLampGlow,drawWindows, LAMPLIGHT } from "./parts/architecture";
+import { drawLampGlow, drawWindows, LAMPLIGHT } from "./parts/architecture";
 import { drawSailboat } from "./parts/boats";
 import { drawSkyline } from "./parts/curtainWalls";
 import { drawFigures } from "./parts/figures";
 import { drawMasonryTower, drawTowerRow } from "./parts/highRises";
-import { drawRoundTower,drawSquareTower } from "./parts/monuments";
+import { drawRoundTower, drawSquareTower } from "./parts/monuments";
 import { drawFir, drawFirWood } from "./parts/pacificTrees";
-import { drawTree,FOLIAGE, getGrassColour } from "./parts/plants";
+import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
+import { drawQuay } from "./parts/quay";
 import { createCornerShading } from "./parts/shading";
 import { drawSuspensionSpan } from "./parts/suspensionSpan";
 import { drawMountainRange } from "./parts/terrain";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive,markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 const WATER_Y = 146;
 const BRIDGE_GREEN = "#2E9C7C";
@@ -228,11 +229,14 @@ function drawOrca(): SceneNode[] {
 
 function drawForeground(context: ArtContext): SceneNode[] {
   return [
+    ...[340, 362].flatMap((x) =>
+      drawTree(createPoint(x, WATER_Y - 2), 24, FOLIAGE.cherry, context),
+    ),
     translateNodes(createPoint(316, 174), drawOrca()),
     translateNodes(createPoint(350, 168), drawOrca(), 0.6),
     drawSailboat(createPoint(222, 172), 0.9, "#F2B824"),
     fillPath("M0 160q80 0 150 30H0Z", "#8C8884"),
-    fillPath("M0 158q84 2 144 28v4H0Z", "#DCD0BC"),
+    fillPath("M0 158q84 2 146 32H0Z", "#DCD0BC"),
     fillPath("M0 162q60 2 112 28H0Z", getGrassColour(context)),
     drawFir(createPoint(8, 172), 90, context),
     drawFir(createPoint(26, 168), 66, context),
@@ -244,10 +248,12 @@ function drawForeground(context: ArtContext): SceneNode[] {
   ];
 }
 
-function drawLandmarks(context: ArtContext): SceneNode[] {
+function drawLandmarks(): SceneNode[] {
   return [
     ...drawLionsGateBridge(),
     drawFirWood(createRect(-2, 120, 64, 26), "#24594A"),
+    fillPath("M150 146q10-3 16-13t30-6v19Z", "#3C7458"),
+    drawFirWood(createRect(160, 134, 32, 12), "#24594A"),
     translateNodes(
       createPoint(212, 30),
       [rotateNodes(ORIGIN, 9, drawSeaplane())],
@@ -264,9 +270,7 @@ function drawLandmarks(context: ArtContext): SceneNode[] {
     ),
     translateNodes(createPoint(352, WATER_Y), drawHarbourCentre()),
     translateNodes(createPoint(262, WATER_Y), drawCanadaPlace()),
-    ...[340, 362].flatMap((x) =>
-      drawTree(createPoint(x, WATER_Y), 24, FOLIAGE.cherry, context),
-    ),
+    ...drawQuay(334, 400, WATER_Y),
   ];
 }
 
@@ -275,10 +279,7 @@ export const vancouverFace = defineCity({
   horizonY: 96,
   groundY: WATER_Y,
   waterColour: "#1E6C84",
-  drawBackdrop: (context) => [
-    ...drawNorthShore(context),
-    drawFirWood(createRect(150, 132, 40, 14), "#24594A"),
-  ],
+  drawBackdrop: (context) => [...drawNorthShore(context)],
   drawLandmarks,
   drawForeground,
 });

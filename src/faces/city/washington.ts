@@ -1,6 +1,6 @@
 /** Washington across the water: the Capitol, the obelisk and the Jefferson Memorial among cherry trees. */
 import type { Season } from "../../core/astronomy/season";
-import { createPoint, createRect,toRadians } from "../primitives/geometry";
+import { createPoint, createRect, toRadians } from "../primitives/geometry";
 import {
   fillPath,
   fillRect,
@@ -31,14 +31,14 @@ import {
   drawSquareTower,
 } from "./parts/monuments";
 import { drawNationalFlag } from "./parts/nationalFlags";
-import { drawTree,FOLIAGE, getGrassColour } from "./parts/plants";
-import { applyHaze, createRoundShading,SNOW } from "./parts/shading";
+import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
+import { applyHaze, createRoundShading, SNOW } from "./parts/shading";
 import { drawFestiveTree } from "./parts/streetLife";
 import { drawHills } from "./parts/terrain";
 import { drawTreeLine } from "./parts/treeLine";
 import type { ArtContext } from "./scene/CityArt";
 import { defineCity } from "./scene/defineCity";
-import { markEmissive,markFloodlit } from "./scene/grading";
+import { markEmissive, markFloodlit } from "./scene/grading";
 
 const WATER_Y = 150;
 const MARBLE = "#FAF6EC";
@@ -229,7 +229,7 @@ function drawLandmarks(context: ArtContext): SceneNode[] {
       translateNodes(createPoint(292, 141), drawCapitol(context), 1, 1.04),
       translateNodes(createPoint(76, 146), drawJeffersonMemorial(), 1.05),
     ]),
-    drawNationalFlag("unitedStates", createPoint(362, 94), 16, 0.6),
+    drawNationalFlag("unitedStates", createPoint(362, 94), 21, 0.6),
   ];
 }
 

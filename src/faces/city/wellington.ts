@@ -25,7 +25,6 @@ import { drawSkyline } from "./parts/curtainWalls";
 import { drawFeatherPalm } from "./parts/featherPalm";
 import { drawBirds } from "./parts/figures";
 import { drawFloweringShrub } from "./parts/floweringShrub";
-import { drawHazeVeil } from "./parts/hazeVeil";
 import {
   createSteps,
   drawColumns,
@@ -197,13 +196,13 @@ function drawRanges({ season }: ArtContext): SceneNode[] {
     ],
     {
       baseY: WATER_Y,
-      colour: "#7C98BC",
+      colour: "#5C7CA4",
       snowLineY: season === "winter" ? 76 : undefined,
     },
   );
 }
 
-function drawBackdrop(context: ArtContext): SceneNode[] {
+function drawHarbour(context: ArtContext): SceneNode[] {
   return [
     ...drawRanges(context),
     drawHills(
@@ -299,11 +298,9 @@ function drawForeground(context: ArtContext): SceneNode[] {
   return [
     drawFerry(),
     drawSailboat(createPoint(140, 122), 0.6, "#E2573F"),
-    fillPath("M0 162H250l14-36H400v64H0Z", "#2E6448"),
     ...drawTreeLine(createRect(0, 162, 250, 14), 9, FOLIAGE.evergreen[season]),
     ...drawTrack(context),
-
-    ...drawFloweringShrub(createPoint(258, 134), 14, 13, blossomColour),
+    ...drawFloweringShrub(createPoint(256, 141), 13, 12, blossomColour),
     drawCableCar(),
     ...drawFloweringShrub(createPoint(84, 184), 36, 11, blossomColour),
     ...drawFeatherPalm(createPoint(24, 192), 44, { ...fern, lean: 4 }),
@@ -317,10 +314,12 @@ export const wellingtonFace = defineCity({
   focusX: 268,
   horizonY: 92,
   groundY: 162,
-  drawBackdrop,
-  drawLandmarks: (context) => [
-    ...drawHazeVeil(drawRanges(context), 60, 108),
+  drawBackdrop: (context) => [
+    ...drawHarbour(context),
     ...drawMountVictoria(context),
+    fillPath("M0 162H250l14-36H400v64H0Z", "#2E6448"),
+  ],
+  drawLandmarks: () => [
     ...drawSkyline(createRect(-2, 130, 112, 36), "#DCE0E4", 12),
     markFloodlit([...drawParliamentHouse(), drawBeehive()]),
   ],

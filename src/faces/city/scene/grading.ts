@@ -13,7 +13,7 @@ import type {
 /** There are only three, because each is a large image in a widget's timeline. */
 export type Lighting = "day" | "golden" | "night";
 
-type LightRole = "floodlit" | "emissive";
+type LightRole = "floodlit" | "emissive" | "daylit";
 type ColourMap = (colour: Colour) => Colour;
 type Channels = [red: number, green: number, blue: number];
 
@@ -65,6 +65,11 @@ export function markFloodlit(children: SceneNode[]): LitGroup {
 /** Marks lamps and lit windows. They appear from dusk, in their own colours. */
 export function markEmissive(children: SceneNode[]): LitGroup {
   return { type: "group", children, lightRole: "emissive" };
+}
+
+/** Marks art that needs sunlight, such as a rainbow. It is omitted at night. */
+export function markDaylit(children: SceneNode[]): LitGroup {
+  return { type: "group", children, lightRole: "daylit" };
 }
 
 function createColourMap({ shadow, highlight, saturation }: Grade): ColourMap {
@@ -152,6 +157,11 @@ export function gradeNodes(
   const mapFloodlit =
     lighting === "day" ? mapAmbient : createColourMap(FLOODLIT_GRADE);
   function mapGroup(role: LightRole, children: SceneNode[]): SceneNode[] {
+    if (role === "daylit") {
+      return lighting === "night"
+        ? []
+        : mapColours(children, mapAmbient, mapGroup);
+    }
     if (role === "floodlit") {
       return mapColours(children, mapFloodlit, mapGroup);
     }
