@@ -291,7 +291,7 @@ function drawForeground(context: ArtContext): SceneNode[] {
       ? [drawFestiveTree(128, 188, 0.9)]
       : [
           ...drawFlowerBorder(
-            createRect(0, 183, 108, 7),
+            createRect(0, 183, 96, 7),
             "spike",
             flowerColours,
           ),
