@@ -130,6 +130,7 @@ function drawLunation(): SceneNode[] {
 }
 
 function drawTonight(ageDays: number): SceneNode[] {
+  const phase = ageDays / SYNODIC_MONTH_DAYS;
   const name = getPhaseName(ageDays);
   return [
     drawLightPool(ORIGIN, 74, "#9FB0FF", 0.4),
