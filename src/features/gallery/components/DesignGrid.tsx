@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
@@ -16,7 +16,7 @@ import { layOutGallery } from "../services/galleryLayout";
 import { CollectionHeading } from "./CollectionHeading";
 import { DesignTile } from "./DesignTile";
 
-/** Rows further than this from the viewport are neither built nor drawn. */
+/** Rows further than this from the viewport are neither built nor drawn. Until the first scroll, only rows in view are. */
 const DRAW_DISTANCE = 120;
 
 interface DesignGridProps {
@@ -35,7 +35,8 @@ export function DesignGrid({
   ref,
 }: DesignGridProps) {
   const context = usePreviewContext();
-  const handleScroll = useFlingHandler();
+  const handleFling = useFlingHandler();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const { paddingBottom } = useContentPadding();
   const gridWidth = useContentWidth() - 2 * spacing.page;
   const items = useMemo(
@@ -73,8 +74,11 @@ export function DesignGrid({
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      drawDistance={DRAW_DISTANCE}
-      onScroll={handleScroll}
+      drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
+      onScroll={(event) => {
+        setHasScrolled(true);
+        handleFling(event);
+      }}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
