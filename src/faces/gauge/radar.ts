@@ -18,6 +18,7 @@ import {
   createPoint,
   createRect,
   getCenter,
+  insetRect,
   ORIGIN,
 } from "../primitives/geometry";
 import { createConicGradient } from "../primitives/gradients";
@@ -26,6 +27,7 @@ import { createHandLayers, getMinuteHandDegrees } from "../primitives/hands";
 import { createGlow, drawLitGround } from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
 import {
+  clipNodes,
   fillPath,
   fillRect,
   rotateNodes,
@@ -246,9 +248,12 @@ export const radarFace = defineClockFace({
     composeDialLock(context, FONT, createLockInstrument),
   drawWallpaper: (bounds) => [
     drawLitGround(bounds, "#16261B", "#040A06"),
-    drawAtOrigin({ x: 100, y: 320, scale: 1.75 }, [
-      ...drawScope(),
-      rotateNodes(ORIGIN, 40, createSweep().draw()),
+    // The dial runs off the edge of the screen.
+    clipNodes(createRectPath(insetRect(bounds, -2)), [
+      drawAtOrigin({ x: 100, y: 320, scale: 1.75 }, [
+        ...drawScope(),
+        rotateNodes(ORIGIN, 40, createSweep().draw()),
+      ]),
     ]),
   ],
 });

@@ -17,6 +17,7 @@ import {
   createPoint,
   createRect,
   getCenter,
+  insetRect,
   ORIGIN,
 } from "../primitives/geometry";
 import { createRadialGradient } from "../primitives/gradients";
@@ -24,12 +25,17 @@ import { createHandLayers } from "../primitives/hands";
 import { createGlow, drawLightPool } from "../primitives/lighting";
 import { METALS } from "../primitives/metals";
 import {
+  clipNodes,
   fillCircle,
   fillPath,
   fillRect,
   strokePath,
 } from "../primitives/nodes";
-import { createArcPath, createSectorPath } from "../primitives/paths";
+import {
+  createArcPath,
+  createRectPath,
+  createSectorPath,
+} from "../primitives/paths";
 import { drawAtOrigin } from "../primitives/subStage";
 import { drawLabel } from "../primitives/text";
 import type { Layer, Point, Shadow } from "../scene";
@@ -222,9 +228,12 @@ export const redlineFace = defineClockFace({
     composeDialLock(context, FONT, createLockInstrument),
   drawWallpaper: (bounds) => [
     ...drawCarbon(bounds),
-    drawAtOrigin({ x: 72, y: 372, scale: 2 }, [
-      ...drawRevCounter(),
-      ...drawHub(11, METALS.gunmetal),
+    // The dial runs off the edge of the screen.
+    clipNodes(createRectPath(insetRect(bounds, -2)), [
+      drawAtOrigin({ x: 72, y: 372, scale: 2 }, [
+        ...drawRevCounter(),
+        ...drawHub(11, METALS.gunmetal),
+      ]),
     ]),
   ],
 });
