@@ -7,7 +7,7 @@ import { DefaultTheme as PaperTheme } from "react-native-paper";
 import { typography } from "./typography";
 
 /** The roles of LOOK.md. */
-export interface Palette {
+interface Palette {
   background: string;
   card: string;
   recess: string;
@@ -20,7 +20,7 @@ export interface Palette {
   error: string;
 }
 
-export function createTheme(palette: Palette, isDark: boolean): MD3Theme {
+function createTheme(palette: Palette, isDark: boolean): MD3Theme {
   return {
     ...PaperTheme,
     dark: isDark,
@@ -76,36 +76,24 @@ export const lightTheme = createTheme(
   false,
 );
 
-export const darkTheme = createTheme(
-  {
-    background: "#14110E",
-    card: "#1F1B16",
-    recess: "#2A241D",
-    text: "#F1E9DA",
-    secondaryText: "#B3A793",
-    hairline: "#383027",
-    brass: "#DDB366",
-    onBrass: "#241A06",
-    brassTint: "#3F3015",
-    error: "#F2A392",
-  },
-  true,
-);
+const DARK_PALETTE: Palette = {
+  background: "#14110E",
+  card: "#1F1B16",
+  recess: "#2A241D",
+  text: "#F1E9DA",
+  secondaryText: "#B3A793",
+  hairline: "#383027",
+  brass: "#DDB366",
+  onBrass: "#241A06",
+  brassTint: "#3F3015",
+  error: "#F2A392",
+};
+
+export const darkTheme = createTheme(DARK_PALETTE, true);
 
 /** The desk clock is black in both themes. */
 export const deskTheme = createTheme(
-  {
-    background: "#000000",
-    card: "#16130F",
-    recess: "#2A241D",
-    text: "#F1E9DA",
-    secondaryText: "#B3A793",
-    hairline: "#383027",
-    brass: "#DDB366",
-    onBrass: "#241A06",
-    brassTint: "#3F3015",
-    error: "#F2A392",
-  },
+  { ...DARK_PALETTE, background: "#000000", card: "#16130F" },
   true,
 );
 

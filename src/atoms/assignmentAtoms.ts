@@ -1,27 +1,31 @@
 import { atom } from "jotai";
 import * as v from "valibot";
 
+import type { SqlExecutor } from "../core/platform/types";
 import { ASSIGNMENT_TABLE } from "../core/storage/assignmentTable";
-import { readRecords, writeRecord } from "../core/storage/table";
+import { writeRecord } from "../core/storage/table";
 import { findDesign, getDesign } from "../models/Design";
 import { createDefaultAssignment } from "../models/parseSnapshot";
 import { SURFACES } from "../models/Surface";
 import type { SurfaceAssignment } from "../models/SurfaceAssignment";
 import {
   isSurfaceLocked,
-  snapshotAssignmentSchema,
   toStoredAssignment,
 } from "../models/SurfaceAssignment";
 import type { SnapshotAssignment } from "../models/WidgetSnapshot";
+import { snapshotAssignmentSchema } from "../models/WidgetSnapshot";
 import { isProAtom } from "./entitlementAtoms";
 import { hour24Atom } from "./preferenceAtoms";
 import { servicesAtom } from "./servicesAtom";
-import { reportDamagedRowsAtom, writeQueueAtom } from "./storageAtoms";
+import { loadRecords, writeQueueAtom } from "./storageAtoms";
 import { upsertById } from "./upsertById";
 
 export const storedAssignmentsAtom = atom<SurfaceAssignment[]>([]);
 
-function isUsable({ designId, surface }: SnapshotAssignment, isPro: boolean) {
+export function isAssignmentUsable(
+  { designId, surface }: SnapshotAssignment,
+  isPro: boolean,
+) {
   const design = findDesign(designId);
   return (
     design !== undefined &&
@@ -34,17 +38,40 @@ function isUsable({ designId, surface }: SnapshotAssignment, isPro: boolean) {
 export const assignmentsAtom = atom((get) =>
   SURFACES.map((surface): SnapshotAssignment => {
     const stored = get(storedAssignmentsAtom).find(({ id }) => id === surface);
-    return stored?.surface === surface && isUsable(stored, get(isProAtom))
+    return stored?.surface === surface &&
+      isAssignmentUsable(stored, get(isProAtom))
       ? v.parse(snapshotAssignmentSchema, stored)
       : createDefaultAssignment(surface, get(hour24Atom));
   }),
 );
 
 export const loadAssignmentsAtom = atom(null, async (get, set) => {
-  const result = await readRecords(get(servicesAtom).sql, ASSIGNMENT_TABLE);
-  set(reportDamagedRowsAtom, ASSIGNMENT_TABLE.name, result);
-  set(storedAssignmentsAtom, result.records);
+  const records = await loadRecords(get, set, ASSIGNMENT_TABLE);
+  set(storedAssignmentsAtom, records);
 });
+
+/** Writes `assignments`, and whatever `writeRelatedRecords` writes, in one transaction. Call it from a write queue task. */
+export const writeAssignmentsAtom = atom(
+  null,
+  async (
+    get,
+    set,
+    assignments: SnapshotAssignment[],
+    writeRelatedRecords?: (executor: SqlExecutor) => Promise<void>,
+  ) => {
+    const { sql, clock } = get(servicesAtom);
+    const records = assignments.map((assignment) =>
+      toStoredAssignment(assignment, clock.getNowMs()),
+    );
+    await sql.runTransaction(async (executor) => {
+      await writeRelatedRecords?.(executor);
+      for (const record of records) {
+        await writeRecord(executor, ASSIGNMENT_TABLE, record);
+      }
+    });
+    set(storedAssignmentsAtom, (stored) => records.reduce(upsertById, stored));
+  },
+);
 
 /** Stores all of `assignments` in one transaction, or none of them if any is locked. */
 export const assignDesignAtom = atom(
@@ -62,18 +89,7 @@ export const assignDesignAtom = atom(
           return "locked";
         }
       }
-      const { sql, clock } = get(servicesAtom);
-      const records = assignments.map((assignment) =>
-        toStoredAssignment(assignment, clock.getNowMs()),
-      );
-      await sql.runTransaction(async (executor) => {
-        for (const record of records) {
-          await writeRecord(executor, ASSIGNMENT_TABLE, record);
-        }
-      });
-      set(storedAssignmentsAtom, (stored) =>
-        records.reduce(upsertById, stored),
-      );
+      await set(writeAssignmentsAtom, assignments);
       return "assigned";
     }),
 );

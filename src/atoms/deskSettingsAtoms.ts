@@ -1,18 +1,17 @@
 import { atom } from "jotai";
 
 import { DESK_SETTINGS_TABLE } from "../core/storage/deskClockTables";
-import { readRecords, writeRecord } from "../core/storage/table";
+import { writeRecord } from "../core/storage/table";
 import type { DeskSettings } from "../models/DeskSettings";
 import { DEFAULT_DESK_SETTINGS } from "../models/DeskSettings";
 import { servicesAtom } from "./servicesAtom";
-import { reportDamagedRowsAtom, writeQueueAtom } from "./storageAtoms";
+import { loadRecords, writeQueueAtom } from "./storageAtoms";
 
 export const deskSettingsAtom = atom(DEFAULT_DESK_SETTINGS);
 
 export const loadDeskSettingsAtom = atom(null, async (get, set) => {
-  const result = await readRecords(get(servicesAtom).sql, DESK_SETTINGS_TABLE);
-  set(reportDamagedRowsAtom, DESK_SETTINGS_TABLE.name, result);
-  set(deskSettingsAtom, result.records[0] ?? DEFAULT_DESK_SETTINGS);
+  const records = await loadRecords(get, set, DESK_SETTINGS_TABLE);
+  set(deskSettingsAtom, records[0] ?? DEFAULT_DESK_SETTINGS);
 });
 
 export const updateDeskSettingsAtom = atom(

@@ -2,20 +2,19 @@ import { atom } from "jotai";
 import * as v from "valibot";
 
 import { GOAL_TABLE } from "../core/storage/goalTable";
-import { deleteRecord, readRecords, writeRecord } from "../core/storage/table";
+import { deleteRecord, writeRecord } from "../core/storage/table";
 import type { Goal } from "../models/Goal";
 import { goalSchema, MAX_GOAL_COUNT } from "../models/Goal";
 import { servicesAtom } from "./servicesAtom";
-import { reportDamagedRowsAtom, writeQueueAtom } from "./storageAtoms";
+import { loadRecords, writeQueueAtom } from "./storageAtoms";
 import { upsertById } from "./upsertById";
 
 /** In order of creation. */
 export const goalsAtom = atom<Goal[]>([]);
 
 export const loadGoalsAtom = atom(null, async (get, set) => {
-  const result = await readRecords(get(servicesAtom).sql, GOAL_TABLE);
-  set(reportDamagedRowsAtom, GOAL_TABLE.name, result);
-  set(goalsAtom, result.records);
+  const records = await loadRecords(get, set, GOAL_TABLE);
+  set(goalsAtom, records);
 });
 
 export const saveGoalAtom = atom(null, (get, set, goal: Goal) =>

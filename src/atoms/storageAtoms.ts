@@ -1,7 +1,10 @@
+import type { Getter, Setter } from "jotai";
 import { atom } from "jotai";
 
 import { createSerialQueue } from "../core/async/createSerialQueue";
-import type { ReadResult } from "../core/storage/table";
+import type { ReadResult, Table } from "../core/storage/table";
+import { readRecords } from "../core/storage/table";
+import { servicesAtom } from "./servicesAtom";
 
 /** Orders read-modify-write actions, so that each one sees the result of the last. Tasks must not nest. */
 export const writeQueueAtom = atom(() => createSerialQueue());
@@ -25,3 +28,14 @@ export const reportDamagedRowsAtom = atom(
     }));
   },
 );
+
+/** Returns the valid records of `table`, and reports its damaged rows. */
+export async function loadRecords<Item>(
+  get: Getter,
+  set: Setter,
+  table: Table<Item>,
+): Promise<Item[]> {
+  const result = await readRecords(get(servicesAtom).sql, table);
+  set(reportDamagedRowsAtom, table.name, result);
+  return result.records;
+}

@@ -2,19 +2,18 @@ import { atom } from "jotai";
 import { v4 as createUuid } from "uuid";
 
 import { WORLD_TIME_TABLE } from "../core/storage/deskClockTables";
-import { deleteRecord, readRecords, writeRecord } from "../core/storage/table";
+import { deleteRecord, writeRecord } from "../core/storage/table";
 import type { WorldTime } from "../models/WorldTime";
 import { MAX_WORLD_TIME_COUNT } from "../models/WorldTime";
 import { servicesAtom } from "./servicesAtom";
-import { reportDamagedRowsAtom, writeQueueAtom } from "./storageAtoms";
+import { loadRecords, writeQueueAtom } from "./storageAtoms";
 
 /** In display order. */
 export const worldTimesAtom = atom<WorldTime[]>([]);
 
 export const loadWorldTimesAtom = atom(null, async (get, set) => {
-  const result = await readRecords(get(servicesAtom).sql, WORLD_TIME_TABLE);
-  set(reportDamagedRowsAtom, WORLD_TIME_TABLE.name, result);
-  set(worldTimesAtom, result.records);
+  const records = await loadRecords(get, set, WORLD_TIME_TABLE);
+  set(worldTimesAtom, records);
 });
 
 /** Stores the list that `update` returns, numbering its positions in order. */

@@ -1,30 +1,19 @@
 import * as v from "valibot";
 
-import { calendarDateSchema, instantSchema } from "./dateSchemas";
-import {
-  createIntegerSchema,
-  createTextSchema,
-  idSchema,
-  timeOfDaySchema,
-} from "./fieldSchemas";
+import { createTextSchema } from "./createTextSchema";
+import { instantSchema } from "./dateSchemas";
+import { idSchema, timeOfDaySchema } from "./fieldSchemas";
+import { snapshotBinSchema } from "./WidgetSnapshot";
 
 export const MAX_BIN_SCHEDULE_COUNT = 50;
 export const MAX_BIN_COUNT = 12;
 export const MAX_BIN_SCHEDULE_NAME_LENGTH = 40;
 export const MAX_BIN_LABEL_LENGTH = 20;
-export const EVERY_WEEKS_RANGE = { min: 1, max: 8 };
 export const DEFAULT_REMINDER_TIME = "19:00";
 
 export const binSchema = v.object({
-  id: idSchema,
+  ...snapshotBinSchema.entries,
   label: createTextSchema(MAX_BIN_LABEL_LENGTH),
-  /** "#RRGGBB". */
-  colour: v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/i)),
-  /** ISO weekday: 1 is Monday. */
-  weekday: createIntegerSchema({ min: 1, max: 7 }),
-  everyWeeks: createIntegerSchema(EVERY_WEEKS_RANGE),
-  /** "YYYY-MM-DD". */
-  firstDate: calendarDateSchema,
 });
 
 export const binScheduleSchema = v.object({

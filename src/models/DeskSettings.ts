@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { timeOfDaySchema } from "./fieldSchemas";
 
-export const DIM_LEVEL_RANGE = { min: 0.05, max: 1 };
+const DIM_LEVEL_RANGE = { min: 0.05, max: 1 };
 
 export const deskSettingsSchema = v.object({
   /** Screen brightness while the desk clock is dimmed. */

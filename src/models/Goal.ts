@@ -1,18 +1,15 @@
 import * as v from "valibot";
 
+import { createTextSchema } from "./createTextSchema";
 import { instantSchema } from "./dateSchemas";
-import { createTextSchema, idSchema } from "./fieldSchemas";
-import { REPEATS } from "./WidgetSnapshot";
+import { snapshotGoalSchema } from "./WidgetSnapshot";
 
 export const MAX_GOAL_COUNT = 500;
 export const MAX_GOAL_TITLE_LENGTH = 40;
 
 export const goalSchema = v.object({
-  id: idSchema,
+  ...snapshotGoalSchema.entries,
   title: createTextSchema(MAX_GOAL_TITLE_LENGTH),
-  targetAt: instantSchema,
-  repeat: v.picklist(REPEATS),
-  createdAt: instantSchema,
 });
 
 export type Goal = v.InferOutput<typeof goalSchema>;

@@ -3,20 +3,13 @@ import * as v from "valibot";
 import { instantSchema } from "./dateSchemas";
 import type { Design } from "./Design";
 import type { Surface } from "./Surface";
-import { SURFACES } from "./Surface";
 import type { SnapshotAssignment } from "./WidgetSnapshot";
+import { snapshotAssignmentSchema } from "./WidgetSnapshot";
 
 export const surfaceAssignmentSchema = v.object({
   /** Equals `surface`, since a surface has one assignment. */
   id: v.string(),
-  surface: v.picklist(SURFACES),
-  designId: v.string(),
-  showSeconds: v.boolean(),
-  hour24: v.boolean(),
-  showEvents: v.boolean(),
-  goalId: v.optional(v.string()),
-  binScheduleId: v.optional(v.string()),
-  cityId: v.optional(v.string()),
+  ...snapshotAssignmentSchema.entries,
   updatedAt: instantSchema,
 });
 
@@ -40,9 +33,3 @@ export function toStoredAssignment(
     updatedAt: new Date(nowMs).toISOString(),
   };
 }
-
-/** Drops `id` and `updatedAt`. */
-export const snapshotAssignmentSchema = v.omit(surfaceAssignmentSchema, [
-  "id",
-  "updatedAt",
-]);

@@ -1,11 +1,8 @@
 import * as v from "valibot";
 
 import { isSupportedTimeZone } from "../core/time/zonedTime";
-import {
-  createIntegerSchema,
-  createTextSchema,
-  idSchema,
-} from "./fieldSchemas";
+import { createTextSchema } from "./createTextSchema";
+import { createIntegerSchema, idSchema } from "./fieldSchemas";
 
 export const MAX_WORLD_TIME_COUNT = 4;
 export const MAX_WORLD_TIME_LABEL_LENGTH = 30;

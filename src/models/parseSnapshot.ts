@@ -3,9 +3,13 @@ import * as v from "valibot";
 import { calendarDateSchema, instantSchema } from "./dateSchemas";
 import { getFreeDefaultDesign } from "./Design";
 import type { Surface } from "./Surface";
-import { SURFACES } from "./Surface";
 import type { SnapshotAssignment, WidgetSnapshot } from "./WidgetSnapshot";
-import { REPEATS, SNAPSHOT_VERSION } from "./WidgetSnapshot";
+import {
+  SNAPSHOT_VERSION,
+  snapshotAssignmentSchema,
+  snapshotBinScheduleSchema,
+  snapshotGoalSchema,
+} from "./WidgetSnapshot";
 
 const eventSchema = v.union([
   v.object({
@@ -22,41 +26,12 @@ const eventSchema = v.union([
   }),
 ]);
 const eventsSchema = v.nullable(v.array(eventSchema));
-const binSchema = v.object({
-  id: v.string(),
-  label: v.string(),
-  colour: v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i)),
-  weekday: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(7)),
-  everyWeeks: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  firstDate: calendarDateSchema,
-});
 const snapshotSchema = v.object({
   version: v.literal(SNAPSHOT_VERSION),
   locale: v.string(),
-  assignments: v.array(
-    v.object({
-      surface: v.picklist(SURFACES),
-      designId: v.string(),
-      showSeconds: v.boolean(),
-      hour24: v.boolean(),
-      showEvents: v.boolean(),
-      goalId: v.optional(v.string()),
-      binScheduleId: v.optional(v.string()),
-      cityId: v.optional(v.string()),
-    }),
-  ),
-  goals: v.array(
-    v.object({
-      id: v.string(),
-      title: v.string(),
-      targetAt: instantSchema,
-      repeat: v.picklist(REPEATS),
-      createdAt: instantSchema,
-    }),
-  ),
-  binSchedules: v.array(
-    v.object({ id: v.string(), name: v.string(), bins: v.array(binSchema) }),
-  ),
+  assignments: v.array(snapshotAssignmentSchema),
+  goals: v.array(snapshotGoalSchema),
+  binSchedules: v.array(snapshotBinScheduleSchema),
   events: eventsSchema,
 });
 

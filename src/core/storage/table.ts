@@ -52,10 +52,7 @@ function decodeValue(value: SqlValue, type: FieldType): unknown {
   return value;
 }
 
-export function parseRows<Item>(
-  table: Table<Item>,
-  rows: SqlRow[],
-): ReadResult<Item> {
+function parseRows<Item>(table: Table<Item>, rows: SqlRow[]): ReadResult<Item> {
   const columns = Object.entries<FieldType>(table.fields).map(
     ([fieldName, type]) => ({ fieldName, type, name: toColumnName(fieldName) }),
   );

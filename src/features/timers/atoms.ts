@@ -1,11 +1,8 @@
 import { atom } from "jotai";
 
 import { servicesAtom } from "../../atoms/servicesAtom";
-import {
-  reportDamagedRowsAtom,
-  writeQueueAtom,
-} from "../../atoms/storageAtoms";
-import { readRecords, writeRecord } from "../../core/storage/table";
+import { loadRecords, writeQueueAtom } from "../../atoms/storageAtoms";
+import { writeRecord } from "../../core/storage/table";
 import {
   POMODORO_PREFS_TABLE,
   TIMER_SESSION_TABLE,
@@ -32,14 +29,15 @@ export const SESSION_ATOMS = {
 };
 
 export const loadTimersAtom = atom(null, async (get, set) => {
-  const { sql, clock } = get(servicesAtom);
-  const prefsResult = await readRecords(sql, POMODORO_PREFS_TABLE);
-  const sessionsResult = await readRecords(sql, TIMER_SESSION_TABLE);
-  set(reportDamagedRowsAtom, POMODORO_PREFS_TABLE.name, prefsResult);
-  set(reportDamagedRowsAtom, TIMER_SESSION_TABLE.name, sessionsResult);
-  const prefs = prefsResult.records[0] ?? DEFAULT_POMODORO_PREFS;
+  const { clock } = get(servicesAtom);
+  const [prefs = DEFAULT_POMODORO_PREFS] = await loadRecords(
+    get,
+    set,
+    POMODORO_PREFS_TABLE,
+  );
+  const sessions = await loadRecords(get, set, TIMER_SESSION_TABLE);
   set(pomodoroPrefsAtom, prefs);
-  for (const session of sessionsResult.records) {
+  for (const session of sessions) {
     set(
       SESSION_ATOMS[session.kind],
       advanceSession(session, prefs, sampleClock(clock)),

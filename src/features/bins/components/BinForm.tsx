@@ -13,10 +13,8 @@ import { Stepper } from "../../../components/Stepper";
 import type { CalendarDate } from "../../../core/time/calendarDate";
 import { parseIsoDate } from "../../../core/time/calendarDate";
 import type { Bin, BinSchedule } from "../../../models/BinSchedule";
-import {
-  EVERY_WEEKS_RANGE,
-  MAX_BIN_LABEL_LENGTH,
-} from "../../../models/BinSchedule";
+import { MAX_BIN_LABEL_LENGTH } from "../../../models/BinSchedule";
+import { EVERY_WEEKS_RANGE } from "../../../models/WidgetSnapshot";
 import { getBinDay, moveToWeekday } from "../services/binDrafts";
 import { BinPicture } from "./BinPicture";
 import { ColourField } from "./ColourField";
