@@ -8,6 +8,11 @@ const parse = {
   surface: (value: string) => SURFACES.find((surface) => surface === value),
 };
 
+/** Returns undefined unless `text` is a number of milliseconds that `Date` can represent. */
+function parseInstantMs(text: string): number | undefined {
+  return new Date(Number(text)).getTime() || undefined;
+}
+
 /** Widgets open mantel://design/<designId>?surface=<surface>, mantel://goals and mantel://bins. */
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ["mantel://"],
@@ -29,7 +34,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       RecordPicker: "records/:designId",
       Wallpaper: {
         path: "wallpaper/:designId",
-        parse: { previewMs: (value: string) => Number(value) || undefined },
+        parse: { previewMs: parseInstantMs },
       },
       GoalEditor: "goal/:goalId?",
       BinScheduleEditor: "bin-schedule/:scheduleId?",

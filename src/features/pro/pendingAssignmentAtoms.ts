@@ -2,6 +2,7 @@ import { atom } from "jotai";
 
 import {
   assignDesignAtom,
+  isAssignmentUsable,
   storedAssignmentsAtom,
 } from "../../atoms/assignmentAtoms";
 import {
@@ -25,14 +26,16 @@ export const deferAssignmentsAtom = atom(
   },
 );
 
-/** Skips a surface that was assigned after the deferral. Returns the assignments that it applied. */
+/** Skips an unknown design, and a surface that was assigned after the deferral. Returns the assignments that it applied. */
 export const applyPendingAssignmentsAtom = atom(null, async (get, set) => {
-  const assignments = get(pendingAssignmentsAtom).filter(
-    ({ id, updatedAt }) =>
-      !get(storedAssignmentsAtom).some(
-        (stored) => stored.id === id && stored.updatedAt >= updatedAt,
-      ),
-  );
+  const assignments = get(pendingAssignmentsAtom)
+    .filter((assignment) => isAssignmentUsable(assignment, true))
+    .filter(
+      ({ id, updatedAt }) =>
+        !get(storedAssignmentsAtom).some(
+          (stored) => stored.id === id && stored.updatedAt >= updatedAt,
+        ),
+    );
   if ((await set(assignDesignAtom, assignments)) === "locked") {
     return [];
   }

@@ -1,14 +1,25 @@
-import { useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect } from "react";
 
 import { refreshCalendarAtom } from "../../../atoms/calendarAtoms";
-import { useForegroundEffect } from "../../../hooks/useForegroundEffect";
-import { useServices } from "../../../hooks/useServices";
+import { isCalendarEnabledAtom } from "../../../atoms/preferenceAtoms";
+import { MINUTE_MS } from "../../../core/time/constants";
+import { useClockEffect } from "../../../hooks/useClockEffect";
+import { useIsAppVisible } from "../../../hooks/useIsAppVisible";
 
-/** Picks up edited events and a revoked permission on foreground, and when the time or zone changes. */
+/** A read holds only the next few events, and the desk clock stays open for longer than they last. */
+const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** Reads the calendar on foreground, when the time or zone changes, and at intervals while the app is visible. */
 export function useCalendarSync(): void {
-  const { clock } = useServices();
   const refreshCalendar = useSetAtom(refreshCalendarAtom);
-  useForegroundEffect(refreshCalendar);
-  useEffect(() => clock.subscribe(refreshCalendar), [clock, refreshCalendar]);
+  const isEnabled = useAtomValue(isCalendarEnabledAtom);
+  const isVisible = useIsAppVisible();
+  useClockEffect(refreshCalendar);
+  useEffect(() => {
+    if (isEnabled && isVisible) {
+      const intervalId = setInterval(refreshCalendar, REFRESH_INTERVAL_MS);
+      return () => clearInterval(intervalId);
+    }
+  }, [isEnabled, isVisible, refreshCalendar]);
 }

@@ -26,7 +26,11 @@ async function readEventsJson(
   if (parseSnapshot(snapshotJson).events === null) {
     return null;
   }
-  if ((await events.permission()) !== "granted") {
+  const permission = await events.permission().catch((error) => {
+    console.warn("The permission query failed; hiding the events", error);
+    return "undetermined";
+  });
+  if (permission !== "granted") {
     return "null";
   }
   try {

@@ -26,7 +26,7 @@ const CALENDAR_SNAPSHOT_JSON = JSON.stringify({
 async function runRefill({
   snapshotJson = null,
   requests = [REQUEST_JSON],
-  permission = "granted",
+  permission = async () => "granted",
   next = async () => [EVENT],
 } = {}) {
   const store = createFakeTimelineStore();
@@ -40,7 +40,7 @@ async function runRefill({
     },
     {
       store,
-      events: { permission: async () => permission, next },
+      events: { permission, next },
       loadEncoder: async () => ({ encodeLayer: () => ({ base64: "AAAA" }) }),
     },
   );
@@ -105,7 +105,7 @@ test("removes the events when access was revoked", async () => {
   expect(
     await getEventsJson({
       snapshotJson: CALENDAR_SNAPSHOT_JSON,
-      permission: "denied",
+      permission: async () => "denied",
     }),
   ).toBe("null");
 });
@@ -116,4 +116,12 @@ test("keeps the snapshot's events when the calendar query fails", async () => {
   expect(
     await getEventsJson({ snapshotJson: CALENDAR_SNAPSHOT_JSON, next }),
   ).toBeNull();
+});
+
+test("refills without events when the permission query fails", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const permission = () => Promise.reject(new Error("provider died"));
+  expect(
+    await getEventsJson({ snapshotJson: CALENDAR_SNAPSHOT_JSON, permission }),
+  ).toBe("null");
 });
