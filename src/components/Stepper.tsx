@@ -26,7 +26,7 @@ export function Stepper({
   children,
 }: StepperProps) {
   const { colors } = useTheme();
-  const stepBy = (step: number) =>
+  const stepValue = (step: number) =>
     onChange(Math.min(range.max, Math.max(range.min, value + step)));
   return (
     <View
@@ -43,7 +43,7 @@ export function Stepper({
         icon="minus"
         tone="accent"
         isDisabled={value <= range.min}
-        onPress={() => stepBy(-1)}
+        onPress={() => stepValue(-1)}
       />
       <View style={styles.value}>{children}</View>
       <IconButton
@@ -51,7 +51,7 @@ export function Stepper({
         icon="plus"
         tone="accent"
         isDisabled={value >= range.max}
-        onPress={() => stepBy(1)}
+        onPress={() => stepValue(1)}
       />
     </View>
   );

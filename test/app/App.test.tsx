@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createFakePhone, readSnapshot } from "../fakes/createFakePhone";
-import { press, renderApp } from "../support/renderApp";
+import { pressControl, renderApp } from "../support/renderApp";
 import { expectLoggedErrors } from "../support/screenQueries";
 
 test("a fresh install writes the free default for every surface", async () => {
@@ -31,7 +31,7 @@ test.each([
 
 test("a tab opens its screen", async () => {
   await renderApp();
-  await press("My Setup", "tab");
+  await pressControl("My Setup", "tab");
   expect(screen.getByRole("radio", { name: "Clocks" })).toBeChecked();
 });
 
@@ -51,7 +51,7 @@ test("a failed start can be retried", async () => {
   await renderApp({ phone });
   expect(screen.getByText("Mantel couldn’t open")).toBeOnTheScreen();
   phone.device.update({ isStorageFull: false });
-  await press("Try again");
+  await pressControl("Try again");
   expect(screen.getByRole("tab", { name: "Gallery" })).toBeSelected();
 });
 
@@ -73,6 +73,6 @@ test("a render error shows a way back into the app", async () => {
   });
   expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
   phone.device.update({ timeZone: "Europe/London" });
-  await press("Try again");
+  await pressControl("Try again");
   expect(screen.getByRole("tab", { name: "Gallery" })).toBeSelected();
 });

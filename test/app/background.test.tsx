@@ -1,6 +1,6 @@
 import {
   advanceTimers,
-  press,
+  pressControl,
   renderApp,
   setAppState,
 } from "../support/renderApp";
@@ -31,8 +31,8 @@ test.each([
 
 test("a running stopwatch has no timer pending in the background", async () => {
   await renderApp({ path: "tools" });
-  await press("Stopwatch", "radio");
-  await press("Start");
+  await pressControl("Stopwatch", "radio");
+  await pressControl("Start");
   expect(await countTimersInBackground()).toBe(0);
 });
 

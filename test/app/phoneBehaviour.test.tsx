@@ -13,7 +13,7 @@ import { createFakePhone } from "../fakes/createFakePhone";
 import {
   advanceTimers,
   enterText,
-  press,
+  pressControl,
   renderApp,
 } from "../support/renderApp";
 
@@ -39,7 +39,7 @@ test("a widget's link opens its design when the system is slow to report it", as
 test("the back button returns from choosing a design to My Setup", async () => {
   const addListener = jest.spyOn(BackHandler, "addEventListener");
   await renderApp({ path: "surfaces" });
-  await press(/^Small widget/);
+  await pressControl(/^Small widget/);
   act(() => {
     addListener.mock.lastCall[1]();
   });
@@ -51,7 +51,7 @@ test("a dialog dismisses the keyboard", async () => {
   await renderApp({ path: "goal" });
   await enterText("Title", "Trip");
   const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
-  await press("Back");
+  await pressControl("Back");
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
@@ -69,7 +69,7 @@ test("VoiceOver announces a banner", async () => {
     path: "settings",
     phone: await createFakePhone({ storeOutcome: "offline" }),
   });
-  await press("Restore purchases");
+  await pressControl("Restore purchases");
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     "Store unavailable, try again",
   );
@@ -80,7 +80,7 @@ test.each([1, 2])(
   async (fontScale) => {
     Dimensions.set({ window: { ...WINDOW, fontScale } });
     await renderApp({ path: "design/flip-classic" });
-    await press("Use for…");
+    await pressControl("Use for…");
     expect(screen.getAllByRole("button", { name: "Use Classic" })).toHaveLength(
       1,
     );

@@ -9,7 +9,7 @@ const THEMES = { lightTheme, darkTheme, deskTheme, redNightTheme };
 const TEXT_PAIRS = [
   ...["onSurface", "onSurfaceVariant", "primary", "error"].flatMap((text) =>
     ["background", "surface", "surfaceVariant", "primaryContainer"].map(
-      (ground) => [text, ground],
+      (background) => [text, background],
     ),
   ),
   ["onPrimary", "primary"],
@@ -35,7 +35,8 @@ test.each(Object.entries(THEMES))(
   (_name, { colors }) => {
     expect(
       TEXT_PAIRS.filter(
-        ([text, ground]) => getContrast(colors[text], colors[ground]) < 4.5,
+        ([text, background]) =>
+          getContrast(colors[text], colors[background]) < 4.5,
       ),
     ).toEqual([]);
   },

@@ -8,7 +8,10 @@ import { FakeDatePicker } from "../fakes/FakeDatePicker";
 const appStateListeners = new Set();
 
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+  jest.useFakeTimers({
+    now: Date.parse("2027-01-01T00:00:00Z"),
+    doNotFake: ["nextTick", "queueMicrotask"],
+  });
   AppState.currentState = "active";
   AppState.addEventListener = (type, listener) => {
     if (type === "change") {
@@ -41,7 +44,7 @@ export async function renderApp({ path = "", phone = undefined } = {}) {
   return fakePhone;
 }
 
-export async function press(name, role = "button") {
+export async function pressControl(name, role = "button") {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTimers();
 }

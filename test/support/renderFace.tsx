@@ -7,7 +7,7 @@ import { FONT_NAMES } from "../../src/faces/fonts";
 import { createRenderer } from "../../src/rendering/createRenderer";
 import { RendererContext } from "../../src/rendering/RendererContext";
 
-export function createSkiaRenderer() {
+function createSkiaRenderer() {
   return createRenderer(
     Skia,
     FONT_NAMES.map((family) => ({

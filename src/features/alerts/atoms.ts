@@ -25,7 +25,7 @@ export const alertSourcesAtom = atom((get): AlertSources => ({
 export const syncAlertsAtom = atom(null, async (get, set) => {
   const { clock, notifier } = get(servicesAtom);
   set(alertPermissionAtom, await notifier.permission());
-  await get(alertSchedulerAtom).reconcile(
+  await get(alertSchedulerAtom).reconcileAlerts(
     () =>
       get(alertPermissionAtom) === "granted"
         ? planAlerts(get(alertSourcesAtom), {

@@ -8,7 +8,7 @@ import { damagedRowCountAtom } from "../../../src/atoms/storageAtoms";
 import { createLoadedStore } from "../../fakes/createLoadedStore";
 import { createVersion1Phone } from "../../fixtures/createVersion1Phone";
 
-async function loadAfter(statement) {
+async function loadStoreAfter(statement) {
   const phone = await createVersion1Phone();
   phone.database.exec(statement);
   const countRows = async (table) =>
@@ -24,8 +24,8 @@ test.each([
   ["timer_sessions", "laps = '[1,'"],
   ["entitlement", "pro = 'yes'"],
 ])("a damaged row of %s is counted and kept", async (table, change) => {
-  const intact = await loadAfter("");
-  const { store, countRows } = await loadAfter(
+  const intact = await loadStoreAfter("");
+  const { store, countRows } = await loadStoreAfter(
     `UPDATE ${table} SET ${change} WHERE rowid = 1`,
   );
   expect(store.get(damagedRowCountAtom)).toBe(1);
@@ -33,14 +33,14 @@ test.each([
 });
 
 test("the rows beside a damaged one still load", async () => {
-  const { store } = await loadAfter(
+  const { store } = await loadStoreAfter(
     "UPDATE goals SET repeat = 'daily' WHERE rowid = 1",
   );
   expect(store.get(goalsAtom).map(({ id }) => id)).toEqual(["goal-2"]);
 });
 
 test("saving a schedule keeps its damaged bin", async () => {
-  const { store, countRows } = await loadAfter(
+  const { store, countRows } = await loadStoreAfter(
     "UPDATE bins SET colour = 'blue' WHERE rowid = 1",
   );
   await store.set(saveBinScheduleAtom, {
@@ -51,7 +51,7 @@ test("saving a schedule keeps its damaged bin", async () => {
 });
 
 test("an assignment to an unknown design shows the free default and is kept", async () => {
-  const { store, countRows } = await loadAfter(
+  const { store, countRows } = await loadStoreAfter(
     "UPDATE surface_assignments SET design_id = 'flip-future'",
   );
   expect(store.get(assignmentsAtom)[0].designId).toBe("flip-classic");

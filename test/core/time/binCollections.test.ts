@@ -22,7 +22,7 @@ function listDates(firstDate, today, count) {
   );
 }
 
-test("a fortnightly bin keeps its rhythm across a 53-week year", () => {
+test("a fortnightly bin keeps its interval across a 53-week year", () => {
   expect(listDates("2026-12-15", "2026-12-16", 3)).toEqual([
     "2026-12-29",
     "2027-01-12",

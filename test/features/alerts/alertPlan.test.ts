@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { MINUTE_MS } from "../../../src/core/time/constants";
 import { planAlerts } from "../../../src/features/alerts/services/alertPlan";
 import { startPomodoro } from "../../../src/features/timers/services/pomodoro";
 import {
@@ -11,7 +12,6 @@ import { createIdleSession } from "../../../src/models/TimerSession";
 import {
   advanceSample,
   createSample,
-  MINUTE,
   rebootSample,
 } from "../../fixtures/clockSamples";
 import { createBin, createSchedule } from "../../fixtures/storedRecords";
@@ -28,7 +28,7 @@ const IDLE_SOURCES = {
   binSchedules: [],
 };
 const start = createSample("2027-01-15T09:00Z");
-const timer = startTimer(IDLE_SOURCES.timer, 30 * MINUTE, start);
+const timer = startTimer(IDLE_SOURCES.timer, 30 * MINUTE_MS, start);
 const pomodoro = startPomodoro(
   IDLE_SOURCES.pomodoro,
   DEFAULT_POMODORO_PREFS,
@@ -44,7 +44,7 @@ const listTimes = (plan) =>
 
 test("a timer keeps its alert time across a restart", () => {
   expect(
-    createPlan({ timer }, rebootSample(advanceSample(start, 12 * MINUTE))),
+    createPlan({ timer }, rebootSample(advanceSample(start, 12 * MINUTE_MS))),
   ).toEqual([
     {
       id: "timer",
@@ -78,7 +78,7 @@ test("a Pomodoro from 09:00 has eight alerts", () => {
 
 test("each Pomodoro alert names what comes next", () => {
   expect(
-    createPlan({ pomodoro }, advanceSample(start, 61 * MINUTE)).map(
+    createPlan({ pomodoro }, advanceSample(start, 61 * MINUTE_MS)).map(
       ({ text }) => text.title,
     ),
   ).toEqual([

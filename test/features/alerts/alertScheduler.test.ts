@@ -16,41 +16,43 @@ beforeEach(async () => {
     fireAt: phone.services.clock.getNowMs() + 600_000,
     text: { title: "Title", body: "Body" },
   };
-  await scheduler.reconcile(() => [alert]);
+  await scheduler.reconcileAlerts(() => [alert]);
 });
 
 afterEach(() => jest.restoreAllMocks());
 
 test("an alert that leaves the plan is cancelled", async () => {
-  await scheduler.reconcile(() => []);
+  await scheduler.reconcileAlerts(() => []);
   expect(listPendingIds()).toEqual([]);
 });
 
 test("a stale alert is cancelled after the app was killed", async () => {
-  await createAlertScheduler(phone.services).reconcile(() => []);
+  await createAlertScheduler(phone.services).reconcileAlerts(() => []);
   expect(listPendingIds()).toEqual([]);
 });
 
 test("alerts that the system discarded are scheduled again at launch", async () => {
   phone.device.update({ notifications: {} });
-  await createAlertScheduler(phone.services).reconcile(() => [alert]);
+  await createAlertScheduler(phone.services).reconcileAlerts(() => [alert]);
   expect(listPendingIds()).toEqual(["timer"]);
 });
 
 test("an alert that is due is left to sound", async () => {
   advanceTime(phone.device, 600_000);
-  await scheduler.reconcile(() => []);
+  await scheduler.reconcileAlerts(() => []);
   expect(listPendingIds()).toEqual(["timer"]);
 });
 
 test("an alert that moved only by clock jitter is not scheduled again", async () => {
   const schedule = jest.spyOn(phone.services.notifier, "schedule");
-  await scheduler.reconcile(() => [{ ...alert, fireAt: alert.fireAt + 2 }]);
+  await scheduler.reconcileAlerts(() => [
+    { ...alert, fireAt: alert.fireAt + 2 },
+  ]);
   expect(schedule).not.toHaveBeenCalled();
 });
 
 test("an alert whose text changed is replaced", async () => {
-  await scheduler.reconcile(() => [
+  await scheduler.reconcileAlerts(() => [
     { ...alert, text: { title: "Title", body: "Edited" } },
   ]);
   expect(phone.device.getState().notifications.timer.body).toBe("Edited");
@@ -61,8 +63,8 @@ test("a failed schedule call is retried by the next run", async () => {
   jest
     .spyOn(phone.services.notifier, "schedule")
     .mockRejectedValueOnce(new Error("busy"));
-  await expect(scheduler.reconcile(() => plan)).rejects.toThrow("busy");
-  await scheduler.reconcile(() => plan);
+  await expect(scheduler.reconcileAlerts(() => plan)).rejects.toThrow("busy");
+  await scheduler.reconcileAlerts(() => plan);
   expect(listPendingIds()).toEqual(["timer", "second"]);
 });
 
@@ -72,6 +74,6 @@ test("a damaged list of pending alerts does not block scheduling", async () => {
     notifications: {},
     preferences: { pendingAlerts: "{" },
   });
-  await createAlertScheduler(phone.services).reconcile(() => [alert]);
+  await createAlertScheduler(phone.services).reconcileAlerts(() => [alert]);
   expect(listPendingIds()).toEqual(["timer"]);
 });

@@ -11,7 +11,7 @@ import {
   advanceTimers,
   enterText,
   pickValue,
-  press,
+  pressControl,
   renderApp,
 } from "../../support/renderApp";
 
@@ -25,7 +25,7 @@ async function openBins(schedules, deviceOptions = {}, path = "bins") {
 
 async function openNewSchedule(deviceOptions = {}) {
   const phone = await openBins([], deviceOptions);
-  await press("Add a bin schedule");
+  await pressControl("Add a bin schedule");
   await enterText("Name", "Home");
   await enterText("Label", "Recycling");
   return phone;
@@ -51,12 +51,12 @@ test("a card rolls from tomorrow to today at midnight", async () => {
 
 test("the editor saves a bin's colour, weekday and interval", async () => {
   const phone = await openNewSchedule();
-  await press("Blue", "radio");
-  await press("Tuesday", "radio");
-  await press("More weeks between collections");
-  await press("More weeks between collections");
-  await press("Fewer weeks between collections");
-  await press("Save");
+  await pressControl("Blue", "radio");
+  await pressControl("Tuesday", "radio");
+  await pressControl("More weeks between collections");
+  await pressControl("More weeks between collections");
+  await pressControl("Fewer weeks between collections");
+  await pressControl("Save");
   expect(readSnapshot(phone).binSchedules).toMatchObject([
     {
       name: "Home",
@@ -75,18 +75,18 @@ test("the editor saves a bin's colour, weekday and interval", async () => {
 
 test("choosing a first date selects its weekday", async () => {
   await openNewSchedule();
-  await press(/^First collection/);
+  await pressControl(/^First collection/);
   await pickValue("2027-07-12");
   expect(screen.getByRole("radio", { name: "Monday" })).toBeChecked();
 });
 
 test("removing a bin keeps what was typed for the others", async () => {
   const phone = await openNewSchedule();
-  await press("Add a bin");
+  await pressControl("Add a bin");
   fireEvent.changeText(screen.getAllByLabelText("Label")[1], "Glass");
-  await press("Remove bin 1");
+  await pressControl("Remove bin 1");
   expect(screen.getByLabelText("Label").props.value).toBe("Glass");
-  await press("Save");
+  await pressControl("Save");
   expect(readSnapshot(phone).binSchedules[0].bins).toMatchObject([
     { label: "Glass" },
   ]);
@@ -99,14 +99,14 @@ test.each([
 ])("%s %j is refused", async (label, text, message) => {
   await openNewSchedule();
   await enterText(label, text);
-  await press("Save");
+  await pressControl("Save");
   expect(screen.getByText(message)).toBeVisible();
 });
 
 test("a schedule needs a bin", async () => {
   await openNewSchedule();
-  await press("Remove bin 1");
-  await press("Save");
+  await pressControl("Remove bin 1");
+  await pressControl("Save");
   expect(screen.getByText("Add at least one bin.")).toBeVisible();
 });
 
@@ -129,14 +129,14 @@ test("a fifty-first schedule is refused", async () => {
   await openBins(schedules, {}, "bin-schedule");
   await enterText("Name", "Home");
   await enterText("Label", "Recycling");
-  await press("Save");
+  await pressControl("Save");
   expect(screen.getByText(/up to 50 bin schedules/)).toBeOnTheScreen();
 });
 
 test("an unedited schedule closes without a question", async () => {
   await openBins([createSchedule()]);
-  await press(/^Home/);
-  await press("Back");
+  await pressControl(/^Home/);
+  await pressControl("Back");
   expect(screen.queryByText("Edit schedule")).toBeNull();
 });
 
@@ -146,16 +146,16 @@ describe("reminders", () => {
 
   test("are scheduled for the evening before at the chosen time", async () => {
     const phone = await openNewSchedule();
-    await press("Remind me the evening before", "switch");
-    await press(/^Reminder time/);
+    await pressControl("Remind me the evening before", "switch");
+    await pressControl(/^Reminder time/);
     await pickValue("20:30");
-    await press("Save");
+    await pressControl("Save");
     expect(getFirstAlertMs(phone)).toBe(Date.parse("2027-07-21T19:30Z"));
   });
 
   test("show a banner when permission is denied", async () => {
     await openNewSchedule({ promptAnswer: "denied" });
-    await press("Remind me the evening before", "switch");
+    await pressControl("Remind me the evening before", "switch");
     expect(screen.getByText(/Alerts are off/)).toBeVisible();
   });
 
@@ -175,9 +175,9 @@ describe("reminders", () => {
   ])("are cancelled by %s", async (_name, presses) => {
     const phone = await openBins(schedules, granted);
     expect(Object.keys(phone.device.getState().notifications)).toHaveLength(64);
-    await press(/^Home/);
+    await pressControl(/^Home/);
     for (const [name, role] of presses) {
-      await press(name, role);
+      await pressControl(name, role);
     }
     expect(phone.device.getState().notifications).toEqual({});
   });

@@ -14,7 +14,7 @@ import {
   advanceTimers,
   enterText,
   pickValue,
-  press,
+  pressControl,
   renderApp,
   setAppState,
 } from "../../support/renderApp";
@@ -42,7 +42,7 @@ async function openDeskClock(writes = [], deviceOptions = {}) {
     ...deviceOptions,
   });
   await renderApp({ path: "tools", phone });
-  await press("Open the desk clock");
+  await pressControl("Open the desk clock");
   fireEvent(screen.getByTestId("desk-face"), "layout", {
     nativeEvent: { layout: { width: 360, height: 600 } },
   });
@@ -75,7 +75,7 @@ describe("display", () => {
   test("is restored on exit", async () => {
     await openDeskClock([], NIGHT);
     expect(getDeviceState()).toMatchObject(ACTIVE);
-    await press("Close the desk clock");
+    await pressControl("Close the desk clock");
     expect(getDeviceState()).toMatchObject(RESTORED);
   });
 
@@ -89,7 +89,7 @@ describe("display", () => {
 
   test("is restored on leaving to choose a design", async () => {
     await openDeskClock([], NIGHT);
-    await press("Design");
+    await pressControl("Design");
     expect(getDeviceState()).toMatchObject(RESTORED);
   });
 
@@ -105,15 +105,15 @@ describe("display", () => {
 
   test("can be undimmed at night", async () => {
     await openDeskClock([], NIGHT);
-    await press("Dim", "switch");
+    await pressControl("Dim", "switch");
     expect(getDeviceState().brightness).toBeNull();
   });
 
   test("follows the dim level by day", async () => {
     await openDeskClock();
-    await press("Brighter");
+    await pressControl("Brighter");
     expect(getDeviceState().brightness).toBe(0.25);
-    await press("Dimmer");
+    await pressControl("Dimmer");
     expect(getDeviceState().brightness).toBe(0.2);
   });
 
@@ -156,7 +156,7 @@ describe("controls", () => {
     await openDeskClock();
     await advanceTimers(6000);
     expect(screen.queryByText("Red mode")).toBeNull();
-    await press("Show controls");
+    await pressControl("Show controls");
     expect(screen.getByText("Red mode")).toBeVisible();
   });
 
@@ -175,7 +175,7 @@ describe("controls", () => {
 
   test("stay when a screen reader opened them", async () => {
     await openDeskClock();
-    await press("Hide controls");
+    await pressControl("Hide controls");
     fireEvent(screen.getByLabelText("Show controls"), "accessibilityAction");
     await advanceTimers(10_000);
     expect(screen.getByText("Red mode")).toBeVisible();
@@ -185,7 +185,7 @@ describe("controls", () => {
 describe("face", () => {
   test("renders once a minute", async () => {
     await openDeskClock([], { now: "2027-01-15T12:00:50Z" });
-    await press("Hide controls");
+    await pressControl("Hide controls");
     LiveFace.mockClear();
     await advanceTimers(30_000);
     expect(LiveFace).toHaveBeenCalledTimes(1);
@@ -210,7 +210,7 @@ describe("face", () => {
 
   test("is not rendered again by a running timer", async () => {
     await openDeskClock([MINUTE_TIMER]);
-    await press("Hide controls");
+    await pressControl("Hide controls");
     LiveFace.mockClear();
     await advanceTimers(10_000);
     expect(screen.getByText("00:50")).toBeVisible();
@@ -245,7 +245,7 @@ describe("red mode", () => {
 
   test("is red from the first frame of the next visit", async () => {
     await openDeskClock();
-    await press("Red mode", "switch");
+    await pressControl("Red mode", "switch");
     screen.unmount();
     LiveFace.mockClear();
     await renderApp({ path: "desk-clock", phone });
@@ -264,7 +264,7 @@ describe("red mode", () => {
 
   test("can be turned off for the rest of the night", async () => {
     await openDeskClock([AUTO_RED], NIGHT);
-    await press("Red mode", "switch");
+    await pressControl("Red mode", "switch");
     expect(getFaceProps().isRedMode).toBe(false);
   });
 
@@ -280,7 +280,7 @@ describe("red mode", () => {
     jest.spyOn(console, "error").mockImplementation();
     await openDeskClock([[updateDeskSettingsAtom, { redMode: true }]]);
     phone.device.update({ isStorageFull: true });
-    await press("Brighter");
+    await pressControl("Brighter");
     expect(screen.getByText(/Couldn’t save/)).toHaveStyle({ color: "#000000" });
   });
 });
@@ -288,7 +288,7 @@ describe("red mode", () => {
 describe("world times", () => {
   async function openWorldTimes(writes) {
     await openDeskClock(writes);
-    await press("World times");
+    await pressControl("World times");
   }
 
   test("show in landscape in 12-hour time", async () => {
@@ -299,17 +299,17 @@ describe("world times", () => {
 
   test("are added from a search, once on a double tap", async () => {
     await openWorldTimes([]);
-    await press("Add a world time");
+    await pressControl("Add a world time");
     await enterText("Search city or country", "mumbai");
     fireEvent.press(screen.getByRole("button", { name: /^Mumbai/ }));
-    await press(/^Mumbai/);
-    await press("Back");
+    await pressControl(/^Mumbai/);
+    await pressControl("Back");
     expect(listWorldTimes()).toEqual(["Mumbai, 17:30, 5 h 30 min ahead"]);
   });
 
   test("cannot be added twice", async () => {
     await openWorldTimes([TOKYO]);
-    await press("Add a world time");
+    await pressControl("Add a world time");
     await enterText("Search city or country", "japan");
     expect(
       screen.getByRole("button", { name: "Tokyo, Japan, Added" }),
@@ -318,16 +318,16 @@ describe("world times", () => {
 
   test("offer a way on from a search without matches", async () => {
     await openWorldTimes([]);
-    await press("Add a world time");
+    await pressControl("Add a world time");
     await enterText("Search city or country", "atlantis");
-    await press("Show every place");
+    await pressControl("Show every place");
     expect(screen.getByText("Abidjan")).toBeOnTheScreen();
   });
 
   test("are limited to four", async () => {
     await openDeskClock([TOKYO, PARIS, TOKYO, PARIS, TOKYO]);
     expect(listWorldTimes()).toHaveLength(4);
-    await press("World times");
+    await pressControl("World times");
     expect(screen.queryByText("Add a world time")).toBeNull();
   });
 
@@ -335,8 +335,8 @@ describe("world times", () => {
     "are reordered by %s",
     async (name) => {
       await openWorldTimes([TOKYO, PARIS]);
-      await press(name);
-      await press("Back");
+      await pressControl(name);
+      await pressControl("Back");
       expect(listWorldTimes()).toEqual([
         "Paris, 13:00, 1 h ahead",
         "Tokyo, 21:00, 9 h ahead",
@@ -346,10 +346,10 @@ describe("world times", () => {
 
   test("are renamed", async () => {
     await openWorldTimes([TOKYO, PARIS]);
-    await press("Rename Tokyo");
+    await pressControl("Rename Tokyo");
     await enterText("Name", " 東京 ");
-    await press("Save");
-    await press("Back");
+    await pressControl("Save");
+    await pressControl("Back");
     expect(listWorldTimes()).toEqual([
       "東京, 21:00, 9 h ahead",
       "Paris, 13:00, 1 h ahead",
@@ -358,9 +358,9 @@ describe("world times", () => {
 
   test("need a name", async () => {
     await openWorldTimes([TOKYO]);
-    await press("Rename Tokyo");
+    await pressControl("Rename Tokyo");
     await enterText("Name", " ");
-    await press("Save");
+    await pressControl("Save");
     expect(screen.getByText("Enter a name.")).toBeVisible();
   });
 
@@ -369,9 +369,9 @@ describe("world times", () => {
     ["Cancel", 2],
   ])("answering %s to a removal leaves %i", async (answer, expectedCount) => {
     await openWorldTimes([TOKYO, PARIS]);
-    await press("Remove Tokyo");
-    await press(answer);
-    await press("Back");
+    await pressControl("Remove Tokyo");
+    await pressControl(answer);
+    await pressControl("Back");
     expect(listWorldTimes()).toHaveLength(expectedCount);
   });
 
@@ -381,9 +381,9 @@ describe("world times", () => {
       "INSERT INTO world_times VALUES ('mars', 'Mars/Olympus', 'Mars', 1)",
     );
     await renderApp({ path: "desk-clock", phone });
-    await press("World times");
-    await press("Remove Tokyo");
-    await press("Remove");
+    await pressControl("World times");
+    await pressControl("Remove Tokyo");
+    await pressControl("Remove");
     expect(
       await phone.services.sql.execute("SELECT id FROM world_times"),
     ).toEqual([{ id: "mars" }]);
@@ -397,18 +397,18 @@ describe("night window settings", () => {
   });
 
   test("apply to the desk clock", async () => {
-    await press(/^Starts/);
+    await pressControl(/^Starts/);
     await pickValue("11:00");
-    await press("Red mode at night", "switch");
-    await press("Dim at night", "switch");
-    await press("Tools", "tab");
-    await press("Open the desk clock");
+    await pressControl("Red mode at night", "switch");
+    await pressControl("Dim at night", "switch");
+    await pressControl("Tools", "tab");
+    await pressControl("Open the desk clock");
     expect(screen.getByRole("switch", { name: "Red mode" })).toBeChecked();
     expect(getDeviceState().brightness).toBeNull();
   });
 
   test("explain that equal times mean no window", async () => {
-    await press(/^Ends/);
+    await pressControl(/^Ends/);
     await pickValue("22:00");
     expect(screen.getByText(/there is no night window/)).toBeVisible();
   });

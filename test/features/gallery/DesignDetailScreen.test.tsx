@@ -5,7 +5,7 @@ import { createVersion1Phone } from "../../fixtures/createVersion1Phone";
 import {
   advanceTimers,
   enterText,
-  press,
+  pressControl,
   renderApp,
 } from "../../support/renderApp";
 import {
@@ -17,11 +17,11 @@ import {
 describe("assigning", () => {
   test("the options go to every chosen surface", async () => {
     const phone = await renderApp({ path: "design/gauge-grand-tourer" });
-    await press("Seconds", "switch");
-    await press("12-hour", "radio");
-    await press("Use for…");
-    await press(/^Desk clock/, "checkbox");
-    await press("Use Grand Tourer");
+    await pressControl("Seconds", "switch");
+    await pressControl("12-hour", "radio");
+    await pressControl("Use for…");
+    await pressControl(/^Desk clock/, "checkbox");
+    await pressControl("Use Grand Tourer");
     const expected = {
       designId: "gauge-grand-tourer",
       showSeconds: true,
@@ -32,18 +32,25 @@ describe("assigning", () => {
     ).toMatchObject([expected, expected]);
   });
 
+  test("a notice confirms the choice", async () => {
+    await renderApp({ path: "design/nixie-veridian" });
+    await pressControl("Use for…");
+    await pressControl("Use Veridian");
+    expect(screen.getByText("Veridian is now in your setup")).toBeOnTheScreen();
+  });
+
   test("a marked, locked surface leads to the Pro sheet", async () => {
     await renderApp({ path: "design/nixie-veridian" });
-    await press("Use for…");
-    await press(/^Lock screen, Needs Pro/, "checkbox");
-    await press("Use Veridian");
+    await pressControl("Use for…");
+    await pressControl(/^Lock screen, Needs Pro/, "checkbox");
+    await pressControl("Use Veridian");
     expect(screen.getByText("Mantel Pro")).toBeOnTheScreen();
   });
 
   test("it cannot be confirmed with no surface chosen", async () => {
     await renderApp({ path: "design/nixie-veridian" });
-    await press("Use for…");
-    await press(/^Medium widget/, "checkbox");
+    await pressControl("Use for…");
+    await pressControl(/^Medium widget/, "checkbox");
     expect(screen.getByRole("button", { name: "Use Veridian" })).toBeDisabled();
   });
 
@@ -53,8 +60,8 @@ describe("assigning", () => {
       path: "design/nixie-veridian",
       phone: await createFakePhone({ isStorageFull: true }),
     });
-    await press("Use for…");
-    await press("Use Veridian");
+    await pressControl("Use for…");
+    await pressControl("Use Veridian");
     expect(screen.getByText(/Couldn’t save that/)).toBeOnTheScreen();
     expect(
       screen.getByRole("checkbox", { name: /^Medium widget/ }),
@@ -74,7 +81,7 @@ describe("assigning", () => {
 
   test("an assigned design links to My Setup", async () => {
     await renderApp({ path: "design/flip-hinge" });
-    await press("In your setup, Lock screen");
+    await pressControl("In your setup, Lock screen");
     expect(screen.getByRole("tab", { name: "My Setup" })).toBeSelected();
   });
 });
@@ -82,14 +89,14 @@ describe("assigning", () => {
 describe("previewing", () => {
   test("a size button changes the surface", async () => {
     await renderApp({ path: "design/gauge-redline" });
-    await press("Large widget", "radio");
+    await pressControl("Large widget", "radio");
     await advanceTimers(1000);
     expect(getPreviewInput().surface).toBe("widget_l");
   });
 
   test("a related design replaces the preview", async () => {
     await renderApp({ path: "design/gauge-redline" });
-    await press("Radar");
+    await pressControl("Radar");
     expect(getPreviewInput().designId).toBe("gauge-radar");
   });
 
@@ -102,7 +109,7 @@ describe("previewing", () => {
     "a %s link to an unknown design leads to the Gallery",
     async (route) => {
       await renderApp({ path: `${route}/flip-future` });
-      await press("Browse the gallery");
+      await pressControl("Browse the gallery");
       expect(screen.getByRole("tab", { name: "Gallery" })).toBeSelected();
     },
   );
@@ -111,10 +118,10 @@ describe("previewing", () => {
 describe("cities", () => {
   test("the picker switches design and keeps the options", async () => {
     await renderApp({ path: "design/city-london?surface=widget_l" });
-    await press("12-hour", "radio");
-    await press("City, London");
+    await pressControl("12-hour", "radio");
+    await pressControl("City, London");
     await enterText("Search cities", "reykjavik ");
-    await press(/^Reykjavík/, "radio");
+    await pressControl(/^Reykjavík/, "radio");
     expect(getPreviewInput()).toMatchObject({
       designId: "city-reykjavik",
       surface: "widget_l",
@@ -125,15 +132,15 @@ describe("cities", () => {
   test("a search with no results can be cleared", async () => {
     await renderApp({ path: "cities/city-london" });
     await enterText("Search cities", "atlantis");
-    await press("Show all");
+    await pressControl("Show all");
     expect(screen.getByRole("radio", { name: /^Amsterdam/ })).toBeOnTheScreen();
   });
 
   test("a season chip previews that season until it is reset", async () => {
     await renderApp({ path: "design/city-sydney" });
-    await press("Summer", "radio");
+    await pressControl("Summer", "radio");
     expect(getPreviewInput().astronomy.season).toBe("summer");
-    await press("Back to now");
+    await pressControl("Back to now");
     expect(getPreviewInput().astronomy.season).toBe("winter");
   });
 
@@ -157,8 +164,8 @@ describe("goals and bins", () => {
     const phone = await createFakePhone({ purchase: "owned" });
     await renderApp({ path: "design/goal-days-to-go", phone });
     expect(screen.getByText(/Medium widget.*Sample/)).toBeOnTheScreen();
-    await press("Use for…");
-    await press("Use Days To Go");
+    await pressControl("Use for…");
+    await pressControl("Use Days To Go");
     expect(readAssignment(phone, "widget_m").goalId).toBeUndefined();
   });
 
@@ -167,10 +174,10 @@ describe("goals and bins", () => {
       path: "design/goal-days-to-go",
       phone: await createVersion1Phone(),
     });
-    await press("Countdown, Lisbon");
-    await press(/Pay day/, "radio");
-    await press("Use for…");
-    await press("Use Days To Go");
+    await pressControl("Countdown, Lisbon");
+    await pressControl(/Pay day/, "radio");
+    await pressControl("Use for…");
+    await pressControl("Use Days To Go");
     expect(readAssignment(phone, "widget_m").goalId).toBe("goal-2");
   });
 
@@ -179,10 +186,10 @@ describe("goals and bins", () => {
       path: "design/goal-days-to-go",
       phone: await createVersion1Phone(),
     });
-    await press("Countdown, Lisbon");
-    await press("Add a countdown");
+    await pressControl("Countdown, Lisbon");
+    await pressControl("Add a countdown");
     await enterText("Title", "Exams");
-    await press("Save");
+    await pressControl("Save");
     expect(getPreviewInput().countdown.title).toBe("Exams");
   });
 
@@ -191,13 +198,13 @@ describe("goals and bins", () => {
       path: "design/goal-kerbside",
       phone: await createVersion1Phone(),
     });
-    await press("Bin schedule, Home");
+    await pressControl("Bin schedule, Home");
     expect(screen.getByRole("radio", { name: "Home" })).toBeChecked();
   });
 
   test("with no schedule, the row opens the editor", async () => {
     await renderApp({ path: "design/goal-bin-day" });
-    await press(/^Add a bin schedule/);
+    await pressControl(/^Add a bin schedule/);
     expect(screen.getByRole("button", { name: "Save" })).toBeOnTheScreen();
   });
 });

@@ -4,7 +4,7 @@ import { createFakePhone } from "../../fakes/createFakePhone";
 import {
   advanceTimers,
   enterText,
-  press,
+  pressControl,
   renderApp,
   setAppState,
 } from "../../support/renderApp";
@@ -25,7 +25,7 @@ test("only the designs near the viewport are built", async () => {
 
 test("a collection chip shows that collection", async () => {
   await renderApp();
-  await press("Gauges", "radio");
+  await pressControl("Gauges", "radio");
   expect(getDesignIds()).toEqual(
     Array(10).fill(expect.stringMatching(/^gauge-/)),
   );
@@ -35,13 +35,13 @@ test("a search with no results can be cleared", async () => {
   await renderApp();
   await enterText("Search designs", "zzz");
   expect(screen.getByText("No designs match")).toBeOnTheScreen();
-  await press("Clear filters");
+  await pressControl("Clear filters");
   expect(getDesignIds()).toContain("flip-classic");
 });
 
 test("the Free filter hides locked designs", async () => {
   await renderApp();
-  await press("Free", "checkbox");
+  await pressControl("Free", "checkbox");
   expect(screen.queryByRole("button", { name: /Locked/ })).toBeNull();
 });
 
@@ -50,7 +50,7 @@ test("with a surface filter, the badge is for that surface", async () => {
   expect(
     screen.getByRole("button", { name: "Classic, Locked" }),
   ).toBeOnTheScreen();
-  await press("Show designs for every size");
+  await pressControl("Show designs for every size");
   expect(
     screen.getByRole("button", { name: "Classic, Free" }),
   ).toBeOnTheScreen();
@@ -63,7 +63,7 @@ test("with Pro there are no badges or locks", async () => {
 
 test("a tile opens its design", async () => {
   await renderApp();
-  await press("Hinge, Free");
+  await pressControl("Hinge, Free");
   expect(getPreviewInput()).toMatchObject({
     designId: "flip-hinge",
     surface: "lock",
@@ -72,10 +72,10 @@ test("a tile opens its design", async () => {
 
 test("a favourite survives a relaunch and is found by its filter", async () => {
   const phone = await renderApp({ path: "design/gauge-radar" });
-  await press("Add to favourites");
+  await pressControl("Add to favourites");
   screen.unmount();
   await renderApp({ phone });
-  await press("Favourites", "checkbox");
+  await pressControl("Favourites", "checkbox");
   expect(getDesignIds()).toEqual(["gauge-radar"]);
 });
 

@@ -7,7 +7,7 @@ import {
   advanceTimers,
   enterText,
   pickValue,
-  press,
+  pressControl,
   renderApp,
 } from "../../support/renderApp";
 
@@ -20,7 +20,7 @@ async function openGoals(goals = []) {
 
 async function openNewGoal(title) {
   const phone = await openGoals();
-  await press("Add a countdown");
+  await pressControl("Add a countdown");
   await enterText("Title", title);
   return phone;
 }
@@ -84,12 +84,12 @@ describe("list", () => {
 describe("editor", () => {
   test("saves the chosen date, time and repeat in the phone's zone", async () => {
     const phone = await openNewGoal("  Trip ");
-    await press(/^Date/);
+    await pressControl(/^Date/);
     await pickValue("2027-12-24");
-    await press(/^Time/);
+    await pressControl(/^Time/);
     await pickValue("18:30");
-    await press("Monthly", "radio");
-    await press("Save");
+    await pressControl("Monthly", "radio");
+    await pressControl("Save");
     expect(readSnapshot(phone).goals).toMatchObject([
       {
         title: "Trip",
@@ -107,7 +107,7 @@ describe("editor", () => {
     "👨‍👩‍👧".repeat(40),
   ])("shows the title %s as typed", async (title) => {
     await openNewGoal(title);
-    await press("Save");
+    await pressControl("Save");
     expect(screen.queryByText("Save")).toBeNull();
     expect(screen.getByText(title)).toBeVisible();
   });
@@ -117,16 +117,16 @@ describe("editor", () => {
     ["x".repeat(41), "Keep the title to 40 characters or fewer."],
   ])("refuses the title %j and keeps it", async (title, message) => {
     await openNewGoal(title);
-    await press("Save");
+    await pressControl("Save");
     expect(screen.getByText(message)).toBeVisible();
     expect(screen.getByLabelText("Title").props.value).toBe(title);
   });
 
   test("refuses a past target for a new goal", async () => {
     await openNewGoal("Trip");
-    await press(/^Date/);
+    await pressControl(/^Date/);
     await pickValue("2027-07-14");
-    await press("Save");
+    await pressControl("Save");
     expect(
       screen.getByText("Choose a date and time in the future."),
     ).toBeVisible();
@@ -134,7 +134,7 @@ describe("editor", () => {
 
   test("keeps the date when the picker is cancelled", async () => {
     await openNewGoal("Trip");
-    await press(/^Date/);
+    await pressControl(/^Date/);
     fireEvent(screen.getByLabelText("Picker value"), "blur");
     expect(screen.queryByLabelText("Picker value")).toBeNull();
     expect(screen.getByLabelText("Date, Fri 16 Jul 2027")).toBeVisible();
@@ -144,16 +144,16 @@ describe("editor", () => {
     const phone = await openGoals([
       createGoal({ targetAt: "2027-07-01T09:00:00Z" }),
     ]);
-    await press(/^Trip/);
+    await pressControl(/^Trip/);
     await enterText("Title", "Old trip");
-    await press("Save");
+    await pressControl("Save");
     expect(readSnapshot(phone).goals).toMatchObject([{ title: "Old trip" }]);
   });
 
   test("saves once on a double tap", async () => {
     const phone = await openNewGoal("Trip");
     fireEvent.press(screen.getByRole("button", { name: "Save" }));
-    await press("Save");
+    await pressControl("Save");
     expect(readSnapshot(phone).goals).toHaveLength(1);
   });
 
@@ -161,14 +161,14 @@ describe("editor", () => {
     jest.spyOn(console, "error").mockImplementation();
     const phone = await openNewGoal("Trip");
     phone.device.update({ isStorageFull: true });
-    await press("Save");
+    await pressControl("Save");
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Title").props.value).toBe("Trip");
   });
 
   test("asks before discarding edits", async () => {
     await openNewGoal("Trip");
-    await press("Back");
+    await pressControl("Back");
     expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
   });
 
@@ -179,9 +179,9 @@ describe("editor", () => {
     "answering %s to a deletion leaves %i goals",
     async (answer, goalCount) => {
       const phone = await openGoals([createGoal()]);
-      await press(/^Trip/);
-      await press("Delete countdown");
-      await press(answer);
+      await pressControl(/^Trip/);
+      await pressControl("Delete countdown");
+      await pressControl(answer);
       expect(readSnapshot(phone).goals).toHaveLength(goalCount);
     },
   );
@@ -189,10 +189,10 @@ describe("editor", () => {
 
 test("the list leads to a design that shows a countdown", async () => {
   await renderApp({ path: "goals" });
-  await press("Add a countdown");
+  await pressControl("Add a countdown");
   await enterText("Title", "Trip");
-  await press("Save");
-  await press(/^Show it on a widget/);
+  await pressControl("Save");
+  await pressControl(/^Show it on a widget/);
   expect(
     screen.getByRole("button", { name: "Countdown, Trip" }),
   ).toBeOnTheScreen();

@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakePhone } from "../../fakes/createFakePhone";
-import { advanceTimers, press, renderApp } from "../../support/renderApp";
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+} from "../../support/renderApp";
 import {
   expectLoggedErrors,
   readAssignment,
@@ -11,20 +15,20 @@ const BUY = "Buy for £9.99";
 
 async function openProSheet(phone) {
   await renderApp({ phone, path: "design/gauge-redline?surface=widget_l" });
-  await press("Use for…");
+  await pressControl("Use for…");
 }
 
 test("a purchase closes the sheet and applies the pending choice", async () => {
   const phone = await createFakePhone();
   await openProSheet(phone);
-  await press(BUY);
+  await pressControl(BUY);
   expect(screen.queryByText("Mantel Pro")).toBeNull();
   expect(readAssignment(phone, "widget_l").designId).toBe("gauge-redline");
 });
 
 test("a cancelled purchase leaves the sheet open with no message", async () => {
   await openProSheet(await createFakePhone({ storeOutcome: "cancel" }));
-  await press(BUY);
+  await pressControl(BUY);
   expect(screen.getByRole("button", { name: BUY })).toBeEnabled();
   expect(screen.queryByText(/Store unavailable/)).toBeNull();
 });
@@ -52,17 +56,17 @@ test("a double tap on Buy starts one purchase", async () => {
 test("Buy reports an outage and works once the store is back", async () => {
   const phone = await createFakePhone({ storeOutcome: "offline" });
   await openProSheet(phone);
-  await press("Buy");
+  await pressControl("Buy");
   expect(screen.getByText("Store unavailable, try again")).toBeOnTheScreen();
   phone.device.update({ storeOutcome: "success" });
-  await press("Buy");
+  await pressControl("Buy");
   expect(readAssignment(phone, "widget_l").designId).toBe("gauge-redline");
 });
 
 test("a pending purchase applies the choice when it is approved", async () => {
   const phone = await createFakePhone({ storeOutcome: "pending" });
   await openProSheet(phone);
-  await press(BUY);
+  await pressControl(BUY);
   expect(screen.getByText(/awaiting approval/)).toBeOnTheScreen();
   act(() => phone.device.update({ purchase: "owned" }));
   await advanceTimers();
@@ -71,7 +75,7 @@ test("a pending purchase applies the choice when it is approved", async () => {
 
 test("Restore says when there is nothing to restore", async () => {
   await openProSheet(await createFakePhone());
-  await press("Restore purchases");
+  await pressControl("Restore purchases");
   expect(screen.getByText(/Nothing to restore/)).toBeOnTheScreen();
 });
 
@@ -79,17 +83,17 @@ test("a purchase that cannot be saved is recovered by Restore", async () => {
   expectLoggedErrors();
   const phone = await createFakePhone({ isStorageFull: true });
   await openProSheet(phone);
-  await press(BUY);
+  await pressControl(BUY);
   expect(screen.getByText(/Pro status couldn’t be saved/)).toBeOnTheScreen();
   phone.device.update({ isStorageFull: false });
-  await press("Restore purchases");
+  await pressControl("Restore purchases");
   expect(readAssignment(phone, "widget_l").designId).toBe("gauge-redline");
 });
 
 test("closing the sheet assigns nothing", async () => {
   const phone = await createFakePhone();
   await openProSheet(phone);
-  await press("Close");
+  await pressControl("Close");
   expect(screen.queryByText("Mantel Pro")).toBeNull();
   expect(readAssignment(phone, "widget_l").designId).toBe("flip-classic");
 });
@@ -107,8 +111,8 @@ describe("a purchase that is approved after the sheet closed", () => {
   beforeEach(async () => {
     phone = await createFakePhone({ storeOutcome: "pending" });
     await openProSheet(phone);
-    await press(BUY);
-    await press("Close");
+    await pressControl(BUY);
+    await pressControl("Close");
   });
 
   async function approvePurchase() {
@@ -130,14 +134,31 @@ describe("a purchase that is approved after the sheet closed", () => {
     expect(readAssignment(phone, "widget_l").designId).toBe("gauge-redline");
   });
 
+  test("drops a choice whose design this version lacks, without an error", async () => {
+    screen.unmount();
+    const { preferences } = phone.device.getState().preferences;
+    phone.device.update({
+      purchase: "owned",
+      preferences: {
+        preferences: preferences.replace("gauge-redline", "gauge-future"),
+      },
+    });
+    await renderApp({ phone });
+    await advanceTimers();
+    expect(screen.queryByText(/Couldn’t save/)).toBeNull();
+    expect(phone.device.getState().preferences.preferences).not.toContain(
+      "gauge-future",
+    );
+  });
+
   test("keeps a design that was chosen in the meantime", async () => {
     screen.unmount();
     await renderApp({
       phone,
       path: "design/gauge-grand-tourer?surface=widget_l",
     });
-    await press("Use for…");
-    await press("Use Grand Tourer");
+    await pressControl("Use for…");
+    await pressControl("Use Grand Tourer");
     await approvePurchase();
     expect(readAssignment(phone, "widget_l").designId).toBe(
       "gauge-grand-tourer",

@@ -5,7 +5,7 @@ import { DAY_MS } from "../../../src/core/time/constants";
 import { createVersion1Phone } from "../../fixtures/createVersion1Phone";
 import {
   advanceTimers,
-  press,
+  pressControl,
   renderApp,
   setAppState,
 } from "../../support/renderApp";
@@ -14,7 +14,7 @@ import { readAssignment } from "../../support/screenQueries";
 test("a store outage keeps Pro and its designs", async () => {
   const phone = await createVersion1Phone({ storeOutcome: "offline" });
   await renderApp({ phone, path: "settings" });
-  await press("Restore purchases");
+  await pressControl("Restore purchases");
   expect(screen.getByText("You have Pro")).toBeOnTheScreen();
   expect(readAssignment(phone, "lock").designId).toBe("city-sydney");
 });
@@ -45,7 +45,7 @@ test("a refund made while the app was closed is explained until dismissed", asyn
   expect(
     screen.getByText(/no longer lists your Pro purchase/),
   ).toBeOnTheScreen();
-  await press("Dismiss");
+  await pressControl("Dismiss");
   expect(screen.queryByText(/no longer lists/)).toBeNull();
 });
 

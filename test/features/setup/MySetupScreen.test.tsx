@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createFakePhone, readSnapshot } from "../../fakes/createFakePhone";
 import { createVersion1Phone } from "../../fixtures/createVersion1Phone";
-import { press, renderApp, setAppState } from "../../support/renderApp";
+import { pressControl, renderApp, setAppState } from "../../support/renderApp";
 import {
   expectLoggedErrors,
   getPreviewInput,
@@ -20,7 +20,7 @@ test("a surface names its design and options", async () => {
 
 test("a surface leads to the Gallery, filtered to it", async () => {
   await renderApp({ path: "surfaces" });
-  await press(/^Desk clock, Classic/);
+  await pressControl(/^Desk clock, Classic/);
   expect(new Set(getThumbnailInputs().map(({ surface }) => surface))).toEqual(
     new Set(["desk"]),
   );
@@ -28,7 +28,7 @@ test("a surface leads to the Gallery, filtered to it", async () => {
 
 test("the options button opens the assigned design on that surface", async () => {
   await renderApp({ path: "surfaces" });
-  await press("Options: Standby");
+  await pressControl("Options: Standby");
   expect(getPreviewInput()).toMatchObject({
     designId: "flip-classic",
     surface: "standby",
@@ -48,7 +48,7 @@ test("Android can pin a widget", async () => {
     path: "surfaces",
     phone: await createFakePhone({ platform: "android" }),
   });
-  await press("Add to home screen: Large widget");
+  await pressControl("Add to home screen: Large widget");
   expect(device.getState().pinnedSurfaces).toEqual(["widget_l"]);
 });
 
@@ -56,7 +56,7 @@ test("a launcher's refusal to pin is explained", async () => {
   const phone = await createFakePhone({ platform: "android" });
   phone.services.widgetBridge.pinWidget = async () => false;
   await renderApp({ path: "surfaces", phone });
-  await press("Add to home screen: Large widget");
+  await pressControl("Add to home screen: Large widget");
   expect(screen.getByText(/didn’t accept the widget/)).toBeOnTheScreen();
 });
 
@@ -68,7 +68,7 @@ test("a damaged row is reported", async () => {
 });
 
 test.each([
-  ["Try again", () => press("Try again")],
+  ["Try again", () => pressControl("Try again")],
   ["foreground", () => setAppState("active")],
 ])(
   "a failed snapshot write is reported and retried on %s",
@@ -83,3 +83,14 @@ test.each([
     expect(screen.queryByText(/aren’t showing your latest/)).toBeNull();
   },
 );
+
+test("a 12-hour assignment reads 12:05 AM on a phone in 24-hour time", async () => {
+  const phone = await createVersion1Phone({
+    now: "2027-01-15T00:05:00Z",
+    uses24HourClock: true,
+  });
+  await renderApp({ path: "design/gauge-grand-tourer", phone });
+  expect(screen.getByTestId("live-face").props["aria-label"]).toContain(
+    "12:05 AM",
+  );
+});

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { MINUTE_MS } from "../../../src/core/time/constants";
 import { advanceSession } from "../../../src/features/timers/services/advanceSession";
 import {
   listRemainingSteps,
@@ -15,11 +16,7 @@ import {
   POMODORO_RANGES,
 } from "../../../src/models/PomodoroPrefs";
 import { createIdleSession } from "../../../src/models/TimerSession";
-import {
-  advanceSample,
-  createSample,
-  MINUTE,
-} from "../../fixtures/clockSamples";
+import { advanceSample, createSample } from "../../fixtures/clockSamples";
 import { PROPERTY_OPTIONS } from "../../fixtures/timeProperties";
 
 const prefs = DEFAULT_POMODORO_PREFS;
@@ -27,14 +24,14 @@ const start = createSample("2027-01-15T09:00Z");
 const idle = createIdleSession("pomodoro");
 const running = startPomodoro(idle, prefs, start);
 const getSampleAfter = (minuteCount) =>
-  advanceSample(start, minuteCount * MINUTE);
+  advanceSample(start, minuteCount * MINUTE_MS);
 
 function summariseSession(session, sample) {
   return [
     session.state,
     session.phase,
     session.round,
-    getRemainingMs(session, sample) / MINUTE,
+    getRemainingMs(session, sample) / MINUTE_MS,
   ];
 }
 
@@ -64,7 +61,7 @@ test("edited lengths apply from the next phase", () => {
     shortBreakMin: 10,
   });
   expect(
-    steps.slice(0, 3).map(({ durationMs }) => durationMs / MINUTE),
+    steps.slice(0, 3).map(({ durationMs }) => durationMs / MINUTE_MS),
   ).toEqual([25, 10, 50]);
 });
 
@@ -120,7 +117,7 @@ test("the state does not depend on how often the app was opened", () => {
   fc.assert(
     fc.property(
       prefsArbitrary,
-      fc.array(fc.nat(120 * MINUTE)),
+      fc.array(fc.nat(120 * MINUTE_MS)),
       (anyPrefs, intervalsMs) => {
         const started = startPomodoro(idle, anyPrefs, start);
         let sample = start;

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import * as v from "valibot";
 
+import { MINUTE_MS } from "../../../src/core/time/constants";
 import { advanceSession } from "../../../src/features/timers/services/advanceSession";
 import {
   extendTimer,
@@ -21,7 +22,6 @@ import {
 import {
   advanceSample,
   createSample,
-  MINUTE,
   rebootSample,
   shiftSystemTime,
 } from "../../fixtures/clockSamples";
@@ -32,7 +32,7 @@ import {
 
 const start = createSample();
 const getSampleAfter = (minuteCount) =>
-  advanceSample(start, minuteCount * MINUTE);
+  advanceSample(start, minuteCount * MINUTE_MS);
 const createTimer = (durationMs) =>
   startTimer(createIdleSession("timer"), durationMs, start);
 const createStopwatch = () => runSession(createIdleSession("stopwatch"), start);
@@ -41,77 +41,84 @@ describe("timer", () => {
   test("has 18:00 of 30:00 left after a restart 12 minutes in", () => {
     expect(
       getRemainingMs(
-        createTimer(30 * MINUTE),
+        createTimer(30 * MINUTE_MS),
         rebootSample(getSampleAfter(12)),
       ),
-    ).toBe(18 * MINUTE);
+    ).toBe(18 * MINUTE_MS);
   });
 
   test.each([60, -60])(
     "ignores a system time change of %i minutes",
     (minuteCount) => {
-      const sample = shiftSystemTime(getSampleAfter(2), minuteCount * MINUTE);
-      expect(getRemainingMs(createTimer(10 * MINUTE), sample)).toBe(8 * MINUTE);
+      const sample = shiftSystemTime(
+        getSampleAfter(2),
+        minuteCount * MINUTE_MS,
+      );
+      expect(getRemainingMs(createTimer(10 * MINUTE_MS), sample)).toBe(
+        8 * MINUTE_MS,
+      );
     },
   );
 
   test("gains no time when the system time moves back across a restart", () => {
-    const sample = rebootSample(shiftSystemTime(start, -60 * MINUTE));
-    expect(getRemainingMs(createTimer(10 * MINUTE), sample)).toBe(10 * MINUTE);
+    const sample = rebootSample(shiftSystemTime(start, -60 * MINUTE_MS));
+    expect(getRemainingMs(createTimer(10 * MINUTE_MS), sample)).toBe(
+      10 * MINUTE_MS,
+    );
   });
 
   test("finishes exactly at its duration", () => {
     const getState = (elapsedMs) =>
       advanceSession(
-        createTimer(MINUTE),
+        createTimer(MINUTE_MS),
         DEFAULT_POMODORO_PREFS,
         advanceSample(start, elapsedMs),
       ).state;
-    expect([getState(MINUTE - 1), getState(MINUTE)]).toEqual([
+    expect([getState(MINUTE_MS - 1), getState(MINUTE_MS)]).toEqual([
       "running",
       "finished",
     ]);
   });
 
   test("ignores a second start", () => {
-    const timer = createTimer(10 * MINUTE);
-    expect(startTimer(timer, MINUTE, getSampleAfter(1))).toBe(timer);
+    const timer = createTimer(10 * MINUTE_MS);
+    expect(startTimer(timer, MINUTE_MS, getSampleAfter(1))).toBe(timer);
   });
 
   test("extends while running", () => {
     const sample = getSampleAfter(2);
     expect(
       getRemainingMs(
-        extendTimer(createTimer(10 * MINUTE), MINUTE, sample),
+        extendTimer(createTimer(10 * MINUTE_MS), MINUTE_MS, sample),
         sample,
       ),
-    ).toBe(9 * MINUTE);
+    ).toBe(9 * MINUTE_MS);
   });
 
   test("runs again for the extension after finishing", () => {
     const sample = getSampleAfter(5);
     const finished = advanceSession(
-      createTimer(2 * MINUTE),
+      createTimer(2 * MINUTE_MS),
       DEFAULT_POMODORO_PREFS,
       sample,
     );
-    expect(extendTimer(finished, MINUTE, sample)).toMatchObject({
+    expect(extendTimer(finished, MINUTE_MS, sample)).toMatchObject({
       state: "running",
-      durationMs: MINUTE,
+      durationMs: MINUTE_MS,
       accumulatedMs: 0,
     });
   });
 
   test("does not extend past 99:59:59", () => {
     const timer = createTimer(MAX_DURATION_MS);
-    expect(extendTimer(timer, MINUTE, start)).toBe(timer);
+    expect(extendTimer(timer, MINUTE_MS, start)).toBe(timer);
   });
 });
 
 describe("stopwatch", () => {
   test("reads 21:00 after 1 minute in use and 20 locked", () => {
     expect(getElapsedMs(createStopwatch(), getSampleAfter(21))).toBe(
-      21 * MINUTE,
+      21 * MINUTE_MS,
     );
   });
 
@@ -120,7 +127,7 @@ describe("stopwatch", () => {
       recordLap(createStopwatch(), getSampleAfter(1)),
       getSampleAfter(3),
     );
-    expect(stopwatch.laps).toEqual([MINUTE, 3 * MINUTE]);
+    expect(stopwatch.laps).toEqual([MINUTE_MS, 3 * MINUTE_MS]);
   });
 
   test("records no lap while paused", () => {
@@ -137,7 +144,7 @@ describe("stopwatch", () => {
 test("elapsed time equals running time under any order of pauses, restarts and time changes", () => {
   const eventArbitrary = fc.record({
     type: fc.constantFrom("wait", "pause", "resume", "reboot", "setTime"),
-    durationMs: fc.integer({ min: -90 * MINUTE, max: 90 * MINUTE }),
+    durationMs: fc.integer({ min: -90 * MINUTE_MS, max: 90 * MINUTE_MS }),
   });
   fc.assert(
     fc.property(

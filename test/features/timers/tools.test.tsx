@@ -6,16 +6,16 @@ import {
   restartDevice,
   setSystemTime,
 } from "../../../dev/standIns/clock";
+import { MINUTE_MS } from "../../../src/core/time/constants";
 import { updateSessionAtom } from "../../../src/features/timers/atoms";
 import * as toolLayoutModule from "../../../src/features/timers/components/ToolLayout";
 import { runSession } from "../../../src/features/timers/services/session";
 import { fireDueNotifications } from "../../fakes/fireDueNotifications";
-import { MINUTE } from "../../fixtures/clockSamples";
 import { createPhoneWith } from "../../fixtures/storedRecords";
 import {
   advanceTimers,
   enterText,
-  press,
+  pressControl,
   renderApp,
   setAppState,
 } from "../../support/renderApp";
@@ -29,19 +29,19 @@ async function openTool(name, deviceOptions = {}, writes = []) {
     ...deviceOptions,
   });
   await renderApp({ path: "tools", phone });
-  await press(name, "radio");
+  await pressControl(name, "radio");
 }
 
 async function typeDigits(digits) {
   for (const digit of digits) {
-    await press(digit);
+    await pressControl(digit);
   }
 }
 
 async function startPreset(preset, deviceOptions = {}) {
   await openTool("Timer", deviceOptions);
-  await press(preset, "radio");
-  await press("Start");
+  await pressControl(preset, "radio");
+  await pressControl("Start");
 }
 
 /** Lets time pass while no JavaScript runs, as when the phone is locked. */
@@ -66,8 +66,8 @@ describe("timer", () => {
   test("starts from the keypad and counts down", async () => {
     await openTool("Timer");
     await typeDigits("1309");
-    await press("Delete the last digit");
-    await press("Start");
+    await pressControl("Delete the last digit");
+    await pressControl("Start");
     await advanceTimers(2000);
     expect(screen.getByText("01:28")).toBeVisible();
   });
@@ -78,15 +78,15 @@ describe("timer", () => {
   ])("refuses the digits %j", async (digits, message) => {
     await openTool("Timer");
     await typeDigits(digits);
-    await press("Start");
+    await pressControl("Start");
     expect(screen.getByText(message)).toBeVisible();
   });
 
   test("refuses to extend past 99:59:59", async () => {
     await openTool("Timer");
     await typeDigits("995959");
-    await press("Start");
-    await press("+1 min");
+    await pressControl("Start");
+    await pressControl("+1 min");
     expect(
       screen.getByText("The longest timer is 99:59:59."),
     ).toBeOnTheScreen();
@@ -94,25 +94,25 @@ describe("timer", () => {
 
   test("asks for permission at the first start and not before", async () => {
     await openTool("Timer");
-    await press("5 min", "radio");
+    await pressControl("5 min", "radio");
     expect(phone.device.getState().prompts).toEqual([]);
-    await press("Start");
+    await pressControl("Start");
     expect(phone.device.getState().prompts).toEqual(["notificationPermission"]);
   });
 
   test("ignores the second half of a double tap on Start", async () => {
     await startPreset("5 min");
-    await press("Pause");
+    await pressControl("Pause");
     expect(listAlertTimes()).toEqual(["10:05:00"]);
   });
 
   test("removes its alert on pause and moves it on resume", async () => {
     await startPreset("5 min");
     await advanceTimers(1000);
-    await press("Pause");
+    await pressControl("Pause");
     expect(listAlertTimes()).toEqual([]);
     await advanceTimers(10_000);
-    await press("Resume");
+    await pressControl("Resume");
     expect(listAlertTimes()).toEqual(["10:05:10"]);
   });
 
@@ -121,14 +121,14 @@ describe("timer", () => {
     ["+1 min", ["10:06:00"]],
   ])("%s leaves the alerts %j", async (name, expected) => {
     await startPreset("5 min");
-    await press(name);
+    await pressControl(name);
     expect(listAlertTimes()).toEqual(expected);
   });
 
   test("survives a kill and a restart of the phone", async () => {
     await startPreset("30 min");
     screen.unmount();
-    advanceTime(phone.device, 12 * MINUTE);
+    advanceTime(phone.device, 12 * MINUTE_MS);
     restartDevice(phone.device);
     await renderApp({ path: "tools", phone });
     expect(screen.getByText("18:00")).toBeVisible();
@@ -137,7 +137,7 @@ describe("timer", () => {
 
   test("keeps its time left and moves its alert when the system time changes", async () => {
     await startPreset("10 min");
-    await suspendApp(2 * MINUTE);
+    await suspendApp(2 * MINUTE_MS);
     act(() => setSystemTime(phone.device, Date.parse("2027-01-15T11:02Z")));
     await advanceTimers();
     expect(screen.getByText("08:00")).toBeVisible();
@@ -157,7 +157,7 @@ describe("timer", () => {
   test("sounds and vibrates when it finishes in the foreground", async () => {
     await openTool("Timer");
     await typeDigits("3");
-    await press("Start");
+    await pressControl("Start");
     await advanceTimers(3000);
     expect(getDialLabel()).toMatch(/^Time’s up/);
     expect(fireDueNotifications(phone.device)).toMatchObject([
@@ -168,15 +168,15 @@ describe("timer", () => {
 
   test("does not vibrate on return for a finish in the background", async () => {
     await startPreset("1 min");
-    await suspendApp(5 * MINUTE);
+    await suspendApp(5 * MINUTE_MS);
     expect(getDialLabel()).toMatch(/^Time’s up/);
     expect(vibrate).not.toHaveBeenCalled();
   });
 
   test("repeats after finishing", async () => {
     await startPreset("5 min");
-    await suspendApp(6 * MINUTE);
-    await press("Repeat");
+    await suspendApp(6 * MINUTE_MS);
+    await pressControl("Repeat");
     expect(getDialLabel()).toBe("5 min, 5 min left, Ends 10:11");
   });
 
@@ -190,7 +190,7 @@ describe("timer", () => {
   test("gets its alert once permission is granted in the system's settings", async () => {
     await startPreset("5 min", { promptAnswer: "denied" });
     phone.device.update({ notificationPermission: "granted" });
-    await suspendApp(MINUTE);
+    await suspendApp(MINUTE_MS);
     expect(listAlertTimes()).toEqual(["10:05:00"]);
     expect(screen.queryByText(/Alerts are off/)).toBeNull();
   });
@@ -198,9 +198,9 @@ describe("timer", () => {
   test("stays idle and says so when the start cannot be saved", async () => {
     jest.spyOn(console, "error").mockImplementation();
     await openTool("Timer");
-    await press("5 min", "radio");
+    await pressControl("5 min", "radio");
     phone.device.update({ isStorageFull: true });
-    await press("Start");
+    await pressControl("Start");
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Timer length: 5 min")).toBeVisible();
   });
@@ -209,17 +209,17 @@ describe("timer", () => {
 describe("stopwatch", () => {
   test("keeps counting while the phone is locked", async () => {
     await openTool("Stopwatch");
-    await press("Start");
-    await suspendApp(21 * MINUTE);
+    await pressControl("Start");
+    await suspendApp(21 * MINUTE_MS);
     expect(screen.getByText("21:00")).toBeVisible();
   });
 
   test("marks the fastest and slowest laps", async () => {
     await openTool("Stopwatch");
-    await press("Start");
+    await pressControl("Start");
     for (const splitMs of [2000, 1250]) {
       await advanceTimers(splitMs);
-      await press("Lap");
+      await pressControl("Lap");
     }
     expect(
       screen.getByLabelText("Lap 1, 00:02.00, total 00:02.00, Slowest"),
@@ -231,17 +231,17 @@ describe("stopwatch", () => {
 
   test("resets once stopped", async () => {
     await openTool("Stopwatch");
-    await press("Start");
+    await pressControl("Start");
     await advanceTimers(2000);
-    await press("Stop");
-    await press("Reset");
+    await pressControl("Stop");
+    await pressControl("Reset");
     expect(getDialLabel()).toBe("Stopwatch, 0 s");
   });
 
   test("re-renders only its dial while running", async () => {
     const renderLayout = jest.spyOn(toolLayoutModule, "ToolLayout");
     await openTool("Stopwatch");
-    await press("Start");
+    await pressControl("Start");
     const renderCount = renderLayout.mock.calls.length;
     await advanceTimers(5000);
     expect(screen.getByText("00:05")).toBeVisible();
@@ -274,29 +274,29 @@ describe("Pomodoro", () => {
   beforeEach(() => openTool("Pomodoro"));
 
   async function saveLength(label, text) {
-    await press(/^Change lengths/);
+    await pressControl(/^Change lengths/);
     await enterText(label, text);
-    await press("Save");
+    await pressControl("Save");
   }
 
   test("is in its break after 27 minutes locked", async () => {
-    await press("Start");
-    await suspendApp(27 * MINUTE);
+    await pressControl("Start");
+    await suspendApp(27 * MINUTE_MS);
     expect(getDialLabel()).toBe("Break, 3 min left, Round 1 of 4");
     expect(screen.getByText("Up next: Focus, 25 min")).toBeVisible();
   });
 
   test("stops after the long break", async () => {
-    await press("Start");
-    await suspendApp(129 * MINUTE);
+    await pressControl("Start");
+    await suspendApp(129 * MINUTE_MS);
     expect(screen.getByText("Up next: you’re done")).toBeVisible();
-    await suspendApp(MINUTE);
+    await suspendApp(MINUTE_MS);
     expect(getDialLabel()).toMatch(/^Complete/);
   });
 
   test("reschedules its alerts on Skip", async () => {
-    await press("Start");
-    await press("Skip");
+    await pressControl("Start");
+    await pressControl("Skip");
     expect(listAlertTimes()).toEqual([
       "10:05:00",
       "10:30:00",
@@ -309,22 +309,22 @@ describe("Pomodoro", () => {
   });
 
   test("holds its time while paused", async () => {
-    await press("Start");
+    await pressControl("Start");
     await advanceTimers(1000);
-    await press("Pause");
+    await pressControl("Pause");
     await advanceTimers(3000);
-    await press("Resume");
+    await pressControl("Resume");
     expect(screen.getByText("24:59")).toBeVisible();
   });
 
   test("cancels its alerts on Reset", async () => {
-    await press("Start");
-    await press("Reset");
+    await pressControl("Start");
+    await pressControl("Reset");
     expect(listAlertTimes()).toEqual([]);
   });
 
   test("applies an edited length from the next phase", async () => {
-    await press("Start");
+    await pressControl("Start");
     await saveLength("Focus, in minutes", "50");
     expect(listAlertTimes().slice(0, 3)).toEqual([
       "10:25:00",
@@ -339,9 +339,9 @@ describe("Pomodoro", () => {
   });
 
   test("steps a length", async () => {
-    await press(/^Change lengths/);
-    await press("Increase: Rounds");
-    await press("Save");
+    await pressControl(/^Change lengths/);
+    await pressControl("Increase: Rounds");
+    await pressControl("Save");
     expect(getDialLabel()).toMatch(/Round 1 of 5$/);
   });
 
@@ -359,19 +359,19 @@ describe("Pomodoro", () => {
   });
 
   test("runs beside the timer and the stopwatch", async () => {
-    await press("Start");
-    await press("Stopwatch", "radio");
-    await press("Start");
-    await press("Timer", "radio");
-    await press("10 min", "radio");
-    await press("Start");
-    await suspendApp(MINUTE);
+    await pressControl("Start");
+    await pressControl("Stopwatch", "radio");
+    await pressControl("Start");
+    await pressControl("Timer", "radio");
+    await pressControl("10 min", "radio");
+    await pressControl("Start");
+    await suspendApp(MINUTE_MS);
     for (const [tool, readout] of [
       ["Timer", "09:00"],
       ["Stopwatch", "01:00"],
       ["Pomodoro", "24:00"],
     ]) {
-      await press(tool, "radio");
+      await pressControl(tool, "radio");
       expect(screen.getByText(readout)).toBeVisible();
     }
   });
@@ -381,8 +381,8 @@ test.each(["Pause", "Cancel"])(
   "%s in the last half second removes the alert",
   async (action) => {
     await startPreset("1 min");
-    await advanceTimers(MINUTE - 200);
-    await press(action);
+    await advanceTimers(MINUTE_MS - 200);
+    await pressControl(action);
     expect(phone.device.getState().notifications).toEqual({});
   },
 );

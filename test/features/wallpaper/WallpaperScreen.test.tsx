@@ -2,8 +2,15 @@ import { screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { createFakePhone } from "../../fakes/createFakePhone";
-import { advanceTimers, press, renderApp } from "../../support/renderApp";
-import { expectLoggedErrors } from "../../support/screenQueries";
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+} from "../../support/renderApp";
+import {
+  expectLoggedErrors,
+  getThumbnailInputs,
+} from "../../support/screenQueries";
 
 async function saveWallpaper(phone) {
   Dimensions.set({
@@ -11,8 +18,8 @@ async function saveWallpaper(phone) {
     window: Dimensions.get("window"),
   });
   await renderApp({ path: "design/gauge-redline", phone });
-  await press("Make wallpaper");
-  await press("Save to photos");
+  await pressControl("Make wallpaper");
+  await pressControl("Save to photos");
   await advanceTimers(100);
 }
 
@@ -29,7 +36,7 @@ test("a locked design is saved upright at the screen's pixel size", async () => 
 test("a denied permission links to settings", async () => {
   const phone = await createFakePhone({ photoPermission: "denied" });
   await saveWallpaper(phone);
-  await press("Open settings");
+  await pressControl("Open settings");
   expect(phone.device.getState().settingsOpenCount).toBe(1);
 });
 
@@ -41,3 +48,13 @@ test("a failed save is reported", async () => {
   await saveWallpaper(phone);
   expect(screen.getByText(/wallpaper couldn’t be saved/)).toBeOnTheScreen();
 });
+
+test.each(["1e20", "Infinity", "soon"])(
+  "a link with previewMs %s shows the present",
+  async (text) => {
+    await renderApp({ path: `wallpaper/city-sydney?previewMs=${text}` });
+    expect(getThumbnailInputs().at(-1).nowMs).toBe(
+      Date.parse("2027-07-15T09:09:00Z"),
+    );
+  },
+);

@@ -16,7 +16,7 @@ import type { ClockSample } from "../../timers/services/session";
 import { getElapsedMs, getRemainingMs } from "../../timers/services/session";
 
 /** iOS keeps this many pending notifications. */
-export const MAX_ALERT_COUNT = 64;
+const MAX_ALERT_COUNT = 64;
 
 const t = i18n.getFixedT(null, "alerts");
 

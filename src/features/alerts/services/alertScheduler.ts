@@ -9,7 +9,7 @@ export interface AlertScheduler {
    * Makes the pending notifications equal the plan. Calls run one at a time, and each creates its plan when its turn comes.
    * An unplanned alert that is due is cancelled only if `isWithdrawn` returns true for its id.
    */
-  reconcile(
+  reconcileAlerts(
     createPlan: () => Alert[],
     isWithdrawn?: (id: string) => boolean,
   ): Promise<void>;
@@ -85,7 +85,7 @@ export function createAlertScheduler({
   }
 
   return {
-    reconcile: (createPlan, isWithdrawn) =>
+    reconcileAlerts: (createPlan, isWithdrawn) =>
       enqueue(() => applyPlan(createPlan, isWithdrawn)),
   };
 }

@@ -14,7 +14,7 @@ import { SURFACE_SIZES } from "../../../models/Surface";
 import { FaceThumbnail } from "../../../rendering/FaceThumbnail";
 import { useDeskInput } from "../hooks/useDeskInput";
 
-/** The way into the desk clock, with a live thumbnail of its design. */
+/** A button that opens the desk clock, with a live thumbnail of its design. */
 export function DeskClockCard({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation("deskClock");
   const navigation = useNavigation();

@@ -12,7 +12,7 @@ import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
 import { Touchable } from "../../../components/Touchable";
 import type { NightMode } from "../hooks/useNightMode";
-import { DimLevelLadder } from "./DimLevelLadder";
+import { DimLevelSlider } from "./DimLevelSlider";
 
 interface ControlTileProps {
   icon: IconName;
@@ -113,8 +113,8 @@ export function DeskControls({
         onLayout={({ nativeEvent }) => onPanelLayout(nativeEvent.layout.height)}
         style={[styles.panel, isWide && styles.widePanel]}
       >
-        <View style={isWide && styles.wideLadder}>
-          <DimLevelLadder
+        <View style={isWide && styles.wideSlider}>
+          <DimLevelSlider
             dimLevel={nightMode.dimLevel}
             isActive={nightMode.isDimmed}
             onChange={changeDimLevel}
@@ -170,7 +170,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.face,
   },
   widePanel: { flexDirection: "row", alignItems: "center", maxWidth: 680 },
-  wideLadder: { flex: 4 },
+  wideSlider: { flex: 4 },
   tiles: { flexDirection: "row", gap: spacing.xs },
   wideTiles: { flex: 5 },
   tile: {

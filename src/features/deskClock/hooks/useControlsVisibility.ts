@@ -4,9 +4,9 @@ const HIDE_TIMEOUT_MS = 6000;
 
 interface ControlsVisibility {
   isVisible: boolean;
-  toggle(): void;
+  toggleVisibility(): void;
   /** Toggles without a timeout, which a screen-reader user could not meet. */
-  toggleUntimed(): void;
+  toggleWithoutTimeout(): void;
   restartTimeout(): void;
 }
 
@@ -26,8 +26,9 @@ export function useControlsVisibility(): ControlsVisibility {
 
   return {
     isVisible: state.isVisible,
-    toggle: () => setState({ isVisible: !state.isVisible, hasTimeout: true }),
-    toggleUntimed: () =>
+    toggleVisibility: () =>
+      setState({ isVisible: !state.isVisible, hasTimeout: true }),
+    toggleWithoutTimeout: () =>
       setState({ isVisible: !state.isVisible, hasTimeout: false }),
     restartTimeout: () =>
       setState((current) => ({ ...current, isVisible: true })),

@@ -48,9 +48,9 @@ export function DeskClockScreen() {
                 controls.isVisible ? "hideControls" : "showControls",
               )}
               accessibilityActions={[{ name: "activate" }]}
-              onAccessibilityAction={controls.toggleUntimed}
-              onAccessibilityTap={controls.toggleUntimed}
-              onPress={controls.toggle}
+              onAccessibilityAction={controls.toggleWithoutTimeout}
+              onAccessibilityTap={controls.toggleWithoutTimeout}
+              onPress={controls.toggleVisibility}
               style={StyleSheet.absoluteFill}
             />
             <ControlsInset

@@ -5,8 +5,8 @@ import { useToneColour } from "../../../components/AppText";
 import type { Surface } from "../../../models/Surface";
 
 function createRoundedRect(width: number, height: number): string {
-  const [across, down] = [width - 6, height - 6];
-  return `M${19 - width / 2} ${12 - height / 2}h${across}q3 0 3 3v${down}q0 3-3 3h${-across}q-3 0-3-3v${-down}q0-3 3-3z`;
+  const [edgeWidth, edgeHeight] = [width - 6, height - 6];
+  return `M${19 - width / 2} ${12 - height / 2}h${edgeWidth}q3 0 3 3v${edgeHeight}q0 3-3 3h${-edgeWidth}q-3 0-3-3v${-edgeHeight}q0-3 3-3z`;
 }
 
 const PATHS: Record<Surface, string> = {

@@ -60,9 +60,9 @@ export function createInitialDraft(
   const assignments = snapshot.assignments.filter(
     ({ designId }) => designId === design.id,
   );
-  const findOn = (target: Surface) =>
+  const findAssignment = (target: Surface) =>
     assignments.find((assignment) => assignment.surface === target);
-  const current = findOn(surface) ?? assignments.at(0);
+  const current = findAssignment(surface) ?? assignments.at(0);
   if (!current) {
     return createDefaultDraft(hour24);
   }
@@ -70,7 +70,7 @@ export function createInitialDraft(
     showSeconds: current.showSeconds,
     hour24: current.hour24,
     showEvents: current.surface === "lock" || current.showEvents,
-    showLockEvents: findOn("lock")?.showEvents ?? false,
+    showLockEvents: findAssignment("lock")?.showEvents ?? false,
     recordId: current.goalId ?? current.binScheduleId,
   };
 }

@@ -15,7 +15,7 @@ interface ProShowcaseProps {
   context: PreviewContext;
 }
 
-/** Three Pro faces standing in a row, with `design` in the middle. */
+/** Three Pro faces in a row, with `design` in the middle. */
 export function ProShowcase({ design, context }: ProShowcaseProps) {
   const others = SHOWCASE_DESIGN_IDS.map(getDesign).filter(
     ({ id }) => id !== design?.id,

@@ -45,7 +45,7 @@ export function TimerTool() {
     setError(undefined);
   }
 
-  function startFor(lengthMs: number) {
+  function startTimerFor(lengthMs: number) {
     if (v.is(durationSchema, lengthMs)) {
       startWithAlerts((current, sample) =>
         startTimer(current, lengthMs, sample),
@@ -69,7 +69,7 @@ export function TimerTool() {
   const primaryActions: Record<typeof state, PrimaryAction> = {
     idle: {
       name: "start",
-      onPress: () => startFor(toDurationMs(splitDigits(digits))),
+      onPress: () => startTimerFor(toDurationMs(splitDigits(digits))),
     },
     running: { name: "pause", onPress: () => updateSession(pauseSession) },
     paused: { name: "resume", onPress: () => updateSession(resumeSession) },
@@ -111,7 +111,7 @@ export function TimerTool() {
       <SessionControls
         left={
           isFinished
-            ? { name: "repeat", onPress: () => startFor(durationMs) }
+            ? { name: "repeat", onPress: () => startTimerFor(durationMs) }
             : { name: "cancel", onPress: resetTimer }
         }
         primary={primaryActions[state]}

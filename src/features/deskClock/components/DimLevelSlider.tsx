@@ -11,18 +11,18 @@ import { IconButton } from "../../../components/IconButton";
 const STEP_COUNT = 20;
 const STEPS = Array.from({ length: STEP_COUNT }, (_, index) => index + 1);
 
-interface DimLevelLadderProps {
+interface DimLevelSliderProps {
   dimLevel: number;
   isActive: boolean;
   onChange(dimLevel: number): void;
 }
 
 /** A slider drawn as a row of bars. The system's slider has parts that cannot be coloured red. */
-export function DimLevelLadder({
+export function DimLevelSlider({
   dimLevel,
   isActive,
   onChange,
-}: DimLevelLadderProps) {
+}: DimLevelSliderProps) {
   const { t } = useTranslation("deskClock");
   const { colors } = useTheme();
   const [width, setWidth] = useState(1);
@@ -74,7 +74,7 @@ export function DimLevelLadder({
         onStartShouldSetResponder={() => true}
         onResponderGrant={startDrag}
         onResponderMove={selectTouchedStep}
-        style={styles.ladder}
+        style={styles.slider}
       >
         {STEPS.map((step) => (
           <View
@@ -102,7 +102,7 @@ export function DimLevelLadder({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  ladder: {
+  slider: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
