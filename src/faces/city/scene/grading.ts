@@ -32,7 +32,11 @@ const DAY_GRADES: Record<Season, Grade> = {
   spring: { shadow: [6, 10, 16], highlight: [255, 255, 253], saturation: 1 },
   summer: { shadow: [4, 4, 12], highlight: [255, 253, 242], saturation: 1.1 },
   autumn: { shadow: [16, 6, 8], highlight: [255, 243, 220], saturation: 1 },
-  winter: { shadow: [10, 18, 38], highlight: [240, 247, 255], saturation: 0.8 },
+  winter: {
+    shadow: [10, 18, 38],
+    highlight: [243, 249, 255],
+    saturation: 0.93,
+  },
 };
 const GOLDEN_GRADE: Grade = {
   shadow: [26, 10, 46],

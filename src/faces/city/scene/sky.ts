@@ -38,7 +38,7 @@ const DAY_SKIES: Record<Season, SkyColours> = {
   spring: ["#2569B4", "#3577BD", "#93CBEA", "#F1F0E2"],
   summer: ["#125BB5", "#1F74CA", "#6FC3EE", "#D9F3F4"],
   autumn: ["#2A6198", "#3F78A6", "#A5C6D0", "#FAE3B8"],
-  winter: ["#3C5E90", "#5375A3", "#AFC5DE", "#F0E8EC"],
+  winter: ["#28569E", "#3F71B8", "#A3CAEE", "#F6EEF1"],
 };
 /** By the sun's altitude in degrees, ascending. */
 const LOW_SUN_SKIES: [altitude: number, colours: SkyColours][] = [
