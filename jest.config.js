@@ -1,28 +1,34 @@
+const { availableParallelism } = require("node:os");
+
 const PHONE_ADAPTER_TESTS = "<rootDir>/test/core/platform/";
 const FLOW_TESTS = "<rootDir>/test/e2e/";
 
 /** Strips types and converts modules, without the phone's slower Babel preset. */
+const PLAIN_TRANSFORM = [
+  "babel-jest",
+  {
+    configFile: false,
+    plugins: [
+      "@babel/plugin-transform-typescript",
+      "@babel/plugin-transform-modules-commonjs",
+    ],
+  },
+];
+
 const nodeProject = {
   testEnvironment: "node",
   // Reading a global through the sandbox is slow, and faces call Math in tight loops.
   sandboxInjectedGlobals: ["Math"],
   roots: ["<rootDir>/src", "<rootDir>/test"],
   transform: {
-    "\\.[jt]s$": [
-      "babel-jest",
-      {
-        configFile: false,
-        plugins: [
-          "@babel/plugin-transform-typescript",
-          "@babel/plugin-transform-modules-commonjs",
-        ],
-      },
-    ],
+    "\\.[jt]s$": PLAIN_TRANSFORM,
   },
   transformIgnorePatterns: ["/node_modules/(?!uuid/)"],
 };
 
 module.exports = {
+  // The default is one worker on two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 60_000,
   collectCoverageFrom: ["src/**/*.{ts,tsx}", "!src/core/platform/native/**"],
   projects: [
@@ -42,6 +48,7 @@ module.exports = {
       ],
       resolver: "<rootDir>/test/setup/resolver.js",
       transform: {
+        "/src/faces/.+\\.ts$": PLAIN_TRANSFORM,
         "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js",
       },
       transformIgnorePatterns: [

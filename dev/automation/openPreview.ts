@@ -29,6 +29,7 @@ export async function openPreview(
   const context = await browser.newContext({
     baseURL: process.env.PREVIEW_URL,
     viewport: { width: 390, height: 844 },
+    locale: "en-GB",
     timezoneId: "Europe/London",
     reducedMotion: "reduce",
     ...options,
@@ -106,7 +107,7 @@ export function setAppState(
   );
 }
 
-export function press(
+export function pressControl(
   page: Page,
   name: string,
   role: Parameters<Page["getByRole"]>[0] = "button",
@@ -117,5 +118,5 @@ export function press(
 /** Confirms the open date picker with "YYYY-MM-DD" or "HH:mm". */
 export async function pickValue(page: Page, text: string): Promise<void> {
   await page.getByLabel("Picker value").fill(text);
-  await press(page, "OK");
+  await pressControl(page, "OK");
 }

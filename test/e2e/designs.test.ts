@@ -1,5 +1,6 @@
-import { press, readDevice } from "../../dev/automation/openPreview";
+import { pressControl, readDevice } from "../../dev/automation/openPreview";
 import { setUpFlows } from "./support/setUpFlows";
+import { waitUntil } from "./support/waitUntil";
 
 const openApp = setUpFlows();
 
@@ -13,9 +14,13 @@ async function readAssignment(page, surface) {
 }
 
 async function assignDesign(page, name) {
-  await press(page, "Use for…");
-  await press(page, `Use ${name}`);
-  await page.getByText(`${name} is now in your setup`).waitFor();
+  await pressControl(page, "Use for…");
+  const { snapshotJson } = await readDevice(page);
+  await pressControl(page, `Use ${name}`);
+  await waitUntil(
+    `the snapshot holds ${name}`,
+    async () => (await readDevice(page)).snapshotJson !== snapshotJson,
+  );
 }
 
 function findPreview(page) {
@@ -23,23 +28,20 @@ function findPreview(page) {
 }
 
 /** A blank canvas has one colour, so its PNG is a small fraction of a face's. */
-async function waitUntilPainted(locator) {
+function waitUntilPainted(locator) {
   const minByteCount = 15_000;
-  for (let attempt = 0; attempt < 40; attempt += 1) {
-    if ((await locator.screenshot()).length > minByteCount) {
-      return;
-    }
-    await locator.page().waitForTimeout(250);
-  }
-  throw new Error(`The screenshot never exceeded ${minByteCount} bytes`);
+  return waitUntil(
+    `the screenshot exceeds ${minByteCount} bytes`,
+    async () => (await locator.screenshot()).length > minByteCount,
+  );
 }
 
 test("a fresh install marks seven designs as free and Redline as locked", async () => {
   const page = await openApp({ viewport: { width: 390, height: 2400 } });
-  await press(page, "Gauges", "radio");
+  await pressControl(page, "Gauges", "radio");
   await waitForTile(page, "Redline, Locked");
-  await press(page, "All", "radio");
-  await press(page, "Free", "checkbox");
+  await pressControl(page, "All", "radio");
+  await pressControl(page, "Free", "checkbox");
   for (const name of [
     "Classic",
     "Hinge",
@@ -61,9 +63,9 @@ test("the Gallery builds only the designs in view, also behind another screen", 
   const tiles = page.locator(
     "[aria-label$=', Free'], [aria-label$=', Locked']",
   );
-  await press(page, "Classic, Free");
+  await pressControl(page, "Classic, Free");
   await waitUntilPainted(findPreview(page));
-  await press(page, "Back");
+  await pressControl(page, "Back");
   await waitForTile(page, "Classic, Free");
   expect(await tiles.count()).toBeLessThan(16);
 });
@@ -80,9 +82,9 @@ test("Redline previews in each size, and Use opens the Pro sheet", async () => {
     .getByRole("radio", { name: "Medium widget", checked: false })
     .waitFor();
   await waitUntilPainted(findPreview(page));
-  await press(page, "Desk clock", "radio");
+  await pressControl(page, "Desk clock", "radio");
   await waitUntilPainted(findPreview(page));
-  await press(page, "Use for…");
+  await pressControl(page, "Use for…");
   expect(await page.getByRole("dialog").getAttribute("aria-label")).toBe(
     "Mantel Pro",
   );
@@ -93,12 +95,12 @@ test("Grand Tourer in 24-hour time reaches My Setup and the snapshot", async () 
     path: "surfaces",
     device: { uses24HourClock: false },
   });
-  await press(page, "Medium widget, Classic, 12-hour");
+  await pressControl(page, "Medium widget, Classic, 12-hour");
   await page.getByRole("searchbox").fill("grand");
-  await press(page, "Grand Tourer, Free");
-  await press(page, "24-hour", "radio");
+  await pressControl(page, "Grand Tourer, Free");
+  await pressControl(page, "24-hour", "radio");
   await assignDesign(page, "Grand Tourer");
-  await press(page, "In your setup, Medium widget");
+  await pressControl(page, "In your setup, Medium widget");
   await waitForTile(page, "Medium widget, Grand Tourer, 24-hour");
   expect(await readAssignment(page, "widget_m")).toMatchObject({
     designId: "gauge-grand-tourer",
@@ -109,7 +111,7 @@ test("Grand Tourer in 24-hour time reaches My Setup and the snapshot", async () 
 
 test("Grand Tourer survives a reload and ticks on the home screen", async () => {
   const page = await openApp({ path: "design/gauge-grand-tourer" });
-  await press(page, "Seconds", "switch");
+  await pressControl(page, "Seconds", "switch");
   await assignDesign(page, "Grand Tourer");
   await page.goto("/surfaces");
   await waitForTile(page, "Medium widget, Grand Tourer, 24-hour, Seconds");
@@ -139,7 +141,7 @@ test("a calendar design shows the date and Calendar off when access is denied", 
     path: "design/calendar-letterpress",
     device: { promptAnswer: "denied" },
   });
-  await press(page, "Show my events", "switch");
+  await pressControl(page, "Show my events", "switch");
   await page.getByText("wasn’t allowed to read your calendar").waitFor();
   expect(await findPreview(page).getAttribute("aria-label")).toMatch(
     /15 July.*Calendar off/,

@@ -1,5 +1,6 @@
-import { press, readDevice } from "../../dev/automation/openPreview";
+import { pressControl, readDevice } from "../../dev/automation/openPreview";
 import { setUpFlows } from "./support/setUpFlows";
+import { waitUntil } from "./support/waitUntil";
 
 const openApp = setUpFlows();
 
@@ -23,22 +24,32 @@ async function countPixels(page, options = {}) {
   }, png);
 }
 
-async function expectRedOnBlack(page, options = {}) {
-  const { red, greenOrBlue } = await countPixels(page, options);
-  expect(greenOrBlue).toBe(0);
-  expect(red).toBeGreaterThan(200);
+/** Every frame must lack green and blue, also those before the content is painted. */
+function expectRedOnBlack(page, options = {}) {
+  return waitUntil("over 200 pixels are red", async () => {
+    const { red, greenOrBlue } = await countPixels(page, options);
+    expect(greenOrBlue).toBe(0);
+    return red > 200;
+  });
+}
+
+function waitUntilColoured(page) {
+  return waitUntil(
+    "over 1000 pixels have green or blue",
+    async () => (await countPixels(page)).greenOrBlue > 1000,
+  );
 }
 
 /** The controls hide by themselves, so a slow machine may have to reveal them again. */
-async function pressControl(page, name, role) {
+async function pressDeskControl(page, name, role) {
   const revealButton = page.getByRole("button", { name: "Show controls" });
   await page.addLocatorHandler(revealButton, () => revealButton.click());
-  await press(page, name, role);
+  await pressControl(page, name, role);
   await page.removeLocatorHandler(revealButton);
 }
 
 async function addWorldTime(page, city) {
-  await press(page, "Add a world time");
+  await pressControl(page, "Add a world time");
   await page.getByRole("searchbox").fill(city);
   await page
     .getByRole("button", { name: new RegExp(`^${city},`) })
@@ -49,23 +60,23 @@ async function addWorldTime(page, city) {
 
 async function openDeskClock() {
   const page = await openApp({ path: "tools" });
-  await press(page, "Open the desk clock");
+  await pressControl(page, "Open the desk clock");
   return page;
 }
 
 test("four world times hide the add button, and red mode leaves only red on black", async () => {
   const page = await openDeskClock();
-  await pressControl(page, "World times");
+  await pressDeskControl(page, "World times");
   for (const city of ["Tokyo", "Mumbai", "Paris", "Sydney"]) {
     await addWorldTime(page, city);
   }
   expect(await page.getByText("Add a world time").count()).toBe(0);
 
-  await press(page, "Back");
+  await pressControl(page, "Back");
   await page.getByLabel(/^Sydney, /).waitFor();
-  expect((await countPixels(page)).greenOrBlue).toBeGreaterThan(1000);
+  await waitUntilColoured(page);
 
-  await pressControl(page, "Red mode", "switch");
+  await pressDeskControl(page, "Red mode", "switch");
   await page.getByRole("button", { name: "Show controls" }).click();
   await expectRedOnBlack(page);
   await expectRedOnBlack(page, {
@@ -75,21 +86,21 @@ test("four world times hide the add button, and red mode leaves only red on blac
 
 test("red mode covers the zone picker, the rename field and dialogs", async () => {
   const page = await openDeskClock();
-  await pressControl(page, "Red mode", "switch");
-  await pressControl(page, "World times");
-  await press(page, "Add a world time");
+  await pressDeskControl(page, "Red mode", "switch");
+  await pressDeskControl(page, "World times");
+  await pressControl(page, "Add a world time");
   await page.getByRole("searchbox").fill("san");
   await page.getByText("Santiago", { exact: true }).waitFor();
   await expectRedOnBlack(page);
 
-  await press(page, "Back");
+  await pressControl(page, "Back");
   await addWorldTime(page, "Tokyo");
-  await press(page, "Rename Tokyo");
+  await pressControl(page, "Rename Tokyo");
   await page.getByRole("textbox", { name: "Name" }).waitFor();
   await expectRedOnBlack(page);
 
-  await press(page, "Cancel");
-  await press(page, "Remove Tokyo");
+  await pressControl(page, "Cancel");
+  await pressControl(page, "Remove Tokyo");
   await page.getByText("Remove Tokyo?").waitFor();
   await expectRedOnBlack(page, { animations: "disabled" });
 });
@@ -100,8 +111,7 @@ test("the clock stays dimmed at night after its controls hide", async () => {
     now: "2027-01-15T23:10:00Z",
   });
   await page.getByRole("button", { name: "Show controls" }).waitFor();
-  const { red, greenOrBlue } = await countPixels(page);
-  expect(red).toBe(0);
-  expect(greenOrBlue).toBeGreaterThan(1000);
+  await waitUntilColoured(page);
+  expect((await countPixels(page)).red).toBe(0);
   expect((await readDevice(page)).brightness).toBe(0.2);
 });

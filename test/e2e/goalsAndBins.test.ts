@@ -1,4 +1,4 @@
-import { pickValue, press } from "../../dev/automation/openPreview";
+import { pickValue, pressControl } from "../../dev/automation/openPreview";
 import { setUpFlows } from "./support/setUpFlows";
 
 const openApp = setUpFlows();
@@ -6,14 +6,14 @@ const openApp = setUpFlows();
 test("a goal needs a title, and counts down from three days", async () => {
   const page = await openApp({ path: "goals" });
   await page.getByText("Add your first countdown").waitFor();
-  await press(page, "Add a countdown");
-  await press(page, "Save");
+  await pressControl(page, "Add a countdown");
+  await pressControl(page, "Save");
   await page.getByText("Enter a title.").waitFor();
 
   await page.getByLabel("Title", { exact: true }).fill("Trip");
   await page.getByRole("button", { name: /^Date/ }).click();
   await pickValue(page, "2027-07-18");
-  await press(page, "Save");
+  await pressControl(page, "Save");
 
   const card = page.getByRole("button", { name: /^Trip/ });
   expect(await card.innerText()).toMatch(/3\sdays\s+0\sh/);
@@ -21,10 +21,10 @@ test("a goal needs a title, and counts down from three days", async () => {
 
 test("a fortnightly bin from last Tuesday previews 2, 4, 6 and 8 weeks later", async () => {
   const page = await openApp({ path: "bins" });
-  await press(page, "Add a bin schedule");
+  await pressControl(page, "Add a bin schedule");
   await page.getByLabel("Label", { exact: true }).fill("Recycling");
-  await press(page, "Tuesday", "radio");
-  await press(page, "More weeks between collections");
+  await pressControl(page, "Tuesday", "radio");
+  await pressControl(page, "More weeks between collections");
   await page.getByRole("button", { name: /^First collection/ }).click();
   await pickValue(page, "2027-07-13");
 

@@ -3,7 +3,7 @@ import { setUpFlows } from "./support/setUpFlows";
 
 const openApp = setUpFlows();
 
-/** Runs the page's timers and animation frames for `durationMs`, then pictures the face. */
+/** Runs the page's timers and animation frames for `durationMs`, then captures the face. */
 async function captureAfter(page, durationMs) {
   await page.clock.runFor(durationMs);
   const clip = await page

@@ -1,17 +1,18 @@
 import {
   advanceTime,
-  press,
+  pressControl,
   readDevice,
   setAppState,
 } from "../../dev/automation/openPreview";
 import { setUpFlows } from "./support/setUpFlows";
+import { waitUntil } from "./support/waitUntil";
 
 const openApp = setUpFlows();
 
 /** Stops Date.now(), so that only `advanceTime` moves the phone's clocks. */
 async function openTool(name, options = {}) {
   const page = await openApp({ path: "tools", ...options });
-  await press(page, name, "radio");
+  await pressControl(page, name, "radio");
   await page.clock.setFixedTime(Date.now());
   return page;
 }
@@ -21,7 +22,7 @@ async function saveLengths(page, lengths) {
   for (const [name, text] of Object.entries(lengths)) {
     await page.getByRole("textbox", { name, exact: true }).fill(text);
   }
-  await press(page, "Save");
+  await pressControl(page, "Save");
 }
 
 test("a backgrounded Pomodoro alerts after a minute and reopens on Break", async () => {
@@ -30,9 +31,13 @@ test("a backgrounded Pomodoro alerts after a minute and reopens on Break", async
     "Focus, in minutes": "1",
     "Break, in minutes": "1",
   });
-  await press(page, "Start");
+  await pressControl(page, "Start");
   await page.getByRole("button", { name: "Pause" }).waitFor();
   await setAppState(page, "background");
+  await waitUntil(
+    "an alert is scheduled",
+    async () => (await readDevice(page)).notifications?.["pomodoro-1-focus"],
+  );
 
   const { notifications, clockOffsetMs } = await readDevice(page);
   const nowMs = (await page.evaluate("Date.now()")) + clockOffsetMs;
@@ -49,17 +54,17 @@ test("a backgrounded Pomodoro alerts after a minute and reopens on Break", async
 
 test("the stopwatch lists a 5-second lap, and Reset clears it", async () => {
   const page = await openTool("Stopwatch");
-  await press(page, "Start");
+  await pressControl(page, "Start");
   await page.getByRole("button", { name: "Stop" }).waitFor();
   await advanceTime(page, 5000);
-  await press(page, "Lap");
-  await press(page, "Stop");
+  await pressControl(page, "Lap");
+  await pressControl(page, "Stop");
   const laps = page.getByLabel(/^Lap \d/);
   expect(await laps.getAttribute("aria-label")).toBe(
     "Lap 1, 00:05.00, total 00:05.00",
   );
 
-  await press(page, "Reset");
+  await pressControl(page, "Reset");
   await page.getByRole("timer", { name: "Stopwatch, 0 s" }).waitFor();
   expect(await laps.count()).toBe(0);
 });
