@@ -31,6 +31,7 @@ module.exports = {
   maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 60_000,
   collectCoverageFrom: ["src/**/*.{ts,tsx}", "!src/core/platform/native/**"],
+  coverageThreshold: { global: { lines: 95, branches: 90 } },
   projects: [
     {
       ...nodeProject,

@@ -18,6 +18,7 @@ import {
   renderApp,
   setAppState,
 } from "../../support/renderApp";
+import { expectLoggedErrors } from "../../support/screenQueries";
 
 // Pixels are checked by the Chromium flow. These tests check what the screen asks the face to draw.
 jest.mock("../../../src/rendering/LiveFace", () => ({
@@ -57,7 +58,6 @@ const listWorldTimes = () =>
 
 afterEach(() => {
   act(() => Dimensions.set({ window: PORTRAIT }));
-  jest.spyOn(console, "error").mockRestore();
 });
 
 describe("display", () => {
@@ -277,7 +277,7 @@ describe("red mode", () => {
   });
 
   test("shows a failed save in a toast without green or blue", async () => {
-    jest.spyOn(console, "error").mockImplementation();
+    expectLoggedErrors();
     await openDeskClock([[updateDeskSettingsAtom, { redMode: true }]]);
     phone.device.update({ isStorageFull: true });
     await pressControl("Brighter");

@@ -10,6 +10,7 @@ import {
   pressControl,
   renderApp,
 } from "../../support/renderApp";
+import { expectLoggedErrors } from "../../support/screenQueries";
 
 async function openGoals(goals = []) {
   const phone = await createPhoneWith(
@@ -29,8 +30,6 @@ const listCardLabels = () =>
   screen
     .getAllByRole("button", { name: /2027/ })
     .map(({ props }) => props.accessibilityLabel);
-
-afterEach(() => jest.spyOn(console, "error").mockRestore());
 
 describe("list", () => {
   test("counts down each minute", async () => {
@@ -158,7 +157,7 @@ describe("editor", () => {
   });
 
   test("keeps the input and says so when the write fails", async () => {
-    jest.spyOn(console, "error").mockImplementation();
+    expectLoggedErrors();
     const phone = await openNewGoal("Trip");
     phone.device.update({ isStorageFull: true });
     await pressControl("Save");

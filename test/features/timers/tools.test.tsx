@@ -19,6 +19,7 @@ import {
   renderApp,
   setAppState,
 } from "../../support/renderApp";
+import { expectLoggedErrors } from "../../support/screenQueries";
 
 let phone;
 let vibrate;
@@ -60,7 +61,6 @@ const listAlertTimes = () =>
 beforeEach(() => {
   vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation().mockClear();
 });
-afterEach(() => jest.spyOn(console, "error").mockRestore());
 
 describe("timer", () => {
   test("starts from the keypad and counts down", async () => {
@@ -196,7 +196,7 @@ describe("timer", () => {
   });
 
   test("stays idle and says so when the start cannot be saved", async () => {
-    jest.spyOn(console, "error").mockImplementation();
+    expectLoggedErrors();
     await openTool("Timer");
     await pressControl("5 min", "radio");
     phone.device.update({ isStorageFull: true });
