@@ -11,6 +11,7 @@ export interface ReleaseBundle {
   sourcePaths: string[];
 }
 
+/** React Native pins the compiler that matches its Hermes, as its own dependency. */
 function getHermesCompilerPath(): string {
   const binaryDirectory =
     process.platform === "darwin" ? "osx-bin" : "linux64-bin";

@@ -3,8 +3,7 @@ import type { FaceInput } from "./FaceInput";
 import { FACE_REGISTRY } from "./faceRegistry";
 import type { Scene, Size, Variant } from "./scene";
 
-export { getSurfaceVariant } from "./getSurfaceVariant";
-
+/** A widget script registers only a few faces, and draws the free default for any other. */
 export function createScene(
   input: FaceInput,
   size: Size,

@@ -26,7 +26,7 @@ export function createHandShape(
 }
 
 /** An anticlockwise circle on the hand's axis, `distance` from the pivot. */
-export function createHolePath(distance: number, radius: number): string {
+function createHolePath(distance: number, radius: number): string {
   return formatPath`M${-radius} ${-distance}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0Z`;
 }
 

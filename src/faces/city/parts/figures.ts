@@ -16,7 +16,7 @@ const CLOTHING_COLOURS = [
 const HEAD_PATH = "M-.8-9.2a.8.85 0 1 1 1.6 0a.8.85 0 1 1-1.6 0";
 
 /** A walking person with their feet at `base`. The coat is long in autumn and winter. */
-export function drawFigure(
+function drawFigure(
   base: Point,
   height: number,
   colour: Colour,

@@ -42,7 +42,7 @@ import type { Colour, Rect, SceneNode } from "../../scene";
 
 export type FaceBin = FaceBinCollection["bins"][number];
 
-export const BIN_SIZE = { width: 64, height: 100 };
+const BIN_SIZE = { width: 64, height: 100 };
 
 const BODY = "M5 17H59L53.5 92Q53.2 96 49 96H15Q10.8 96 10.5 92Z";
 const LID =
