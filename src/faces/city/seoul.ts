@@ -26,7 +26,7 @@ import {
   drawSkyline,
   drawStripes,
 } from "./parts/curtainWalls";
-import { drawTree,FOLIAGE } from "./parts/plants";
+import { drawTree, FOLIAGE } from "./parts/plants";
 import {
   applyHaze,
   createCornerShading,

@@ -1,6 +1,6 @@
 /** Toronto from the islands: the CN Tower and the domed stadium before the bank towers, with a ferry and maples. */
 import type { Season } from "../../core/astronomy/season";
-import { lightenColour,WHITE, withAlpha } from "../primitives/colours";
+import { lightenColour, WHITE, withAlpha } from "../primitives/colours";
 import { createPoint, createRect } from "../primitives/geometry";
 import { createVerticalGradient } from "../primitives/gradients";
 import { drawLightPool } from "../primitives/lighting";
@@ -12,17 +12,17 @@ import {
   translateNodes,
 } from "../primitives/nodes";
 import type { Colour, SceneNode } from "../scene";
-import { drawWindows,LAMPLIGHT } from "./parts/architecture";
+import { drawWindows, LAMPLIGHT } from "./parts/architecture";
 import { drawSailboat } from "./parts/boats";
 import type { BoughGrowth } from "./parts/boughs";
 import { drawBough } from "./parts/boughs";
 import { drawCurtainWall, drawSkyline } from "./parts/curtainWalls";
-import { drawBirds,drawFigures } from "./parts/figures";
+import { drawBirds, drawFigures } from "./parts/figures";
 import { drawMasonryTower, drawTowerRow } from "./parts/highRises";
 import { drawRoundTower } from "./parts/monuments";
 import { drawNationalFlag } from "./parts/nationalFlags";
 import { drawFir } from "./parts/pacificTrees";
-import { drawTree,FOLIAGE, getGrassColour } from "./parts/plants";
+import { drawTree, FOLIAGE, getGrassColour } from "./parts/plants";
 import {
   createCornerShading,
   createRoundShading,

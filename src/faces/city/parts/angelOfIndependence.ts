@@ -1,5 +1,5 @@
 /** The Angel of Independence on its column, 157 units tall with its foot at the origin. */
-import { createPoint, createRect,ORIGIN } from "../../primitives/geometry";
+import { createPoint, createRect, ORIGIN } from "../../primitives/geometry";
 import { drawLightPool } from "../../primitives/lighting";
 import {
   fillCircle,
@@ -10,10 +10,10 @@ import {
   translateNodes,
 } from "../../primitives/nodes";
 import type { SceneNode } from "../../scene";
-import { markEmissive,markFloodlit } from "../scene/grading";
+import { markEmissive, markFloodlit } from "../scene/grading";
 import { createOpeningPath } from "./architecture";
 import { drawStatue } from "./figures";
-import { drawCornices,drawRoundTower, drawSquareTower } from "./monuments";
+import { drawCornices, drawRoundTower, drawSquareTower } from "./monuments";
 import { createCornerShading } from "./shading";
 
 const STONE = "#DCCCB0";

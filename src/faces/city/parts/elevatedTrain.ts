@@ -16,8 +16,8 @@ import {
   formatPath,
 } from "../../primitives/paths";
 import type { Point, SceneNode } from "../../scene";
-import { markEmissive,markFloodlit } from "../scene/grading";
-import { drawLampGlow,drawWindows, LAMPLIGHT } from "./architecture";
+import { markEmissive, markFloodlit } from "../scene/grading";
+import { drawLampGlow, drawWindows, LAMPLIGHT } from "./architecture";
 
 export const RIVER_Y = 160;
 const BRIDGE_RED = "#8A3430";

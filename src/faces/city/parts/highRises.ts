@@ -1,11 +1,11 @@
 /** Stone-clad skyscrapers and rows of office towers. */
-import { lightenColour,withAlpha } from "../../primitives/colours";
+import { lightenColour, withAlpha } from "../../primitives/colours";
 import { createRect } from "../../primitives/geometry";
 import { createVerticalGradient } from "../../primitives/gradients";
-import { clipNodes,fillPath, fillRect } from "../../primitives/nodes";
+import { clipNodes, fillPath, fillRect } from "../../primitives/nodes";
 import { formatPath } from "../../primitives/paths";
 import type { Colour, Rect, SceneNode } from "../../scene";
-import { drawCurtainWall,drawLitFloors, drawStripes } from "./curtainWalls";
+import { drawCurtainWall, drawLitFloors, drawStripes } from "./curtainWalls";
 import { shadeColour } from "./shading";
 
 /** The left edge, top, width and colour of a tower. */

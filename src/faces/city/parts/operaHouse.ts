@@ -13,11 +13,11 @@ import {
   ROUND_STROKE,
   strokePath,
 } from "../../primitives/nodes";
-import { createLinePath,formatPath } from "../../primitives/paths";
+import { createLinePath, formatPath } from "../../primitives/paths";
 import type { Point, SceneNode } from "../../scene";
-import { markEmissive,markFloodlit } from "../scene/grading";
+import { markEmissive, markFloodlit } from "../scene/grading";
 import { LAMPLIGHT } from "./architecture";
-import { createCornerShading,shadeColour } from "./shading";
+import { createCornerShading, shadeColour } from "./shading";
 
 /** A roof shell: the x of its foot, its tip, and the point where its ridge meets the next shell. */
 type Shell = [footX: number, tip: Point, heel: Point];

@@ -12,11 +12,11 @@ import {
   strokePath,
   translateNodes,
 } from "../../primitives/nodes";
-import { createTickPath,formatPath } from "../../primitives/paths";
+import { createTickPath, formatPath } from "../../primitives/paths";
 import { createRandom } from "../../primitives/random";
 import type { Colour, Point, Rect, SceneNode } from "../../scene";
 import type { ArtContext } from "../scene/CityArt";
-import { createCornerShading,SNOW } from "./shading";
+import { createCornerShading, SNOW } from "./shading";
 
 /** A Douglas fir with drooping boughs. */
 export function drawFir(

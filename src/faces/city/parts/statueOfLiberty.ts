@@ -21,7 +21,7 @@ import {
   drawRoundTower,
   drawSquareTower,
 } from "./monuments";
-import { createCornerShading,shadeColour } from "./shading";
+import { createCornerShading, shadeColour } from "./shading";
 
 const VERDIGRIS = "#74C4AA";
 const GRANITE = "#D6C2A2";

@@ -4,7 +4,7 @@ import { strokePath } from "../../primitives/nodes";
 import { formatPath } from "../../primitives/paths";
 import type { Colour, SceneNode } from "../../scene";
 import type { Cord } from "./lanterns";
-import { createCordPath,getCordPoint } from "./lanterns";
+import { createCordPath, getCordPoint } from "./lanterns";
 import { drawStringLights } from "./streetLife";
 
 /** A main cable, with `hangerCount` hangers that drop to `deck` and lights that appear from dusk. */
