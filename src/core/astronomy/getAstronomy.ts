@@ -3,6 +3,7 @@ import { getPosition, getTimes } from "suncalc";
 import type { City } from "../../models/City";
 import { memoizeLatest } from "../cache/memoizeLatest";
 import { DAY_MS, MINUTE_MS } from "../time/constants";
+import { getMinuteOfDay } from "../time/timeOfDay";
 import type { LocalDateTime } from "../time/zonedTime";
 import { getMoonAgeDays } from "./moon";
 import type { Season } from "./season";
@@ -64,7 +65,7 @@ export function getAstronomy(
   local: LocalDateTime,
 ): Astronomy {
   const now = new Date(nowMs);
-  const minutesToNoon = 12 * 60 - (local.hour * 60 + local.minute);
+  const minutesToNoon = 12 * 60 - getMinuteOfDay(local);
   const today = getCivilDayTimes(city, nowMs + minutesToNoon * MINUTE_MS);
   return {
     ...getSunTrack(city, nowMs, today.solarNoon.getTime()),

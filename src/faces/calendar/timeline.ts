@@ -1,5 +1,6 @@
 /** Timeline: the day as a steel rail under a strip of sky, with enamel sleeves for events and a rider for now. */
 import { isMonthFirstLocale } from "../../core/time/localeConventions";
+import { getFractionOfDay } from "../../core/time/timeOfDay";
 import type { Page, PageRegions } from "../composition/page";
 import { splitAboveFooter } from "../composition/page";
 import {
@@ -31,7 +32,6 @@ import {
   drawRail,
   drawRider,
   drawSleeves,
-  getDayFraction,
   getRailFrame,
   getSleeveSpan,
   SLEEVE_COLOURS,
@@ -118,7 +118,7 @@ function createLiveLayers(page: CalendarPage, input: FaceInput): Layer[] {
     ? ["06", "12", "18"]
     : ["6 AM", "NOON", "6 PM"];
   const rider = createRect(
-    rail.x + rail.width * getDayFraction(input.localDateTime) - 5,
+    rail.x + rail.width * getFractionOfDay(input.localDateTime) - 5,
     sky.y - 2,
     10,
     getCenter(rail).y - sky.y + 2,

@@ -1,5 +1,6 @@
 /** Drum: a ribbon speedometer in a turquoise dashboard. The ribbon crosses its window once a day, changing colour. */
 import { toHour12 } from "../../core/time/formatting";
+import { getFractionOfDay } from "../../core/time/timeOfDay";
 import { createCaptionRow } from "../composition/captionLayers";
 import type { ClockContext, CompositionPart } from "../composition/clockFace";
 import { defineClockFace } from "../composition/clockFace";
@@ -33,7 +34,7 @@ import {
 } from "./parts/drumArt";
 import { composeStripLock } from "./parts/lockLayouts";
 import { createLinearTickPath, drawKnob } from "./parts/panel";
-import { getFractionOfDay, listScaleLabels } from "./parts/readings";
+import { listScaleLabels } from "./parts/readings";
 
 const FONT = "Jost-Bold";
 const INK = "#12302F";

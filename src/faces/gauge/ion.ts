@@ -1,4 +1,5 @@
 /** Ion: a pearl-white charger whose ring of cells fills as the day passes. */
+import { getFractionOfDay } from "../../core/time/timeOfDay";
 import {
   createCaption,
   createDateCaption,
@@ -44,7 +45,7 @@ import {
 } from "./parts/ionArt";
 import { composeDialLock, LOCK_DIM_COLOUR } from "./parts/lockLayouts";
 import { getFilledRect } from "./parts/panel";
-import { formatPercentage, getFractionOfDay } from "./parts/readings";
+import { formatPercentage } from "./parts/readings";
 
 const CHARGE_COLOUR = "#38E8FF";
 const INK = "#1B2A3A";

@@ -1,8 +1,7 @@
 /** A steel rail of 24 hours, with sleeves for events and a rider for now. */
 import type { CalendarDate } from "../../../core/time/calendarDate";
 import { countDaysBetween } from "../../../core/time/calendarDate";
-import { MINUTES_PER_DAY } from "../../../core/time/constants";
-import type { TimeOfDay } from "../../../core/time/zonedTime";
+import { getFractionOfDay } from "../../../core/time/timeOfDay";
 import type { FaceEvent } from "../../FaceInput";
 import { darkenColour, lightenColour, WHITE } from "../../primitives/colours";
 import {
@@ -31,10 +30,6 @@ import type { Rect, SceneNode } from "../../scene";
 const TICK_COLOUR = "#14263B";
 const RIDER_COLOUR = "#C92F22";
 export const SLEEVE_COLOURS = ["#0B6E74", "#9A4A00", "#6B3FA8"];
-
-export function getDayFraction({ hour, minute }: TimeOfDay): number {
-  return (hour * 60 + minute) / MINUTES_PER_DAY;
-}
 
 export function getRailFrame(sky: Rect): Rect {
   return createRect(sky.x, getBottom(sky) + 5, sky.width, 7);
@@ -69,7 +64,7 @@ export function getSleeveSpan(event: FaceEvent, today: CalendarDate): number[] {
     return [];
   }
   return [event.start, event.end].map((time) =>
-    clamp(countDaysBetween(today, time) + getDayFraction(time), 0, 1),
+    clamp(countDaysBetween(today, time) + getFractionOfDay(time), 0, 1),
   );
 }
 

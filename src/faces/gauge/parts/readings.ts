@@ -1,14 +1,9 @@
 /** The values that the instruments show for a time of day. */
-import { MINUTES_PER_DAY } from "../../../core/time/constants";
 import { getTimeParts, toHour12 } from "../../../core/time/formatting";
+import { getFractionOfDay } from "../../../core/time/timeOfDay";
 import type { TimeOfDay } from "../../../core/time/zonedTime";
 import type { FaceInput } from "../../FaceInput";
 import { createRange } from "../../primitives/geometry";
-
-/** Returns 0 at midnight and 0.5 at noon. */
-export function getFractionOfDay({ hour, minute }: TimeOfDay): number {
-  return (hour * 60 + minute) / MINUTES_PER_DAY;
-}
 
 export function getRemainingFractionOfDay(time: TimeOfDay): number {
   return 1 - getFractionOfDay(time);

@@ -11,6 +11,7 @@ import { Chip } from "../../../components/Chip";
 import { getSeason, SEASONS } from "../../../core/astronomy/season";
 import { MINUTES_PER_DAY } from "../../../core/time/constants";
 import { formatTime } from "../../../core/time/formatting";
+import { getMinuteOfDay } from "../../../core/time/timeOfDay";
 import { toLocalDateTime } from "../../../core/time/zonedTime";
 import type { City } from "../../../models/City";
 import type { CityPreview } from "../services/cityPreviewTime";
@@ -64,7 +65,7 @@ export function CityPreviewControls({
         minimumValue={0}
         maximumValue={MINUTES_PER_DAY - STEP_MINUTES}
         step={STEP_MINUTES}
-        value={local.hour * 60 + local.minute}
+        value={getMinuteOfDay(local)}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outlineVariant}
         thumbTintColor={colors.primary}

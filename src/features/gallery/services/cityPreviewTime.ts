@@ -1,6 +1,7 @@
 import type { Season } from "../../../core/astronomy/season";
 import { getSeason } from "../../../core/astronomy/season";
 import { addMonths } from "../../../core/time/calendarDate";
+import { getMinuteOfDay } from "../../../core/time/timeOfDay";
 import { toInstantMs, toLocalDateTime } from "../../../core/time/zonedTime";
 import type { City } from "../../../models/City";
 
@@ -25,7 +26,7 @@ export function getCityPreviewMs(
   const date = SEASON_MONTH_OFFSETS.map((offset) =>
     addMonths(local, offset),
   ).find(({ month }) => getSeason(month, city.hemisphere) === season);
-  const minutes = minuteOfDay ?? local.hour * 60 + local.minute;
+  const minutes = minuteOfDay ?? getMinuteOfDay(local);
   return toInstantMs(
     { ...local, ...date, hour: Math.floor(minutes / 60), minute: minutes % 60 },
     city.tz,
