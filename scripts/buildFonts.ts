@@ -60,7 +60,7 @@ const SUBSET_TEXT = [
   "ȘșȚț–—‘’“”•…′″€™−№←↑→↓",
 ].join("");
 
-function capitalise(word: string): string {
+function capitaliseWord(word: string): string {
   return word[0].toUpperCase() + word.slice(1);
 }
 
@@ -87,7 +87,9 @@ async function readGoogleFonts(): Promise<Buffer[]> {
     const filePrefix = family
       .split("-")
       .map((word) =>
-        ["eb", "ibm"].includes(word) ? word.toUpperCase() : capitalise(word),
+        ["eb", "ibm"].includes(word)
+          ? word.toUpperCase()
+          : capitaliseWord(word),
       )
       .join("");
     copyFileSync(

@@ -2,6 +2,7 @@
 import { rawTimeZones } from "@vvo/tzdb";
 
 import { CITIES } from "../src/models/City";
+import { runScript } from "./lib/runScript";
 import { writeFormattedFile } from "./lib/writeFormattedFile";
 
 type RawTimeZone = (typeof rawTimeZones)[number];
@@ -116,7 +117,7 @@ function listKeywords(zone: RawTimeZone): string[] {
   ];
 }
 
-async function main(): Promise<void> {
+async function buildTimeZones(): Promise<void> {
   const zones = rawTimeZones
     .filter((zone) => zone.countryName)
     .map((zone) => ({
@@ -140,4 +141,4 @@ async function main(): Promise<void> {
   );
 }
 
-main();
+runScript(buildTimeZones);

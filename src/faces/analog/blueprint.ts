@@ -24,7 +24,7 @@ import type { TextStyle } from "../primitives/text";
 import { drawLabel, drawText } from "../primitives/text";
 import type { Colour, Layer, Point, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { createPaintedFinish, placeHands } from "./parts/dialHands";
+import { createPaintedFinish, positionHands } from "./parts/dialHands";
 import {
   drawCaption,
   drawNumerals,
@@ -33,7 +33,7 @@ import {
 } from "./parts/dialMarks";
 import { drawRing, moveNodes } from "./parts/dialShapes";
 import type { DialDate, Orientation } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { createDimensionLayers } from "./parts/dimensionArcs";
 import { createWheelPath } from "./parts/gears";
 import { drawMottling } from "./parts/grounds";
@@ -203,7 +203,7 @@ export const blueprintFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 28 }, hasWindow: true },
   listHands: ({ localDateTime }) => {
-    const [hour, minute] = placeHands(
+    const [hour, minute] = positionHands(
       localDateTime,
       createSyringeShape(64, 5),
       createSyringeShape(88, 3.6),
@@ -221,7 +221,7 @@ export const blueprintFace = defineAnalogFace({
   drawBackground: (view) => [
     ...drawSheet(view.bounds),
     ...drawElevation(),
-    ...placeCompanion(view, () => [
+    ...positionCompanion(view, () => [
       ...drawSection(),
       ...drawTitleBlock(view.date),
     ]),

@@ -16,7 +16,7 @@ import {
 } from "../primitives/nodes";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { BLACK_STEEL, placeHands } from "./parts/dialHands";
+import { BLACK_STEEL, positionHands } from "./parts/dialHands";
 import { drawDots, drawNumerals, HOUR_LABELS } from "./parts/dialMarks";
 import {
   createDomeGradient,
@@ -211,7 +211,7 @@ export const carriageFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 20 } },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createTrefoilShape(42, 6),
       createTrefoilShape(61, 4.4),

@@ -20,7 +20,7 @@ import {
 } from "../primitives/paths";
 import type { Colour, Paint, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import { drawCaption, drawDots, drawTicks } from "./parts/dialMarks";
 import {
   createDiscPath,
@@ -35,7 +35,7 @@ import {
   turnNodes,
 } from "./parts/dialShapes";
 import type { DialDate } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { createLeafPath } from "./parts/furniture";
 import { drawGrain, listGridCells } from "./parts/grounds";
 import { createCathedralShape, createSwordShape } from "./parts/handShapes";
@@ -232,7 +232,7 @@ export const cloisonneFace = defineAnalogFace({
     handLength: 92,
   },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createCathedralShape(62, 8.5),
       createSwordShape(92, 4.8),
@@ -246,7 +246,7 @@ export const cloisonneFace = defineAnalogFace({
     ),
   drawBackground: (view) => [
     ...drawCloudGround(view.bounds),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => [...drawBranch(), drawCartouche(view.date)],
       230,

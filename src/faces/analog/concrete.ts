@@ -29,7 +29,7 @@ import { createRandom } from "../primitives/random";
 import { drawSpeckles, drawWoodGrain } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { createPaintedFinish, placeHands } from "./parts/dialHands";
+import { createPaintedFinish, positionHands } from "./parts/dialHands";
 import { drawCaption } from "./parts/dialMarks";
 import {
   createDiscPath,
@@ -40,7 +40,7 @@ import {
   moveNodes,
 } from "./parts/dialShapes";
 import type { DialDate } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawMottling, getBand, listGridCells } from "./parts/grounds";
 import { createBatonShape } from "./parts/handShapes";
 import { LOCK_FAINT } from "./parts/lockLayout";
@@ -193,7 +193,7 @@ export const concreteFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 33 } },
   listHands: ({ localDateTime }) => {
-    const [hour, minute] = placeHands(
+    const [hour, minute] = positionHands(
       localDateTime,
       createBatonShape(58, 5.4),
       createBatonShape(90, 3.8),
@@ -213,7 +213,7 @@ export const concreteFace = defineAnalogFace({
       [-94, 94, 322].map((y) => drawTieHole(x, y)),
     ),
     drawSunlight(view.bounds),
-    ...placeCompanion(view, () => drawCastDate(view.date)),
+    ...positionCompanion(view, () => drawCastDate(view.date)),
     ...drawCastDisc(),
   ],
   drawLockDial: () => [

@@ -17,7 +17,7 @@ import {
 import { createRectPath } from "../primitives/paths";
 import type { Colour, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import { drawCaption, drawNumerals, HOUR_LABELS } from "./parts/dialMarks";
 import {
   createDomeGradient,
@@ -227,7 +227,7 @@ export const delftFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 32 } },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createTrefoilShape(50, 7.4),
       createLeafShape(76, 3.8),

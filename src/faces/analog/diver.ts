@@ -17,7 +17,7 @@ import { drawLabel } from "../primitives/text";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands, POLISHED_STEEL } from "./parts/dialHands";
+import { POLISHED_STEEL, positionHands } from "./parts/dialHands";
 import { drawCaption, drawRadialNumerals, drawTicks } from "./parts/dialMarks";
 import {
   createDiscPath,
@@ -211,7 +211,7 @@ export const diverFace = defineAnalogFace({
     handLength: 74,
   },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createArrowShape(50, 10),
       createSwordShape(74, 5.6),

@@ -13,7 +13,7 @@ import { formatPath } from "../primitives/paths";
 import type { Colour, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import type { DialHand, HandFinish } from "./parts/dialHands";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import { drawCaption, drawDots } from "./parts/dialMarks";
 import {
   createDiscPath,
@@ -24,7 +24,7 @@ import {
   repeatAround,
 } from "./parts/dialShapes";
 import type { DialDate } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawWeave } from "./parts/grounds";
 import { drawGingham, drawHoop, drawSpool } from "./parts/haberdashery";
 import type { HandShape } from "./parts/handShapes";
@@ -135,7 +135,7 @@ export const embroideryFace = defineAnalogFace({
       edge: "#2A3038",
       hubRadius: 8,
     };
-    const [hour, minute] = placeHands(
+    const [hour, minute] = positionHands(
       localDateTime,
       createSewingNeedleShape(56, 3),
       createSewingNeedleShape(86, 2.4),
@@ -145,7 +145,7 @@ export const embroideryFace = defineAnalogFace({
   },
   drawBackground: (view) => [
     ...drawGingham(view.bounds),
-    ...placeCompanion(view, () => drawSampler(view.date), 230, 218),
+    ...positionCompanion(view, () => drawSampler(view.date), 230, 218),
     ...drawHoop(104, -42),
     ...drawWreath(),
     ...drawThread(createDiscPath(92), "#C9A35A", 1.5, [0.01, 9.62]),

@@ -26,7 +26,7 @@ import { createRectPath, formatPath } from "../primitives/paths";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import {
   drawEngraving,
   drawNumerals,
@@ -44,7 +44,7 @@ import {
   repeatAround,
   turnNodes,
 } from "./parts/dialShapes";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawWeave, getBand } from "./parts/grounds";
 import { createCathedralShape, createSyringeShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
@@ -209,7 +209,7 @@ export const fieldFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 24 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createCathedralShape(58, 8),
       createSyringeShape(84, 4),
@@ -224,7 +224,7 @@ export const fieldFace = defineAnalogFace({
   drawBackground: (view) => [
     ...drawCanvas(view.bounds, 80),
     ...drawWebbing(400),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => [
         drawTag([

@@ -8,7 +8,7 @@ import { createTurnedGradient } from "../primitives/metals";
 import { fillPath, fillRect, strokePath } from "../primitives/nodes";
 import type { Colour, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { BLUED_STEEL, placeHands } from "./parts/dialHands";
+import { BLUED_STEEL, positionHands } from "./parts/dialHands";
 import {
   createDotRingPath,
   drawCaption,
@@ -174,7 +174,7 @@ export const guillocheFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 36 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createBreguetShape(60, 7.4),
       createBreguetShape(87, 6),

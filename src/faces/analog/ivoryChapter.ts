@@ -6,7 +6,7 @@ import { createTurnedGradient } from "../primitives/metals";
 import { fillRect, strokePath, translateNodes } from "../primitives/nodes";
 import type { Colour, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { BLUED_STEEL, placeHands } from "./parts/dialHands";
+import { BLUED_STEEL, positionHands } from "./parts/dialHands";
 import {
   createDotRingPath,
   drawCaption,
@@ -32,7 +32,7 @@ import {
   turnNodes,
 } from "./parts/dialShapes";
 import type { DialDate, DialView } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawGrain } from "./parts/grounds";
 import { createLeafShape, createSpadeShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
@@ -171,7 +171,7 @@ function drawBackground(view: DialView): SceneNode[] {
   return [
     ...drawLeather(view.bounds),
     turnNodes(fittingDegrees, drawPendant()),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => drawLid(drawDedication(view.date)),
       -210,
@@ -229,7 +229,7 @@ export const ivoryChapterFace = defineAnalogFace({
     subdialCenter: SECONDS_CENTER,
   },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createSpadeShape(58, 6.4),
       createLeafShape(85, 3.6),

@@ -27,7 +27,7 @@ import { createArcPath, createRectPath } from "../primitives/paths";
 import { drawSpeckles } from "../primitives/textures";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import { drawCaption, drawDots } from "./parts/dialMarks";
 import {
   createDiscPath,
@@ -39,7 +39,7 @@ import {
   repeatAround,
 } from "./parts/dialShapes";
 import type { DialDate, DialView } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { createLeafPath } from "./parts/furniture";
 import { getBand } from "./parts/grounds";
 import { createDauphineShape } from "./parts/handShapes";
@@ -193,7 +193,7 @@ function drawBackground(view: DialView): SceneNode[] {
   const { bounds, orientation } = view;
   return [
     ...drawGround(bounds),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => [
         drawMist(-110, 28, 110),
@@ -235,7 +235,7 @@ export const lacquerFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 42 } },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createDauphineShape(56, 6.4),
       createDauphineShape(84, 5),

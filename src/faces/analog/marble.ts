@@ -24,7 +24,7 @@ import { createRectPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import type { Colour, SceneNode, Size } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands, POLISHED_GOLD } from "./parts/dialHands";
+import { POLISHED_GOLD, positionHands } from "./parts/dialHands";
 import { drawTicks } from "./parts/dialMarks";
 import {
   createDiscPath,
@@ -37,7 +37,7 @@ import {
   moveNodes,
 } from "./parts/dialShapes";
 import type { DialView } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawMottling } from "./parts/grounds";
 import { createTaperShape } from "./parts/handShapes";
 import { drawFlutedWall, drawGreenStone, drawVeins } from "./parts/veinedStone";
@@ -157,7 +157,7 @@ export const marbleFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 50 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createTaperShape(60, 4, 16),
       createTaperShape(90, 3, 20),
@@ -165,7 +165,7 @@ export const marbleFace = defineAnalogFace({
     ),
   drawBackground: (view) => [
     ...drawFlutedWall(view.bounds),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => [moveNodes(0, 78, drawStillLife(view))],
       234,

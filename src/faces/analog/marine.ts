@@ -25,7 +25,7 @@ import {
   drawMahoganyBox,
 } from "./parts/chronometerBox";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import {
   drawCaption,
   drawRadialNumerals,
@@ -46,7 +46,7 @@ import {
   turnNodes,
 } from "./parts/dialShapes";
 import type { DialDate, DialView } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawTimber } from "./parts/grounds";
 import { createSpadeShape } from "./parts/handShapes";
 import { LOCK_FAINT, LOCK_MEDIUM } from "./parts/lockLayout";
@@ -185,7 +185,7 @@ function drawBackground(view: DialView): SceneNode[] {
   );
   return [
     drawTimber(view.bounds, "#2C2018", "#120C08"),
-    ...placeCompanion(view, () => drawLid(view.date), 226, 226),
+    ...positionCompanion(view, () => drawLid(view.date), 226, 226),
     ...drawMahoganyBox("#173B2C"),
     ...(view.orientation === "square"
       ? []
@@ -221,7 +221,7 @@ export const marineFace = defineAnalogFace({
     subdialCenter: SECONDS_CENTER,
   },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createSpadeShape(50, 6.4),
       createSpadeShape(73, 3.2),

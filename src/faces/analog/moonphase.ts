@@ -25,7 +25,7 @@ import type { Stage } from "../primitives/stage";
 import { drawCurvedText } from "../primitives/text";
 import type { Layer, Paint, Point, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands, POLISHED_GOLD } from "./parts/dialHands";
+import { POLISHED_GOLD, positionHands } from "./parts/dialHands";
 import { drawDots, drawTicks } from "./parts/dialMarks";
 import {
   createDiscPath,
@@ -39,7 +39,7 @@ import {
   turnNodes,
 } from "./parts/dialShapes";
 import type { Orientation } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { createSparklePath, drawMottling, drawStars } from "./parts/grounds";
 import { createLeafShape } from "./parts/handShapes";
 import { LOCK_FAINT } from "./parts/lockLayout";
@@ -209,7 +209,7 @@ export const moonphaseFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: -59 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createLeafShape(60, 6.4),
       createLeafShape(90, 4.8),
@@ -219,7 +219,7 @@ export const moonphaseFace = defineAnalogFace({
     drawLitGround(view.bounds, "#141B45", "#03040F"),
     ...drawStars(view.bounds, "#9FB0E8", 300),
     ...drawDial(),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       drawLunation,
       LUNATION_CENTERS.wide.x,

@@ -28,7 +28,7 @@ import { createArcPath, createRectPath } from "../primitives/paths";
 import { drawText } from "../primitives/text";
 import type { Colour, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { createPaintedFinish, placeHands } from "./parts/dialHands";
+import { createPaintedFinish, positionHands } from "./parts/dialHands";
 import {
   drawCaption,
   drawDots,
@@ -43,7 +43,7 @@ import {
   moveNodes,
   turnNodes,
 } from "./parts/dialShapes";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { createChequerPath, createSparklePath, getBand } from "./parts/grounds";
 import { createDauphineShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
@@ -171,7 +171,7 @@ export const neonDinerFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 23 } },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createDauphineShape(48, 6.6),
       createDauphineShape(70, 5),
@@ -179,7 +179,7 @@ export const neonDinerFace = defineAnalogFace({
     ),
   drawBackground: (view) => [
     ...drawWall(view.bounds, view.orientation === "tall" ? 299 : 78),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => drawSign(view.date.weekdayName, view.date.dayAndMonthName),
       234,

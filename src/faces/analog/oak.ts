@@ -29,7 +29,7 @@ import { createRandom } from "../primitives/random";
 import type { TextStyle } from "../primitives/text";
 import type { Colour, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import {
   drawCaption,
   drawDots,
@@ -45,7 +45,7 @@ import {
   getDialPoint,
   moveNodes,
 } from "./parts/dialShapes";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { listGridCells } from "./parts/grounds";
 import { createLeafShape } from "./parts/handShapes";
 import { LOCK_FAINT } from "./parts/lockLayout";
@@ -217,13 +217,18 @@ export const oakFace = defineAnalogFace({
     handLength: 84,
   },
   listHands: ({ localDateTime }) =>
-    placeHands(localDateTime, createLeafShape(54, 7), createLeafShape(82, 5), {
-      facets: ["#35523A", "#14241A"],
-      pin: "#D9A066",
-    }),
+    positionHands(
+      localDateTime,
+      createLeafShape(54, 7),
+      createLeafShape(82, 5),
+      {
+        facets: ["#35523A", "#14241A"],
+        pin: "#D9A066",
+      },
+    ),
   drawBackground: (view) => [
     ...drawWoodpile(view.bounds, 0.42),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => [
         drawBrandedLog(-58, -52, 43, view.date.weekdayCode, 24),

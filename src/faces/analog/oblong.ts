@@ -35,7 +35,7 @@ import { createRandom } from "../primitives/random";
 import { drawText } from "../primitives/text";
 import type { Colour, Point, Rect, SceneNode, Size } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { BLUED_STEEL, placeHands } from "./parts/dialHands";
+import { BLUED_STEEL, positionHands } from "./parts/dialHands";
 import { drawCaption, drawTicks, HOUR_LABELS } from "./parts/dialMarks";
 import {
   drawAperture,
@@ -232,7 +232,7 @@ export const oblongFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 29 } },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createSwordShape(47, 5.6),
       createSwordShape(70, 4.2),

@@ -1,5 +1,6 @@
 /** Panda: a racing watch with three dark registers for weekday, date and 24 hours, on a striped bonnet. */
 import { getWeekday } from "../../core/time/calendarDate";
+import { getFractionOfDay } from "../../core/time/timeOfDay";
 import type { FaceInput } from "../FaceInput";
 import { WHITE, withAlpha } from "../primitives/colours";
 import {
@@ -15,7 +16,7 @@ import { drawCurvedText, drawDialLabels } from "../primitives/text";
 import type { Point, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
 import type { DialHand } from "./parts/dialHands";
-import { createPaintedFinish, placeHands } from "./parts/dialHands";
+import { createPaintedFinish, positionHands } from "./parts/dialHands";
 import { drawCaption, drawSnailing, drawTicks } from "./parts/dialMarks";
 import {
   createDomeGradient,
@@ -185,7 +186,7 @@ function drawBackground(view: DialView): SceneNode[] {
 }
 
 function listHands({ localDateTime, surface }: FaceInput): DialHand[] {
-  const placePointer = (
+  const positionPointer = (
     name: string,
     pivot: Point,
     turns: number,
@@ -198,21 +199,17 @@ function listHands({ localDateTime, surface }: FaceInput): DialHand[] {
     elevation: 0,
   });
   const pointers = [
-    placePointer(
+    positionPointer(
       "weekday",
       WEEKDAY_CENTER,
       (getWeekday(localDateTime) - 1) / 7,
     ),
-    placePointer("date", DATE_CENTER, localDateTime.day / 31),
-    placePointer(
-      "day",
-      DAY_CENTER,
-      (localDateTime.hour + localDateTime.minute / 60) / 24,
-    ),
+    positionPointer("date", DATE_CENTER, localDateTime.day / 31),
+    positionPointer("day", DAY_CENTER, getFractionOfDay(localDateTime)),
   ];
   return [
     ...(surface === "lock" ? [] : pointers),
-    ...placeHands(
+    ...positionHands(
       localDateTime,
       createBatonShape(55, 4.8),
       createBatonShape(80, 3.6),

@@ -15,7 +15,7 @@ import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
 import { createRectPath } from "../primitives/paths";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import {
   drawCaption,
   drawNumerals,
@@ -209,7 +209,7 @@ export const pilotFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 23 } },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createSwordShape(48, 8),
       createSwordShape(88, 6.4),

@@ -23,7 +23,7 @@ import {
 import { createRectPath, formatPath } from "../primitives/paths";
 import type { Colour, Point, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { BLACK_STEEL, placeHands } from "./parts/dialHands";
+import { BLACK_STEEL, positionHands } from "./parts/dialHands";
 import {
   drawCaption,
   drawDots,
@@ -43,7 +43,7 @@ import {
   repeatAround,
 } from "./parts/dialShapes";
 import type { DialView } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { createArrowShape, createTaperShape } from "./parts/handShapes";
 import { createCylinderGradient, GOLD } from "./parts/watchCase";
 
@@ -204,7 +204,7 @@ function drawBackground(view: DialView): SceneNode[] {
     ...(view.orientation === "tall"
       ? drawIronwork("M-64 60V150M64 60V150", 2.6)
       : []),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () =>
         drawEnamelSign(
@@ -232,7 +232,7 @@ export const platformFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 36 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createArrowShape(56, 9),
       createTaperShape(84, 4.6, 24),

@@ -48,7 +48,7 @@ import {
   moveNodes,
   repeatAround,
 } from "./parts/dialShapes";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawGrain, drawTimber } from "./parts/grounds";
 import { createTaperShape } from "./parts/handShapes";
 import { LOCK_FAINT, LOCK_MEDIUM } from "./parts/lockLayout";
@@ -231,7 +231,7 @@ export const regulatorFace = defineAnalogFace({
     translateNodes(SECONDS_CENTER, drawSecondsDial(25, "#EFEFEB", INK, view)),
     drawHourDial(),
     ...(view.isLarge ? drawSignature() : []),
-    ...placeCompanion(view, () => drawTrunk(view.date)),
+    ...positionCompanion(view, () => drawTrunk(view.date)),
   ],
   createIndicators: createHourMarker,
   drawLockDial: () => [

@@ -14,7 +14,7 @@ import { clipNodes, fillPath, fillRect, strokePath } from "../primitives/nodes";
 import type { SceneNode } from "../scene";
 import { drawBlackboard, drawClassroomWall } from "./parts/classroom";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { BLACK_STEEL, placeHands } from "./parts/dialHands";
+import { BLACK_STEEL, positionHands } from "./parts/dialHands";
 import {
   drawCaption,
   drawNumerals,
@@ -35,7 +35,7 @@ import {
   turnNodes,
 } from "./parts/dialShapes";
 import type { DialView } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawGrain, drawMottling, drawTimber } from "./parts/grounds";
 import { createSpadeShape, createSwordShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
@@ -131,7 +131,7 @@ function drawBackground(view: DialView): SceneNode[] {
   const lines = [view.date.weekdayName, view.date.dayAndMonthName];
   return [
     ...drawClassroomWall(view.bounds, isTall ? 180 : 62),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () =>
         drawBlackboard(
@@ -161,7 +161,7 @@ export const schoolhouseFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 31 } },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createSpadeShape(50, 7),
       createSwordShape(74, 3.6),

@@ -26,7 +26,7 @@ import { drawCurvedText } from "../primitives/text";
 import { drawBrushMarks } from "../primitives/textures";
 import type { Colour, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { BLUED_STEEL, placeHands } from "./parts/dialHands";
+import { BLUED_STEEL, positionHands } from "./parts/dialHands";
 import {
   drawCaption,
   drawNumerals,
@@ -50,7 +50,7 @@ import {
   turnNodes,
 } from "./parts/dialShapes";
 import type { DialDate } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawGrain } from "./parts/grounds";
 import { createSyringeShape } from "./parts/handShapes";
 import { LOCK_MEDIUM } from "./parts/lockLayout";
@@ -214,7 +214,7 @@ export const sectorFace = defineAnalogFace({
   },
   largeDate: { center: { x: 0, y: 31 }, hasWindow: true },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createSyringeShape(58, 4),
       createSyringeShape(87, 3),
@@ -231,7 +231,7 @@ export const sectorFace = defineAnalogFace({
       ),
     ),
     ...drawTimeDial(),
-    ...placeCompanion(view, () => drawCalendarDial(view.date), 224, 212),
+    ...positionCompanion(view, () => drawCalendarDial(view.date), 224, 212),
   ],
   drawLockDial: () => [
     drawRing(98, WHITE, 3),

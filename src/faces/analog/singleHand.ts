@@ -46,7 +46,7 @@ import {
   moveNodes,
 } from "./parts/dialShapes";
 import type { DialDate, Orientation } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawFalloff, drawTimber } from "./parts/grounds";
 import type { HandShape } from "./parts/handShapes";
 import { createHandShape } from "./parts/handShapes";
@@ -221,7 +221,7 @@ export const singleHandFace = defineAnalogFace({
     ...(view.isLarge || view.hasSecondHand
       ? [moveNodes(0, 30, drawSecondsDial(19, "#FFF3CC", INK, view))]
       : []),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => drawRule(view.date),
       RULE_CENTERS.wide.x,

@@ -14,7 +14,7 @@ import { createTurnedGradient, drawScrew, METALS } from "../primitives/metals";
 import { fillPath, fillPathWithHoles, fillRect } from "../primitives/nodes";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import { drawCaption, drawTicks } from "./parts/dialMarks";
 import {
   createDomeGradient,
@@ -27,7 +27,7 @@ import {
   turnNodes,
 } from "./parts/dialShapes";
 import type { DialDate } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { DARK_BRASS, drawBalance, drawBarrel } from "./parts/escapement";
 import {
   createWheelPath,
@@ -206,7 +206,7 @@ export const skeletonFace = defineAnalogFace({
     handLength: 94,
   },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createSwordShape(60, 7),
       createSwordShape(92, 5.4),
@@ -221,7 +221,7 @@ export const skeletonFace = defineAnalogFace({
     ),
   drawBackground: (view) => [
     ...drawPerlage(view.bounds),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => [
         turnNodes(view.orientation === "tall" ? 90 : 0, drawTrain()),

@@ -7,7 +7,7 @@ import { clipNodes, fillPath, strokePath } from "../primitives/nodes";
 import type { Stage } from "../primitives/stage";
 import type { Colour, Layer, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import { drawCaption, drawTicks } from "./parts/dialMarks";
 import {
   createDiscPath,
@@ -185,7 +185,7 @@ export const stainedGlassFace = defineAnalogFace({
     handLength: 96,
   },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createDauphineShape(60, 7.4),
       createDauphineShape(96, 5),

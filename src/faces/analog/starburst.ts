@@ -35,7 +35,7 @@ import {
 } from "../primitives/paths";
 import type { Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import { createDotRingPath, drawCaption, drawDots } from "./parts/dialMarks";
 import {
   createDomeGradient,
@@ -48,7 +48,7 @@ import {
   repeatAround,
 } from "./parts/dialShapes";
 import type { DialDate } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { createLeafPath, drawVessel } from "./parts/furniture";
 import { drawTimber, drawWeave } from "./parts/grounds";
 import { createArrowShape, createTaperShape } from "./parts/handShapes";
@@ -212,7 +212,7 @@ export const starburstFace = defineAnalogFace({
     handLength: 90,
   },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createArrowShape(60, 11),
       createTaperShape(92, 4.6, 22),
@@ -225,7 +225,7 @@ export const starburstFace = defineAnalogFace({
     ),
   drawBackground: (view) => [
     ...drawWall(view.bounds),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => [moveNodes(0, 56, drawSideboard(view.date))],
       234,

@@ -45,7 +45,7 @@ import {
   repeatAround,
 } from "./parts/dialShapes";
 import type { DialDate, DialView } from "./parts/dialView";
-import { placeCompanion } from "./parts/dialView";
+import { positionCompanion } from "./parts/dialView";
 import { drawGardenStone, drawIvy, drawPatina } from "./parts/garden";
 import { drawGrain, drawMottling } from "./parts/grounds";
 import { createHandShape } from "./parts/handShapes";
@@ -191,7 +191,7 @@ function drawBackground(view: DialView): SceneNode[] {
   const { bounds, date } = view;
   return [
     ...drawGardenStone(bounds),
-    ...placeCompanion(
+    ...positionCompanion(
       view,
       () => [
         ...drawMotto(["I count only", "the sunny hours", date.dayAndMonthCode]),

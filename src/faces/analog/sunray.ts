@@ -34,7 +34,7 @@ import { createRandom } from "../primitives/random";
 import { drawLabel } from "../primitives/text";
 import type { Point, Rect, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands, POLISHED_STEEL } from "./parts/dialHands";
+import { POLISHED_STEEL, positionHands } from "./parts/dialHands";
 import { drawCaption, drawTicks } from "./parts/dialMarks";
 import {
   drawAperture,
@@ -239,7 +239,7 @@ export const sunrayFace = defineAnalogFace({
     handLength: 98,
   },
   listHands: ({ localDateTime }) =>
-    placeHands(
+    positionHands(
       localDateTime,
       createDauphineShape(64, 7.6),
       createDauphineShape(96, 6.4),

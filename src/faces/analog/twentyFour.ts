@@ -20,7 +20,7 @@ import { createSectorPath } from "../primitives/paths";
 import { drawLabel } from "../primitives/text";
 import type { Colour, Paint, SceneNode } from "../scene";
 import { defineAnalogFace } from "./parts/defineAnalogFace";
-import { placeHands } from "./parts/dialHands";
+import { positionHands } from "./parts/dialHands";
 import { drawCaption, drawNumerals, drawTicks } from "./parts/dialMarks";
 import {
   createDiscPath,
@@ -167,7 +167,7 @@ export const twentyFourFace = defineAnalogFace({
     handLength: 92,
   },
   listHands: ({ localDateTime }) => {
-    const [hour, minute] = placeHands(
+    const [hour, minute] = positionHands(
       localDateTime,
       createArrowShape(64, 10),
       createTaperShape(92, 3, 16),

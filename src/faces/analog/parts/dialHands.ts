@@ -77,7 +77,7 @@ export function createPaintedFinish(
 }
 
 /** Returns the hour hand and the minute hand, on the dial's centre. */
-export function placeHands(
+export function positionHands(
   time: TimeOfDay,
   hourShape: HandShape,
   minuteShape: HandShape,

@@ -110,7 +110,7 @@ export function createDialDate(date: CalendarDate, locale: string): DialDate {
 }
 
 /** Draws a companion object at `wideX` beside the dial or at `tallY` below it. The square layout has none. */
-export function placeCompanion(
+export function positionCompanion(
   { orientation }: DialView,
   draw: () => SceneNode[],
   wideX = 232,
